@@ -1,0 +1,53 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Each layer may import only those after it.
+const LAYERS = [
+  'app',
+  'features',
+  'components',
+  'hooks',
+  'constants',
+  'vault',
+  'database',
+  'ledger',
+  'platform',
+];
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+  })),
+  { target: './src', from: ['./server', './scripts', './tests'] },
+  { target: './server', from: './src', except: ['./ledger/wire.ts'] },
+];
+
+const DEVICE_MODULES = {
+  regex:
+    '^(expo-(alternate-app-icons|camera|device|document-picker|file-system|haptics|image-manipulator|localization|network|notifications|screen-capture|secure-store|sensors|sharing|sqlite)|react-native-quick-crypto|@react-native-(async-storage|community|ml-kit)/|@sentry/)',
+  message: 'Device modules are reached through src/platform.',
+};
+const MONEY_FORMATTER = {
+  regex: '(^|/)money-format$',
+  message: 'Show amounts through <Amount> or useFigures(), which obey hide-numbers.',
+};
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', 'public/ocr'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['src/**', 'server/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  { files: ['src/**'], rules: { 'no-console': 'error', ...forbid(DEVICE_MODULES, MONEY_FORMATTER) } },
+  { files: ['src/platform/**'], rules: forbid(MONEY_FORMATTER) },
+  { files: ['src/hooks/use-figures.ts'], rules: forbid(DEVICE_MODULES) },
+  { files: ['*.js', 'scripts/**', 'server/**', 'plugins/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

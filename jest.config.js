@@ -1,0 +1,40 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const untranspiled = [
+  '@scure',
+  '@noble',
+  'uuid',
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@shopify',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${untranspiled.join('|')}))`];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
+  resolver: '<rootDir>/tests/phone/support/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/support/setup.ts'],
+  moduleNameMapper,
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/rules/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

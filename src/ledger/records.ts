@@ -1,0 +1,154 @@
+import { z } from 'zod';
+
+import { FIRST_DAY, LAST_DAY } from './calendar';
+import { MAX_PLACES, MAX_WHOLE_DIGITS } from './money';
+
+export const WALLET_TYPES = [
+  'cash',
+  'bank',
+  'ewallet',
+  'giftcard',
+  'crypto',
+  'gold',
+  'savings',
+  'other',
+] as const;
+export type WalletType = (typeof WALLET_TYPES)[number];
+
+const text = (limit: number) =>
+  z
+    .string()
+    .overwrite((typed) =>
+      typed
+        .replace(/[\0-\x1f\x7f]+/g, ' ')
+        .trim()
+        .normalize('NFC'),
+    )
+    .max(limit, `Use at most ${limit} characters.`);
+const name = (limit: number) => text(limit).min(1, 'Enter a name.');
+
+const id = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+const moment = z.int().nonnegative();
+const note = text(200).nullable();
+const decimal = z.string().regex(new RegExp(`^-?\\d{1,${MAX_WHOLE_DIGITS}}(\\.\\d{1,${MAX_PLACES}})?$`));
+const positive = decimal.regex(/^[0.]*[1-9]/, 'Enter an amount above zero.');
+
+export const daySchema = z.iso
+  .date('Choose a date.')
+  .refine((day) => day >= FIRST_DAY && day <= LAST_DAY, 'Choose a date between 1900 and 2199.');
+
+export const currencySchema = text(10).toUpperCase().min(1, 'Enter a currency or ticker.').max(10);
+
+const record = <Kind extends string, Shape extends z.ZodRawShape>(type: Kind, shape: Shape) =>
+  z.object({ record: z.literal(type), id, updatedAt: moment, deleted: z.literal(false), ...shape });
+
+export const walletSchema = record('wallet', {
+  name: name(40),
+  type: z.enum(WALLET_TYPES),
+  currency: currencySchema,
+  openingBalance: decimal,
+  unitNote: note,
+  locationPhotoId: id.nullable(),
+  archived: z.boolean(),
+  createdAt: moment,
+});
+
+export const transactionSchema = record('transaction', {
+  walletId: id,
+  toWalletId: id.nullable(),
+  direction: z.enum(['in', 'out', 'transfer']),
+  amount: positive,
+  /** What arrives, when a transfer crosses currencies. */
+  toAmount: positive.nullable(),
+  categoryId: id.nullable(),
+  personId: id.nullable(),
+  date: daySchema,
+  note,
+  receiptPhotoId: id.nullable(),
+  debtId: id.nullable(),
+  adjustment: z.boolean(),
+});
+
+export const categorySchema = record('category', { name: name(30), kind: z.enum(['income', 'expense']) });
+
+export const personSchema = record('person', { name: name(40) });
+
+/** Its status and what remains are derived from the transactions that carry its id. */
+export const debtSchema = record('debt', {
+  personId: id,
+  direction: z.enum(['lent', 'borrowed']),
+  principal: positive,
+  dueDate: daySchema.nullable(),
+  walletId: id,
+  note,
+  createdAt: moment,
+});
+
+/** From `month` on, one unit of `currency` is worth `rate` units of `base`. */
+export const rateSchema = record('rate', {
+  base: currencySchema,
+  currency: currencySchema,
+  month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+  rate: positive,
+});
+
+export const photoSchema = record('photo', {
+  kind: z.enum(['location', 'receipt']),
+  /** Where this device keeps the sealed picture. Empty in a backup and in sync. */
+  cipherFile: z.string().max(40),
+  createdAt: moment,
+});
+
+/** The settings that belong to the books, and so travel with them. */
+export const profileSchema = record('profile', { baseCurrency: currencySchema });
+
+const liveSchema = z.discriminatedUnion('record', [
+  walletSchema,
+  transactionSchema.refine(
+    ({ direction, walletId, toWalletId, toAmount }) =>
+      direction === 'transfer' ? toWalletId !== null && toWalletId !== walletId : !toWalletId && !toAmount,
+    'A transfer needs two different wallets.',
+  ),
+  categorySchema,
+  personSchema,
+  debtSchema,
+  rateSchema,
+  photoSchema,
+  profileSchema,
+]);
+
+/** A deleted record keeps none of its content. */
+const tombstoneSchema = z.object({
+  record: z.enum(liveSchema.options.map((option) => option.shape.record.value)),
+  id,
+  updatedAt: moment,
+  deleted: z.literal(true),
+});
+
+export const recordSchema = z.discriminatedUnion('deleted', [liveSchema, tombstoneSchema]);
+
+export type Wallet = z.infer<typeof walletSchema>;
+export type Transaction = z.infer<typeof transactionSchema>;
+export type Category = z.infer<typeof categorySchema>;
+export type Person = z.infer<typeof personSchema>;
+export type Debt = z.infer<typeof debtSchema>;
+export type Rate = z.infer<typeof rateSchema>;
+export type Photo = z.infer<typeof photoSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type LiveRecord = z.infer<typeof liveSchema>;
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+export type LedgerRecord = LiveRecord | Tombstone;
+
+/** A change as a service asks for it. The write path stamps it. */
+export type Draft<Of extends LedgerRecord = LedgerRecord> = Of extends Tombstone
+  ? Omit<Of, 'updatedAt'>
+  : Omit<Of, 'updatedAt' | 'deleted'>;
+
+export const removal = ({
+  record: type,
+  id: target,
+}: Pick<LedgerRecord, 'record' | 'id'>): Draft<Tombstone> => ({
+  record: type,
+  id: target,
+  deleted: true,
+});
