@@ -1,0 +1,2 @@
+/** In a browser, pictures and backups pass through memory only. */
+export function sweepScratchFiles(): void {}
