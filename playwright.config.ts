@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium() {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const found =
+    process.env.CHROMIUM_PATH ??
+    BROWSERS.flatMap((name) => folders.map((folder) => join(folder, name))).find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium is not on PATH. Install it, or give its path in CHROMIUM_PATH.');
+  return found;
+}
+
+const port = process.env.PORT ?? '8421';
+const baseURL = `http://127.0.0.1:${port}`;
+// Playwright empties this folder before it starts the server.
+const outputDir = join(__dirname, 'test-results');
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  outputDir,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--no-first-run',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+      ],
+    },
+  },
+  webServer: {
+    command: 'npm start',
+    url: baseURL,
+    env: { PORT: port, HOST: '127.0.0.1', DATA_DIR: join(outputDir, 'sync-data'), DATABASE_URL: '' },
+    timeout: 600_000,
+  },
+});

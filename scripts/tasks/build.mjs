@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+import { expo, root } from './shell.mjs';
+
+process.chdir(root);
+
+const WEB = 'dist/web';
+const STAMP = 'dist/web.json';
+const SOURCES = [
+  'src',
+  'assets',
+  'public',
+  'patches',
+  'scripts/tasks/build.mjs',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'tsconfig.json',
+  'package-lock.json',
+];
+
+const filesUnder = (path) =>
+  statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+
+function digest(paths, text = '') {
+  const hash = createHash('sha256').update(text);
+  for (const file of paths.filter(existsSync).flatMap(filesUnder).sort()) {
+    hash.update(`\0${file}\0`).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+function buildWeb() {
+  const variables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const envFiles = readdirSync('.').filter((name) => name.startsWith('.env'));
+  const now = { source: digest(SOURCES), settings: digest(envFiles, JSON.stringify(variables.sort())) };
+  const last = existsSync(STAMP) ? JSON.parse(readFileSync(STAMP, 'utf8')) : { settings: digest([], '[]') };
+  if (existsSync(WEB) && last.source === now.source && last.settings === now.settings) return;
+
+  rmSync(STAMP, { force: true });
+  // Metro inlines settings into files that it then caches by their source alone.
+  const clear = last.settings === now.settings ? [] : ['--clear'];
+  expo(['export', '--platform', 'web', '--output-dir', WEB, ...clear]);
+  writeFileSync(STAMP, JSON.stringify(now));
+}
+
+buildWeb();
+buildSync({
+  entryPoints: ['server/main.ts'],
+  outfile: 'dist/server.cjs',
+  bundle: true,
+  platform: 'node',
+  packages: 'external',
+});

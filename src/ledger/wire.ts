@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+// The sync protocol (docs/sync.md). The server shares this file, and only this one, with the app.
+
+export const PUSH_PATH = '/sync/push';
+export const PULL_PATH = '/sync/pull';
+
+export const MAX_PUSH_RECORDS = 1_000;
+/** Of the whole JSON body. */
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+/** In base64 characters. A sealed photo, the largest record, takes about 300,000. */
+export const MAX_BLOB_LENGTH = 512 * 1024;
+
+/** The bearer token: the vault's opaque id. */
+export const syncTokenSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const wireRecordSchema = z.object({
+  id: z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/),
+  /** Milliseconds since 1970. */
+  updatedAt: z.int().nonnegative(),
+  deleted: z.boolean(),
+  /** Padded base64. Ties on `updatedAt` go to the greater SHA-256 of this text. */
+  blob: z
+    .string()
+    .min(4)
+    .max(MAX_BLOB_LENGTH)
+    .regex(/^[A-Za-z0-9+/]*={0,2}$/)
+    .refine((blob) => blob.length % 4 === 0, 'Expected padded base64'),
+});
+
+const version = z.int().nonnegative();
+
+export const pushRequestSchema = z.object({ records: z.array(wireRecordSchema).max(MAX_PUSH_RECORDS) });
+
+export const pushReplySchema = z.object({ version });
+
+export const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number),
+});
+
+/** `version` is the next `since`. One lower than the `since` sent means that the server has lost data. */
+export const pullReplySchema = z.object({ records: z.array(wireRecordSchema), version, more: z.boolean() });
+
+/** A failed call answers `{ code, message }` with the status given here. */
+export const SYNC_FAILURE_STATUS = {
+  malformed: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  'not-found': 404,
+  'too-large': 413,
+  'over-quota': 422,
+  'rate-limited': 429,
+  unavailable: 503,
+} as const;
+
+export type SyncFailureCode = keyof typeof SYNC_FAILURE_STATUS;
+export type WireRecord = z.infer<typeof wireRecordSchema>;
+export type PushReply = z.infer<typeof pushReplySchema>;
+export type PullReply = z.infer<typeof pullReplySchema>;
