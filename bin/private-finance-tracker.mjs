@@ -1,6 +1,4 @@
 #!/usr/bin/env node
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 
-import server from '../dist/server.cjs';
-
-await server.serve(fileURLToPath(new URL('../dist/web', import.meta.url)));
+createRequire(import.meta.url)('../dist/server.cjs');

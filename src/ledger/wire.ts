@@ -11,6 +11,10 @@ export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 /** In base64 characters. A sealed photo, the largest record, takes about 300,000. */
 export const MAX_BLOB_LENGTH = 512 * 1024;
 
+/** A pull returns at most this many records, and this many characters of blobs. */
+export const MAX_PAGE_RECORDS = 2_000;
+export const MAX_PAGE_BYTES = 4 * 1024 * 1024;
+
 /** The bearer token: the vault's opaque id. */
 export const syncTokenSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
@@ -30,9 +34,16 @@ export const wireRecordSchema = z.object({
 
 const version = z.int().nonnegative();
 
+/**
+ * Names the history that a vault's versions count in; null until its first push. The server has lost data
+ * if a reply's epoch is not the one last seen, or its version is below the `since` sent. The client then
+ * pulls from 0 and pushes everything again.
+ */
+const epoch = z.string().max(64).nullable();
+
 export const pushRequestSchema = z.object({ records: z.array(wireRecordSchema).max(MAX_PUSH_RECORDS) });
 
-export const pushReplySchema = z.object({ version });
+export const pushReplySchema = z.object({ version, epoch });
 
 export const pullQuerySchema = z.object({
   since: z
@@ -41,15 +52,18 @@ export const pullQuerySchema = z.object({
     .transform(Number),
 });
 
-/** `version` is the next `since`. One lower than the `since` sent means that the server has lost data. */
-export const pullReplySchema = z.object({ records: z.array(wireRecordSchema), version, more: z.boolean() });
+/** `version` is the next `since`. A push's version never is: other devices' records may lie below it. */
+export const pullReplySchema = z.object({
+  records: z.array(wireRecordSchema),
+  version,
+  epoch,
+  more: z.boolean(),
+});
 
 /** A failed call answers `{ code, message }` with the status given here. */
 export const SYNC_FAILURE_STATUS = {
   malformed: 400,
   unauthenticated: 401,
-  forbidden: 403,
-  'not-found': 404,
   'too-large': 413,
   'over-quota': 422,
   'rate-limited': 429,

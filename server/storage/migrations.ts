@@ -1,0 +1,40 @@
+import type { Driver } from './driver';
+
+/** Step n takes the schema from version n to n + 1. Append steps; never edit a released one. */
+const steps = ({ serialKey }: Driver) => [
+  [
+    `CREATE TABLE vaults (
+      id ${serialKey},
+      token_hash TEXT NOT NULL UNIQUE,
+      epoch TEXT NOT NULL,
+      version BIGINT NOT NULL,
+      used BIGINT NOT NULL
+    )`,
+    `CREATE TABLE records (
+      vault BIGINT NOT NULL,
+      id TEXT NOT NULL,
+      version BIGINT NOT NULL,
+      updated_at BIGINT NOT NULL,
+      deleted SMALLINT NOT NULL,
+      size INTEGER NOT NULL,
+      digest TEXT NOT NULL,
+      blob TEXT NOT NULL,
+      PRIMARY KEY (vault, id)
+    )`,
+    'CREATE INDEX records_by_version ON records (vault, version, size)',
+  ],
+];
+
+export function migrate(driver: Driver) {
+  const known = steps(driver);
+  return driver.transaction('migrate', async (query) => {
+    await query('CREATE TABLE IF NOT EXISTS migrations (version INTEGER PRIMARY KEY)');
+    const { length: applied } = await query('SELECT version FROM migrations');
+    if (applied > known.length) throw new Error('A newer release wrote this database. Upgrade the server.');
+
+    for (const [index, statements] of [...known.entries()].slice(applied)) {
+      for (const statement of statements) await query(statement);
+      await query('INSERT INTO migrations (version) VALUES (?)', [index + 1]);
+    }
+  });
+}

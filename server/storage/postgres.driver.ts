@@ -1,0 +1,52 @@
+import { Pool, TypeOverrides, types } from 'pg';
+
+import { logFault } from '../failure';
+import type { Access, Driver, SqlValue } from './driver';
+
+const MIGRATION_LOCK = 0x616c636f;
+
+const BEGIN: Record<Access, string> = {
+  read: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+  // An instance that hangs must not hold a vault's lock for ever.
+  write: "BEGIN ISOLATION LEVEL READ COMMITTED; SET LOCAL idle_in_transaction_session_timeout = '30s'",
+  migrate: `BEGIN ISOLATION LEVEL READ COMMITTED; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`,
+};
+
+function numbered(sql: string) {
+  let position = 0;
+  return sql.replaceAll('?', () => `$${++position}`);
+}
+
+export function openPostgres(connectionString: string): Driver {
+  const parsers = new TypeOverrides();
+  // Versions, stamps and sizes all stay below 2^53.
+  parsers.setTypeParser(types.builtins.INT8, Number);
+  const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 10_000 });
+
+  // Without listeners, a connection that breaks, idle or in use, would end the process.
+  pool.on('connect', (client) => client.on('error', (error) => logFault('A database connection', error)));
+  pool.on('error', () => {});
+
+  return {
+    serialKey: 'BIGINT GENERATED ALWAYS AS IDENTITY PRIMARY KEY',
+    async transaction(access, work) {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query(BEGIN[access]);
+        const value = await work(
+          async <Row>(sql: string, values?: SqlValue[]) =>
+            (await client.query(numbered(sql), values)).rows as Row[],
+        );
+        await client.query('COMMIT');
+        return value;
+      } catch (error) {
+        await client.query('ROLLBACK').catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+    close: () => pool.end(),
+  };
+}
