@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { copyOcrAssets } from '../ocr-assets.mjs';
 import { expo, root } from './shell.mjs';
 
 process.chdir(root);
@@ -15,6 +16,7 @@ const SOURCES = [
   'assets',
   'public',
   'patches',
+  'scripts/ocr-assets.mjs',
   'scripts/tasks/build.mjs',
   'app.config.ts',
   'babel.config.js',
@@ -45,6 +47,7 @@ function buildWeb() {
   // Metro inlines settings into files that it then caches by their source alone.
   const clear = last.settings === now.settings ? [] : ['--clear'];
   expo(['export', '--platform', 'web', '--output-dir', WEB, ...clear]);
+  copyOcrAssets(WEB);
   writeFileSync(STAMP, JSON.stringify(now));
 }
 

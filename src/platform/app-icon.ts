@@ -1,0 +1,18 @@
+import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
+
+import { APP_ICON_NAMES, type AppIcon, appIconNamed } from './app-icon-names';
+
+// Android goes on reporting the icon that the app was opened through.
+let chosen: AppIcon | undefined;
+
+const reported = () => appIconNamed(getAppIconName());
+
+export const currentAppIcon = (): AppIcon => chosen ?? reported();
+
+/** False on Android between a switch and the next opening, when a second switch would leave two icons. */
+export const canSwitchAppIcon = (): boolean => currentAppIcon() === reported();
+
+export async function switchAppIcon(icon: AppIcon): Promise<void> {
+  await setAlternateAppIcon(icon === 'default' ? null : APP_ICON_NAMES[icon]);
+  chosen = icon;
+}

@@ -1,0 +1,38 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ViewfinderProps } from './camera-shared';
+
+/** Shows the system's question if it is still open. */
+export const askForCamera = async (): Promise<boolean> =>
+  (await Camera.requestCameraPermissionsAsync()).granted;
+
+export const cameraAllowed = async (): Promise<boolean> => (await Camera.getCameraPermissionsAsync()).granted;
+
+export function Viewfinder({ ref, onReady, onFail }: ViewfinderProps) {
+  const camera = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const picture = await camera.current?.takePictureAsync({
+        exif: false,
+        shutterSound: false,
+        quality: 0.9,
+      });
+      if (!picture) throw new Error('The camera has closed.');
+      return picture.uri;
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      facing="back"
+      mute
+      onCameraReady={onReady}
+      onMountError={onFail}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

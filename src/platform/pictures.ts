@@ -1,0 +1,34 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+
+import { encodeWithin, type Size } from './pictures-fit';
+
+export function discardPicture(uri: string): void {
+  const file = new File(uri);
+  // A lock sweeps the cache, perhaps before this runs.
+  if (file.exists) file.delete();
+}
+
+/** Lends decoded pixels, and frees them at once instead of leaving them to the garbage collector. */
+async function withPixels<Result>(
+  source: string | ImageRef,
+  size: Size | null,
+  work: (image: ImageRef) => Promise<Result>,
+): Promise<Result> {
+  const context = ImageManipulator.manipulate(source);
+  const image = await (size ? context.resize(size) : context).renderAsync().finally(() => context.release());
+  return work(image).finally(() => image.release());
+}
+
+async function jpegOf(image: ImageRef, quality: number): Promise<Uint8Array> {
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  return new File(uri).bytes().finally(() => discardPicture(uri));
+}
+
+/** An upright JPEG of at most `byteLimit` bytes, without the camera's metadata. */
+export const shrinkPicture = (uri: string, byteLimit: number): Promise<Uint8Array> =>
+  withPixels(uri, null, (original) =>
+    encodeWithin(byteLimit, original, (size, quality) =>
+      withPixels(original, size, (smaller) => jpegOf(smaller, quality)),
+    ),
+  );
