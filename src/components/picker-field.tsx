@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import type { IconName } from '@/constants/icons';
+import { CURRENCY_NAMES } from '@/ledger/currency-names';
+import { currencySchema } from '@/ledger/records';
+
+import { Field, SelectBox } from './field';
+import { PickerSheet, type PickerOption, type PickerSheetProps } from './picker-sheet';
+import type { Bound } from './text-field';
+
+export type PickerFieldProps<Values extends FieldValues> = Bound<Values> &
+  Pick<PickerSheetProps, 'options' | 'onAdd'> & {
+    icon?: IconName;
+    placeholder?: string;
+    /** The words for no choice, such as "No one". They make the field optional, with null for none. */
+    none?: string;
+    disabled?: boolean;
+    /** The field's text for a value; by default its option's title. */
+    describe?: (value: string) => string;
+  };
+
+/** A choice in a form, made in a sheet. */
+export function PickerField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  onAdd,
+  icon,
+  placeholder,
+  none,
+  disabled,
+  describe,
+}: PickerFieldProps<Values>) {
+  const [open, setOpen] = useState(false);
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({
+    control,
+    name,
+    rules: { validate: (chosen) => Boolean(chosen || none) || 'Choose one.' },
+  });
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <SelectBox
+        label={label}
+        error={error?.message}
+        text={value && describe ? describe(value) : chosen?.title}
+        placeholder={placeholder ?? none}
+        icon={chosen?.icon ?? icon}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickerSheet
+          title={label}
+          options={options}
+          value={value}
+          onPick={onChange}
+          onAdd={onAdd}
+          none={none ? { title: none, onPick: () => onChange(null) } : undefined}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const ISO_OPTIONS: PickerOption[] = [...CURRENCY_NAMES].map(([code, name]) => ({
+  value: code,
+  title: code,
+  subtitle: name,
+}));
+
+type CurrencyFieldProps<Values extends FieldValues> = Bound<Values> & {
+  /** Listed first. */
+  suggested?: readonly string[];
+  /** Also takes any ticker, as crypto and gold need. */
+  freeTicker?: boolean;
+  disabled?: boolean;
+};
+
+/** A currency in a form, from the ISO list. */
+export function CurrencyField<Values extends FieldValues>({
+  suggested = [],
+  freeTicker,
+  ...rest
+}: CurrencyFieldProps<Values>) {
+  const first = [...new Set(suggested)].map((code) => ({
+    value: code,
+    title: code,
+    subtitle: CURRENCY_NAMES.get(code),
+  }));
+  return (
+    <PickerField
+      {...rest}
+      options={[...first, ...ISO_OPTIONS.filter((option) => !suggested.includes(option.value))]}
+      onAdd={freeTicker ? (ticker) => currencySchema.parse(ticker) : undefined}
+      describe={(code) => [code, CURRENCY_NAMES.get(code)].filter(Boolean).join(' · ')}
+    />
+  );
+}

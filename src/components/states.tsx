@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { radius, size, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Button } from './button';
+import { Card } from './card';
+import { IconWell } from './icon';
+import { Notice } from './notice';
+import { Text } from './text';
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An icon, a sentence and the next thing to do. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  return (
+    <Card style={styles.empty}>
+      <IconWell name={icon} size={56} />
+      <Text variant="section" centered>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="soft" centered>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+/** A card of grey rows, while its content loads. */
+export function Skeleton({ rows = 3 }: { rows?: number }) {
+  const grey = { backgroundColor: usePalette().raised, borderRadius: radius.round };
+  return (
+    <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} style={styles.row}>
+          <View style={[grey, styles.well]} />
+          <View style={styles.lines}>
+            <View style={[grey, { height: 14, width: '60%' }]} />
+            <View style={[grey, { height: 10, width: '35%' }]} />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function ErrorState({
+  message = 'This could not be read. Nothing is lost.',
+  onRetry,
+}: {
+  message?: string;
+  onRetry: () => void;
+}) {
+  return <Notice kind="error" message={message} action={{ label: 'Retry', onPress: onRetry }} />;
+}
+
+type LoadedProps<Data> = {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders a query's data, or else its skeleton or error. */
+export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: LoadedProps<Data>) {
+  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
+  return query.data === undefined ? skeleton : children(query.data);
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', padding: space.lg, gap: 12 },
+  action: { alignSelf: 'stretch', marginTop: space.xs },
+  skeleton: { gap: space.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  well: { width: size.well, height: size.well },
+  lines: { flex: 1, gap: space.sm },
+});

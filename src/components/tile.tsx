@@ -1,0 +1,98 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { radius, space, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Icon, IconWell } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type TileProps = { label: string; icon: IconName; onPress: () => void; selected?: boolean; tone?: Tone };
+
+/** An icon over a word: a radio when `selected` is given, else a button. */
+export function Tile({ label, icon, onPress, selected, tone = 'accent' }: TileProps) {
+  const palette = usePalette();
+  const ink = selected ? tone : 'soft';
+  return (
+    <Touchable
+      label={label}
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        {
+          backgroundColor: selected ? palette.raised : palette.card,
+          borderColor: selected ? palette[tone] : palette.line,
+        },
+      ]}
+    >
+      <Icon name={icon} tone={ink} size={24} />
+      <Text variant="label" tone={ink} centered numberOfLines={2} style={styles.word}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Tiles in equal columns, as a radio group. */
+export function TileGrid({
+  label,
+  columns = 4,
+  children,
+}: {
+  label: string;
+  columns?: number;
+  children: ReactNode;
+}) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {Children.map(
+        children,
+        (tile) => tile && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{tile}</View>,
+      )}
+    </View>
+  );
+}
+
+/** The dashed tile that ends a list. */
+export function AddTile({ label, onPress }: { label: string; onPress: () => void }) {
+  const { faint } = usePalette();
+  return (
+    <Touchable label={label} onPress={onPress} style={[styles.add, { borderColor: faint }]}>
+      <IconWell name="add" size={36} />
+      <Text variant="bodyBold" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  word: { alignSelf: 'stretch' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+  add: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+});

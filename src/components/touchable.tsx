@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { size } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** The base of every control: labelled, 48 points or more, and visibly pressed, focused or disabled. */
+export function Touchable({ label, role = 'button', onPress, disabled, style, ...rest }: TouchableProps) {
+  const { accent } = usePalette();
+  const [focused, setFocused] = useState(false);
+  // A browser draws its own ring, and only for the keyboard. It presses only buttons with the space bar.
+  const platformProps = Platform.select<object>({
+    web: {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ' || role === 'button' || disabled) return;
+        event.preventDefault();
+        onPress();
+      },
+    },
+    default: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
+  });
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      {...platformProps}
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        { outlineColor: accent },
+        style,
+        focused && styles.focused,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  focused: { outlineWidth: 2, outlineStyle: 'solid' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

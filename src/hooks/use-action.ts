@@ -1,0 +1,43 @@
+import { router, type Href } from 'expo-router';
+import { useRef, useState } from 'react';
+import { ZodError } from 'zod';
+
+import { NeedsPremium, Refusal } from '@/ledger/refusal';
+
+/** Any failure in the owner's words. Other errors' messages may hold data, so they are never shown. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  const issue = error instanceof ZodError ? error.issues[0] : undefined;
+  if (issue) return new Refusal(issue.message, issue.path[0]?.toString());
+  return new Refusal('That could not be saved, and nothing was changed. Check the free space and try again.');
+}
+
+/**
+ * Runs a write for a button. A second tap while it is under way is ignored, `NeedsPremium` opens the
+ * Paywall, and any other failure becomes `failure`. `run` resolves to whether the write succeeded.
+ */
+export function useAction<Arguments extends unknown[]>(action: (...input: Arguments) => unknown) {
+  const underWay = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  async function run(...input: Arguments): Promise<boolean> {
+    if (underWay.current) return false;
+    underWay.current = true;
+    setBusy(true);
+    setFailure(null);
+    let succeeded = false;
+    try {
+      await action(...input);
+      succeeded = true;
+    } catch (error) {
+      if (error instanceof NeedsPremium) router.push('/premium' as Href);
+      else setFailure(asRefusal(error).message);
+    }
+    underWay.current = false;
+    setBusy(false);
+    return succeeded;
+  }
+
+  return { run, busy, failure };
+}

@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+
+import { placesProblem } from '@/ledger/currency';
+import { readTypedAmount, type AmountRules } from '@/ledger/typed-amount';
+
+import { deviceNumberStyle } from './region';
+import { useFigures } from './use-figures';
+import { useLiveTyping } from './use-live-typing';
+
+export type AmountEntry<Values extends FieldValues> = AmountRules & {
+  control: Control<Values>;
+  name: Path<Values>;
+  /** An empty field is then no error. */
+  optional?: boolean;
+};
+
+/**
+ * Keeps plain decimal text in the form ('' for none) and the typed text beside it. A value that came from
+ * elsewhere is never read back from the screen, so it survives a save untouched, hidden or not.
+ */
+export function useAmountEntry<Values extends FieldValues>({
+  control,
+  name,
+  optional,
+  currency,
+  balance,
+  places,
+}: AmountEntry<Values>) {
+  const figures = useFigures();
+  const typing = useLiveTyping();
+  const [style] = useState(deviceNumberStyle);
+  const [last, setLast] = useState<{ text: string; amount: string; currency: string } | null>(null);
+  const read = (text: string) => readTypedAmount(text, style, { currency, balance, places });
+
+  function problemWith(amount: string | null): string | null {
+    if (amount) return placesProblem(amount, currency, places);
+    const text = last?.amount === '' ? last.text : '';
+    return optional && !text.trim() ? null : (read(text).error ?? null);
+  }
+
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({
+    control,
+    name,
+    rules: { validate: (amount) => problemWith(amount) ?? true },
+  });
+  const amount: string = value ?? '';
+  const typed = last?.amount === amount ? last : null;
+
+  function enter(text: string) {
+    const understood = read(text).amount ?? '';
+    setLast({ text, amount: understood, currency });
+    onChange(understood);
+  }
+
+  // The same text may mean something else in another currency.
+  const stale = typed && typed.currency !== currency ? typed.text : null;
+  useEffect(() => {
+    if (stale !== null) enter(stale);
+  });
+
+  const text = typed?.text ?? (amount && figures.editable(amount, currency));
+  const masked = figures.hidden && !typing.live && text !== '';
+  return {
+    ref,
+    masked,
+    text: masked ? '' : text,
+    error: error?.message,
+    /** The typed text as the app understood it; nothing while hidden. */
+    understood:
+      typed?.amount && !figures.hidden ? figures.amount(amount, currency, { exact: true }) : undefined,
+    onBlur: typing.stop,
+    onChangeText(next: string) {
+      typing.start();
+      enter(next);
+    },
+    /** For keypads without a minus key. */
+    flipSign() {
+      const flip = (of: string) => (of.startsWith('-') ? of.slice(1) : `-${of}`);
+      if (typed || !amount) enter(flip(text.trim()));
+      else if (amount !== '0') onChange(flip(amount));
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { proportion, toMoney, type Money } from '@/ledger/money';
+import {
+  formatCompact,
+  formatForEditing,
+  formatMoney,
+  formatPercent,
+  type MoneyOptions,
+} from '@/ledger/money-format';
+import type { NumberStyle } from '@/ledger/number-style';
+
+import { deviceNumberStyle } from './region';
+import { usePreference } from './use-vault';
+
+export const MASK = '•••••';
+
+/** Exact money, or a record's decimal text. */
+export type Figure = Money | string;
+
+const NUMBER_IN_TEXT = /\p{N}+(?:[.,'’\s\u066b\u066c]\p{N}+)*/gu;
+
+const exact = (value: Figure) => (typeof value === 'string' ? toMoney(value) : value);
+
+function figuresFor(hidden: boolean, style: NumberStyle) {
+  const veil = (text: () => string) => (hidden ? MASK : text());
+  return {
+    hidden,
+    /** "$1,204.70" */
+    amount: (value: Figure, currency: string, options?: MoneyOptions) =>
+      veil(() => formatMoney(exact(value), currency, style, options)),
+    /** What one unit is worth in `base`, with every decimal place. */
+    rate: (value: Figure, base: string) =>
+      veil(() => formatMoney(exact(value), base, style, { exact: true })),
+    /** "12.5%" */
+    share: (part: Money, whole: Money) => veil(() => formatPercent(part, whole, style)),
+    /** "+12.5%", or a dash when there was nothing before. */
+    change: (now: Money, before: Money) =>
+      veil(() => (before === 0n ? '–' : formatPercent(now - before, before, style, true))),
+    /** "1.2K", for a chart's axis. */
+    compact: (value: Money) => veil(() => formatCompact(value, style)),
+    /** A stored amount as an input shows it. */
+    editable: (value: Figure, currency: string) =>
+      veil(() => formatForEditing(exact(value), currency, style)),
+    /** The owner's own text, with each number in it masked while hidden. */
+    note: (text: string) => (hidden ? text.replace(NUMBER_IN_TEXT, MASK) : text),
+    /** Any text made of the above, as a screen reader should say it. */
+    spoken: (text: string) => text.replaceAll(MASK, 'hidden').replaceAll('\u2212', 'minus '),
+    /** From 0 to 1, for drawing; null while hidden. */
+    fill: (part: Money, whole: Money) => (hidden ? null : Math.min(1, Math.max(0, proportion(part, whole)))),
+    /** Largest first, or by name while hidden. Rank before cutting a list short. */
+    ranked: <Row>(rows: readonly Row[], nameOf: (row: Row) => string, valueOf: (row: Row) => Money): Row[] =>
+      [...rows].sort(
+        (one, other) =>
+          (hidden ? 0 : Math.sign(Number(valueOf(other) - valueOf(one)))) ||
+          nameOf(one).localeCompare(nameOf(other)),
+      ),
+  };
+}
+
+export type Figures = ReturnType<typeof figuresFor>;
+
+/** The only way from money to text. While numbers are hidden, nothing it returns depends on a value. */
+export function useFigures(): Figures {
+  const [style] = useState(deviceNumberStyle);
+  return figuresFor(usePreference('hideNumbers'), style);
+}

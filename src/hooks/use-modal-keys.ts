@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+/** Props for a dialog's panel. On a phone, Android's back button and VoiceOver's escape close it. */
+export function useModalKeys(onClose: () => void): object {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
+  }, []);
+  return { onAccessibilityEscape: onClose };
+}
+
+/** Called as a dialog opens, before its own fields can take the focus. */
+export const releaseFocus = (): (() => void) | undefined => void Keyboard.dismiss();
