@@ -5,7 +5,7 @@ import { ICONS, type IconName } from '@/constants/icons';
 import { radius, size as sizes, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-/** A decorative symbol; the control around it carries the label. */
+/** Decorative. The expo-symbols patch draws it in the first frame, at one size whatever the text size. */
 export function Icon({ name, tone = 'soft', size = 22 }: { name: IconName; tone?: Tone; size?: number }) {
   const [ios, material] = ICONS[name];
   const palette = usePalette();
