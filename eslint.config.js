@@ -32,6 +32,29 @@ const MONEY_FORMATTER = {
   regex: '(^|/)money-format$',
   message: 'Show amounts through <Amount> or useFigures(), which obey hide-numbers.',
 };
+const HAND_FORMATTING = [
+  'MemberExpression[property.name=/^(toFixed|toPrecision|toLocaleString|NumberFormat)$/]',
+  'ImportExpression[source.value=/money-format$/]',
+];
+// In a screen, money may reach a kit part as a prop, but never become text.
+const MONEY_FIELD = '/^(amount|toAmount|openingBalance|balance|principal|remaining|rate|total)$/';
+const RAW_MONEY = [
+  'ImportSpecifier[imported.name="toDecimal"]',
+  ...[
+    'JSXElement > JSXExpressionContainer',
+    'TemplateLiteral',
+    'CallExpression[callee.name="String"]',
+  ].flatMap((parent) => [
+    `${parent} > MemberExpression[property.name=${MONEY_FIELD}]`,
+    `${parent} > Identifier[name=${MONEY_FIELD}]`,
+  ]),
+];
+const forbidSyntax = (selectors) => ({
+  'no-restricted-syntax': [
+    'error',
+    ...selectors.map((selector) => ({ selector, message: MONEY_FORMATTER.message })),
+  ],
+});
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
@@ -46,6 +69,8 @@ module.exports = defineConfig([
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   { files: ['src/**'], rules: { 'no-console': 'error', ...forbid(DEVICE_MODULES, MONEY_FORMATTER) } },
+  { files: ['src/{app,features,components,hooks}/**'], rules: forbidSyntax(HAND_FORMATTING) },
+  { files: ['src/**/*.tsx'], rules: forbidSyntax([...HAND_FORMATTING, ...RAW_MONEY]) },
   { files: ['src/platform/**'], rules: forbid(MONEY_FORMATTER) },
   { files: ['src/hooks/use-figures.ts'], rules: forbid(DEVICE_MODULES) },
   { files: ['*.js', 'scripts/**', 'server/**', 'plugins/**'], languageOptions: { globals: globals.node } },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 
 import { placesProblem } from '@/ledger/currency';
@@ -15,6 +15,8 @@ export type AmountEntry<Values extends FieldValues> = AmountRules & {
   optional?: boolean;
 };
 
+type Typed = { text: string; amount: string; currency: string };
+
 /**
  * Keeps plain decimal text in the form ('' for none) and the typed text beside it. A value that came from
  * elsewhere is never read back from the screen, so it survives a save untouched, hidden or not.
@@ -30,7 +32,7 @@ export function useAmountEntry<Values extends FieldValues>({
   const figures = useFigures();
   const typing = useLiveTyping();
   const [style] = useState(deviceNumberStyle);
-  const [last, setLast] = useState<{ text: string; amount: string; currency: string } | null>(null);
+  const [last, setLast] = useState<Typed | null>(null);
   const read = (text: string) => readTypedAmount(text, style, { currency, balance, places });
 
   function problemWith(amount: string | null): string | null {
@@ -50,17 +52,21 @@ export function useAmountEntry<Values extends FieldValues>({
   const amount: string = value ?? '';
   const typed = last?.amount === amount ? last : null;
 
+  const typedAs = (text: string): Typed => ({ text, amount: read(text).amount ?? '', currency });
   function enter(text: string) {
-    const understood = read(text).amount ?? '';
-    setLast({ text, amount: understood, currency });
-    onChange(understood);
+    const next = typedAs(text);
+    setLast(next);
+    onChange(next.amount);
   }
 
   // The same text may mean something else in another currency.
-  const stale = typed && typed.currency !== currency ? typed.text : null;
-  useEffect(() => {
-    if (stale !== null) enter(stale);
-  });
+  if (typed && typed.currency !== currency) setLast(typedAs(typed.text));
+
+  // Told again after the render, the form validates with the text that is now on screen.
+  const report = useEffectEvent((understood: string) => onChange(understood));
+  useLayoutEffect(() => {
+    if (last) report(last.amount);
+  }, [last]);
 
   const text = typed?.text ?? (amount && figures.editable(amount, currency));
   const masked = figures.hidden && !typing.live && text !== '';
