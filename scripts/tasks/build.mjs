@@ -44,6 +44,8 @@ function buildWeb() {
   if (existsSync(WEB) && last.source === now.source && last.settings === now.settings) return;
 
   rmSync(STAMP, { force: true });
+  // An install with --ignore-scripts skips them, and unpatched, the browser's SQLite corrupts data.
+  applyPatches();
   // Metro inlines settings into files that it then caches by their source alone.
   const clear = last.settings === now.settings ? [] : ['--clear'];
   expo(['export', '--platform', 'web', '--output-dir', WEB, ...clear]);
@@ -52,10 +54,3 @@ function buildWeb() {
 }
 
 buildWeb();
-buildSync({
-  entryPoints: ['server/main.ts'],
-  outfile: 'dist/server.cjs',
-  bundle: true,
-  platform: 'node',
-  packages: 'external',
-});

@@ -2,13 +2,15 @@ import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
+const { resolve } = createRequire(import.meta.url);
+
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs a script under this Node, with no shell between, and ends this process if it fails. */
+/** Runs a script under this Node, with no shell between, and throws if it fails. */
 export function node(args, options = {}) {
   const { status, error } = spawnSync(process.execPath, args, { cwd: root, stdio: 'inherit', ...options });
   if (error) throw error;
-  if (status !== 0) process.exit(status ?? 1);
+  if (status !== 0) throw new Error(`Failed: node ${args.join(' ')}`);
 }
 
 export function npm(args, options) {
@@ -17,7 +19,9 @@ export function npm(args, options) {
 }
 
 export function expo(args) {
-  node([createRequire(import.meta.url).resolve('expo/bin/cli'), ...args], {
+  node([resolve('expo/bin/cli'), ...args], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
+
+export const applyPatches = () => node([resolve('patch-package/index.js'), '--error-on-fail']);
