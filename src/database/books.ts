@@ -1,0 +1,125 @@
+import { sql } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { type Catalog, catalogOf } from '@/ledger/catalog';
+import type { LedgerRecord } from '@/ledger/records';
+import type { SqlConnection, SqlEngine } from '@/platform/device.types';
+
+import { type Change, EntityIndex } from './entity-index';
+import { migrate } from './migrations';
+import { INSERT_POSTINGS, rowsFor } from './posting-rows';
+import { realignEras } from './rate-eras';
+import { entities, postings } from './schema';
+
+const ROWS_PER_STATEMENT = 4000;
+// Sorting must never spill plaintext into a temporary file, and a deleted row must leave no trace in the image.
+const SETTINGS = 'PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON; PRAGMA cache_size = -24000;';
+const DELETE_POSTINGS = `DELETE FROM postings WHERE id IN (SELECT unhex(value, '-') FROM json_each(?))`;
+const PUT_ENTITIES = `REPLACE INTO entities
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`;
+
+type EntityRow = [ref: number, id: string, change: number | null, local: number | null, body: string | null];
+
+/** One ledger in an in-memory database. The caller keeps reads and writes from overlapping. */
+export class Books {
+  readonly db: SqliteRemoteDatabase;
+  index = new EntityIndex();
+  catalog: Catalog = catalogOf([]);
+  lastChange = 0;
+
+  private constructor(private readonly connection: SqlConnection) {
+    this.db = drizzle(async (statement, parameters, method) => {
+      const rows = await connection.rows(statement, parameters);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    });
+  }
+
+  static async open(engine: SqlEngine, image?: Uint8Array) {
+    const books = new Books(await engine.openMemory(image));
+    try {
+      await books.connection.exec(SETTINGS);
+      await migrate(books.connection);
+      await books.loadIndex();
+      return books;
+    } catch (error) {
+      await books.close();
+      throw error;
+    }
+  }
+
+  /** Gives records the next change numbers. Of several with one id, the last is kept. */
+  number(records: readonly LedgerRecord[], local: boolean): Change[] {
+    const latest = new Map(records.map((record) => [record.id, record]));
+    return [...latest.values()].map((record, at) => ({ number: this.lastChange + 1 + at, local, record }));
+  }
+
+  /** The only way that rows change. All of it is undone if `beforeCommit` fails. No id may appear twice. */
+  async apply(changes: readonly Change[], beforeCommit?: () => Promise<void>) {
+    await this.connection.exec('BEGIN');
+    try {
+      await this.putEntities(changes.filter(({ record }) => record.record !== 'transaction'));
+      const transactions = changes.filter(({ record }) => record.record === 'transaction');
+      for (let at = 0; at < transactions.length; at += ROWS_PER_STATEMENT) {
+        await this.putTransactions(transactions.slice(at, at + ROWS_PER_STATEMENT));
+      }
+      await beforeCommit?.();
+      await this.connection.exec('COMMIT');
+      for (const { number } of changes) this.lastChange = Math.max(this.lastChange, number);
+    } catch (error) {
+      // SQLite has already rolled back after some errors, and then refuses to again.
+      await this.connection.exec('ROLLBACK').catch(() => {});
+      await this.loadIndex();
+      throw error;
+    }
+  }
+
+  /** Packs the pages, which a bulk load leaves about a fifth empty. */
+  vacuum = () => this.connection.exec('VACUUM');
+
+  serialize = () => this.connection.serialize();
+
+  close = () => this.connection.close();
+
+  private async putEntities(changes: readonly Change[]) {
+    if (changes.length === 0) return;
+    const rows = changes.map((change): EntityRow => {
+      const { id } = change.record;
+      this.index.changes.set(id, change);
+      const ref = this.index.refOf(id) > 0 ? this.index.refOf(id) : this.index.register(id);
+      return [ref, id, change.number, Number(change.local), JSON.stringify(change.record)];
+    });
+    await this.connection.rows(PUT_ENTITIES, [JSON.stringify(rows)]);
+    this.rebuildCatalog();
+    await realignEras(this.db, this.catalog, this.index);
+  }
+
+  private async putTransactions(changes: readonly Change[]) {
+    const awaited: [ref: number, id: string][] = [];
+    const refOf = (id: string | null) => {
+      if (id !== null && this.index.refOf(id) < 0) awaited.push([this.index.register(id), id]);
+      return this.index.refOf(id);
+    };
+    const rows = changes.flatMap((change) => rowsFor(change, refOf));
+    if (awaited.length > 0) await this.connection.rows(PUT_ENTITIES, [JSON.stringify(awaited)]);
+    await this.connection.rows(DELETE_POSTINGS, [JSON.stringify(changes.map(({ record }) => record.id))]);
+    await this.connection.rows(INSERT_POSTINGS, [JSON.stringify(rows)]);
+  }
+
+  private async loadIndex() {
+    const rows = await this.db.values<EntityRow>(sql`SELECT ref, id, change, local, body FROM ${entities}`);
+    const [last] = await this.db.values<[number | null]>(sql`SELECT max(seq) / 2 FROM ${postings}`);
+    this.index = new EntityIndex();
+    this.lastChange = last?.[0] ?? 0;
+    for (const [ref, id, number, local, body] of rows) {
+      this.index.register(id, ref);
+      if (number === null || body === null) continue;
+      this.index.changes.set(id, { number, local: local === 1, record: JSON.parse(body) as LedgerRecord });
+      this.lastChange = Math.max(this.lastChange, number);
+    }
+    this.rebuildCatalog();
+  }
+
+  private rebuildCatalog() {
+    this.catalog = catalogOf([...this.index.changes.values()].flatMap(({ record }) => (record.deleted ? [] : [record])));
+  }
+}

@@ -1,0 +1,70 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { LedgerRecord } from '@/ledger/records';
+
+import type { Books } from './books';
+import type { Change } from './entity-index';
+import { changeFrom, POSTING_COLUMNS, type PostingRow } from './posting-rows';
+import { postings } from './schema';
+
+/** `localOnly` leaves out what sync brought, which the server already has. */
+export type ChangeFilter = { after: number; localOnly: boolean };
+
+async function transactionChanges(books: Books, condition: SQL) {
+  const rows = await books.db.values<PostingRow>(
+    sql`SELECT ${POSTING_COLUMNS} FROM ${postings} WHERE seq % 2 = 0 AND ${condition}`,
+  );
+  return rows.map((row) => changeFrom(row, books.index));
+}
+
+const since = ({ after, localOnly }: ChangeFilter) => sql`seq > ${after * 2} AND local >= ${Number(localOnly)}`;
+
+const entitiesSince = (books: Books, { after, localOnly }: ChangeFilter) =>
+  [...books.index.changes.values()].filter(({ number, local }) => number > after && (local || !localOnly));
+
+/** Each record's latest change, tombstones too, oldest first. Pass the last `number` as `after` for the next page. */
+export async function listChanges(books: Books, filter: ChangeFilter, limit: number): Promise<Change[]> {
+  const transactions = await transactionChanges(books, sql`${since(filter)} ORDER BY seq LIMIT ${limit}`);
+  return [...entitiesSince(books, filter), ...transactions].sort((a, b) => a.number - b.number).slice(0, limit);
+}
+
+export async function countChanges(books: Books, filter: ChangeFilter): Promise<number> {
+  const [row] = await books.db.values<[number]>(
+    sql`SELECT count(*) FROM ${postings} WHERE seq % 2 = 0 AND ${since(filter)}`,
+  );
+  return entitiesSince(books, filter).length + (row?.[0] ?? 0);
+}
+
+/** The latest change to each of these ids, where there is one. */
+export async function findChanges(books: Books, ids: readonly string[]): Promise<Map<string, Change>> {
+  const entities = ids.flatMap((id) => books.index.changes.get(id) ?? []);
+  const transactions = await transactionChanges(
+    books,
+    sql`id IN (SELECT unhex(value, '-') FROM json_each(${JSON.stringify(ids)}))`,
+  );
+  return new Map([...entities, ...transactions].map((change) => [change.record.id, change]));
+}
+
+/**
+ * Sorts records from elsewhere into those that win and the held changes that outrank one. The newest wins.
+ * In a tie the arriving record does, since the server has already chosen between the two.
+ */
+export async function weighArrivals(books: Books, arrivals: readonly LedgerRecord[]) {
+  const held = await findChanges(books, arrivals.map(({ id }) => id));
+  const winners = new Map<string, LedgerRecord>();
+  const outranking: Change[] = [];
+  for (const record of arrivals) {
+    const change = held.get(record.id);
+    const rival = winners.get(record.id) ?? change?.record;
+    if (!rival || record.updatedAt > rival.updatedAt) winners.set(record.id, record);
+    else if (record.updatedAt === rival.updatedAt) {
+      if (!shallow(portable(record), portable(rival))) winners.set(record.id, record);
+    } else if (change) outranking.push(change);
+  }
+  return { winners: [...winners.values()], outranking, added: [...winners.keys()].filter((id) => !held.has(id)).length };
+}
+
+/** The record without what is true on this device only. */
+export const portable = (record: LedgerRecord): LedgerRecord =>
+  record.record === 'photo' && !record.deleted ? { ...record, cipherFile: '' } : record;

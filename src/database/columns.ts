@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+
+import type { Day, Month } from '@/ledger/calendar';
+import { MAX_PLACES, type Money } from '@/ledger/money';
+
+export type Limbs = [l0: number, l1: number, l2: number, l3: number];
+
+const BASE = 10n ** 9n;
+const UNIT0 = 10n ** BigInt(MAX_PLACES);
+const UNIT1 = UNIT0 * BASE;
+const UNIT2 = UNIT1 * BASE;
+const UNIT3 = UNIT2 * BASE;
+
+export const LIMB_SUMS = sql.raw('sum(l0), sum(l1), sum(l2), sum(l3)');
+
+export const toLimbs = (value: Money): Limbs => [
+  Number((value / UNIT0) % BASE),
+  Number((value / UNIT1) % BASE),
+  Number((value / UNIT2) % BASE),
+  Number(value / UNIT3),
+];
+
+/** Also reads sums of limbs, which may exceed the base and differ in sign. */
+export function fromLimbs(l0: number, l1: number, l2: number, l3: number): Money {
+  let value = BigInt(l2) * UNIT2;
+  if (l0) value += BigInt(l0) * UNIT0;
+  if (l1) value += BigInt(l1) * UNIT1;
+  if (l3) value += BigInt(l3) * UNIT3;
+  return value;
+}
+
+/** 2026-05-01 as 20260501, and 2026-05 as 202605. */
+export const packDate = (dayOrMonth: Day | Month): number => Number(dayOrMonth.replaceAll('-', ''));
+
+export function unpackDate(packed: number): Day | Month {
+  const digits = String(packed);
+  const month = `${digits.slice(0, 4)}-${digits.slice(4, 6)}`;
+  return digits.length > 6 ? `${month}-${digits.slice(6)}` : month;
+}

@@ -1,0 +1,110 @@
+import { sql } from 'drizzle-orm';
+
+import { type Flow, flowOf, FLOWS } from '@/ledger/flows';
+import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
+import type { Transaction } from '@/ledger/records';
+
+import { fromLimbs, packDate, toLimbs, unpackDate } from './columns';
+import type { Change, EntityIndex } from './entity-index';
+
+/** A transaction as one wallet sees it. `amount` is signed and in that wallet's currency. */
+export type Posting = { seq: number; walletId: string; flow: Flow; amount: Money; transaction: Transaction };
+
+export type PostingRow = [
+  seq: number,
+  id: string,
+  updatedAt: number,
+  local: number,
+  flow: number | null,
+  date: number,
+  wallet: number,
+  l0: number,
+  l1: number,
+  l2: number,
+  l3: number,
+  category: number,
+  person: number,
+  debt: number,
+  photo: number,
+  otherWallet: number,
+  otherAmount: string | null,
+  note: string | null,
+];
+
+const NAMES =
+  'seq id updated_at local flow date wallet l0 l1 l2 l3 category person debt photo other_wallet other_amount note'.split(' ');
+
+export const POSTING_COLUMNS = sql.raw(NAMES.map((name) => (name === 'id' ? 'lower(hex(id))' : name)).join(', '));
+
+/** Rows travel as one JSON parameter: a statement a row would cross to the native side 100,000 times. */
+export const INSERT_POSTINGS = `INSERT INTO postings (${NAMES.join(', ')})
+  SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> ${at}, '-')` : `value ->> ${at}`)).join(', ')}
+  FROM json_each(?)`;
+
+export function rowsFor({ number, local, record }: Change, refOf: (id: string | null) => number): unknown[][] {
+  const stamp = [record.id, record.updatedAt, Number(local)];
+  if (record.deleted || record.record !== 'transaction') return [[number * 2, ...stamp]];
+  const { walletId, toWalletId, amount, toAmount } = record;
+  const row = (side: number, flow: Flow, wallet: string, signed: Money, other: string | null, otherAmount: string | null) => [
+    number * 2 + side,
+    ...stamp,
+    FLOWS.indexOf(flow),
+    packDate(record.date),
+    refOf(wallet),
+    ...toLimbs(signed),
+    refOf(record.categoryId),
+    refOf(record.personId),
+    refOf(record.debtId),
+    refOf(record.receiptPhotoId),
+    refOf(other),
+    otherAmount,
+    record.note,
+  ];
+  const signed = record.direction === 'in' ? toMoney(amount) : -toMoney(amount);
+  const near = row(0, flowOf(record), walletId, signed, toWalletId, toAmount);
+  if (!toWalletId) return [near];
+  return [near, row(1, 'transfersIn', toWalletId, toMoney(toAmount ?? amount), walletId, toAmount && amount)];
+}
+
+const dashed = (hex: string) =>
+  `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+
+export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
+  const [seq, id, updatedAt, , flowAt, date, wallet, l0, l1, l2, l3, category, person, debt, photo, other, otherAmount, note] = row;
+  const flow = FLOWS[flowAt as number] as Flow;
+  const amount = fromLimbs(l0, l1, l2, l3);
+  const here = toDecimal(magnitude(amount));
+  const walletId = idOf(wallet) as string;
+  const received = flow === 'transfersIn';
+  const transaction: Transaction = {
+    record: 'transaction',
+    id: dashed(id),
+    updatedAt,
+    deleted: false,
+    walletId: received ? (idOf(other) as string) : walletId,
+    toWalletId: received ? walletId : idOf(other),
+    direction: other ? 'transfer' : amount > 0n ? 'in' : 'out',
+    amount: received ? (otherAmount ?? here) : here,
+    toAmount: received ? otherAmount && here : otherAmount,
+    categoryId: idOf(category),
+    personId: idOf(person),
+    date: unpackDate(date),
+    note,
+    receiptPhotoId: idOf(photo),
+    debtId: idOf(debt),
+    adjustment: flow === 'adjustedIn' || flow === 'adjustedOut',
+  };
+  return { seq, walletId, flow, amount, transaction };
+}
+
+export function changeFrom(row: PostingRow, index: EntityIndex): Change {
+  const [seq, id, updatedAt, local, flow] = row;
+  return {
+    number: Math.floor(seq / 2),
+    local: local === 1,
+    record:
+      flow === null
+        ? { record: 'transaction', id: dashed(id), updatedAt, deleted: true }
+        : postingFrom(row, index).transaction,
+  };
+}

@@ -1,0 +1,16 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+
+// expo-sqlite gives a bare path, and expo-file-system takes a URI.
+const fileNamed = (name: string) => new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
+
+export const databaseExists = async (name: string) => fileNamed(name).exists;
+
+export async function discardDatabase(name: string, keepAs?: string) {
+  for (const suffix of ['-wal', '']) {
+    const file = fileNamed(name + suffix);
+    if (!file.exists) continue;
+    if (keepAs) await file.move(fileNamed(keepAs + suffix));
+    else file.delete();
+  }
+}

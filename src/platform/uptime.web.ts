@@ -1,0 +1,1 @@
+export const uptime = async () => performance.now();

@@ -1,0 +1,25 @@
+import type { Books } from '@/database/books';
+import { countChanges, weighArrivals } from '@/database/changes';
+import { Refusal } from '@/ledger/refusal';
+
+import type { Arrival } from './photo-pool';
+
+/** Deleted records count too. The limit keeps the image in a phone's memory and each SQL sum exact. */
+export const RECORD_LIMIT = 500_000;
+
+/** The arrivals that are newer than what the books hold, and the held changes that outrank the others. */
+export async function keepNewer(books: Books, arrivals: readonly Arrival[]) {
+  const { winners, outranking, added } = await weighArrivals(books, arrivals.map(({ record }) => record));
+  await assertRoomFor(books, added);
+  const won = new Set(winners);
+  return { newer: arrivals.filter(({ record }) => won.has(record)), outranking };
+}
+
+/** Throws if this many new records would not fit. */
+export async function assertRoomFor(books: Books, added: number) {
+  // Every record has had a change of its own, so most vaults never need counting.
+  if (added === 0 || books.lastChange + added <= RECORD_LIMIT) return;
+  if ((await countChanges(books, { after: 0, localOnly: false })) + added > RECORD_LIMIT) {
+    throw new Refusal('This vault is full: it holds at most half a million records.');
+  }
+}

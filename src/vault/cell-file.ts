@@ -1,0 +1,144 @@
+import pLimit from 'p-limit';
+
+import { NewerFormat } from '@/database/migrations';
+import type { Device, SqlConnection } from '@/platform/device.types';
+
+import { DamagedStore } from './errors';
+import { FORMAT_VERSION, type Slot } from './format';
+
+export type CellLayout = { name: string; cellBytes: number; initialCells: number };
+
+/** Writes that commit together or not at all. */
+export type CellWriter = {
+  /** Overwrites whole cells from `start` on. */
+  put(slot: Slot, start: number, bytes: Uint8Array): Promise<void>;
+  randomise(slot: Slot, start: number, count: number): Promise<void>;
+  /** Adds random cells to both slots. */
+  grow(count: number): Promise<void>;
+  putExtra(name: string, bytes: Uint8Array): Promise<void>;
+};
+
+// With these, in this order, and same-length updates only, no byte outside the cells tells which slot was used.
+const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
+const CREATE = `CREATE TABLE cells (id INTEGER PRIMARY KEY, data BLOB NOT NULL);
+  CREATE TABLE extras (name TEXT PRIMARY KEY, data BLOB NOT NULL); PRAGMA user_version = ${FORMAT_VERSION};`;
+const BATCH_BYTES = 2 * 1024 * 1024;
+
+/** A SQLite file used only as a crash-safe array of equal, random-looking cells. Cell ids alternate between the slots. */
+export class CellFile {
+  /** Cells in each slot; 0 in a file whose creation never finished. */
+  count = 0;
+  private readonly exclusive = pLimit(1);
+
+  private constructor(
+    private readonly device: Device,
+    private readonly layout: CellLayout,
+    private readonly connection: SqlConnection,
+  ) {}
+
+  static async open(device: Device, layout: CellLayout) {
+    const file = new CellFile(device, layout, await device.sql.openFile(layout.name));
+    try {
+      await file.connection.exec(SETTINGS);
+      const version = await file.number('PRAGMA user_version');
+      if (version > FORMAT_VERSION) throw new NewerFormat();
+      if (version > 0) file.count = Math.floor(((await file.number('SELECT max(id) FROM cells')) + 1) / 2);
+      return file;
+    } catch (error) {
+      await file.close();
+      throw error;
+    }
+  }
+
+  /** How many cells to read or seal at a time, so that memory stays flat. */
+  get batch() {
+    return Math.floor(BATCH_BYTES / this.layout.cellBytes);
+  }
+
+  read(slot: Slot, start: number, count: number): Promise<Uint8Array[]> {
+    return this.exclusive(async () => {
+      const rows = await this.connection.rows<[Uint8Array]>(
+        'SELECT data FROM cells WHERE id >= ? AND id < ? AND id % 2 = ? ORDER BY id',
+        [start * 2, (start + count) * 2, slot],
+      );
+      if (rows.length !== count) throw new DamagedStore();
+      return rows.map(([data]) => data);
+    });
+  }
+
+  readExtra(name: string): Promise<Uint8Array> {
+    return this.exclusive(async () => {
+      const [row] = await this.connection.rows<[Uint8Array]>('SELECT data FROM extras WHERE name = ?', [name]);
+      if (!row) throw new DamagedStore();
+      return row[0];
+    });
+  }
+
+  /** The first write to a new file also lays it out, so a file is either whole or empty. */
+  write(work: (writer: CellWriter) => Promise<void>): Promise<void> {
+    return this.exclusive(async () => {
+      const before = this.count;
+      await this.connection.exec('BEGIN IMMEDIATE');
+      try {
+        if (before === 0) {
+          await this.connection.exec(CREATE);
+          await this.writer.grow(this.layout.initialCells);
+        }
+        await this.writer.putExtra('touch', this.device.crypto.random(16));
+        await work(this.writer);
+        await this.connection.exec('COMMIT');
+      } catch (error) {
+        this.count = before;
+        // A full disk has already rolled back.
+        await this.connection.exec('ROLLBACK').catch(() => {});
+        throw error;
+      }
+      // The save is durable by now, so a failed checkpoint must not fail it. The next write tries again.
+      await this.connection.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+    });
+  }
+
+  /** Moves the file's date on without changing a cell, so that the date says nothing of the last save. */
+  touch = () => this.write(async () => {});
+
+  close = () => this.exclusive(() => this.connection.close());
+
+  private readonly writer: CellWriter = {
+    put: async (slot, start, bytes) => {
+      const size = this.layout.cellBytes;
+      await this.connection.rows(
+        `UPDATE cells SET data = substr(?, (id / 2 - ${start}) * ${size} + 1, ${size})
+         WHERE id >= ${start * 2} AND id < ${(start + bytes.length / size) * 2} AND id % 2 = ${slot}`,
+        [bytes],
+      );
+    },
+    randomise: async (slot, start, count) => {
+      for (let done = 0; done < count; done += this.batch) {
+        await this.writer.put(slot, start + done, this.noise(Math.min(this.batch, count - done)));
+      }
+    },
+    grow: async (count) => {
+      const size = this.layout.cellBytes;
+      for (let done = 0; done < count * 2; done += this.batch) {
+        const cells = Math.min(this.batch, count * 2 - done);
+        await this.connection.rows(
+          `WITH RECURSIVE added (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM added WHERE n < ${cells - 1})
+           INSERT INTO cells SELECT ${this.count * 2 + done} + n, substr(?, n * ${size} + 1, ${size}) FROM added`,
+          [this.noise(cells)],
+        );
+      }
+      this.count += count;
+    },
+    putExtra: async (name, bytes) => {
+      await this.connection.rows('INSERT INTO extras VALUES (?, ?) ON CONFLICT DO UPDATE SET data = excluded.data', [
+        name,
+        bytes,
+      ]);
+    },
+  };
+
+  private noise = (cells: number) => this.device.crypto.random(cells * this.layout.cellBytes);
+
+  private number = async (query: string) => (await this.connection.rows<[number | null]>(query))[0]?.[0] ?? 0;
+}

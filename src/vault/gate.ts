@@ -1,0 +1,206 @@
+import { createStore } from 'zustand/vanilla';
+
+import { NewerFormat } from '@/database/migrations';
+import { type Device, StorageInUse } from '@/platform/device.types';
+
+import { CodeSlots } from './code-slots';
+import { DamagedStore, VaultLocked } from './errors';
+import { BLOCK_FILE } from './format';
+import { installVault, type NewVault } from './install';
+import { Lockout } from './lockout';
+import { OpenVault } from './open-vault';
+import { OwnerAccess } from './owner-access';
+import type { VaultKey } from './recovery-wraps';
+import { closeFiles, discardFiles, openFiles, type VaultFiles } from './vault-files';
+
+export type Failure = 'unreadable' | 'in-use' | 'newer-format';
+
+export type GateState =
+  | { phase: 'starting' | 'first-run' | 'locked' | 'needs-words' }
+  | { phase: 'failed'; failure: Failure }
+  | { phase: 'open'; vault: OpenVault };
+
+const failureOf = (error: unknown): Failure =>
+  error instanceof StorageInUse ? 'in-use' : error instanceof NewerFormat ? 'newer-format' : 'unreadable';
+
+/** The way in and out: what the app finds at launch, and which vault, if any, is open. */
+export class Gate {
+  /** `visit` rises at each lock and each opening. Work begun in an earlier visit is dropped. */
+  readonly state = createStore<GateState & { visit: number }>(() => ({ phase: 'starting', visit: 0 }));
+  readonly lockout: Lockout;
+  private readonly slots: CodeSlots;
+  private files: VaultFiles | null = null;
+  /** Closings still under way. Nothing opens until they end, so a slot never has two writers. */
+  private settling: Promise<unknown> = Promise.resolve();
+  private readonly held = new Set<() => Promise<void>>();
+
+  constructor(readonly device: Device) {
+    this.lockout = new Lockout(device);
+    this.slots = new CodeSlots(device);
+  }
+
+  /** At launch, and for Retry. */
+  async start() {
+    this.enter({ phase: 'starting' });
+    try {
+      await this.device.entitlement.isPremium();
+      this.enter({ phase: await this.inspect() });
+    } catch (error) {
+      this.enter({ phase: 'failed', failure: failureOf(error) });
+    }
+  }
+
+  /** False for a wrong code or during a wait. */
+  async unlock(code: string): Promise<boolean> {
+    const { visit } = this.state.getState();
+    try {
+      const key = await this.lockout.attempt(() => this.slots.open(code));
+      if (!key) return false;
+      this.admit(await this.load(key).finally(() => key.dataKey.fill(0)), visit);
+    } catch (error) {
+      if (!(error instanceof VaultLocked)) this.enter({ phase: 'failed', failure: failureOf(error) });
+    }
+    return true;
+  }
+
+  /** Before a vault is open this only forgets what was typed. First run is left alone: it has nothing to guard yet. */
+  lock() {
+    const state = this.state.getState();
+    if (state.phase === 'open') void state.vault.lock();
+    else if (state.phase !== 'starting' && state.phase !== 'first-run') this.leave(state);
+  }
+
+  /** Makes the real vault and opens it. `beforeOpening` may add a decoy. A damaged install is set aside first. */
+  async setUp(fresh: NewVault, beforeOpening?: (vault: OpenVault, access: OwnerAccess) => Promise<void>) {
+    const { phase, visit } = this.state.getState();
+    if (phase !== 'first-run' && phase !== 'failed') throw new Error('There is a vault here already.');
+    // The iOS keychain outlives an uninstall.
+    await this.slots.erase();
+    await this.lockout.clear();
+    await this.release();
+    await discardFiles(this.device, { keep: phase === 'failed' });
+    this.files = await openFiles(this.device);
+    const vault = await this.load(await installVault(this.device, this.files, fresh));
+    if (beforeOpening) {
+      const access = (await this.access(fresh.entropy)) as OwnerAccess;
+      try {
+        await beforeOpening(vault, access);
+      } catch (error) {
+        await vault.lock();
+        throw error;
+      } finally {
+        await access.close();
+      }
+    }
+    this.admit(vault, visit);
+  }
+
+  /** Whether there are wraps to try the words against. */
+  hasFiles = () => this.files !== null && this.files.blocks.count > 0;
+
+  /** Null if the words belong to no vault here. The access closes at the next lock, if not before. */
+  async access(entropy: Uint8Array): Promise<OwnerAccess | null> {
+    const { visit } = this.state.getState();
+    const access = await OwnerAccess.open(this.device, this.readyFiles(), entropy);
+    if (!access) return null;
+    this.held.add(() => access.close());
+    if (this.state.getState().visit === visit) return access;
+    await access.close();
+    throw new VaultLocked();
+  }
+
+  /** For a vault that keeps its words: its own code, counted like any other attempt, stands in for them. */
+  async accessByCode(vault: OpenVault, code: string): Promise<OwnerAccess | null> {
+    const entropy = await this.lockout.attempt(async () => {
+      const key = await this.slots.open(code);
+      key?.dataKey.fill(0);
+      return key?.slot === vault.slot ? vault.header.entropy : null;
+    });
+    if (vault.signal.aborted) throw new VaultLocked();
+    return entropy && this.access(entropy);
+  }
+
+  /** Throws `DamagedStore` if the real vault does not open. */
+  async verify(access: OwnerAccess) {
+    await (await this.load(access.real)).lock();
+  }
+
+  /** Opens the real vault with the words, in place of any other. */
+  async openReal(access: OwnerAccess) {
+    const { visit } = this.state.getState();
+    const vault = await this.load(access.real);
+    await this.lockout.clear();
+    this.admit(vault, visit);
+  }
+
+  /** Keeps the next unlock waiting until `work` has ended. */
+  waitFor(work: Promise<unknown>) {
+    this.settling = Promise.allSettled([this.settling, work]);
+  }
+
+  /** Locks and lets go of the files. */
+  async stop() {
+    this.lock();
+    await this.release();
+  }
+
+  private async inspect() {
+    await this.release();
+    if (!(await this.device.sql.exists(BLOCK_FILE.name))) return 'first-run';
+    this.files = await openFiles(this.device);
+    const hasSlots = await this.slots.exist();
+    if (!this.hasFiles()) {
+      // Setup erases the slots first and writes them last, so with slots an empty file has been emptied since.
+      if (hasSlots) throw new DamagedStore();
+      return 'first-run';
+    }
+    if (!hasSlots) return 'needs-words';
+    // A full disk must not keep the owner from reading.
+    await Promise.allSettled([this.files.blocks.touch(), this.files.photos.touch()]);
+    return 'locked';
+  }
+
+  private async load({ slot, dataKey }: VaultKey) {
+    const key = { slot, dataKey: new Uint8Array(dataKey) };
+    await this.settling;
+    return OpenVault.open(this.device, this.readyFiles(), key).finally(() => key.dataKey.fill(0));
+  }
+
+  private admit(vault: OpenVault, visit: number) {
+    const before = this.state.getState();
+    if (before.visit !== visit) {
+      this.waitFor(vault.lock());
+      throw new VaultLocked();
+    }
+    vault.signal.addEventListener('abort', () => {
+      this.waitFor(vault.lock());
+      const now = this.state.getState();
+      if (now.phase === 'open' && now.vault === vault) this.leave({ phase: 'locked' });
+    });
+    this.leave({ phase: 'open', vault });
+    if (before.phase === 'open') void before.vault.lock();
+    void vault.tidy();
+  }
+
+  private leave(next: GateState) {
+    for (const close of this.held) this.waitFor(close());
+    this.held.clear();
+    this.state.setState(({ visit }) => ({ ...next, visit: visit + 1 }), true);
+  }
+
+  private enter(next: GateState) {
+    this.state.setState(({ visit }) => ({ ...next, visit }), true);
+  }
+
+  private readyFiles() {
+    if (!this.files) throw new DamagedStore();
+    return this.files;
+  }
+
+  private async release() {
+    await this.settling;
+    const { files } = this;
+    this.files = null;
+    if (files) await closeFiles(files);
+  }
+}

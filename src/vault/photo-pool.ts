@@ -1,0 +1,81 @@
+import type { Catalog } from '@/ledger/catalog';
+import type { LedgerRecord, Photo } from '@/ledger/records';
+import { Refusal } from '@/ledger/refusal';
+import { type Cipher, SEAL_OVERHEAD } from '@/platform/device.types';
+
+import type { CellFile } from './cell-file';
+import { DamagedStore } from './errors';
+import { PHOTO_FILE, PHOTO_GROWTH, purpose, type Slot } from './format';
+
+const PAYLOAD = PHOTO_FILE.cellBytes - SEAL_OVERHEAD;
+const LENGTH_BYTES = 4;
+export const PHOTO_BYTE_LIMIT = PAYLOAD - LENGTH_BYTES;
+
+/** A record on its way in. A live photo record brings its picture. */
+export type Arrival = { record: LedgerRecord; image?: Uint8Array };
+export type PlacedImage = { photo: Photo; image: Uint8Array };
+
+const cellOf = (photo: Photo) => Number(photo.cipherFile.split('#')[1]);
+
+/** Gives each arriving photo a cell that no live photo holds. */
+export function placePhotos(catalog: Catalog, arrivals: readonly Arrival[]) {
+  const placed: PlacedImage[] = [];
+  let taken: Set<number> | undefined;
+  let cell = 0;
+  const records = arrivals.map(({ record, image }) => {
+    if (record.record !== 'photo' || record.deleted) return record;
+    if (!image || image.length > PHOTO_BYTE_LIMIT) throw new Refusal('This picture is too large to keep.');
+    taken ??= new Set([...catalog.photos.values()].map(cellOf));
+    while (taken.has(cell)) cell++;
+    const photo = { ...record, cipherFile: `${PHOTO_FILE.name}#${cell++}` };
+    placed.push({ photo, image });
+    return photo;
+  });
+  return { records, placed };
+}
+
+/** One vault's half of the photo file. */
+export class PhotoPool {
+  constructor(
+    private readonly file: CellFile,
+    private readonly slot: Slot,
+    private readonly cipher: Cipher,
+  ) {}
+
+  async put(images: readonly PlacedImage[]) {
+    for (let at = 0; at < images.length; at += this.file.batch) {
+      await this.file.write(async (writer) => {
+        for (const { photo, image } of images.slice(at, at + this.file.batch)) {
+          while (cellOf(photo) >= this.file.count) await writer.grow(PHOTO_GROWTH);
+          const plain = new Uint8Array(PAYLOAD);
+          new DataView(plain.buffer).setUint32(0, image.length);
+          plain.set(image, LENGTH_BYTES);
+          await writer.put(this.slot, cellOf(photo), await this.cipher.seal(plain, this.purposeOf(photo)));
+        }
+      });
+    }
+  }
+
+  async get(photo: Photo): Promise<Uint8Array> {
+    const [sealed] = await this.file.read(this.slot, cellOf(photo), 1);
+    const plain = await this.cipher.open(sealed as Uint8Array, this.purposeOf(photo));
+    if (!plain) throw new DamagedStore();
+    const length = new DataView(plain.buffer, plain.byteOffset).getUint32(0);
+    return plain.subarray(LENGTH_BYTES, LENGTH_BYTES + length);
+  }
+
+  async erase(photos: readonly Photo[]) {
+    if (photos.length === 0) return;
+    await this.file.write(async (writer) => {
+      for (const photo of photos) await writer.randomise(this.slot, cellOf(photo), 1);
+    });
+  }
+
+  /** Every Premium install grows once, photos or not, so the file's size is no sign of receipts. */
+  async growForPremium() {
+    const small = () => this.file.count === PHOTO_FILE.initialCells;
+    if (small()) await this.file.write(async (writer) => (small() ? writer.grow(PHOTO_GROWTH) : undefined));
+  }
+
+  private purposeOf = (photo: Photo) => purpose('photo', this.slot, photo.id);
+}

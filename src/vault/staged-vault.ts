@@ -1,0 +1,70 @@
+import { Books } from '@/database/books';
+import { starterRecords } from '@/ledger/starter-records';
+import { type Device, KEY_BYTES } from '@/platform/device.types';
+
+import { keepNewer } from './arrivals';
+import type { CellWriter } from './cell-file';
+import type { Slot } from './format';
+import { keyringOf } from './keys';
+import type { Header } from './manifest';
+import { type Arrival, PhotoPool, type PlacedImage, placePhotos } from './photo-pool';
+import { type Preferences, preferencesSchema } from './preferences';
+import { SealedSlot } from './sealed-slot';
+import { newId, stamp } from './stamping';
+import type { VaultFiles } from './vault-files';
+
+/** A vault put together in memory, so that a restore can verify everything before it writes anything. Close it after use. */
+export class StagedVault {
+  preferences: Preferences = preferencesSchema.parse({});
+  private readonly images = new Map<string, PlacedImage>();
+
+  private constructor(
+    private readonly device: Device,
+    readonly books: Books,
+    readonly dataKey: Uint8Array,
+  ) {}
+
+  /** With no records. A restored vault passes its own key. */
+  static async empty(device: Device, dataKey = device.crypto.random(KEY_BYTES)) {
+    return new StagedVault(device, await Books.open(device.sql), new Uint8Array(dataKey));
+  }
+
+  static async withStarters(device: Device, baseCurrency: string) {
+    const staged = await StagedVault.empty(device);
+    // A random moment long ago: the true one would date a decoy, and tie two vaults together on the sync server.
+    const longAgo = new DataView(device.crypto.random(4).buffer).getUint32(0);
+    const drafts = starterRecords(baseCurrency, () => newId(device.crypto));
+    await staged.add(await stamp(staged.books, drafts, longAgo), { local: true });
+    return staged;
+  }
+
+  /** Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
+  async add(arrivals: readonly Arrival[], { local }: { local: boolean }) {
+    const { newer } = await keepNewer(this.books, arrivals);
+    const { records, placed } = placePhotos(this.books.catalog, newer);
+    await this.books.apply(this.books.number(records, local));
+    for (const { id } of records) this.images.delete(id);
+    for (const image of placed) this.images.set(image.photo.id, image);
+  }
+
+  /** The photos first; then the blocks and `also` in one transaction, which is what makes the vault exist. */
+  async install(files: VaultFiles, slot: Slot, header: Header, also: (writer: CellWriter) => Promise<void>) {
+    const keys = await keyringOf(this.device.crypto, this.dataKey);
+    try {
+      await files.photos.touch();
+      await new PhotoPool(files.photos, slot, keys.photos).put([...this.images.values()]);
+      await this.books.vacuum();
+      const image = await this.books.serialize();
+      await new SealedSlot(this.device.crypto, files.blocks, slot, keys.blocks)
+        .create({ header, preferences: this.preferences }, image, also)
+        .finally(() => image.fill(0));
+    } finally {
+      keys.destroy();
+    }
+  }
+
+  close() {
+    this.dataKey.fill(0);
+    return this.books.close();
+  }
+}
