@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildSync } from 'esbuild';
-
 import { copyOcrAssets } from '../ocr-assets.mjs';
-import { expo, root } from './shell.mjs';
+import './build-server.mjs';
+import { applyPatches, expo, root } from './shell.mjs';
 
 process.chdir(root);
 
