@@ -21,7 +21,11 @@ export type InstallSeed = VaultSeed & { decoy?: VaultSeed; keepWords?: boolean; 
 
 async function stage(device: Device, { ledger, preferences }: VaultSeed) {
   const staged = await (ledger ? StagedVault.empty(device) : StagedVault.withStarters(device, 'USD'));
-  if (ledger) await staged.add(recordsOf(ledger).map((record) => ({ record })), { local: true });
+  if (ledger)
+    await staged.add(
+      recordsOf(ledger).map((record) => ({ record })),
+      { local: true },
+    );
   staged.preferences = { ...staged.preferences, ...preferences };
   return staged;
 }
@@ -58,7 +62,10 @@ export async function withLedgerVault<T>(
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'alcove-'));
   try {
-    const device = nodeDevice(folder, { now: () => noonOf(ledger.today), uptime: async () => performance.now() });
+    const device = nodeDevice(folder, {
+      now: () => noonOf(ledger.today),
+      uptime: async () => performance.now(),
+    });
     await device.entitlement.simulate({ owned: true });
     const { gate, entropy } = await install(device, { ledger });
     gate.lock();

@@ -21,14 +21,21 @@ export const noonOf = (day: Day) => new Date(`${day}T12:00`).getTime();
 export function recordsOf(ledger: LedgerFile): LedgerRecord[] {
   const updatedAt = noonOf(ledger.today);
   const make = (record: string, rows: Row[] = [], absent: object = {}) =>
-    rows.map((row, at) => recordSchema.parse({ record, updatedAt, deleted: false, createdAt: at, ...absent, ...row }));
+    rows.map((row, at) =>
+      recordSchema.parse({ record, updatedAt, deleted: false, createdAt: at, ...absent, ...row }),
+    );
   const rates = Object.entries(ledger.rates ?? {}).flatMap(([currency, months]) =>
     Object.entries(months).map(([month, rate]) => ({ id: randomUUID(), currency, month, rate })),
   );
   return [
     ...make('profile', [{ id: randomUUID(), baseCurrency: ledger.baseCurrency }]),
     ...make('rate', rates, { base: ledger.baseCurrency }),
-    ...make('wallet', ledger.wallets, { type: 'cash', unitNote: null, locationPhotoId: null, archived: false }),
+    ...make('wallet', ledger.wallets, {
+      type: 'cash',
+      unitNote: null,
+      locationPhotoId: null,
+      archived: false,
+    }),
     ...make('category', ledger.categories),
     ...make('person', ledger.people),
     ...make('debt', ledger.debts, { dueDate: null, note: null }),

@@ -23,7 +23,10 @@ function folderStore(folder: string): KeyValueStore {
 const SYSTEM_CLOCK: Clock = { now: () => Date.now(), uptime: async () => performance.now() };
 
 /** A device in a folder: the vault's files, with `keychain/` and `storage/` beside them. */
-export function nodeDevice(folder: string, clock = SYSTEM_CLOCK): Device & { entitlement: LocalEntitlements } {
+export function nodeDevice(
+  folder: string,
+  clock = SYSTEM_CLOCK,
+): Device & { entitlement: LocalEntitlements } {
   const storage = folderStore(join(folder, 'storage'));
   return {
     crypto: nodeStyleCryptography(nodeCrypto),

@@ -120,6 +120,8 @@ export class Books {
   }
 
   private rebuildCatalog() {
-    this.catalog = catalogOf([...this.index.changes.values()].flatMap(({ record }) => (record.deleted ? [] : [record])));
+    this.catalog = catalogOf(
+      [...this.index.changes.values()].flatMap(({ record }) => (record.deleted ? [] : [record])),
+    );
   }
 }

@@ -18,7 +18,8 @@ async function transactionChanges(books: Books, condition: SQL) {
   return rows.map((row) => changeFrom(row, books.index));
 }
 
-const since = ({ after, localOnly }: ChangeFilter) => sql`seq > ${after * 2} AND local >= ${Number(localOnly)}`;
+const since = ({ after, localOnly }: ChangeFilter) =>
+  sql`seq > ${after * 2} AND local >= ${Number(localOnly)}`;
 
 const entitiesSince = (books: Books, { after, localOnly }: ChangeFilter) =>
   [...books.index.changes.values()].filter(({ number, local }) => number > after && (local || !localOnly));
@@ -26,7 +27,9 @@ const entitiesSince = (books: Books, { after, localOnly }: ChangeFilter) =>
 /** Each record's latest change, tombstones too, oldest first. Pass the last `number` as `after` for the next page. */
 export async function listChanges(books: Books, filter: ChangeFilter, limit: number): Promise<Change[]> {
   const transactions = await transactionChanges(books, sql`${since(filter)} ORDER BY seq LIMIT ${limit}`);
-  return [...entitiesSince(books, filter), ...transactions].sort((a, b) => a.number - b.number).slice(0, limit);
+  return [...entitiesSince(books, filter), ...transactions]
+    .sort((a, b) => a.number - b.number)
+    .slice(0, limit);
 }
 
 export async function countChanges(books: Books, filter: ChangeFilter): Promise<number> {
@@ -51,7 +54,10 @@ export async function findChanges(books: Books, ids: readonly string[]): Promise
  * In a tie the arriving record does, since the server has already chosen between the two.
  */
 export async function weighArrivals(books: Books, arrivals: readonly LedgerRecord[]) {
-  const held = await findChanges(books, arrivals.map(({ id }) => id));
+  const held = await findChanges(
+    books,
+    arrivals.map(({ id }) => id),
+  );
   const winners = new Map<string, LedgerRecord>();
   const outranking: Change[] = [];
   for (const record of arrivals) {
@@ -62,7 +68,11 @@ export async function weighArrivals(books: Books, arrivals: readonly LedgerRecor
       if (!shallow(portable(record), portable(rival))) winners.set(record.id, record);
     } else if (change) outranking.push(change);
   }
-  return { winners: [...winners.values()], outranking, added: [...winners.keys()].filter((id) => !held.has(id)).length };
+  return {
+    winners: [...winners.values()],
+    outranking,
+    added: [...winners.keys()].filter((id) => !held.has(id)).length,
+  };
 }
 
 /** The record without what is true on this device only. */

@@ -53,5 +53,7 @@ export async function migrate(connection: SqlConnection) {
   const version = (await connection.rows<[number]>('PRAGMA user_version'))[0]?.[0] ?? 0;
   if (version > MIGRATIONS.length) throw new NewerFormat();
   if (version === MIGRATIONS.length) return;
-  await connection.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+  await connection.exec(
+    `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
+  );
 }

@@ -20,7 +20,10 @@ export type PostingFilter = {
 };
 
 /** The free window is applied here and nowhere else. The result may be empty: `from` after `to`. */
-export function visibleRange({ visibleFrom }: Reader, range: DayRange = { from: FIRST_DAY, to: LAST_DAY }): DayRange {
+export function visibleRange(
+  { visibleFrom }: Reader,
+  range: DayRange = { from: FIRST_DAY, to: LAST_DAY },
+): DayRange {
   return visibleFrom && visibleFrom > range.from ? { from: visibleFrom, to: range.to } : range;
 }
 
@@ -32,7 +35,8 @@ export function matching({ books, catalog }: Reader, filter: PostingFilter, keyC
   const refs = (ids: Iterable<string | null>) =>
     [...ids].flatMap((id) => (id === null ? [] : books.index.refOf(id))).join();
   const among = (column: string, ids: PostingFilter['walletIds'], live: ReadonlyMap<string, unknown>) =>
-    ids && `(${column} IN (${refs(ids)})${ids.includes(null) ? ` OR ${column} NOT IN (${refs(live.keys())})` : ''})`;
+    ids &&
+    `(${column} IN (${refs(ids)})${ids.includes(null) ? ` OR ${column} NOT IN (${refs(live.keys())})` : ''})`;
   const conditions = [
     among('wallet', filter.walletIds, catalog.wallets),
     among(keyColumn ?? 'category', filter.categoryIds, catalog.categories),

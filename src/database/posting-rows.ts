@@ -32,20 +32,34 @@ export type PostingRow = [
 ];
 
 const NAMES =
-  'seq id updated_at local flow date wallet l0 l1 l2 l3 category person debt photo other_wallet other_amount note'.split(' ');
+  'seq id updated_at local flow date wallet l0 l1 l2 l3 category person debt photo other_wallet other_amount note'.split(
+    ' ',
+  );
 
-export const POSTING_COLUMNS = sql.raw(NAMES.map((name) => (name === 'id' ? 'lower(hex(id))' : name)).join(', '));
+export const POSTING_COLUMNS = sql.raw(
+  NAMES.map((name) => (name === 'id' ? 'lower(hex(id))' : name)).join(', '),
+);
 
 /** Rows travel as one JSON parameter: a statement a row would cross to the native side 100,000 times. */
 export const INSERT_POSTINGS = `INSERT INTO postings (${NAMES.join(', ')})
   SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> ${at}, '-')` : `value ->> ${at}`)).join(', ')}
   FROM json_each(?)`;
 
-export function rowsFor({ number, local, record }: Change, refOf: (id: string | null) => number): unknown[][] {
+export function rowsFor(
+  { number, local, record }: Change,
+  refOf: (id: string | null) => number,
+): unknown[][] {
   const stamp = [record.id, record.updatedAt, Number(local)];
   if (record.deleted || record.record !== 'transaction') return [[number * 2, ...stamp]];
   const { walletId, toWalletId, amount, toAmount } = record;
-  const row = (side: number, flow: Flow, wallet: string, signed: Money, other: string | null, otherAmount: string | null) => [
+  const row = (
+    side: number,
+    flow: Flow,
+    wallet: string,
+    signed: Money,
+    other: string | null,
+    otherAmount: string | null,
+  ) => [
     number * 2 + side,
     ...stamp,
     FLOWS.indexOf(flow),
@@ -70,7 +84,26 @@ const dashed = (hex: string) =>
   `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
 
 export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
-  const [seq, id, updatedAt, , flowAt, date, wallet, l0, l1, l2, l3, category, person, debt, photo, other, otherAmount, note] = row;
+  const [
+    seq,
+    id,
+    updatedAt,
+    ,
+    flowAt,
+    date,
+    wallet,
+    l0,
+    l1,
+    l2,
+    l3,
+    category,
+    person,
+    debt,
+    photo,
+    other,
+    otherAmount,
+    note,
+  ] = row;
   const flow = FLOWS[flowAt as number] as Flow;
   const amount = fromLimbs(l0, l1, l2, l3);
   const here = toDecimal(magnitude(amount));

@@ -12,7 +12,10 @@ import { postings } from './schema';
 
 export type PostingCursor = { date: Day; seq: number };
 
-export const cursorAfter = ({ seq, transaction }: Posting): PostingCursor => ({ date: transaction.date, seq });
+export const cursorAfter = ({ seq, transaction }: Posting): PostingCursor => ({
+  date: transaction.date,
+  seq,
+});
 
 /** Newest first, within the free window. A transfer comes once for each of its wallets that the filter admits. */
 export async function listPostings(

@@ -10,7 +10,9 @@ import { eras, rollups } from './schema';
 /** Refiles the rollups of each wallet whose rates now change in other months than before. */
 export async function realignEras(db: SqliteRemoteDatabase, catalog: Catalog, index: EntityIndex) {
   const stored = new Map(
-    await db.values<[number, string]>(sql`SELECT wallet, group_concat(month ORDER BY month) FROM ${eras} GROUP BY wallet`),
+    await db.values<[number, string]>(
+      sql`SELECT wallet, group_concat(month ORDER BY month) FROM ${eras} GROUP BY wallet`,
+    ),
   );
   for (const { id, currency } of catalog.wallets.values()) {
     const wallet = index.refOf(id);

@@ -1,6 +1,16 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { type Day, type DayRange, FIRST_DAY, LAST_DAY, type Month, monthEnd, monthOf, monthStart, shiftDay } from '@/ledger/calendar';
+import {
+  type Day,
+  type DayRange,
+  FIRST_DAY,
+  LAST_DAY,
+  type Month,
+  monthEnd,
+  monthOf,
+  monthStart,
+  shiftDay,
+} from '@/ledger/calendar';
 import { EARNED_AND_SPENT, type Flow, FLOWS } from '@/ledger/flows';
 import { type Money, toMoney } from '@/ledger/money';
 
@@ -47,7 +57,13 @@ function split({ from, to }: DayRange): { whole: DayRange; ends: DayRange[] } {
     to: to === monthEnd(to) ? to : shiftDay(monthStart(to), -1),
   };
   if (whole.from > whole.to) return { whole, ends: [{ from, to }] };
-  return { whole, ends: [{ from, to: shiftDay(whole.from, -1) }, { from: shiftDay(whole.to, 1), to }] };
+  return {
+    whole,
+    ends: [
+      { from, to: shiftDay(whole.from, -1) },
+      { from: shiftDay(whole.to, 1), to },
+    ],
+  };
 }
 
 /** Sums what `listPostings` would list, within the free window. Whole months come from the rollups. */
@@ -61,7 +77,9 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
   const queries: SQL[] = (axis === null ? [range] : ends)
     .filter(({ from, to }) => from <= to)
     .map(
-      (part) => sql`SELECT wallet, ${sql.raw(`${by === 'net' ? 0 : 'flow'}, ${keyed ? by : 0}, date / ${per === 'day' ? 1 : 100}`)},
+      (
+        part,
+      ) => sql`SELECT wallet, ${sql.raw(`${by === 'net' ? 0 : 'flow'}, ${keyed ? by : 0}, date / ${per === 'day' ? 1 : 100}`)},
                       count(*), ${LIMB_SUMS}
                     FROM ${postings} WHERE ${dateWithin(part)} AND ${matching(reader, filter)} GROUP BY 1, 2, 3, 4`,
     );
@@ -93,9 +111,15 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
 
 /** Each live wallet's balance at the end of a day, or with everything entered. Balances ignore the free window. */
 export async function walletBalances(reader: Reader, through: Day = LAST_DAY): Promise<Map<string, Money>> {
-  const balances = new Map([...reader.catalog.wallets.values()].map(({ id, openingBalance }) => [id, toMoney(openingBalance)]));
+  const balances = new Map(
+    [...reader.catalog.wallets.values()].map(({ id, openingBalance }) => [id, toMoney(openingBalance)]),
+  );
   const range = { from: FIRST_DAY, to: through };
-  for (const { walletId, amount } of await sumPostings(wholeHistory(reader), { range }, { by: 'net', per: 'rate' })) {
+  for (const { walletId, amount } of await sumPostings(
+    wholeHistory(reader),
+    { range },
+    { by: 'net', per: 'rate' },
+  )) {
     const balance = balances.get(walletId);
     if (balance !== undefined) balances.set(walletId, balance + amount);
   }

@@ -17,7 +17,11 @@ export type Flow = (typeof FLOWS)[number];
 export const EARNED_AND_SPENT: Flow[] = ['income', 'expense'];
 
 /** The flow on the transaction's own wallet. A transfer is `transfersIn` on the wallet that receives it. */
-export function flowOf({ direction, debtId, adjustment }: Pick<Transaction, 'direction' | 'debtId' | 'adjustment'>): Flow {
+export function flowOf({
+  direction,
+  debtId,
+  adjustment,
+}: Pick<Transaction, 'direction' | 'debtId' | 'adjustment'>): Flow {
   if (direction === 'transfer') return 'transfersOut';
   const arrives = direction === 'in';
   if (debtId) return arrives ? 'debtIn' : 'debtOut';

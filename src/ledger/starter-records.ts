@@ -1,7 +1,17 @@
 import type { Category, Draft } from './records';
 
 export const STARTER_CATEGORIES = {
-  expense: ['Groceries', 'Eating out', 'Transport', 'Bills', 'Rent', 'Health', 'Shopping', 'Leisure', 'Gifts'],
+  expense: [
+    'Groceries',
+    'Eating out',
+    'Transport',
+    'Bills',
+    'Rent',
+    'Health',
+    'Shopping',
+    'Leisure',
+    'Gifts',
+  ],
   income: ['Wages', 'Side work', 'Gifts received', 'Refunds'],
 } as const satisfies Record<Category['kind'], readonly string[]>;
 

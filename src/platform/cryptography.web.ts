@@ -54,13 +54,18 @@ export const cryptography: Cryptography = {
     return {
       async seal(plain, purpose) {
         const nonce = random(NONCE_BYTES);
-        return concatBytes(nonce, new Uint8Array(await crypto.subtle.encrypt(gcm(nonce, purpose), key(), view(plain))));
+        return concatBytes(
+          nonce,
+          new Uint8Array(await crypto.subtle.encrypt(gcm(nonce, purpose), key(), view(plain))),
+        );
       },
       open: async (sealed, purpose) =>
-        crypto.subtle.decrypt(gcm(sealed.subarray(0, NONCE_BYTES), purpose), key(), view(sealed.subarray(NONCE_BYTES))).then(
-          (plain) => new Uint8Array(plain),
-          () => null,
-        ),
+        crypto.subtle
+          .decrypt(gcm(sealed.subarray(0, NONCE_BYTES), purpose), key(), view(sealed.subarray(NONCE_BYTES)))
+          .then(
+            (plain) => new Uint8Array(plain),
+            () => null,
+          ),
       destroy() {
         held = null;
       },

@@ -2,14 +2,22 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock, KeyValueStore } from './device.types';
-import { type Entitlement, type EntitlementService, type PurchaseResult, StoreUnreachable } from './entitlement';
+import {
+  type Entitlement,
+  type EntitlementService,
+  type PurchaseResult,
+  StoreUnreachable,
+} from './entitlement';
 
 const STORAGE_KEY = 'entitlement';
 const PRICE = '$2.99 a month';
 
 const savedSchema = z.object({
   known: z.object({ premium: z.boolean(), checkedAt: z.number() }),
-  simulation: z.object({ owned: z.boolean(), answer: z.enum(['success', 'cancelled', 'failed', 'unreachable']) }),
+  simulation: z.object({
+    owned: z.boolean(),
+    answer: z.enum(['success', 'cancelled', 'failed', 'unreachable']),
+  }),
 });
 
 export type StoreSimulation = z.infer<typeof savedSchema>['simulation'];

@@ -24,7 +24,9 @@ const connectionTo = (database: SQLiteDatabase): SqlConnection => ({
 export const sqlite: SqlEngine = {
   openMemory: async (image) =>
     connectionTo(
-      await (image ? deserializeDatabaseAsync(image, OWN_CONNECTION) : openDatabaseAsync(':memory:', OWN_CONNECTION)),
+      await (image
+        ? deserializeDatabaseAsync(image, OWN_CONNECTION)
+        : openDatabaseAsync(':memory:', OWN_CONNECTION)),
     ),
   openFile: async (name) => connectionTo(await openDatabaseAsync(name, OWN_CONNECTION)),
   exists: databaseExists,

@@ -9,7 +9,10 @@ export const RECORD_LIMIT = 500_000;
 
 /** The arrivals that are newer than what the books hold, and the held changes that outrank the others. */
 export async function keepNewer(books: Books, arrivals: readonly Arrival[]) {
-  const { winners, outranking, added } = await weighArrivals(books, arrivals.map(({ record }) => record));
+  const { winners, outranking, added } = await weighArrivals(
+    books,
+    arrivals.map(({ record }) => record),
+  );
   await assertRoomFor(books, added);
   const won = new Set(winners);
   return { newer: arrivals.filter(({ record }) => won.has(record)), outranking };

@@ -69,7 +69,9 @@ export class CellFile {
 
   readExtra(name: string): Promise<Uint8Array> {
     return this.exclusive(async () => {
-      const [row] = await this.connection.rows<[Uint8Array]>('SELECT data FROM extras WHERE name = ?', [name]);
+      const [row] = await this.connection.rows<[Uint8Array]>('SELECT data FROM extras WHERE name = ?', [
+        name,
+      ]);
       if (!row) throw new DamagedStore();
       return row[0];
     });
@@ -131,10 +133,10 @@ export class CellFile {
       this.count += count;
     },
     putExtra: async (name, bytes) => {
-      await this.connection.rows('INSERT INTO extras VALUES (?, ?) ON CONFLICT DO UPDATE SET data = excluded.data', [
-        name,
-        bytes,
-      ]);
+      await this.connection.rows(
+        'INSERT INTO extras VALUES (?, ?) ON CONFLICT DO UPDATE SET data = excluded.data',
+        [name, bytes],
+      );
     },
   };
 

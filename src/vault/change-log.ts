@@ -5,7 +5,8 @@ import type { SqlEngine } from '@/platform/device.types';
 import type { SealedSlot } from './sealed-slot';
 
 /** One line of JSON a save. */
-export const logEntryFor = (changes: readonly Change[]) => new TextEncoder().encode(`${JSON.stringify(changes)}\n`);
+export const logEntryFor = (changes: readonly Change[]) =>
+  new TextEncoder().encode(`${JSON.stringify(changes)}\n`);
 
 /** The books as they stood at the last save: the image, with the log played over it. */
 export async function loadBooks(engine: SqlEngine, slot: SealedSlot): Promise<Books> {
@@ -14,7 +15,8 @@ export async function loadBooks(engine: SqlEngine, slot: SealedSlot): Promise<Bo
   try {
     const lines = new TextDecoder().decode(log).split('\n').slice(0, -1);
     const changes = lines.flatMap((line) => JSON.parse(line) as Change[]);
-    if (changes.length > 0) await books.apply([...new Map(changes.map((change) => [change.record.id, change])).values()]);
+    if (changes.length > 0)
+      await books.apply([...new Map(changes.map((change) => [change.record.id, change])).values()]);
     return books;
   } catch (error) {
     await books.close();

@@ -14,7 +14,14 @@ const SALT_BYTES = 16;
 const slotSchema = z.object({
   id: z.enum(['A', 'B']),
   salt: z.base64(),
-  kdfParams: z.object({ n: z.int().min(2).max(2 ** 20), r: z.int().min(1).max(16), p: z.int().min(1).max(16) }),
+  kdfParams: z.object({
+    n: z
+      .int()
+      .min(2)
+      .max(2 ** 20),
+    r: z.int().min(1).max(16),
+    p: z.int().min(1).max(16),
+  }),
   wrappedKey: z.base64(),
   /** The code, sealed under the vault's own key, so that a new code can be compared with the other vault's. */
   codeCopy: z.base64(),
@@ -51,7 +58,9 @@ export class CodeSlots {
       SLOTS.map(async (slot) => {
         const key = await this.stretch(code, slots[slot]);
         const sealed = base64.decode(slots[slot].wrappedKey);
-        const dataKey = await withCipher(this.device.crypto, key, (cipher) => cipher.open(sealed, purpose('slot', slot)));
+        const dataKey = await withCipher(this.device.crypto, key, (cipher) =>
+          cipher.open(sealed, purpose('slot', slot)),
+        );
         key.fill(0);
         return dataKey && { slot, dataKey };
       }),
@@ -78,7 +87,11 @@ export class CodeSlots {
     const cipher = await subkeyCipher(crypto, dataKey, 'code-copy');
     const codeCopy = await cipher.seal(utf8.encode(code), purpose('code-copy', slot));
     cipher.destroy();
-    await this.put(slot, { ...fresh, wrappedKey: base64.encode(wrappedKey), codeCopy: base64.encode(codeCopy) });
+    await this.put(slot, {
+      ...fresh,
+      wrappedKey: base64.encode(wrappedKey),
+      codeCopy: base64.encode(codeCopy),
+    });
   }
 
   clear = (slot: Slot) => this.put(slot, this.unused(slot));

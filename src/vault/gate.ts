@@ -4,8 +4,8 @@ import { NewerFormat } from '@/database/migrations';
 import { type Device, StorageInUse } from '@/platform/device.types';
 
 import { CodeSlots } from './code-slots';
-import { DamagedStore, VaultLocked } from './errors';
-import { BLOCK_FILE } from './format';
+import { DamagedStore, ManifestClosed, VaultLocked } from './errors';
+import { BLOCK_FILE, otherSlot } from './format';
 import { installVault, type NewVault } from './install';
 import { Lockout } from './lockout';
 import { OpenVault } from './open-vault';
@@ -133,9 +133,19 @@ export class Gate {
     this.admit(vault, visit);
   }
 
-  /** Keeps the next unlock waiting until `work` has ended. */
-  waitFor(work: Promise<unknown>) {
-    this.settling = Promise.allSettled([this.settling, work]);
+  /** Lends the vault that this one's header has the key to. Null if that key is only random bytes. */
+  withOtherVault<T>(vault: OpenVault, job: (other: OpenVault) => Promise<T>): Promise<T | null> {
+    const work = this.settling.then(async () => {
+      if (vault.signal.aborted) throw new VaultLocked();
+      const key = { slot: otherSlot(vault.slot), dataKey: vault.header.otherKey };
+      const other = await OpenVault.open(this.device, vault.files, key).catch((error: unknown) => {
+        if (error instanceof ManifestClosed) return null;
+        throw error;
+      });
+      return other && job(other).finally(other.lock);
+    });
+    this.waitFor(work);
+    return work;
   }
 
   /** Locks and lets go of the files. */
@@ -190,6 +200,10 @@ export class Gate {
 
   private enter(next: GateState) {
     this.state.setState(({ visit }) => ({ ...next, visit }), true);
+  }
+
+  private waitFor(work: Promise<unknown>) {
+    this.settling = Promise.allSettled([this.settling, work]).then(() => {});
   }
 
   private readyFiles() {

@@ -16,7 +16,11 @@ export type NewVault = {
 };
 
 /** Fills new files with the real vault, in a slot chosen by chance. The files come first and the code last. */
-export async function installVault(device: Device, files: VaultFiles, { entropy, code, keepWords, staged }: NewVault) {
+export async function installVault(
+  device: Device,
+  files: VaultFiles,
+  { entropy, code, keepWords, staged }: NewVault,
+) {
   const { crypto } = device;
   const key: VaultKey = { slot: ((crypto.random(1)[0] as number) % 2) as Slot, dataKey: staged.dataKey };
   const master = await masterKeyOf(crypto, entropy);

@@ -19,7 +19,11 @@ export type Keyring = {
 };
 
 /** Runs one job with a key, then forgets the cipher's copy of it. */
-export async function withCipher<T>(crypto: Cryptography, key: Uint8Array, job: (cipher: Cipher) => Promise<T>) {
+export async function withCipher<T>(
+  crypto: Cryptography,
+  key: Uint8Array,
+  job: (cipher: Cipher) => Promise<T>,
+) {
   const cipher = await crypto.cipher(key);
   try {
     return await job(cipher);
@@ -63,7 +67,11 @@ export const masterKeyOf = (crypto: Cryptography, entropy: Uint8Array) =>
 /** What the words alone must be able to find again: a backup, and the mailbox that names a synced vault. */
 export type TravelKeys = { backupKey: Uint8Array; mailboxToken: Uint8Array };
 
-export const travelKeysOf = async (crypto: Cryptography, master: Uint8Array, role: Role): Promise<TravelKeys> => ({
+export const travelKeysOf = async (
+  crypto: Cryptography,
+  master: Uint8Array,
+  role: Role,
+): Promise<TravelKeys> => ({
   backupKey: await crypto.hkdf(master, purpose('backup', role)),
   mailboxToken: await crypto.hkdf(master, purpose('mailbox', role)),
 });

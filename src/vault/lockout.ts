@@ -10,7 +10,12 @@ const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 const FORGIVE_EVERY_MS = 15 * 60_000;
 
-const tallySchema = z.object({ count: z.int(), wait: z.number(), towardsForgiveness: z.number(), uptime: z.number() });
+const tallySchema = z.object({
+  count: z.int(),
+  wait: z.number(),
+  towardsForgiveness: z.number(),
+  uptime: z.number(),
+});
 
 type Tally = z.infer<typeof tallySchema>;
 

@@ -40,7 +40,12 @@ export function encodeManifest({ header, ...contents }: Manifest, length: number
 export function decodeManifest(bytes: Uint8Array): Manifest {
   const field = (at: number) => bytes.slice(1 + at * KEY_BYTES, 1 + (at + 1) * KEY_BYTES);
   return {
-    header: { entropy: bytes[0] ? field(0) : null, otherKey: field(1), backupKey: field(2), mailboxToken: field(3) },
+    header: {
+      entropy: bytes[0] ? field(0) : null,
+      otherKey: field(1),
+      backupKey: field(2),
+      mailboxToken: field(3),
+    },
     ...contentsSchema.parse(JSON.parse(new TextDecoder().decode(bytes.subarray(HEADER_BYTES)))),
   };
 }

@@ -105,7 +105,9 @@ export class OpenVault {
    */
   async write(plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>, { scrub = false } = {}) {
     await this.disk(async () => {
-      const arrivals = await this.read(async (reader) => stamp(reader.books, await plan(reader), this.device.clock.now()));
+      const arrivals = await this.read(async (reader) =>
+        stamp(reader.books, await plan(reader), this.device.clock.now()),
+      );
       await this.commit(arrivals, { local: true, scrub });
     });
     void this.tidy();
@@ -144,7 +146,8 @@ export class OpenVault {
     this.disk(async () => {
       this.assertOpen();
       if (this.isPremium()) await this.pool.growForPremium();
-      if (this.sealed.manifest.logLength > LOG_LIMIT_BYTES) await this.saveImage(await this.read(({ books }) => books.serialize()));
+      if (this.sealed.manifest.logLength > LOG_LIMIT_BYTES)
+        await this.saveImage(await this.read(({ books }) => books.serialize()));
     }).catch(() => {});
 
   /** Takes effect at once. The keys are zeroed as soon as a save under way has finished with them. */
@@ -175,7 +178,8 @@ export class OpenVault {
     await this.read(async ({ books }) => {
       const changes = books.number(records, local);
       const entry = scrub ? null : logEntryFor(changes);
-      if (entry && this.sealed.hasRoomFor(entry.length)) await books.apply(changes, () => this.sealed.append(entry));
+      if (entry && this.sealed.hasRoomFor(entry.length))
+        await books.apply(changes, () => this.sealed.append(entry));
       else await this.applyAndRewrite(changes);
     });
     this.announce();

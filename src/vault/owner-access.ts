@@ -62,7 +62,9 @@ export class OwnerAccess {
         ...(await travelKeysOf(crypto, this.master, 'decoy')),
       };
       await vault.setHeader({ otherKey: new Uint8Array(key.dataKey) });
-      await staged.install(this.files, key.slot, header, (writer) => putWrap(crypto, writer, this.master, 'decoy', key));
+      await staged.install(this.files, key.slot, header, (writer) =>
+        putWrap(crypto, writer, this.master, 'decoy', key),
+      );
       this.decoy = key;
       await this.slots.set(key, code);
     });
@@ -88,7 +90,8 @@ export class OwnerAccess {
   close() {
     this.closed = true;
     return this.working.then(() => {
-      for (const secret of [this.entropy, this.master, this.real.dataKey, this.decoy?.dataKey]) secret?.fill(0);
+      for (const secret of [this.entropy, this.master, this.real.dataKey, this.decoy?.dataKey])
+        secret?.fill(0);
     });
   }
 

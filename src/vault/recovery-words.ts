@@ -12,12 +12,16 @@ export function splitWords(typed: string): string[] {
   const text = typed.normalize('NFKC').toLowerCase();
   const words = text.match(/[\p{L}\p{M}]+/gu) ?? [];
   // A sheet written in columns and copied row by row has its numbers out of order.
-  const numbered = [...text.matchAll(/(\d+)[^\p{L}\d]*([\p{L}\p{M}]+)/gu)].sort((a, b) => Number(a[1]) - Number(b[1]));
-  const complete = numbered.length === words.length && numbered.every((match, at) => Number(match[1]) === at + 1);
+  const numbered = [...text.matchAll(/(\d+)[^\p{L}\d]*([\p{L}\p{M}]+)/gu)].sort(
+    (a, b) => Number(a[1]) - Number(b[1]),
+  );
+  const complete =
+    numbered.length === words.length && numbered.every((match, at) => Number(match[1]) === at + 1);
   return complete ? numbered.map((match) => match[2] as string) : words;
 }
 
-export const wordsStartingWith = (start: string): string[] => wordlist.filter((word) => word.startsWith(start));
+export const wordsStartingWith = (start: string): string[] =>
+  wordlist.filter((word) => word.startsWith(start));
 
 /** The listed word that this is or abbreviates: no two share their first four letters. */
 export function listedWord(typed: string): string | null {

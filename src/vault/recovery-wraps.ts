@@ -13,7 +13,13 @@ const ROLES: Role[] = ['real', 'decoy'];
 const WRAP_BYTES = 1 + KEY_BYTES + SEAL_OVERHEAD;
 const extraName = (slot: Slot) => `wrap-${slot}`;
 
-export const putWrap = (crypto: Cryptography, writer: CellWriter, master: Uint8Array, role: Role, key: VaultKey) =>
+export const putWrap = (
+  crypto: Cryptography,
+  writer: CellWriter,
+  master: Uint8Array,
+  role: Role,
+  key: VaultKey,
+) =>
   withCipher(crypto, master, async (cipher) => {
     const plain = concatBytes(Uint8Array.of(ROLES.indexOf(role)), key.dataKey);
     await writer.putExtra(extraName(key.slot), await cipher.seal(plain, purpose('wrap', key.slot)));

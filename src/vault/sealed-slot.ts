@@ -3,7 +3,7 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { type Cipher, type Cryptography, SEAL_OVERHEAD } from '@/platform/device.types';
 
 import type { CellFile, CellWriter } from './cell-file';
-import { DamagedStore } from './errors';
+import { DamagedStore, ManifestClosed } from './errors';
 import { BLOCK_FILE, purpose, type Slot } from './format';
 import { decodeManifest, encodeManifest, type Manifest } from './manifest';
 
@@ -40,23 +40,23 @@ export class SealedSlot {
     private readonly cipher: Cipher,
   ) {}
 
-  /** Null if this key does not open the slot. */
-  async readManifest(): Promise<Manifest | null> {
+  private async readManifest(): Promise<Manifest> {
     const [sealed] = await this.file.read(this.slot, 0, 1);
     const plain = await this.cipher.open(sealed as Uint8Array, purpose('manifest', this.slot));
-    const manifest = plain && decodeManifest(plain);
-    plain?.fill(0);
+    if (!plain) throw new ManifestClosed();
+    const manifest = decodeManifest(plain);
+    plain.fill(0);
     return manifest;
   }
 
   async load(): Promise<{ image: Uint8Array; log: Uint8Array }> {
     const manifest = await this.readManifest();
-    if (!manifest) throw new DamagedStore();
     const start = logStart(manifest);
     const image = await this.openBlocks(manifest, 1, start - 1);
     const log = await this.openBlocks(manifest, start, blocksUsed(manifest) - start);
     const { state, hash } = await this.extend(EMPTY_LOG, log.subarray(0, manifest.logLength));
-    if (hash !== manifest.logHash || log.subarray(manifest.logLength).some((byte) => byte !== 0)) throw new DamagedStore();
+    if (hash !== manifest.logHash || log.subarray(manifest.logLength).some((byte) => byte !== 0))
+      throw new DamagedStore();
     this.manifest = manifest;
     this.log = state;
     return { image: image.subarray(0, manifest.imageLength), log: log.subarray(0, manifest.logLength) };
@@ -91,7 +91,11 @@ export class SealedSlot {
     );
 
   /** Lays the slot out anew. `also` runs in the same transaction. */
-  async create(contents: Contents, image: Uint8Array, also: (writer: CellWriter, used: number) => Promise<void>) {
+  async create(
+    contents: Contents,
+    image: Uint8Array,
+    also: (writer: CellWriter, used: number) => Promise<void>,
+  ) {
     const next: Manifest = {
       header: contents.header,
       preferences: contents.preferences,
@@ -118,14 +122,22 @@ export class SealedSlot {
     const full = Math.floor(bytes.length / PAYLOAD);
     let chain = settled;
     for (let index = 0; index < full; index++) chain = await link(chain, index);
-    return { bytes, state: { settled: chain, tail: bytes.slice(full * PAYLOAD) }, hash: bytesToHex(await link(chain, full)) };
+    return {
+      bytes,
+      state: { settled: chain, tail: bytes.slice(full * PAYLOAD) },
+      hash: bytesToHex(await link(chain, full)),
+    };
   }
 
-  private blockPurpose = ({ generation }: Manifest, position: number) => purpose('block', this.slot, position, generation);
+  private blockPurpose = ({ generation }: Manifest, position: number) =>
+    purpose('block', this.slot, position, generation);
 
   private async openBlocks(manifest: Manifest, start: number, count: number) {
     const bytes = new Uint8Array(count * PAYLOAD);
-    const batches = Array.from({ length: Math.ceil(count / this.file.batch) }, (_, at) => at * this.file.batch);
+    const batches = Array.from(
+      { length: Math.ceil(count / this.file.batch) },
+      (_, at) => at * this.file.batch,
+    );
     // The reads queue up, so each batch is decrypted while the next is read.
     await Promise.all(
       batches.map(async (done) => {
@@ -143,7 +155,13 @@ export class SealedSlot {
     return bytes;
   }
 
-  private async putBlocks(writer: CellWriter, manifest: Manifest, start: number, count: number, bytes: Uint8Array) {
+  private async putBlocks(
+    writer: CellWriter,
+    manifest: Manifest,
+    start: number,
+    count: number,
+    bytes: Uint8Array,
+  ) {
     for (let done = 0; done < count; done += this.file.batch) {
       const sealed = await Promise.all(
         Array.from({ length: Math.min(this.file.batch, count - done) }, (_, at) =>

@@ -16,12 +16,19 @@ export const newId = (crypto: Cryptography) => v4({ random: crypto.random(16) })
 
 /** Validates drafts and stamps each later than the version it replaces, however wrong any device's clock is. */
 export async function stamp(books: Books, drafts: readonly WriteDraft[], now: number): Promise<Arrival[]> {
-  const previous = await findChanges(books, drafts.map(({ id }) => id));
+  const previous = await findChanges(
+    books,
+    drafts.map(({ id }) => id),
+  );
   await assertRoomFor(books, drafts.filter(({ id }) => !previous.has(id)).length);
   return drafts.map(({ image, madeAt = now, ...draft }) => {
     const updatedAt = Math.max(madeAt, (previous.get(draft.id)?.record.updatedAt ?? 0) + 1);
     const { data: record, error } = recordSchema.safeParse({ deleted: false, ...draft, updatedAt });
-    if (!record) throw new Refusal(error.issues[0]?.message ?? error.message, error.issues[0]?.path.join('.') || undefined);
+    if (!record)
+      throw new Refusal(
+        error.issues[0]?.message ?? error.message,
+        error.issues[0]?.path.join('.') || undefined,
+      );
     return { record, image };
   });
 }

@@ -24,5 +24,6 @@ export async function closeFiles({ blocks, photos }: VaultFiles) {
 /** Clears the way for a new install. Files that may hold data are kept under another name. */
 export async function discardFiles(device: Device, { keep }: { keep: boolean }) {
   const suffix = `.${device.clock.now()}.old`;
-  for (const { name } of [BLOCK_FILE, PHOTO_FILE]) await device.sql.discard(name, keep ? name + suffix : undefined);
+  for (const { name } of [BLOCK_FILE, PHOTO_FILE])
+    await device.sql.discard(name, keep ? name + suffix : undefined);
 }

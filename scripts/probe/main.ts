@@ -1,0 +1,18 @@
+import { amounts } from './amounts';
+import { receipts } from './receipts';
+
+/** Each verb is a thin script over the app's own services, for checking them from outside. */
+const VERBS: Record<string, { usage: string; run: (...input: string[]) => unknown }> = {
+  amounts: { usage: 'FILE', run: amounts },
+  receipts: { usage: 'FILE', run: receipts },
+};
+
+async function main([name = '', ...input]: string[]) {
+  const verb = VERBS[name];
+  if (verb && input.length === verb.usage.split(' ').length) return verb.run(...input);
+  for (const [known, { usage }] of Object.entries(VERBS))
+    console.error(`npm run -s probe -- ${known} ${usage}`);
+  process.exitCode = 2;
+}
+
+void main(process.argv.slice(2));

@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
+
+import { OverlayHost } from '@/components/overlay';
+import { useGateState } from '@/hooks/use-gate';
+import { usePreference, useVault, VaultContext } from '@/hooks/use-vault';
+import { watchAcceleration } from '@/platform/shake';
+
+import { shakeDetector } from '../shake';
+
+function ShakeLock() {
+  const vault = useVault();
+  const on = usePreference('shakeLock');
+  useEffect(() => (on ? watchAcceleration(shakeDetector(vault.lock)) : undefined), [on, vault]);
+  return null;
+}
+
+/** Mounts its children for one open vault. At lock they all go: routes, dialogs and drafts. */
+export function VaultScope({ children }: { children: ReactNode }) {
+  const state = useGateState();
+  if (state.phase !== 'open') return null;
+  return (
+    <VaultContext key={state.visit} value={state.vault}>
+      <QueryClientProvider client={state.vault.queries}>
+        <ShakeLock />
+        <OverlayHost>{children}</OverlayHost>
+      </QueryClientProvider>
+    </VaultContext>
+  );
+}

@@ -1,0 +1,23 @@
+import { SettingsRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import type { IconName } from '@/constants/icons';
+import { useAction } from '@/hooks/use-action';
+import { usePreference, useVault } from '@/hooks/use-vault';
+
+type PreferenceSwitchProps = {
+  name: 'shakeLock' | 'startHidden';
+  icon: IconName;
+  title: string;
+  subtitle: string;
+};
+
+export function PreferenceSwitch({ name, ...row }: PreferenceSwitchProps) {
+  const vault = useVault();
+  const save = useAction((value: boolean) => vault.setPreferences({ [name]: value }));
+  return (
+    <>
+      <SettingsRow {...row} value={usePreference(name)} onValueChange={save.run} />
+      {save.failure ? <Notice kind="error" message={save.failure} /> : null}
+    </>
+  );
+}

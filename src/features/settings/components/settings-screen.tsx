@@ -1,0 +1,28 @@
+import { RowCard, Section } from '@/components/card';
+import { Screen } from '@/components/screen';
+
+import { PreferenceSwitch } from './preference-switch';
+
+/** The same in every vault, and silent about there being more than one. */
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings" eye lock>
+      <Section title="Privacy">
+        <RowCard>
+          <PreferenceSwitch
+            name="shakeLock"
+            icon="shake"
+            title="Shake to lock"
+            subtitle="Two firm shakes show the code screen"
+          />
+          <PreferenceSwitch
+            name="startHidden"
+            icon="eyeOff"
+            title="Always start hidden"
+            subtitle="Numbers are hidden after each unlock"
+          />
+        </RowCard>
+      </Section>
+    </Screen>
+  );
+}

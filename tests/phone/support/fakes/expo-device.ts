@@ -1,0 +1,3 @@
+import { phone } from '../phone';
+
+export const getUptimeAsync = async () => performance.now() + phone.uptimeAhead;

@@ -1,0 +1,24 @@
+import { rmSync } from 'node:fs';
+
+import '../../support/setup';
+import { phone } from './phone';
+
+// Only the native modules themselves are faked; everything above them is the code that a phone runs.
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+jest.mock('expo-sqlite', () => require('./fakes/expo-sqlite'));
+jest.mock('expo-secure-store', () => require('./fakes/expo-secure-store'));
+jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));
+jest.mock('expo-device', () => require('./fakes/expo-device'));
+jest.mock('expo-sensors', () => require('./fakes/expo-sensors'));
+jest.mock('expo-screen-capture', () => require('./fakes/expo-screen-capture'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/async-storage'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+require('react-native-gesture-handler/jestSetup');
+
+beforeEach(() => phone.wipe());
+afterAll(() => rmSync(phone.folder, { recursive: true, force: true }));
