@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { ZodError } from 'zod';
 
@@ -31,7 +31,7 @@ export function useAction<Arguments extends unknown[]>(action: (...input: Argume
       await action(...input);
       succeeded = true;
     } catch (error) {
-      if (error instanceof NeedsPremium) router.push('/premium' as Href);
+      if (error instanceof NeedsPremium) router.push('/premium');
       else setFailure(asRefusal(error).message);
     }
     underWay.current = false;

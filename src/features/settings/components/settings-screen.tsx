@@ -1,5 +1,6 @@
 import { RowCard, Section } from '@/components/card';
 import { Screen } from '@/components/screen';
+import { PremiumRow } from '@/features/premium/components/premium-row';
 
 import { PreferenceSwitch } from './preference-switch';
 
@@ -21,6 +22,11 @@ export function SettingsScreen() {
             title="Always start hidden"
             subtitle="Numbers are hidden after each unlock"
           />
+        </RowCard>
+      </Section>
+      <Section title="Premium">
+        <RowCard>
+          <PremiumRow />
         </RowCard>
       </Section>
     </Screen>
