@@ -87,9 +87,10 @@ export async function syncRoutes(
   app.post(PUSH_PATH, { onRequest, bodyLimit: MAX_PUSH_BYTES }, async (request) =>
     store.push(tokenHash(request), parsePush(request.body)),
   );
-  app.get(PULL_PATH, { onRequest }, async (request) =>
-    store.pull(tokenHash(request), parse(pullQuerySchema, request.query).since),
-  );
+  app.get(PULL_PATH, { onRequest }, async (request, reply) => {
+    const page = await store.pull(tokenHash(request), parse(pullQuerySchema, request.query).since);
+    return reply.type('application/json').send(page);
+  });
   app.get('/health', async () => {
     await store.ping();
     return { ok: true };

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import type { WireRecord } from '../../src/ledger/wire';
 
 export interface Standing {
-  id: string;
+  address: string;
   updatedAt: number;
   digest: string;
   size: number;
@@ -16,18 +16,23 @@ const beats = (record: Standing, held?: Standing) =>
   !held ||
   (record.updatedAt === held.updatedAt ? record.digest > held.digest : record.updatedAt > held.updatedAt);
 
-/** Picks the pushed records that replace what is stored, one per id, and the bytes that they add. */
-export function merge(pushed: WireRecord[], stored: Standing[]) {
-  const held = new Map(stored.map((row) => [row.id, row]));
-  const winners = new Map<string, WireRecord & Standing>();
+export function asRow(vault: number, record: WireRecord) {
+  const { id, updatedAt, blob } = record;
+  const body = JSON.stringify(record);
+  return { address: `${vault}/${id}`, updatedAt, digest: hash('sha256', blob), size: blob.length, body };
+}
+
+/** Picks the pushed rows that replace what is stored, one per record, and the bytes that they add. */
+export function merge<Row extends Standing>(pushed: Row[], stored: Standing[]) {
+  const held = new Map(stored.map((row) => [row.address, row]));
+  const winners = new Map<string, Row>();
   let growth = 0;
 
-  for (const { id, updatedAt, deleted, blob } of pushed) {
-    const record = { id, updatedAt, deleted, blob, digest: hash('sha256', blob), size: blob.length };
-    const rival = winners.get(id) ?? held.get(id);
-    if (!beats(record, rival)) continue;
-    winners.set(id, record);
-    growth += record.size + (rival ? -rival.size : ROW_BYTES);
+  for (const row of pushed) {
+    const rival = winners.get(row.address) ?? held.get(row.address);
+    if (!beats(row, rival)) continue;
+    winners.set(row.address, row);
+    growth += row.size + (rival ? -rival.size : ROW_BYTES);
   }
   return { winners: [...winners.values()], growth };
 }

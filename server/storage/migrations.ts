@@ -10,16 +10,16 @@ const steps = ({ serialKey }: Driver) => [
       version BIGINT NOT NULL,
       used BIGINT NOT NULL
     )`,
+    // `address` is "vault/id" in one column. Given (vault, id), PostgreSQL takes a new vault for a small
+    // one and scans all of it on every push. `body` is the record as a pull returns it.
     `CREATE TABLE records (
+      address TEXT PRIMARY KEY,
       vault BIGINT NOT NULL,
-      id TEXT NOT NULL,
       version BIGINT NOT NULL,
       updated_at BIGINT NOT NULL,
-      deleted SMALLINT NOT NULL,
       size INTEGER NOT NULL,
       digest TEXT NOT NULL,
-      blob TEXT NOT NULL,
-      PRIMARY KEY (vault, id)
+      body TEXT NOT NULL
     )`,
     'CREATE INDEX records_by_version ON records (vault, version, size)',
   ],

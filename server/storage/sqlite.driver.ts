@@ -10,6 +10,8 @@ export function openSqlite(folder: string): Driver {
   const db = new Sqlite(join(folder, 'sync.sqlite'));
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = FULL');
+  // Ids are random, so one push touches hundreds of index pages; rarer checkpoints copy each just once.
+  db.pragma('wal_autocheckpoint = 10000');
   // A replaced record's ciphertext should not linger in free pages.
   db.pragma('secure_delete = ON');
 

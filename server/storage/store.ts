@@ -10,14 +10,15 @@ import {
 import { SyncFailure } from '../failure';
 import type { ServerSettings } from '../settings';
 import type { Query } from './driver';
-import { merge, type Standing } from './merge';
+import { asRow, merge, type Standing } from './merge';
 import { migrate } from './migrations';
 import { openPostgres } from './postgres.driver';
 import { openSqlite } from './sqlite.driver';
 
 export interface RecordStore {
   push(tokenHash: string, records: WireRecord[]): Promise<PushReply>;
-  pull(tokenHash: string, since: number): Promise<PullReply>;
+  /** Resolves to the JSON text of a `PullReply`. */
+  pull(tokenHash: string, since: number): Promise<string>;
   /** Rejects if the database does not answer. */
   ping(): Promise<unknown>;
   close(): Promise<void>;
@@ -66,12 +67,13 @@ async function push(query: Query, tokenHash: string, records: WireRecord[], limi
       throw new SyncFailure('over-quota', 'This server takes no new vaults.');
   }
 
+  const rows = records.map((record) => asRow(vault.id, record));
   const stored = await query<Standing>(
-    `SELECT id, updated_at AS "updatedAt", digest, size FROM records
-     WHERE vault = ? AND id IN (${repeated('?', records.length)})`,
-    [vault.id, ...records.map(({ id }) => id)],
+    `SELECT address, updated_at AS "updatedAt", digest, size FROM records
+     WHERE address IN (${repeated('?', rows.length)})`,
+    rows.map(({ address }) => address),
   );
-  const { winners, growth } = merge(records, stored);
+  const { winners, growth } = merge(rows, stored);
   // A full vault can still delete, which is its way back under the quota.
   if (growth > 0 && vault.used + growth > limits.VAULT_QUOTA_MB * 2 ** 20) {
     throw new SyncFailure('over-quota', `A vault may keep ${limits.VAULT_QUOTA_MB} MiB on this server.`);
@@ -80,19 +82,18 @@ async function push(query: Query, tokenHash: string, records: WireRecord[], limi
   const version = vault.version + winners.length;
   if (winners.length > 0) {
     await query(
-      `INSERT INTO records (vault, id, version, updated_at, deleted, size, digest, blob)
-       VALUES ${repeated('(?,?,?,?,?,?,?,?)', winners.length)}
-       ON CONFLICT (vault, id) DO UPDATE SET version = excluded.version, updated_at = excluded.updated_at,
-         deleted = excluded.deleted, size = excluded.size, digest = excluded.digest, blob = excluded.blob`,
-      winners.flatMap(({ id, updatedAt, deleted, size, digest, blob }, index) => [
+      `INSERT INTO records (address, vault, version, updated_at, size, digest, body)
+       VALUES ${repeated('(?,?,?,?,?,?,?)', winners.length)}
+       ON CONFLICT (address) DO UPDATE SET version = excluded.version, updated_at = excluded.updated_at,
+         size = excluded.size, digest = excluded.digest, body = excluded.body`,
+      winners.flatMap(({ address, updatedAt, size, digest, body }, index) => [
+        address,
         vault.id,
-        id,
         vault.version + index + 1,
         updatedAt,
-        Number(deleted),
         size,
         digest,
-        blob,
+        body,
       ]),
     );
     await query('UPDATE vaults SET version = ?, used = ? WHERE id = ?', [
@@ -104,10 +105,14 @@ async function push(query: Query, tokenHash: string, records: WireRecord[], limi
   return { version, epoch: vault.epoch };
 }
 
-async function pull(query: Query, tokenHash: string, since: number): Promise<PullReply> {
+/** The stored records are JSON already, and go out without being parsed. */
+const pullReply = (records: string, rest: Omit<PullReply, 'records'>) =>
+  `{"records":[${records}],${JSON.stringify(rest).slice(1)}`;
+
+async function pull(query: Query, tokenHash: string, since: number) {
   const vault = await findVault(query, tokenHash);
   if (!vault || since >= vault.version) {
-    return { records: [], version: vault?.version ?? 0, epoch: vault?.epoch ?? null, more: false };
+    return pullReply('', { version: vault?.version ?? 0, epoch: vault?.epoch ?? null, more: false });
   }
 
   // The page's end comes from the sizes alone, so that no blob beyond it is read.
@@ -120,22 +125,13 @@ async function pull(query: Query, tokenHash: string, since: number): Promise<Pul
     [vault.id, since, MAX_PAGE_RECORDS, MAX_PAGE_BYTES],
   );
   const { version } = page!;
-  const rows = await query<Omit<WireRecord, 'deleted'> & { deleted: number }>(
-    `SELECT id, updated_at AS "updatedAt", deleted, blob FROM records
-     WHERE vault = ? AND version > ? AND version <= ? ORDER BY version`,
+  const [joined] = await query<{ records: string }>(
+    `SELECT string_agg(body, ',') AS records FROM (
+       SELECT body FROM records WHERE vault = ? AND version > ? AND version <= ? ORDER BY version
+     ) AS page`,
     [vault.id, since, version],
   );
-  return {
-    records: rows.map(({ id, updatedAt, deleted, blob }) => ({
-      id,
-      updatedAt,
-      deleted: deleted === 1,
-      blob,
-    })),
-    version,
-    epoch: vault.epoch,
-    more: version < vault.version,
-  };
+  return pullReply(joined!.records, { version, epoch: vault.epoch, more: version < vault.version });
 }
 
 export async function openStore(settings: ServerSettings): Promise<RecordStore> {

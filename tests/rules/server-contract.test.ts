@@ -133,7 +133,7 @@ describe.each([...ENGINES, 'stand-in'] as const)('the sync protocol on %s', (kin
       ...['', '{"records":[', 'null', '[]', '{}', '{"records":[null]}'],
       ...['1', 'AAAAAAAA-AAAA-AAAA-AAAA-AAAAAAAAAAAA'].map((id) => beside({ id })),
       ...[-1, 1.5, '5', 2 ** 53, null].map((updatedAt) => beside({ updatedAt })),
-      ...['', 'AAAAA', 'AA=A', 'AAA\0', 'ééé=', 7].map((blob) => beside({ blob })),
+      ...['', 'AAAAA', 'AA=A', 'AA_A', 'AAA\0', 'ééé=', 7].map((blob) => beside({ blob })),
       beside({ deleted: 0 }),
     ];
     for (const body of malformed) await expect(vault.call(PUSH_PATH, body)).rejects.toThrow('400 malformed');

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
-import { PULL_PATH, type WireRecord } from '@/ledger/wire';
+import { PULL_PATH, pullReplySchema, type WireRecord } from '@/ledger/wire';
 
 import {
   emptyDatabase,
@@ -156,6 +156,15 @@ describe.each(ENGINES)('the server on %s', (engine) => {
     expect(server.output().trim().split('\n').slice(2)).toEqual([
       expect.stringMatching(/^\S+ A request failed: \w+$/),
     ]);
+  });
+
+  test("gives vaults a new epoch with the manual's statement for after a restore", async () => {
+    const { start, sql } = await deployment(engine);
+    const vault = wireClient((await start()).url);
+    const { epoch } = await vault.push(opaqueRecords(1));
+    const manual = readFileSync(join(__dirname, '../../docs/sync.md'), 'utf8');
+    await sql(/`(UPDATE vaults .*)`/.exec(manual)![1]!);
+    expect(pullReplySchema.parse(await vault.pull(1)).epoch).not.toBe(epoch);
   });
 
   test('will not open a database from a newer release', async () => {

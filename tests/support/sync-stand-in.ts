@@ -40,19 +40,19 @@ function memoryStore(vaults: Map<string, MemoryVault>): RecordStore {
     },
     async pull(key, since) {
       const vault = vaults.get(key);
-      if (!vault) return { records: [], version: 0, epoch: null, more: false };
+      if (!vault) return JSON.stringify({ records: [], version: 0, epoch: null, more: false });
       let bytes = 0;
       const page = [...vault.rows.values()]
         .filter((row) => row.version > since)
         .slice(0, MAX_PAGE_RECORDS)
         .filter((row) => (bytes += row.record.blob.length) <= MAX_PAGE_BYTES);
       const version = page.at(-1)?.version ?? vault.version;
-      return {
+      return JSON.stringify({
         records: page.map((row) => row.record),
         version,
         epoch: vault.epoch,
         more: version < vault.version,
-      };
+      });
     },
     ping: async () => {},
     close: async () => {},
