@@ -20,6 +20,7 @@ test('the linter stops a screen from turning money into text by itself', () => {
     [
       'node_modules/eslint/bin/eslint.js',
       '--format=json',
+      '--rule=import/no-cycle: off',
       '--stdin',
       '--stdin-filename=src/features/home/leak.tsx',
     ],
