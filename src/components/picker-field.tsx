@@ -70,11 +70,17 @@ export function PickerField<Values extends FieldValues>({
   );
 }
 
-const ISO_OPTIONS: PickerOption[] = [...CURRENCY_NAMES].map(([code, name]) => ({
-  value: code,
-  title: code,
-  subtitle: name,
-}));
+/** The ISO currencies, after the suggested ones. */
+export const currencyOptions = (suggested: readonly string[]): PickerOption[] =>
+  [...new Set([...suggested, ...CURRENCY_NAMES.keys()])].map((code) => ({
+    value: code,
+    title: code,
+    subtitle: CURRENCY_NAMES.get(code),
+  }));
+
+/** "EUR · Euro" */
+export const currencyText = (code: string): string =>
+  [code, CURRENCY_NAMES.get(code)].filter(Boolean).join(' · ');
 
 type CurrencyFieldProps<Values extends FieldValues> = Bound<Values> & {
   /** Listed first. */
@@ -90,17 +96,6 @@ export function CurrencyField<Values extends FieldValues>({
   freeTicker,
   ...rest
 }: CurrencyFieldProps<Values>) {
-  const first = [...new Set(suggested)].map((code) => ({
-    value: code,
-    title: code,
-    subtitle: CURRENCY_NAMES.get(code),
-  }));
-  return (
-    <PickerField
-      {...rest}
-      options={[...first, ...ISO_OPTIONS.filter((option) => !suggested.includes(option.value))]}
-      onAdd={freeTicker ? (ticker) => currencySchema.parse(ticker) : undefined}
-      describe={(code) => [code, CURRENCY_NAMES.get(code)].filter(Boolean).join(' · ')}
-    />
-  );
+  const onAdd = freeTicker ? (ticker: string) => currencySchema.parse(ticker) : undefined;
+  return <PickerField {...rest} options={currencyOptions(suggested)} onAdd={onAdd} describe={currencyText} />;
 }

@@ -60,7 +60,7 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
     <ListRow title={none.title} selected={!value} onPress={() => choose(none.onPick)} />
   );
 
-  if (!onAdd && options.length < SEARCH_FROM) {
+  if (!onAdd && options.length > 0 && options.length < SEARCH_FROM) {
     return (
       <Sheet title={title} onClose={onClose}>
         <RowCard>
@@ -108,7 +108,11 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
         ListEmptyComponent={
           canAdd ? null : (
             <Text tone="soft" centered style={styles.nothing}>
-              {onAdd ? 'Type a name to add it.' : 'Nothing matches. Try other letters.'}
+              {onAdd
+                ? 'Type a name to add it.'
+                : wanted
+                  ? 'Nothing matches. Try other letters.'
+                  : 'There is nothing to choose from yet.'}
             </Text>
           )
         }

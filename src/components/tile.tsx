@@ -37,18 +37,18 @@ export function Tile({ label, icon, onPress, selected, tone = 'accent' }: TilePr
   );
 }
 
-/** Tiles in equal columns, as a radio group. */
+/** Tiles in equal columns. With a label they are a radio group. */
 export function TileGrid({
   label,
   columns = 4,
   children,
 }: {
-  label: string;
+  label?: string;
   columns?: number;
   children: ReactNode;
 }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <View role={label ? 'radiogroup' : undefined} aria-label={label} style={styles.grid}>
       {Children.map(
         children,
         (tile) => tile && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{tile}</View>,

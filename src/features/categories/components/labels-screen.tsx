@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { RowCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { Segment } from '@/components/segment';
+import { EmptyState } from '@/components/states';
+import { AddTile } from '@/components/tile';
+import { useCatalog } from '@/hooks/use-vault';
+
+import { iconForCategory } from '../category-icon';
+import { labelsOf, type Label, type LabelKind } from '../labels.service';
+import { LabelSheet } from './label-sheet';
+
+const KINDS = [
+  { value: 'expense', label: 'Spending' },
+  { value: 'income', label: 'Income' },
+  { value: 'person', label: 'People' },
+] as const;
+
+export function LabelsScreen() {
+  const [kind, setKind] = useState<LabelKind>('expense');
+  const [editing, setEditing] = useState<{ label?: Label } | null>(null);
+  const labels = labelsOf(useCatalog(), kind);
+  const people = kind === 'person';
+  const add = { label: people ? 'Add person' : 'Add category', onPress: () => setEditing({}) };
+
+  return (
+    <Screen title="Categories and people" leading="back" lock>
+      <Segment label="Kind" options={KINDS} value={kind} onChange={setKind} />
+      {labels.length === 0 ? (
+        <EmptyState
+          icon={people ? 'people' : 'category'}
+          title={people ? 'No people yet' : 'No categories yet'}
+          action={add}
+        />
+      ) : (
+        <>
+          <RowCard>
+            {labels.map((label) => (
+              <ListRow
+                key={label.id}
+                title={label.name}
+                icon={people ? 'person' : iconForCategory(label.name)}
+                chevron
+                onPress={() => setEditing({ label })}
+              />
+            ))}
+          </RowCard>
+          <AddTile {...add} />
+        </>
+      )}
+      {editing && <LabelSheet kind={kind} label={editing.label} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

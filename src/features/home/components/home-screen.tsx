@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+
+import { CardList } from '@/components/card-list';
+import { Screen } from '@/components/screen';
+import { EmptyState, Loaded } from '@/components/states';
+import { AddTile } from '@/components/tile';
+import { hasRoomForWallet } from '@/features/wallets/wallets.service';
+import { useLedgerQuery, useVault } from '@/hooks/use-vault';
+
+import { readHome, type HomeFigures } from '../home.repository';
+import { HoldingRow } from './holding-row';
+import { HomeTotal, RecentFlows } from './home-total';
+
+export function HomeScreen() {
+  const query = useLedgerQuery(['home'], readHome);
+  return (
+    <Screen title="Home" eye lock scroll={query.isError || !query.data}>
+      <Loaded query={query}>{(home) => <Holdings home={home} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Holdings({ home }: { home: HomeFigures }) {
+  const vault = useVault();
+  const { holdings, baseCurrency } = home;
+  const inUse = holdings.filter(({ wallet }) => !wallet.archived);
+  const addWallet = () =>
+    router.navigate(
+      hasRoomForWallet(vault.state.getState().catalog, vault.isPremium()) ? '/wallet-form' : '/premium',
+    );
+
+  return (
+    <CardList
+      groups={[
+        { title: 'Wallets', rows: inUse.filter(({ worth }) => worth !== null) },
+        { title: 'Not in total', rows: inUse.filter(({ worth }) => worth === null) },
+        { title: 'Archived', rows: holdings.filter(({ wallet }) => wallet.archived) },
+      ]}
+      keyOf={({ wallet }) => wallet.id}
+      renderRow={(holding) => <HoldingRow holding={holding} baseCurrency={baseCurrency} />}
+      header={
+        <>
+          <HomeTotal home={home} />
+          {holdings.length > 0 && <RecentFlows home={home} />}
+        </>
+      }
+      footer={
+        holdings.length > 0 ? (
+          <AddTile label="Add wallet" onPress={addWallet} />
+        ) : (
+          <EmptyState
+            icon="wallet"
+            title="Add your first wallet"
+            message="Cash at home, a gift card, a coin: anything you want to keep count of."
+            action={{ label: 'Add wallet', onPress: addWallet }}
+          />
+        )
+      }
+    />
+  );
+}

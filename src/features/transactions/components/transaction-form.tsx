@@ -1,0 +1,104 @@
+import { useWatch } from 'react-hook-form';
+
+import { AmountCard, AmountField } from '@/components/amount-field';
+import { DateField } from '@/components/date-field';
+import { FormScreen } from '@/components/form';
+import { Segment } from '@/components/segment';
+import { NoteField } from '@/components/text-field';
+import { CategoryTiles } from '@/features/categories/components/category-tiles';
+import { PersonField } from '@/features/categories/components/person-field';
+import { WalletField } from '@/features/wallets/components/wallet-field';
+import { useEntryForm } from '@/hooks/use-entry-form';
+import { useCatalog, useVault } from '@/hooks/use-vault';
+import { last30Days } from '@/ledger/calendar';
+import type { Transaction } from '@/ledger/records';
+
+import { categoryKindOf, saveTransaction, type TransactionInput } from '../transactions.service';
+import { DeleteTransaction } from './delete-transaction';
+
+export type FormStart = { transaction: Transaction | null; walletId: string };
+
+const DIRECTIONS = [
+  { value: 'out', label: 'Out', tone: 'out' },
+  { value: 'in', label: 'In', tone: 'in' },
+  { value: 'transfer', label: 'Transfer', tone: 'transfer' },
+] as const;
+const SIGNS = { out: 'remove', in: 'add', transfer: 'transfer' } as const;
+
+export function TransactionForm({ transaction, walletId: firstWalletId }: FormStart) {
+  const vault = useVault();
+  const { wallets, baseCurrency } = useCatalog();
+  const today = vault.today();
+  const form = useEntryForm<Required<TransactionInput>>({
+    defaults: {
+      direction: transaction?.direction ?? 'out',
+      amount: transaction?.amount ?? '',
+      walletId: firstWalletId,
+      toWalletId: transaction?.toWalletId ?? null,
+      toAmount: transaction?.toAmount ?? '',
+      categoryId: transaction?.categoryId ?? null,
+      personId: transaction?.personId ?? null,
+      date: transaction?.date ?? today,
+      note: transaction?.note ?? '',
+    },
+    save: (input) => saveTransaction(vault, input, transaction?.id),
+  });
+  const { control } = form;
+  const [direction, walletId, toWalletId, categoryId, date] = useWatch({
+    control,
+    name: ['direction', 'walletId', 'toWalletId', 'categoryId', 'date'],
+  });
+  const currency = wallets.get(walletId)?.currency ?? baseCurrency;
+  const toCurrency = wallets.get(toWalletId ?? '')?.currency ?? currency;
+  const transfer = direction === 'transfer';
+  const adjustment = Boolean(transaction?.adjustment || transaction?.debtId);
+  const outOfSight = !vault.isPremium() && date < last30Days(today).from;
+  const title = adjustment ? 'Edit adjustment' : transaction ? 'Edit transaction' : 'New transaction';
+
+  return (
+    <FormScreen form={form} title={title} tone={direction}>
+      <AmountCard
+        control={control}
+        name="amount"
+        label="Amount"
+        currency={currency}
+        tone={direction}
+        icon={SIGNS[direction]}
+        autoFocus={!transaction}
+        onSubmitEditing={form.submit}
+      />
+      <Segment
+        label="Direction"
+        options={adjustment ? DIRECTIONS.slice(0, 2) : DIRECTIONS}
+        value={direction}
+        onChange={(next) => form.setValue('direction', next, { shouldDirty: true })}
+      />
+      <WalletField control={control} name="walletId" label={transfer ? 'From' : 'Wallet'} />
+      {transfer && <WalletField control={control} name="toWalletId" label="To" except={walletId} />}
+      {transfer && toCurrency !== currency && (
+        <AmountField control={control} name="toAmount" label="Amount received" currency={toCurrency} />
+      )}
+      {!transfer && !adjustment && (
+        <CategoryTiles
+          kind={categoryKindOf(direction)}
+          tone={direction}
+          value={categoryId}
+          onChange={(id) => form.setValue('categoryId', id, { shouldDirty: true })}
+        />
+      )}
+      <DateField
+        control={control}
+        name="date"
+        label="Date"
+        hint={
+          outOfSight
+            ? 'It will count in the balance. Lists show the last 30 days without Premium.'
+            : undefined
+        }
+      />
+      <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
+      {!transfer && <PersonField control={control} name="personId" label="Person" optional />}
+      {transaction && <DeleteTransaction id={transaction.id} onDeleted={() => form.leave()} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, NoteText } from '@/components/amount';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { IconWell } from '@/components/icon';
+import { StatusPill } from '@/components/notice';
+import { Loaded } from '@/components/states';
+import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import { walletBalances } from '@/database/sums';
+import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { monthOf } from '@/ledger/calendar';
+import { rateIn } from '@/ledger/catalog';
+import { convert } from '@/ledger/money';
+import type { Wallet } from '@/ledger/records';
+
+import { WALLET_LOOKS } from '../wallet-looks';
+
+export function BalanceCard({ wallet }: { wallet: Wallet }) {
+  const catalog = useCatalog();
+  const query = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
+  const rate = rateIn(catalog, wallet.currency, monthOf(useVault().today()));
+  const balance = query.data?.get(wallet.id) ?? 0n;
+  const { label, icon } = WALLET_LOOKS[wallet.type];
+
+  return (
+    <Card hero role="group" aria-label="Balance">
+      <View style={styles.line}>
+        <IconWell name={icon} size={36} />
+        <Text variant="captionBold" tone="soft" style={styles.grow}>
+          {label} · {wallet.currency}
+        </Text>
+        {wallet.archived && <StatusPill label="Archived" />}
+      </View>
+      <Loaded query={query} skeleton={<Text variant="hero"> </Text>}>
+        {() => (
+          <Amount
+            variant="hero"
+            value={balance}
+            currency={wallet.currency}
+            tone={balance < 0n ? 'out' : 'strong'}
+          />
+        )}
+      </Loaded>
+      {wallet.currency !== catalog.baseCurrency && (
+        <View style={styles.line}>
+          <View style={styles.grow}>
+            {rate === null ? (
+              <Text tone="warning">Not in total</Text>
+            ) : (
+              query.data && (
+                <Amount
+                  variant="body"
+                  tone="soft"
+                  value={convert(balance, rate)}
+                  currency={catalog.baseCurrency}
+                />
+              )
+            )}
+          </View>
+          <Button
+            variant="quiet"
+            label={rate === null ? 'Add a rate' : 'Rates'}
+            onPress={() => router.navigate('/rates')}
+            style={styles.rates}
+          />
+        </View>
+      )}
+      {wallet.unitNote ? (
+        <NoteText variant="caption" tone="soft">
+          {wallet.unitNote}
+        </NoteText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1 },
+  rates: { marginVertical: -12, marginRight: -space.sm },
+});

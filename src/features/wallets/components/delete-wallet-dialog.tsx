@@ -1,0 +1,54 @@
+import type { ButtonProps } from '@/components/button';
+import { ConfirmDialog } from '@/components/sheet';
+import { goBack } from '@/hooks/go-back';
+import { useAction } from '@/hooks/use-action';
+import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import type { Debt, Wallet } from '@/ledger/records';
+
+import { debtsAffected, deleteWallet } from '../wallet-deletion.service';
+import { setArchived } from '../wallets.service';
+
+export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClose: () => void }) {
+  const vault = useVault();
+  const { people } = useCatalog();
+  const { data: debts, isError } = useLedgerQuery(['wallet-debts', wallet.id], (reader) =>
+    debtsAffected(reader, wallet.id),
+  );
+  const archiving = useAction(() => setArchived(vault, wallet.id, true).then(onClose));
+  // Leaving for a screen that was locked meanwhile would navigate the code screen.
+  const deletion = useAction(() =>
+    deleteWallet(vault, wallet.id).then(() => vault.signal.aborted || goBack()),
+  );
+  if (!debts && !isError) return null;
+
+  const describe = ({ direction, personId }: Debt) =>
+    `${direction === 'lent' ? 'lent to' : 'borrowed from'} ${people.get(personId)?.name ?? 'a deleted person'}`;
+  const naming = (lead: string, affected: Debt[] = []) =>
+    affected.length > 0 && `${lead}: ${[...new Set(affected.map(describe))].join(', ')}.`;
+  const message = [
+    'Its transactions and photos are deleted for good. Other wallets keep their balances.',
+    naming('These debts are deleted too', debts?.deleted),
+    naming('These debts lose their repayments in this wallet', debts?.reopened),
+    !wallet.archived && 'Archiving keeps its history, and can be undone.',
+  ];
+  const archive: ButtonProps = { label: 'Archive instead', busy: archiving.busy, onPress: archiving.run };
+
+  return (
+    <ConfirmDialog
+      title={`Delete ${wallet.name}?`}
+      message={message.filter(Boolean).join('\n\n')}
+      actions={[
+        ...(wallet.archived ? [] : [archive]),
+        {
+          label: 'Delete wallet',
+          variant: 'danger',
+          busy: deletion.busy,
+          disabled: isError,
+          onPress: deletion.run,
+        },
+      ]}
+      failure={isError ? 'Its debts could not be read. Try again.' : (deletion.failure ?? archiving.failure)}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { PostingList } from '@/features/transactions/components/posting-list';
+import { useCatalog } from '@/hooks/use-vault';
+
+import { BalanceCard } from './balance-card';
+import { WalletActions } from './wallet-actions';
+import { WalletGone } from './wallet-gone';
+
+export function WalletScreen({ id }: { id: string }) {
+  const wallet = useCatalog().wallets.get(id);
+  if (!wallet) return <WalletGone />;
+  const add = () => router.navigate({ pathname: '/transaction-form', params: { walletId: id } });
+  return (
+    <Screen
+      title={wallet.name}
+      leading="back"
+      eye
+      lock
+      scroll={false}
+      footer={!wallet.archived && <Button pill icon="add" label="Add transaction" onPress={add} />}
+    >
+      <PostingList
+        filter={{ walletIds: [id] }}
+        header={
+          <>
+            <BalanceCard wallet={wallet} />
+            <WalletActions wallet={wallet} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
