@@ -1,0 +1,37 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { Notice } from '@/components/notice';
+
+import { isStale } from '../decoy.service';
+import { useFreshness } from '../use-decoy';
+
+/** Opening the other vault waits until Home has drawn its own figures. */
+const HEAD_START_MS = 800;
+
+/** For Home, once the decoy is two weeks stale. Others may see this screen, so its words name no second vault. */
+export function TopUpNudge() {
+  const [settled, setSettled] = useState(false);
+  const [dismissed, setDismissed] = useState(false);
+  const { data: freshness } = useFreshness({ enabled: settled && !dismissed });
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
+      return () => {
+        clearTimeout(timer);
+        // What it shows is checked again on the way back, and silence is not.
+        if (freshness && isStale(freshness)) setSettled(false);
+      };
+    }, [freshness]),
+  );
+  if (dismissed || !freshness || !isStale(freshness)) return null;
+  return (
+    <Notice
+      icon="history"
+      title="Time for a top-up"
+      message={`It has been ${freshness.age} days.`}
+      action={{ label: 'Add the missing days', onPress: () => router.push('/top-up') }}
+      onDismiss={() => setDismissed(true)}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { type Day, type DayRange, daysFrom, shiftDay } from '@/ledger/calendar';
+
+import { FRIDAY_OFF } from './price-levels';
+
+export const MONTH_DAYS = 30.4;
+
+export const daysOf = ({ from, to }: DayRange): Day[] =>
+  Array.from({ length: Math.max(0, daysFrom(from, to) + 1) }, (_, index) => shiftDay(from, index));
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
+
+export const restDays = (currency: string): number[] => (FRIDAY_OFF.includes(currency) ? [5, 6] : [6, 0]);
+
+export const isRestDay = (day: Day, currency: string): boolean => restDays(currency).includes(weekdayOf(day));
+
+/** Pay that falls due on a weekend comes before it. */
+export const workdayBy = (day: Day, currency: string): Day =>
+  isRestDay(day, currency) ? workdayBy(shiftDay(day, -1), currency) : day;
+
+/** A month, or a number of days. */
+export type Period = 'month' | 7 | 14;
+
+export const periodsOn = (day: Day, count: number, period: Period): Day =>
+  period === 'month' ? shiftDay(day, count, 'month') : shiftDay(day, count * period);
+
+/** The days after `anchor` on which something falls due, up to `last`. */
+export function dueDays(anchor: Day, period: Period, last: Day): Day[] {
+  const due: Day[] = [];
+  for (let day = periodsOn(anchor, 1, period); day <= last; day = periodsOn(anchor, due.length + 1, period))
+    due.push(day);
+  return due;
+}
+
+export const byDate = (one: { date: Day }, other: { date: Day }): number =>
+  one.date < other.date ? -1 : Number(one.date > other.date);

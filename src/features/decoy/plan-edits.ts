@@ -1,0 +1,99 @@
+import { type Money, proportion, toDecimal, toMoney } from '@/ledger/money';
+import { transactionSchema, walletSchema } from '@/ledger/records';
+import { Refusal } from '@/ledger/refusal';
+
+import { pricesIn, scaled, toStep } from './drawing/prices';
+import { currencyOf, lowestBalances, type Plan, type PlannedEntry } from './plan';
+
+const entryChangeSchema = transactionSchema.pick({ amount: true, note: true });
+
+/** Whether an edit is for one entry or for all of its habit. */
+type Reach = 'one' | 'series';
+
+type EntryChange = { amount: string; categoryId: string | null; note: string; reach: Reach };
+
+export const unchanged = ({ amount, categoryId, note }: PlannedEntry): EntryChange => ({
+  amount: toDecimal(amount),
+  categoryId,
+  note: note ?? '',
+  reach: 'one',
+});
+
+function solvent(plan: Plan, field?: string): Plan {
+  const lowest = lowestBalances(plan);
+  const overdrawn = plan.wallets.find(({ id }) => (lowest.get(id) ?? 0n) < 0n);
+  if (!overdrawn) return plan;
+  throw new Refusal(
+    `“${overdrawn.name}” would go below zero. Lower or remove some of its spending first.`,
+    field,
+  );
+}
+
+/** The entry and the others of its habit. */
+export const seriesOf = (plan: Plan, entry: PlannedEntry): PlannedEntry[] =>
+  entry.series === null ? [entry] : plan.entries.filter(({ series }) => series === entry.series);
+
+/** Across a series only what was changed is passed on, and amounts that differ are changed in proportion. */
+export function changeEntry(plan: Plan, entry: PlannedEntry, change: EntryChange): Plan {
+  const typed = entryChangeSchema.parse(change);
+  const note = typed.note || null;
+  const amount = toMoney(typed.amount);
+  const prices = pricesIn(currencyOf(plan, entry));
+  const inProportion = (old: Money) =>
+    prices && amount !== entry.amount
+      ? toStep(scaled(old, proportion(amount, entry.amount)), prices.grainOf(old))
+      : old;
+  const targets = change.reach === 'series' ? seriesOf(plan, entry) : [entry];
+  const changed = (old: PlannedEntry): PlannedEntry => ({
+    ...old,
+    amount: old.amount === entry.amount ? amount : inProportion(old.amount),
+    categoryId: change.categoryId === entry.categoryId ? old.categoryId : change.categoryId,
+    note: note === entry.note ? old.note : note,
+  });
+  return solvent(
+    { ...plan, entries: plan.entries.map((old) => (targets.includes(old) ? changed(old) : old)) },
+    'amount',
+  );
+}
+
+export function removeEntry(plan: Plan, entry: PlannedEntry, reach: Reach): Plan {
+  const targets = reach === 'series' ? seriesOf(plan, entry) : [entry];
+  return solvent({ ...plan, entries: plan.entries.filter((old) => !targets.includes(old)) });
+}
+
+export function renameWallet(plan: Plan, id: string, typed: { name: string }): Plan {
+  const { name } = walletSchema.pick({ name: true }).parse(typed);
+  if (plan.wallets.some((other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase()))
+    throw new Refusal('Another wallet has that name.', 'name');
+  return {
+    ...plan,
+    wallets: plan.wallets.map((wallet) => (wallet.id === id ? { ...wallet, name } : wallet)),
+  };
+}
+
+/** The wallet that would take over from a dropped one. Only a wallet that the plan makes can be dropped. */
+export const heirOf = ({ wallets }: Plan, id: string) =>
+  wallets.some((wallet) => wallet.id === id && wallet.origin === 'new')
+    ? wallets.find((wallet) => wallet.id !== id && wallet.origin !== 'kept')
+    : undefined;
+
+/** Its money and entries pass to its heir, so the total stays and no balance can fall below zero. */
+export function dropWallet(plan: Plan, id: string): Plan {
+  const heir = heirOf(plan, id);
+  const dropped = plan.wallets.find((wallet) => wallet.id === id);
+  if (!heir || !dropped) throw new Refusal('This wallet has to stay.');
+  const moved = (walletId: string) => (walletId === id ? heir.id : walletId);
+  return {
+    ...plan,
+    wallets: plan.wallets
+      .filter((wallet) => wallet !== dropped)
+      .map((wallet) => (wallet === heir ? { ...heir, start: heir.start + dropped.start } : wallet)),
+    entries: plan.entries
+      .map((entry) => ({
+        ...entry,
+        walletId: moved(entry.walletId),
+        toWalletId: entry.toWalletId && moved(entry.toWalletId),
+      }))
+      .filter(({ walletId, toWalletId }) => walletId !== toWalletId),
+  };
+}
