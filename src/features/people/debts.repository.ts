@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 
 import { fromLimbs, LIMB_SUMS, type Limbs, unpackDate } from '@/database/columns';
-import type { Reader } from '@/database/reader';
+import type { Posting } from '@/database/posting-rows';
+import { listPostings } from '@/database/postings';
+import { type Reader, wholeHistory } from '@/database/reader';
 import { postings } from '@/database/schema';
 import type { Day } from '@/ledger/calendar';
 import { type Flow, FLOWS } from '@/ledger/flows';
@@ -25,8 +27,12 @@ export type DebtStanding = {
 type SumRow = [debt: number, flow: number, wallet: number, lastDate: number, ...Limbs];
 
 /** The flow of the transaction that starts a debt. Its repayments run the other way. */
-export const openingFlow = ({ direction }: Pick<Debt, 'direction'>): Flow =>
+const openingFlow = ({ direction }: Pick<Debt, 'direction'>): Flow =>
   direction === 'lent' ? 'debtOut' : 'debtIn';
+
+/** What a signed change to a wallet adds to the debt. */
+export const owedFor = ({ direction }: Debt, change: Money): Money =>
+  direction === 'lent' ? -change : change;
 
 function standingFrom({ books, catalog, today }: Reader, debt: Debt, rows: readonly SumRow[]): DebtStanding {
   let currency = catalog.wallets.get(debt.walletId)?.currency;
@@ -34,7 +40,7 @@ function standingFrom({ books, catalog, today }: Reader, debt: Debt, rows: reado
   let repaid = 0n;
   let lastDate = 0;
   for (const [, flow, wallet, date, ...limbs] of rows) {
-    const owed = debt.direction === 'lent' ? -fromLimbs(...limbs) : fromLimbs(...limbs);
+    const owed = owedFor(debt, fromLimbs(...limbs));
     remaining += owed;
     if (FLOWS[flow] !== openingFlow(debt)) repaid -= owed;
     lastDate = Math.max(lastDate, date);
@@ -64,4 +70,21 @@ export async function debtStandings(reader: Reader, only?: Debt): Promise<DebtSt
   return (only ? [only] : [...reader.catalog.debts.values()]).map((debt) =>
     standingFrom(reader, debt, byDebt.get(index.refOf(debt.id)) ?? []),
   );
+}
+
+export type DebtHistory = DebtStanding & {
+  /** Missing only if another device deleted it. */
+  opening: Posting | undefined;
+  /** Newest first. */
+  repayments: Posting[];
+};
+
+/** A debt with all of its transactions, whatever the free window; null if it is deleted or unknown. */
+export async function debtHistory(reader: Reader, id: string): Promise<DebtHistory | null> {
+  const debt = reader.catalog.debts.get(id);
+  if (!debt) return null;
+  const [standing] = (await debtStandings(reader, debt)) as [DebtStanding];
+  const all = await listPostings(wholeHistory(reader), { debtIds: [id] });
+  const opening = all.findLast(({ flow }) => flow === openingFlow(debt));
+  return { ...standing, opening, repayments: all.filter((posting) => posting !== opening) };
 }
