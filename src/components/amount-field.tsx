@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
@@ -7,12 +8,12 @@ import { useAmountEntry, type AmountEntry } from '@/hooks/use-amount-entry';
 import { MASK } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 
-import { IconButton } from './button';
 import { Card } from './card';
 import { Field, FieldMessage, Input, PRIVATE_TYPING } from './field';
 import { FittedText } from './fitted-text';
 import { Icon } from './icon';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 type AmountFieldProps<Values extends FieldValues> = AmountEntry<Values> & {
   label: string;
@@ -60,13 +61,11 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
               {currency}
             </Text>
             {balance && (
-              <IconButton
-                icon="sign"
-                tone="soft"
-                label="Change sign"
-                onPress={flipSign}
-                style={styles.sign}
-              />
+              <Touchable label="Change sign" onPress={flipSign} style={styles.sign}>
+                <Text variant="bodyBold" tone="accent">
+                  +/−
+                </Text>
+              </Touchable>
             )}
           </>
         }
@@ -86,10 +85,11 @@ export function AmountCard<Values extends FieldValues>(
   const { input, error, understood } = useAmountInput(props);
   const { label, hint, currency, tone = 'accent', icon } = props;
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
   const room = Math.min(useWindowDimensions().width, size.column) - ROOM_BESIDE_FIGURE;
   const fontSize = Math.min(FIGURE_SIZE, room / (DIGIT_WIDTH * input.value.length));
   return (
-    <Card hero border={error ? 'danger' : 'line'} style={styles.card}>
+    <Card hero border={error ? 'danger' : focused ? tone : 'line'} style={styles.card}>
       <Text variant="caption" tone="soft" centered>
         {label}
       </Text>
@@ -98,6 +98,11 @@ export function AmountCard<Values extends FieldValues>(
         <TextInput
           {...PRIVATE_TYPING}
           {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            input.onBlur();
+          }}
           allowFontScaling={false}
           selectionColor={palette[tone]}
           style={[styles.figure, { color: palette.strong, fontSize }]}
@@ -114,7 +119,7 @@ export function AmountCard<Values extends FieldValues>(
 }
 
 const styles = StyleSheet.create({
-  sign: { marginLeft: -space.sm, marginRight: -12 },
+  sign: { alignItems: 'center', justifyContent: 'center', marginLeft: -space.sm, marginRight: -12 },
   card: { gap: 0, paddingVertical: 12 },
   line: { flexDirection: 'row', alignItems: 'center' },
   side: { width: size.target, alignItems: 'center' },

@@ -9,10 +9,20 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type FieldProps = { label: string; hint?: string; error?: string };
+export type FieldProps = {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** The control shows the label itself, to save height. */
+  inline?: boolean;
+};
 
 /** The line under a control: its error, or else its hint. */
-export function FieldMessage({ hint, error, centered }: Omit<FieldProps, 'label'> & { centered?: boolean }) {
+export function FieldMessage({
+  hint,
+  error,
+  centered,
+}: Pick<FieldProps, 'hint' | 'error'> & { centered?: boolean }) {
   if (!error && !hint) return null;
   return (
     <Text
@@ -27,13 +37,17 @@ export function FieldMessage({ hint, error, centered }: Omit<FieldProps, 'label'
   );
 }
 
+const Label = ({ children }: { children: string }) => (
+  <Text variant="captionBold" tone="soft">
+    {children}
+  </Text>
+);
+
 /** A label above any control, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({ label, hint, error, inline, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
-      <Text variant="captionBold" tone="soft">
-        {label}
-      </Text>
+      {!inline && <Label>{label}</Label>}
       {children}
       <FieldMessage hint={hint} error={error} />
     </View>
@@ -102,6 +116,7 @@ type SelectBoxProps = FieldProps & {
   icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
+  ref?: Ref<View>;
 };
 
 /** Looks like an input and opens a picker. */
@@ -112,19 +127,29 @@ export function SelectBox({
   placeholder = 'Choose',
   icon,
   disabled,
+  inline,
   onPress,
+  ref,
 }: SelectBoxProps) {
   const palette = usePalette();
   return (
     <Touchable
       label={`${label}, ${text ?? placeholder}`}
+      ref={ref}
       disabled={disabled}
       onPress={onPress}
       style={[
         styles.box,
         { backgroundColor: palette.card, borderColor: error ? palette.danger : palette.line },
+        // A fixed value must stay readable.
+        disabled && { backgroundColor: palette.raised, opacity: 1 },
       ]}
     >
+      {inline && (
+        <View style={styles.inlineLabel}>
+          <Label>{label}</Label>
+        </View>
+      )}
       {icon && <Icon name={icon} />}
       <Text tone={text ? 'strong' : 'faint'} numberOfLines={1} style={styles.value}>
         {text ?? placeholder}
@@ -158,4 +183,5 @@ const styles = StyleSheet.create({
   },
   multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
   value: { flex: 1 },
+  inlineLabel: { minWidth: 44 },
 });

@@ -8,8 +8,8 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { Amount } from './amount';
 import { Card, Divider } from './card';
+import { FittedText } from './fitted-text';
 import { Icon } from './icon';
-import { Text } from './text';
 import { Touchable } from './touchable';
 
 export type FigureColumn = {
@@ -30,9 +30,9 @@ function Column({ label, icon, tone, value, currency, signed, detail, onPress }:
     <>
       <View style={styles.caption}>
         <Icon name={icon} tone={tone} size={16} />
-        <Text variant="label" tone="soft" style={styles.shrink}>
+        <FittedText variant="label" tone="soft">
           {label}
-        </Text>
+        </FittedText>
       </View>
       <Amount variant="amount" value={value} currency={currency} signed={signed} tone={tone} />
       {detail}
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.md },
   column: { flex: 1, gap: 6 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
 });

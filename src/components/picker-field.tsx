@@ -16,6 +16,10 @@ export type PickerFieldProps<Values extends FieldValues> = Bound<Values> &
     /** The words for no choice, such as "No one". They make the field optional, with null for none. */
     none?: string;
     disabled?: boolean;
+    /** Shows the label inside the box. */
+    inline?: boolean;
+    /** The error when nothing is chosen. */
+    missing?: string;
     /** The field's text for a value; by default its option's title. */
     describe?: (value: string) => string;
   };
@@ -33,20 +37,24 @@ export function PickerField<Values extends FieldValues>({
   none,
   disabled,
   describe,
+  inline,
+  missing = 'Choose one.',
 }: PickerFieldProps<Values>) {
   const [open, setOpen] = useState(false);
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
     name,
-    rules: { validate: (chosen) => Boolean(chosen || none) || 'Choose one.' },
+    rules: { validate: (chosen) => Boolean(chosen || none) || missing },
   });
   const chosen = options.find((option) => option.value === value);
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field inline={inline} label={label} hint={hint} error={error?.message}>
       <SelectBox
+        ref={ref}
+        inline={inline}
         label={label}
         error={error?.message}
         text={value && describe ? describe(value) : chosen?.title}

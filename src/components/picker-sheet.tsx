@@ -82,9 +82,9 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
           value={search}
           onChangeText={setSearch}
           onSubmitEditing={() => {
-            const only = exact ?? (found.length === 1 ? found[0] : undefined);
-            if (canAdd) void adding.run();
-            else if (only) choose(() => onPick(only.value));
+            const only = exact ?? (found.length === 1 && !onAdd ? found[0] : undefined);
+            if (only) choose(() => onPick(only.value));
+            else if (canAdd && found.length === 0) void adding.run();
           }}
         />
         {adding.failure ? <Notice kind="error" message={adding.failure} /> : null}

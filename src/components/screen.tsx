@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
@@ -86,6 +86,8 @@ export function Screen(props: ScreenProps) {
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            // A number pad has no key that closes it. A browser would blur on any scroll.
+            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, aboveTabBar && styles.clearOfPlus]}
           >

@@ -43,7 +43,7 @@ function Panel({ title, onClose, centred, tall, children }: PanelProps) {
         style={[
           styles.stage,
           centred && styles.centred,
-          { marginTop: insets.top + space.lg, transform: [{ translateY: rise }] },
+          { marginTop: insets.top + (centred ? 0 : space.xxl + space.sm), transform: [{ translateY: rise }] },
         ]}
       >
         <View

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -17,6 +18,7 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 };
 
 /** The base of every control: labelled, 48 points or more, and visibly pressed, focused or disabled. */
@@ -45,10 +47,10 @@ export function Touchable({ label, role = 'button', onPress, disabled, style, ..
       style={({ pressed }) => [
         styles.target,
         { outlineColor: accent },
+        disabled && styles.disabled,
         style,
         focused && styles.focused,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

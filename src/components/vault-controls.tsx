@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { usePreference, useVault } from '@/hooks/use-vault';
 import { tick } from '@/platform/haptics';
 
@@ -7,13 +9,16 @@ import { IconButton } from './button';
 export function EyeButton() {
   const vault = useVault();
   const hidden = usePreference('hideNumbers');
+  const [unsaved, setUnsaved] = useState(false);
+  const action = hidden ? 'Show numbers' : 'Hide numbers';
   return (
     <IconButton
       icon={hidden ? 'eyeOff' : 'eye'}
-      tone={hidden ? 'accent' : 'strong'}
-      label={hidden ? 'Show numbers' : 'Hide numbers'}
+      tone={unsaved ? 'danger' : hidden ? 'accent' : 'strong'}
+      label={unsaved ? `${action}. The last choice could not be saved, and lasts until the lock.` : action}
       onPress={() => {
-        void vault.setPreferences({ hideNumbers: !hidden });
+        setUnsaved(false);
+        vault.setPreferences({ hideNumbers: !hidden }).catch(() => setUnsaved(true));
         tick();
       }}
     />

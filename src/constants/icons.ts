@@ -12,7 +12,7 @@ export const ICONS = {
   settings: ['gearshape', 'settings'],
   add: ['plus', 'add'],
   remove: ['minus', 'remove'],
-  sign: ['plus.forwardslash.minus', 'exposure'],
+
   close: ['xmark', 'close'],
   back: ['chevron.backward', 'arrow_back'],
   previous: ['chevron.left', 'chevron_left'],

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 
 import { NeedsPremium } from '@/ledger/refusal';
@@ -27,11 +27,19 @@ export function useEntryForm<Values extends FieldValues>({
     defaultValues: defaults as DefaultValues<Values>,
   });
   const finished = useRef(false);
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
 
   /** Leaves without the question about unsaved changes, as after a deletion. */
   function leave(how: () => void = goBack) {
     finished.current = true;
-    how();
+    // A slow save may end after a lock, or after the owner has left.
+    if (mounted.current) how();
   }
 
   async function saveValid(values: Values) {

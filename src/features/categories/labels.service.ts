@@ -1,7 +1,5 @@
-import { wholeHistory, type Reader } from '@/database/reader';
-import { sumPostings } from '@/database/sums';
+import { debtStandings } from '@/features/people/debts.repository';
 import type { Catalog } from '@/ledger/catalog';
-import { sum } from '@/ledger/money';
 import { personSchema, removal, type Category, type Person } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 import type { OpenVault } from '@/vault/open-vault';
@@ -41,20 +39,13 @@ export const renameLabel = (vault: OpenVault, id: string, name: string) =>
     return [{ ...label, name }];
   });
 
-/** A settled debt's payment and repayments cancel out. */
-async function isUnsettled(reader: Reader, debtId: string): Promise<boolean> {
-  const sums = await sumPostings(wholeHistory(reader), { debtIds: [debtId] }, { by: 'net', per: 'rate' });
-  return sum(sums.map(({ amount }) => amount)) !== 0n;
-}
-
 /** Its transactions stay, and read as having no category or person. */
 export const deleteLabel = (vault: OpenVault, label: Label) =>
   vault.write(
     async (reader) => {
-      for (const debt of reader.catalog.debts.values()) {
-        if (debt.personId === label.id && (await isUnsettled(reader, debt.id))) {
-          throw new Refusal('This person has an open debt. Settle or delete it first.');
-        }
+      const standings = await debtStandings(reader);
+      if (standings.some(({ debt, status }) => debt.personId === label.id && status !== 'settled')) {
+        throw new Refusal('This person has an open debt. Settle or delete it first.');
       }
       return [removal(label)];
     },

@@ -1,8 +1,10 @@
 import type { PostingFilter } from '@/database/posting-filter';
 import { cursorAfter, hasOlderPostings, listPostings, type PostingCursor } from '@/database/postings';
 import type { Reader } from '@/database/reader';
+import { sumPostings } from '@/database/sums';
 import { walletsInUse } from '@/features/wallets/wallets.service';
 import { last30Days } from '@/ledger/calendar';
+import { EARNED_AND_SPENT } from '@/ledger/flows';
 
 const PAGE_SIZE = 60;
 
@@ -15,6 +17,16 @@ export async function readPostingPage(reader: Reader, filter: PostingFilter, aft
     next: last && cursorAfter(last),
     withheld: !last && (await hasOlderPostings(reader, filter)),
   };
+}
+
+/** How often each category was used in the last 30 days. */
+export async function categoryUses(reader: Reader): Promise<Map<string | null, number>> {
+  const filter = { flows: EARNED_AND_SPENT, range: last30Days(reader.today) };
+  const uses = new Map<string | null, number>();
+  for (const { key, count } of await sumPostings(reader, filter, { by: 'category', per: 'rate' })) {
+    uses.set(key, (uses.get(key) ?? 0) + count);
+  }
+  return uses;
 }
 
 /** The wallet last spent from, which is the likeliest for the next expense; else the oldest. */

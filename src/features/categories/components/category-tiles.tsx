@@ -17,18 +17,20 @@ const NARROWEST_TILE = 86;
 type Props = {
   kind: Category['kind'];
   tone: Tone;
+  uses: ReadonlyMap<string | null, number>;
   value: string | null;
   onChange: (id: string | null) => void;
 };
 
-/** The first categories as tiles, with the chosen one always among them. Pressing it again unchooses it. */
-export function CategoryTiles({ kind, tone, value, onChange }: Props) {
+/** The most used categories as tiles, with the chosen one always among them. Pressing it again unchooses it. */
+export function CategoryTiles({ kind, tone, uses, value, onChange }: Props) {
   const vault = useVault();
   const categories = labelsOf(useCatalog(), kind);
   const [open, setOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
-  const chosenAt = categories.findIndex(({ id }) => id === value);
-  const shown = categories.filter((_, at) => at === chosenAt || at < (chosenAt < TILES ? TILES : TILES - 1));
+  const usual = [...categories].sort((one, other) => (uses.get(other.id) ?? 0) - (uses.get(one.id) ?? 0));
+  const chosenAt = usual.findIndex(({ id }) => id === value);
+  const shown = usual.filter((_, at) => at === chosenAt || at < (chosenAt < TILES ? TILES : TILES - 1));
   const all = shown.length === categories.length;
 
   return (

@@ -17,6 +17,7 @@ export function PersonField<Values extends FieldValues>({
     <PickerField
       {...rest}
       icon="person"
+      missing="Choose a person."
       none={optional ? 'No one' : undefined}
       options={[...people.values()].map(({ id, name }) => ({ value: id, title: name }))}
       onAdd={(name) => addLabel(vault, 'person', name)}

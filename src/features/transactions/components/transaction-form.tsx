@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { AmountCard, AmountField } from '@/components/amount-field';
 import { DateField } from '@/components/date-field';
@@ -16,7 +17,11 @@ import type { Transaction } from '@/ledger/records';
 import { categoryKindOf, saveTransaction, type TransactionInput } from '../transactions.service';
 import { DeleteTransaction } from './delete-transaction';
 
-export type FormStart = { transaction: Transaction | null; walletId: string };
+export type FormStart = {
+  transaction: Transaction | null;
+  walletId: string;
+  uses: ReadonlyMap<string | null, number>;
+};
 
 const DIRECTIONS = [
   { value: 'out', label: 'Out', tone: 'out' },
@@ -25,7 +30,7 @@ const DIRECTIONS = [
 ] as const;
 const SIGNS = { out: 'remove', in: 'add', transfer: 'transfer' } as const;
 
-export function TransactionForm({ transaction, walletId: firstWalletId }: FormStart) {
+export function TransactionForm({ transaction, walletId: firstWalletId, uses }: FormStart) {
   const vault = useVault();
   const { wallets, baseCurrency } = useCatalog();
   const today = vault.today();
@@ -57,29 +62,33 @@ export function TransactionForm({ transaction, walletId: firstWalletId }: FormSt
 
   return (
     <FormScreen form={form} title={title} tone={direction}>
-      <AmountCard
-        control={control}
-        name="amount"
-        label="Amount"
-        currency={currency}
-        tone={direction}
-        icon={SIGNS[direction]}
-        autoFocus={!transaction}
-        onSubmitEditing={form.submit}
-      />
-      <Segment
-        label="Direction"
-        options={adjustment ? DIRECTIONS.slice(0, 2) : DIRECTIONS}
-        value={direction}
-        onChange={(next) => form.setValue('direction', next, { shouldDirty: true })}
-      />
-      <WalletField control={control} name="walletId" label={transfer ? 'From' : 'Wallet'} />
-      {transfer && <WalletField control={control} name="toWalletId" label="To" except={walletId} />}
+      {/* Kept short, so that the first categories show above the keypad. */}
+      <View style={styles.top}>
+        <AmountCard
+          control={control}
+          name="amount"
+          label="Amount"
+          currency={currency}
+          tone={direction}
+          icon={SIGNS[direction]}
+          autoFocus={!transaction}
+          onSubmitEditing={form.submit}
+        />
+        <Segment
+          label="Direction"
+          options={adjustment ? DIRECTIONS.slice(0, 2) : DIRECTIONS}
+          value={direction}
+          onChange={(next) => form.setValue('direction', next, { shouldDirty: true })}
+        />
+        <WalletField control={control} name="walletId" label={transfer ? 'From' : 'Wallet'} inline />
+        {transfer && <WalletField control={control} name="toWalletId" label="To" except={walletId} inline />}
+      </View>
       {transfer && toCurrency !== currency && (
         <AmountField control={control} name="toAmount" label="Amount received" currency={toCurrency} />
       )}
       {!transfer && !adjustment && (
         <CategoryTiles
+          uses={uses}
           kind={categoryKindOf(direction)}
           tone={direction}
           value={categoryId}
@@ -102,3 +111,5 @@ export function TransactionForm({ transaction, walletId: firstWalletId }: FormSt
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ top: { gap: 12, marginBottom: -8 } });

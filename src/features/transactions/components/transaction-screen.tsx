@@ -7,7 +7,7 @@ import { findTransaction } from '@/database/postings';
 import { goBack } from '@/hooks/go-back';
 import { useLedgerQuery } from '@/hooks/use-vault';
 
-import { usualWalletId } from '../transactions.repository';
+import { categoryUses, usualWalletId } from '../transactions.repository';
 import { TransactionForm, type FormStart } from './transaction-form';
 
 /** Edits the transaction `id`, or adds one, to `walletId` if given. */
@@ -19,7 +19,7 @@ export function TransactionScreen({ id, walletId }: { id?: string; walletId?: st
     async (reader): Promise<FormStart | null> => {
       const transaction = id ? await findTransaction(reader, id) : null;
       const first = id ? transaction?.walletId : (walletId ?? (await usualWalletId(reader)));
-      return first ? { transaction, walletId: first } : null;
+      return first ? { transaction, walletId: first, uses: await categoryUses(reader) } : null;
     },
     { enabled: !start },
   );

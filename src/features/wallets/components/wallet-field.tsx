@@ -12,6 +12,7 @@ type WalletFieldProps<Values extends FieldValues> = Bound<Values> & {
   /** Leaves out this wallet. */
   except?: string | null;
   disabled?: boolean;
+  inline?: boolean;
 };
 
 /** A wallet's id in a form. An archived wallet is offered only while it is the chosen one. */
@@ -38,6 +39,7 @@ export function WalletField<Values extends FieldValues>({
     <PickerField
       {...rest}
       icon="wallet"
+      missing="Choose a wallet."
       options={options}
       describe={(id) => wallets.get(id)?.name ?? DELETED_WALLET}
     />
