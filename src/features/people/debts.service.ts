@@ -126,6 +126,9 @@ export const saveRepayment = (vault: OpenVault, debtId: string, input: Repayment
     const most = repayable(history, id);
     if (input.amount === null && most <= 0n) throw new Refusal('Nothing remains to be repaid.');
     const amount = input.amount ?? toDecimal(most);
+    // In full, the form has no amount field to put a message beside.
+    if (input.amount === null && currency && placesProblem(amount, currency))
+      throw new Refusal('What remains does not fit that currency. Choose another wallet.', 'walletId');
     const paid = checkedAmount(amount, currency);
     // A repayment of an overpaid debt may stay as it is, or shrink.
     if (paid > most && paid > toMoney(before?.amount ?? '0'))

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, NoteText } from '@/components/amount';
+import { Card, Divider } from '@/components/card';
+import { Icon, IconWell } from '@/components/icon';
+import { ShareBar } from '@/components/masked';
+import { StatusPill } from '@/components/notice';
+import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import { useVault } from '@/hooks/use-vault';
+import { dayText } from '@/ledger/day-text';
+import { magnitude } from '@/ledger/money';
+
+import { inCurrency, SIDES, statusLooks } from '../debt-looks';
+import type { DebtStanding } from '../debts.repository';
+
+export function DebtCard({ standing }: { standing: DebtStanding }) {
+  const { debt, status, repaid, remaining } = standing;
+  const today = useVault().today();
+  const side = SIDES[debt.direction];
+  const money = inCurrency(standing.currency);
+  const dueTone = status === 'overdue' ? 'warning' : 'soft';
+  const heading = remaining < 0n ? 'Overpaid by' : status === 'settled' ? 'Remaining' : side.owing;
+  return (
+    <Card hero role="group" aria-label="Debt" style={styles.card}>
+      <View style={styles.line}>
+        <IconWell name="loan" tone={side.tone} size={36} />
+        <Text variant="captionBold" tone="soft" style={styles.grow}>
+          {heading}
+        </Text>
+        <StatusPill {...statusLooks(standing)} />
+      </View>
+      <Amount variant="hero" value={magnitude(remaining)} {...money} />
+      <ShareBar part={repaid} whole={repaid + remaining} tone={side.tone} />
+      <View style={styles.line}>
+        <View style={styles.grow}>
+          <Text variant="label" tone="soft">
+            Repaid
+          </Text>
+          <Amount value={repaid} {...money} />
+        </View>
+        <View style={[styles.grow, styles.end]}>
+          <Text variant="label" tone="soft">
+            {side.opening}
+          </Text>
+          <Amount value={debt.principal} {...money} />
+        </View>
+      </View>
+      {debt.dueDate || debt.note ? <Divider /> : null}
+      {debt.dueDate ? (
+        <View style={styles.fact}>
+          <Icon name="calendar" tone={dueTone} size={20} />
+          <Text variant="caption" tone={dueTone} style={styles.grow}>
+            Due {debt.dueDate === today ? 'today' : dayText(debt.dueDate)}
+          </Text>
+        </View>
+      ) : null}
+      {debt.note ? (
+        <View style={styles.fact}>
+          <Icon name="note" size={20} />
+          <NoteText variant="caption" tone="soft" style={styles.grow}>
+            {debt.note}
+          </NoteText>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fact: { flexDirection: 'row', gap: space.sm },
+  grow: { flex: 1 },
+  end: { alignItems: 'flex-end' },
+});

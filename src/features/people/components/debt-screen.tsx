@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/components/amount';
+import { Button } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { ConfirmDialog } from '@/components/sheet';
+import { Loaded } from '@/components/states';
+import { space } from '@/constants/theme';
+import type { Posting } from '@/database/posting-rows';
+import { OlderWithheld } from '@/features/premium/components/older-withheld';
+import { walletName } from '@/features/transactions/posting-looks';
+import { goBack } from '@/hooks/go-back';
+import { useAction } from '@/hooks/use-action';
+import { useFigures } from '@/hooks/use-figures';
+import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { dayText } from '@/ledger/day-text';
+import type { Transaction } from '@/ledger/records';
+
+import { inCurrency, personOf, SIDES } from '../debt-looks';
+import { type DebtView, debtView } from '../debt-views';
+import { deleteDebt } from '../debts.service';
+import { DebtAbsent } from './debt-absent';
+import { DebtCard } from './debt-card';
+import { RepaymentSheet } from './repayment-sheet';
+
+function EntryRow({ view, posting, onPress }: { view: DebtView; posting: Posting; onPress: () => void }) {
+  const figures = useFigures();
+  const { date, note, direction } = posting.transaction;
+  const opens = posting === view.opening;
+  const title = opens ? SIDES[view.debt.direction].opening : 'Repayment';
+  const details = [
+    dayText(date, useVault().today()),
+    walletName(useCatalog(), posting.walletId),
+    !opens && note && figures.note(note),
+  ].filter(Boolean);
+  const { currency, bare } = inCurrency(view.currency);
+  const shape = { signed: true, bare };
+  return (
+    <ListRow
+      icon={direction}
+      tone={direction}
+      title={title}
+      subtitle={details.join(' · ')}
+      label={figures.spoken([title, figures.amount(posting.amount, currency, shape), ...details].join(', '))}
+      trailing={<Amount value={posting.amount} currency={currency} tone={direction} {...shape} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function DeleteDebtDialog({ id, onClose }: { id: string; onClose: () => void }) {
+  const vault = useVault();
+  const deletion = useAction(() => deleteDebt(vault, id).then(() => vault.signal.aborted || goBack()));
+  return (
+    <ConfirmDialog
+      title="Delete this debt?"
+      message="The loan and its repayments are removed from your wallets, whose balances change to match. This cannot be undone."
+      actions={[{ label: 'Delete debt', variant: 'danger', busy: deletion.busy, onPress: deletion.run }]}
+      failure={deletion.failure}
+      onCancel={onClose}
+    />
+  );
+}
+
+function DebtDetail({ view }: { view: DebtView }) {
+  const { debt, opening, repayments, remaining } = view;
+  const [deleting, setDeleting] = useState(false);
+  const [sheet, setSheet] = useState<{ repayment?: Transaction } | null>(null);
+  const edit = () => router.navigate({ pathname: '/debt-form', params: { id: debt.id } });
+  return (
+    <Screen
+      title={personOf(useCatalog(), debt)}
+      leading="back"
+      eye
+      lock
+      scroll={false}
+      footer={
+        remaining > 0n && <Button pill icon="add" label="Record repayment" onPress={() => setSheet({})} />
+      }
+    >
+      <CardList
+        groups={[{ title: 'Transactions', rows: opening ? [...repayments, opening] : repayments }]}
+        keyOf={({ transaction }) => transaction.id}
+        renderRow={(posting) => (
+          <EntryRow
+            view={view}
+            posting={posting}
+            onPress={posting === opening ? edit : () => setSheet({ repayment: posting.transaction })}
+          />
+        )}
+        header={
+          <>
+            <DebtCard standing={view} />
+            {remaining < 0n && (
+              <Notice
+                kind="warning"
+                message="The repayments add up to more than the loan. Two devices may have recorded the same one: open it to change or delete it."
+              />
+            )}
+            <View style={styles.actions}>
+              <Button variant="secondary" icon="edit" label="Edit" onPress={edit} style={styles.action} />
+              <Button
+                variant="danger"
+                icon="delete"
+                label="Delete"
+                onPress={() => setDeleting(true)}
+                style={styles.action}
+              />
+            </View>
+          </>
+        }
+        footer={view.hasOlder && <OlderWithheld what="Transactions" />}
+      />
+      {sheet && <RepaymentSheet history={view} repayment={sheet.repayment} onClose={() => setSheet(null)} />}
+      {deleting && <DeleteDebtDialog id={debt.id} onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
+
+export function DebtScreen({ id }: { id: string }) {
+  const query = useLedgerQuery(['debt', id], (reader) => debtView(reader, id));
+  if (typeof query.data === 'object' && !query.isError) return <DebtDetail view={query.data} />;
+  return (
+    <Screen title="Debt" leading="back" lock>
+      <Loaded query={query}>{(why) => typeof why === 'string' && <DebtAbsent why={why} />}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.sm },
+  action: { flex: 1 },
+});

@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Amount } from '@/components/amount';
+import { AmountField } from '@/components/amount-field';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DateField } from '@/components/date-field';
+import { FormSheet } from '@/components/form';
+import { Notice } from '@/components/notice';
+import { Segment } from '@/components/segment';
+import { ConfirmDialog } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { NoteField } from '@/components/text-field';
+import { WalletField } from '@/features/wallets/components/wallet-field';
+import { useAction } from '@/hooks/use-action';
+import { useEntryForm } from '@/hooks/use-entry-form';
+import { useCatalog, useVault } from '@/hooks/use-vault';
+import type { Transaction } from '@/ledger/records';
+
+import { inCurrency, SIDES } from '../debt-looks';
+import type { DebtHistory } from '../debts.repository';
+import { deleteRepayment, repayable, saveRepayment } from '../debts.service';
+
+const EXTENTS = [
+  { value: 'typed', label: 'An amount' },
+  { value: 'full', label: 'Repay in full' },
+] as const;
+
+function DeleteRepayment({ id, onDeleted }: { id: string; onDeleted: () => void }) {
+  const vault = useVault();
+  const [asking, setAsking] = useState(false);
+  const deletion = useAction(() => deleteRepayment(vault, id).then(onDeleted));
+  return (
+    <>
+      <Button variant="danger" icon="delete" label="Delete repayment" onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        open={asking}
+        title="Delete this repayment?"
+        message="It is owed again, and the wallet's balance changes to match."
+        actions={[{ label: 'Delete', variant: 'danger', busy: deletion.busy, onPress: deletion.run }]}
+        failure={deletion.failure}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+type RepaymentSheetProps = { history: DebtHistory; repayment?: Transaction; onClose: () => void };
+
+/** Records a repayment, or edits the one given. */
+export function RepaymentSheet({ history, repayment, onClose }: RepaymentSheetProps) {
+  const { debt, currency } = history;
+  const vault = useVault();
+  const { wallets, baseCurrency } = useCatalog();
+  const usable = [...wallets.values()].filter(
+    (wallet) => !wallet.archived && wallet.currency === (currency ?? wallet.currency),
+  );
+  const form = useEntryForm({
+    defaults: {
+      extent: 'typed' as (typeof EXTENTS)[number]['value'],
+      amount: repayment?.amount ?? '',
+      walletId: repayment?.walletId ?? (usable.find(({ id }) => id === debt.walletId) ?? usable[0])?.id ?? '',
+      date: repayment?.date ?? vault.today(),
+      note: repayment?.note ?? '',
+    },
+    async save({ extent, amount, ...rest }) {
+      await saveRepayment(
+        vault,
+        debt.id,
+        { ...rest, amount: extent === 'full' ? null : amount },
+        repayment?.id,
+      );
+    },
+    onSaved: onClose,
+  });
+  const { control } = form;
+  const [extent, walletId] = useWatch({ control, name: ['extent', 'walletId'] });
+  const { tone, repaidVia } = SIDES[debt.direction];
+
+  function addWallet() {
+    onClose();
+    router.navigate('/wallet-form');
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={repayment ? 'Edit repayment' : 'Record repayment'}
+      tone={tone}
+      eye
+      onClose={onClose}
+    >
+      {!walletId && usable.length === 0 && (
+        <Notice
+          kind="warning"
+          message={`A repayment needs a wallet${currency ? ` in ${currency}` : ''} that is not archived.`}
+          action={{ label: 'Add wallet', onPress: addWallet }}
+        />
+      )}
+      <Segment
+        label="How much"
+        options={EXTENTS.map((option) => ({ ...option, tone }))}
+        value={extent}
+        onChange={(next) => form.setValue('extent', next)}
+      />
+      {extent === 'full' ? (
+        <Card raised>
+          <Text variant="caption" tone="soft">
+            Everything that remains
+          </Text>
+          <Amount variant="amount" value={repayable(history, repayment?.id)} {...inCurrency(currency)} />
+        </Card>
+      ) : (
+        <AmountField
+          control={control}
+          name="amount"
+          label="Amount"
+          currency={currency ?? wallets.get(walletId)?.currency ?? baseCurrency}
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <WalletField control={control} name="walletId" label={repaidVia} currency={currency ?? undefined} />
+      <DateField control={control} name="date" label="Date" />
+      <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
+      {repayment && <DeleteRepayment id={repayment.id} onDeleted={onClose} />}
+    </FormSheet>
+  );
+}
