@@ -1,5 +1,6 @@
 import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
+import { requireFit, requireWalletInUse } from '@/features/wallets/wallets.service';
 import { type Day, dayAt } from '@/ledger/calendar';
 import { placesProblem } from '@/ledger/currency';
 import { type Money, toDecimal, toMoney } from '@/ledger/money';
@@ -36,18 +37,15 @@ async function existing(reader: Reader, id: string): Promise<DebtHistory> {
 
 /** The wallet's currency. The wallet that a record already uses may stay, though archived or deleted since. */
 function currencyOfChoice({ catalog }: Reader, walletId: string, usedId?: string): string | undefined {
-  const wallet = catalog.wallets.get(walletId);
-  if (walletId !== usedId && !wallet) throw new Refusal('Choose a wallet.', 'walletId');
-  if (walletId !== usedId && wallet?.archived)
-    throw new Refusal('That wallet is archived. Choose another.', 'walletId');
+  const wallet =
+    walletId === usedId ? catalog.wallets.get(walletId) : requireWalletInUse(catalog, walletId, 'walletId');
   return wallet?.currency;
 }
 
 function checkedAmount(amount: string, currency: string | undefined): Money {
   if (!transactionSchema.shape.amount.safeParse(amount).success)
     throw new Refusal('Enter an amount above zero.', 'amount');
-  const problem = currency && placesProblem(amount, currency);
-  if (problem) throw new Refusal(problem, 'amount');
+  if (currency) requireFit(amount, currency, 'amount');
   return toMoney(amount);
 }
 

@@ -123,7 +123,7 @@ function DebtDetail({ view }: { view: DebtView }) {
 }
 
 export function DebtScreen({ id }: { id: string }) {
-  const query = useLedgerQuery(['debt', id], (reader) => debtView(reader, id));
+  const query = useLedgerQuery(['debt', id], (reader) => debtView(reader, id), { keepPrevious: true });
   if (typeof query.data === 'object' && !query.isError) return <DebtDetail view={query.data} />;
   return (
     <Screen title="Debt" leading="back" lock>

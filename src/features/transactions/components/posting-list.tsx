@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CardList } from '@/components/card-list';
-import { Notice } from '@/components/notice';
 import { EmptyState, Loaded } from '@/components/states';
 import type { PostingFilter } from '@/database/posting-filter';
 import type { Posting } from '@/database/posting-rows';
+import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { useVault } from '@/hooks/use-vault';
 import type { Day } from '@/ledger/calendar';
 import { nearDayText } from '@/ledger/day-text';
@@ -33,11 +32,7 @@ export function PostingList({ filter, header }: { filter: PostingFilter; header?
     filter.walletIds?.length !== 1 || filter.walletIds[0] === null || Boolean(filter.range);
 
   const ending = pages.at(-1)?.withheld ? (
-    <Notice
-      icon="history"
-      message="Transactions older than 30 days are kept, and Premium shows them."
-      action={{ label: 'See Premium', onPress: () => router.navigate('/premium') }}
-    />
+    <OlderWithheld what="Transactions" />
   ) : (
     postings.length === 0 && (
       <EmptyState icon="receipt" title="No transactions" message="Those you add will be listed here." />
