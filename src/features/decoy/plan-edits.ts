@@ -3,7 +3,7 @@ import { transactionSchema, walletSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 
 import { pricesIn, scaled, toStep } from './drawing/prices';
-import { currencyOf, lowestBalances, type Plan, type PlannedEntry } from './plan';
+import { currencyOf, lowestBalances, type Plan, type PlannedEntry, type PlannedWallet } from './plan';
 
 const entryChangeSchema = transactionSchema.pick({ amount: true, note: true });
 
@@ -71,11 +71,14 @@ export function renameWallet(plan: Plan, id: string, typed: { name: string }): P
   };
 }
 
-/** The wallet that would take over from a dropped one. Only a wallet that the plan makes can be dropped. */
-export const heirOf = ({ wallets }: Plan, id: string) =>
-  wallets.some((wallet) => wallet.id === id && wallet.origin === 'new')
-    ? wallets.find((wallet) => wallet.id !== id && wallet.origin !== 'kept')
-    : undefined;
+/** The busiest other wallet, which would take over from a dropped one. Only one that the plan makes can be dropped. */
+export function heirOf({ wallets, entries }: Plan, id: string) {
+  if (wallets.find((wallet) => wallet.id === id)?.origin !== 'new') return undefined;
+  const uses = (wallet: PlannedWallet) => entries.filter(({ walletId }) => walletId === wallet.id).length;
+  return wallets
+    .filter((wallet) => wallet.id !== id && wallet.origin !== 'kept')
+    .sort((one, other) => uses(other) - uses(one))[0];
+}
 
 /** Its money and entries pass to its heir, so the total stays and no balance can fall below zero. */
 export function dropWallet(plan: Plan, id: string): Plan {

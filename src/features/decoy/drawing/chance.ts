@@ -23,6 +23,11 @@ export function chanceFrom(seed: Uint8Array) {
     whole,
     happens: (odds: number) => between(0, 1) < odds,
     pick: <Item>(items: readonly Item[]) => items[whole(0, items.length - 1)] as Item,
+    shuffled: <Item>(items: readonly Item[]) =>
+      items
+        .map((item) => ({ item, turn: between(0, 1) }))
+        .sort((one, other) => one.turn - other.turn)
+        .map(({ item }) => item),
     /** A factor around 1, as likely to halve as to double. `width` is the deviation of its logarithm. */
     factor: (width: number) => Math.exp(width * (between(-1, 1) + between(-1, 1) + between(-1, 1))),
   };

@@ -14,9 +14,11 @@ export const restDays = (currency: string): number[] => (FRIDAY_OFF.includes(cur
 
 export const isRestDay = (day: Day, currency: string): boolean => restDays(currency).includes(weekdayOf(day));
 
-/** Pay that falls due on a weekend comes before it. */
+const HOLIDAYS = ['01-01', '12-25'];
+
+/** Pay that falls due on a weekend or a holiday comes before it. */
 export const workdayBy = (day: Day, currency: string): Day =>
-  isRestDay(day, currency) ? workdayBy(shiftDay(day, -1), currency) : day;
+  isRestDay(day, currency) || HOLIDAYS.includes(day.slice(5)) ? workdayBy(shiftDay(day, -1), currency) : day;
 
 /** A month, or a number of days. */
 export type Period = 'month' | 7 | 14;

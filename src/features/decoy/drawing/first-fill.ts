@@ -14,7 +14,7 @@ import type { Chance } from './chance';
 import { inventRoutine } from './invented-routine';
 import { type Cast, drawParts, drawPersona, type Persona, type Role } from './persona';
 import { least, most, type Prices, pricesIn, scaled } from './prices';
-import { keyed, liveThrough } from './routine';
+import { endsNear, keyed, liveThrough } from './routine';
 
 export type FillRequest = {
   currency: string;
@@ -28,7 +28,7 @@ export type FillRequest = {
 };
 
 /** The bounds of a total, in lunches. */
-const SMALLEST = 2;
+const SMALLEST = 3;
 const LARGEST = 1_000_000;
 const SHORTEST_DAYS = 70;
 const ATTEMPTS = 200;
@@ -87,6 +87,8 @@ function attempt(request: FillRequest, prices: Prices, thrift: number): Plan | n
   if (!main) return null;
   const cast: Cast = { ...Object.fromEntries(players.map(({ role, id }) => [role, id])), main: main.id };
   const kept = holdings.wallets.filter(({ id }) => !players.some((player) => player.id === id));
+  const others = sum(kept.filter((one) => one.currency === currency).map(({ start }) => start));
+  if (others >= total) return null;
 
   // Books that begin before the app was installed need explaining, so they do only when it is new.
   const age = daysFrom(installed, through);
@@ -107,17 +109,13 @@ function attempt(request: FillRequest, prices: Prices, thrift: number): Plan | n
   const lowest = lowestBalances({ wallets: small, entries });
   const needy = small.map((one) => ({ ...one, start: one.start - least(0n, lowest.get(one.id) ?? 0n) }));
 
-  const others = sum(kept.filter((one) => one.currency === currency).map(({ start }) => start));
   const spare =
     scaled(total, chance.between(0.96, 1.04)) -
     others -
     sum([...closingBalances({ wallets: needy, entries }).values()]);
-  if (spare < 0n || daysFrom(entries.at(-1)?.date ?? setting.range.from, through) > 2) return null;
-  return {
-    currency,
-    wallets: [...kept, ...shareOut(needy, spare, routine.monthly, chance, prices)],
-    entries,
-  };
+  if (spare < 0n || !endsNear(entries, through)) return null;
+  const opened = shareOut(needy, spare, routine.monthly, chance, prices);
+  return { currency, wallets: [...kept, ...chance.shuffled(opened)], entries };
 }
 
 /** A few wallets and some months of everyday entries that end near the total. */

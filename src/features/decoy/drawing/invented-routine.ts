@@ -1,5 +1,5 @@
 import { type Day, shiftDay } from '@/ledger/calendar';
-import type { Money } from '@/ledger/money';
+import { type Money, ONE } from '@/ledger/money';
 
 import { daysOf, dueDays, isRestDay, MONTH_DAYS, restDays, weekdayOf } from './days';
 import { inventCommitments } from './invented-commitments';
@@ -58,7 +58,8 @@ function spending(life: Life, basket: readonly Purchase[]): Wish[] {
   const likesCash = chance.between(0.3, 0.9);
 
   function priced(value: Money, { rounding, spread }: Purchase, inCash: boolean) {
-    if (spread === 0) return prices.round(value, 20);
+    if (spread === 0)
+      return prices.round(value, prices.step * 500n > prices.lunch || value > 100n * ONE ? 6 : 20);
     if (rounding === 'notes' && chance.happens(0.7)) return prices.round(value, 4);
     if (inCash && chance.happens(roundsCash)) return prices.round(value, 9);
     if (rounding === 'tag' && chance.happens(0.7)) return prices.tagged(value);
@@ -68,7 +69,9 @@ function spending(life: Life, basket: readonly Purchase[]): Wish[] {
   return basket.flatMap((purchase) => {
     const entry = life.habit('out', purchase.category, purchase.words);
     const small = cast.phone && chance.happens(0.4) ? cast.phone : cast.pocket;
-    const loyalty = purchase.price < 1.6 ? likesCash : purchase.price < 4 ? likesCash / 4 : 0;
+    const cashOdds = purchase.price < 1.6 ? likesCash : purchase.price < 4 ? likesCash / 4 : 0;
+    // A fare or a coffee is paid for in the same way every time.
+    const loyalty = purchase.spread === 0 ? Number(chance.happens(cashOdds)) : cashOdds;
     return occasions(life, purchase).map(([day, whim]) => {
       const walletId = small && chance.happens(loyalty) ? small : cast.main;
       const inCash = walletId === cast.pocket || (walletId === cast.main && !persona.salaried);

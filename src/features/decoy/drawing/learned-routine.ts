@@ -3,13 +3,17 @@ import { type Money, proportion, sum } from '@/ledger/money';
 
 import type { Entry } from '../plan';
 import { dueDays, isRestDay, MONTH_DAYS, workdayBy } from './days';
-import { most, scaled, toStep } from './prices';
+import { least, most, scaled, toStep } from './prices';
 import { findSeries, median, type Series } from './recurring';
 import type { Refill, Routine, Setting, Wish } from './routine';
 
 function grouped<Item>(items: readonly Item[], keyOf: (item: Item) => string | number): Item[][] {
   const groups = new Map<string | number, Item[]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
   return [...groups.values()];
 }
 
@@ -42,34 +46,46 @@ function varied(value: Money, model: Money, { chance, prices }: Setting): Money 
   return toStep(value, chance.happens(0.12) && (grain / 10n) % prices.step === 0n ? grain / 10n : grain);
 }
 
+/** The next amount of a series: the same again if it is fixed, or else one that strays as far as the others do. */
+function nextAmount(rows: readonly Entry[], { chance, prices }: Setting): Money {
+  const amounts = rows.map(({ amount }) => amount);
+  const [newest = 0n, before] = amounts;
+  const grain = amounts.map(prices.grainOf).reduce(least);
+  const isFixed = amounts.filter((amount) => amount === newest).length > 0.7 * amounts.length;
+  // The same figure twice running, where the others differ finely, is a new price.
+  if (isFixed || (newest === before && grain * 40n < newest)) return newest;
+  const logs = amounts.map((amount) => Math.log(proportion(amount, newest)));
+  const mean = logs.reduce((total, log) => total + log) / logs.length;
+  const spread = Math.hypot(...logs.map((log) => log - mean)) / Math.sqrt(logs.length - 1);
+  return toStep(scaled(newest, Math.exp(mean) * chance.factor(Math.min(0.18, spread))), grain);
+}
+
 function continued({ rows, period, anchor, slips }: Series, name: string, setting: Setting): Wish[] {
   const { chance, prices, range } = setting;
-  const recent = rows.slice(0, 6);
-  const [newest, before = newest] = recent as [Entry, Entry?];
-  const amounts = recent.map(({ amount }) => amount);
-  const usual = median(amounts);
-  const isFixed =
-    amounts.filter((amount) => amount === newest.amount).length * 2 > amounts.length ||
-    (newest.amount === before.amount && prices.grainOf(usual) === prices.step);
-  const spread = Math.max(
-    0.03,
-    1.3 * median(amounts.map((amount) => Math.abs(Math.log(proportion(amount, usual))))),
+  const isSalary = rows.every(
+    ({ direction, date }) => direction === 'in' && !isRestDay(date, prices.currency),
   );
-  const grain = amounts.map(prices.grainOf).reduce((one, other) => (other < one ? other : one));
-  const isSalary =
-    newest.direction === 'in' &&
-    period === 'month' &&
-    !recent.some(({ date }) => isRestDay(date, prices.currency));
   // A salary is only ever early, so its latest showing is the day it is due.
-  const start = isSalary ? shiftDay(anchor, Math.max(...slips)) : anchor;
-
+  const start = isSalary && period === 'month' ? shiftDay(anchor, Math.max(...slips)) : anchor;
   return dueDays(start, period, shiftDay(range.to, 3))
     .map((due) => (isSalary ? workdayBy(due, prices.currency) : shiftDay(due, chance.pick(slips))))
     .filter((day) => daysFrom(day, range.from) <= 4)
-    .map((day) => {
-      const amount = isFixed ? newest.amount : toStep(scaled(usual, chance.factor(spread)), grain);
-      return after(chance.pick(recent), rows, day < range.from ? range.from : day, amount, name);
-    });
+    .map((day) =>
+      after(
+        chance.pick(rows.slice(0, 3)),
+        rows,
+        day < range.from ? range.from : day,
+        nextAmount(rows, setting),
+        name,
+      ),
+    );
+}
+
+/** Whether the wallet has paid out more than it earned over the last quarter, and so has nothing to put by. */
+function isRunningDown(walletId: string, rows: readonly Entry[], lastDay: Day) {
+  const since = shiftDay(lastDay, -3, 'month');
+  const own = rows.filter((row) => row.walletId === walletId && row.date > since);
+  return sum(own.map(({ direction, amount }) => (direction === 'in' ? amount : -amount))) < 0n;
 }
 
 /** Each missing week takes this kind of spending from some past week, which keeps its weekdays and its rhythm. */
@@ -127,15 +143,17 @@ export function learnRoutine(rows: readonly Entry[], setting: Setting): Routine 
     },
   );
 
+  const savers = new Set(rows.map(({ walletId }) => walletId));
+  for (const walletId of savers) if (isRunningDown(walletId, rows, lastDay)) savers.delete(walletId);
   const kinds = grouped(
-    rows.filter((row) => !isRefill(row)),
+    rows.filter((row) => row.direction !== 'transfer' || (!isRefill(row) && savers.has(row.walletId))),
     kindOf,
   );
   const series = kinds.flatMap((kind) => findSeries(kind, lastDay, span));
   const scheduled = new Set(series.flatMap((one) => one.rows));
 
   // Weeks are counted back from the last entry, so that the newest is whole. Those with no entry say nothing.
-  const weekOf = (day: Day) => Math.ceil(daysFrom(lastDay, day) / 7) + 0;
+  const weekOf = (day: Day) => Math.ceil(daysFrom(lastDay, day) / 7);
   const weeks = [...new Set(rows.map(({ date }) => weekOf(date)))];
   const loose = kinds
     .map((kind) =>

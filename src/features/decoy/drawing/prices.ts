@@ -40,7 +40,7 @@ export function pricesIn(currency: string) {
     exact: (value: Money) => toStep(value, step),
     /** As a price tag has it: 12.99 where cents are counted. */
     tagged: (value: Money) =>
-      step * 100n === ONE && value > 2n * ONE ? round(value, 5) - step : round(value, 12),
+      step * 100n === ONE && value > 2n * ONE ? round(value, 9) - step : round(value, 12),
     /** The roundest step that an amount is a few of. */
     grainOf: (value: Money) =>
       steps.findLast((candidate) => value % candidate === 0n && candidate * 4n <= value) ?? step,

@@ -1,10 +1,10 @@
-import type { Day, DayRange } from '@/ledger/calendar';
-import { type Money, proportion, sum } from '@/ledger/money';
+import { type Day, type DayRange, shiftDay } from '@/ledger/calendar';
+import { magnitude, type Money, proportion, sum } from '@/ledger/money';
 
 import { type Balances, type PlannedEntry, post } from '../plan';
 import type { Chance } from './chance';
 import { daysOf } from './days';
-import { most, type Prices, scaled } from './prices';
+import { least, most, type Prices, scaled } from './prices';
 
 export type UnkeyedEntry = Omit<PlannedEntry, 'key'>;
 
@@ -29,6 +29,12 @@ export type Setting = { chance: Chance; prices: Prices; range: DayRange };
 const SLOWEST_PACE = 0.35;
 /** Months of spending above the usual total, past which no more income is entered. */
 const CEILING_MONTHS = 2.5;
+
+const isPay = ({ direction, whim }: Wish) => direction === 'in' && whim === 0;
+
+/** Whether the last entry is within two days of the day. */
+export const endsNear = (entries: readonly UnkeyedEntry[], day: Day): boolean =>
+  entries.some(({ date }, index) => index === entries.length - 1 && date >= shiftDay(day, -2));
 
 export const keyed = (entries: readonly UnkeyedEntry[]): PlannedEntry[] =>
   entries.map((entry, key) => ({ ...entry, key }));
@@ -72,6 +78,27 @@ export function liveThrough(
     return richest !== walletId && move(date, richest, walletId, lot);
   }
 
+  /** Nobody fills the tank on two days running, or pays the same fare a third time in a day. */
+  function isTooSoon({ date, series, amount }: UnkeyedEntry) {
+    const isLarge = amount > prices.lunch * 2n;
+    const since = isLarge ? shiftDay(date, -3) : date;
+    const alike = entries
+      .slice(-20)
+      .filter(
+        (one) => one.series === series && one.date >= since && magnitude(one.amount - amount) * 2n < amount,
+      );
+    return alike.length >= (isLarge ? 1 : 2);
+  }
+
+  /** Cash that has piled up in a purse gets spent before the card. */
+  function payerOf({ walletId, amount }: UnkeyedEntry) {
+    const full = refills.find(
+      ({ from, to, amounts }) =>
+        from === walletId && held(to) - amount > amounts.reduce(least) * 4n && held(to) * 8n > monthly,
+    );
+    return full?.to ?? walletId;
+  }
+
   function isPossible(entry: UnkeyedEntry) {
     if (entry.direction === 'in') return surplus() < CEILING_MONTHS;
     return held(entry.walletId) >= entry.amount || (entry.direction === 'out' && cover(entry));
@@ -79,17 +106,13 @@ export function liveThrough(
 
   for (const date of daysOf(range)) {
     const pace = Math.max(SLOWEST_PACE, 1 + surplus());
-    const due = wishes
-      .filter((wish) => wish.date === date)
-      .map((wish) => ({
-        wish,
-        turn: chance.between(0, 1) - Number(wish.direction === 'in' && wish.whim === 0),
-      }))
-      .sort((one, other) => one.turn - other.turn);
-    for (const { wish } of due) {
-      const { whim, ...entry } = wish;
-      // Odd jobs are taken on when money is short, not when it is plentiful.
-      if (whim <= (entry.direction === 'in' ? 1 / pace : pace) && isPossible(entry)) enter(entry);
+    const due = chance.shuffled(wishes.filter((wish) => wish.date === date));
+    for (const { whim, ...entry } of [...due.filter(isPay), ...due.filter((wish) => !isPay(wish))]) {
+      if (whim > 0 && isTooSoon(entry)) continue;
+      if (whim > 0 && entry.direction === 'out' && chance.happens(0.5)) entry.walletId = payerOf(entry);
+      // Odd jobs are passed up when money is plentiful.
+      if (whim <= (entry.direction === 'in' ? Math.min(1, 1 / pace) : pace) && isPossible(entry))
+        enter(entry);
     }
     for (const { from, to, amounts } of refills) {
       const lot = chance.pick(amounts);

@@ -7,19 +7,19 @@ import { byDate } from './days';
 import { inventRoutine } from './invented-routine';
 import { learnRoutine } from './learned-routine';
 import { drawPersona } from './persona';
-import { pricesIn } from './prices';
-import { keyed, liveThrough, type Routine, type Setting, type UnkeyedEntry } from './routine';
+import { least, most, pricesIn } from './prices';
+import { endsNear, keyed, liveThrough, type Routine, type Setting, type UnkeyedEntry } from './routine';
 
 /** Fewer purchases than this show no rhythm. */
 const ENOUGH_TO_LEARN = 8;
-const LEVEL_DAYS = 90;
+const LEARNED_MONTHS = 6;
 const ATTEMPTS = 6;
 
-/** The wallets' average total over their last months, found by undoing entries from the present one. */
+/** The wallets' average total over these rows' days, found by undoing entries from the present one. */
 function usualTotal(total: Money, rows: readonly Entry[], lastDay: Day): Money {
-  const days = Math.min(LEVEL_DAYS, daysFrom(rows[0]?.date ?? lastDay, lastDay) + 1);
+  const days = daysFrom(rows[0]?.date ?? lastDay, lastDay) + 1;
   const undone = rows.map(({ direction, amount, date }) => {
-    const daysBefore = BigInt(Math.max(0, days - 1 - daysFrom(date, lastDay)));
+    const daysBefore = BigInt(days - 1 - daysFrom(date, lastDay));
     return direction === 'transfer' ? 0n : (direction === 'in' ? amount : -amount) * daysBefore;
   });
   return total - sum(undone) / BigInt(days);
@@ -59,15 +59,16 @@ function continueIn(holdings: Holdings, lastDay: Day, setting: Setting): Unkeyed
   if (!isInUse && !isHome) return [];
 
   const total = sum([...balances.values()]);
-  const level = canLearn ? usualTotal(total, rows, lastDay) : total;
+  const usual = canLearn ? usualTotal(total, rows, lastDay) : total;
+  const since = shiftDay(rows.at(-1)?.date ?? lastDay, -LEARNED_MONTHS, 'month');
+  const recent = rows.filter(({ date }) => date > since);
   let entries: UnkeyedEntry[] = [];
-  for (
-    let tried = 0;
-    tried < ATTEMPTS && daysFrom(entries.at(-1)?.date ?? '1900-01-01', range.to) > 2;
-    tried += 1
-  ) {
-    const routine = canLearn ? learnRoutine(rows, setting) : startRoutine(wallets, holdings, setting);
-    if (routine) entries = liveThrough(routine, balances, level, setting);
+  for (let tried = 0; tried < ATTEMPTS && !endsNear(entries, range.to); tried += 1) {
+    const routine = canLearn ? learnRoutine(recent, setting) : startRoutine(wallets, holdings, setting);
+    if (!routine) break;
+    // A windfall or a big purchase entered by hand moves the level, rather than starting a spree or a fast.
+    const level = most(total - routine.monthly, least(total + routine.monthly, usual));
+    entries = liveThrough(routine, balances, level, setting);
   }
   return entries;
 }
