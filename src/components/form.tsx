@@ -22,7 +22,7 @@ function SaveBar<Values extends FieldValues>({ form, saveLabel = 'Save', tone }:
   );
 }
 
-function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
+export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }) {
   return (
     <ConfirmDialog
       title="Discard your changes?"

@@ -2,12 +2,11 @@ import { listChanges } from '@/database/changes';
 import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
+import { FREE_WALLETS, walletsInUse } from '@/features/wallets/wallets.service';
 import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
 import { sum, toMoney } from '@/ledger/money';
 
 import type { Holdings } from './plan';
-
-const FREE_WALLETS = 8;
 
 /** The latest date up to today that has an entry. */
 export async function lastEntryDay(reader: Reader): Promise<Day | null> {
@@ -29,7 +28,7 @@ export async function readHoldings(reader: Reader): Promise<Holdings> {
   const postings = (await listPostings(wholeHistory(reader), { range })).reverse();
   const future = postings.filter(({ transaction }) => transaction.date > today);
   const balances = await walletBalances(reader);
-  const open = [...catalog.wallets.values()].filter(({ archived }) => !archived);
+  const open = walletsInUse(catalog);
   return {
     catalog,
     lastDay,

@@ -27,11 +27,11 @@ export function useSurvey() {
   return useQuery({ queryKey: ['other-vault-survey'], queryFn: () => surveyDecoy(gate, vault), gcTime: 0 });
 }
 
-export function useAcceptance(survey: Survey, onAccepted: () => void) {
+export function useAcceptance(survey: Survey, onAccepted: (plan: Plan) => void) {
   const [gate, vault] = [useGate(), useVault()];
   return useAction(async (plan: Plan) => {
     await acceptPlan(gate, vault, survey, plan);
     await vault.queries.invalidateQueries({ queryKey: [FRESHNESS_KEY] });
-    if (!vault.signal.aborted) onAccepted();
+    if (!vault.signal.aborted) onAccepted(plan);
   });
 }

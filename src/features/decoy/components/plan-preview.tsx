@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { DiscardDialog } from '@/components/form';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { ConfirmDialog } from '@/components/sheet';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 
@@ -28,12 +29,25 @@ type Props = {
 export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, onAccepted }: Props) {
   const [edits, setEdits] = useState<{ of: Plan; plan: Plan } | null>(null);
   const [held, setHeld] = useState<{ resume: () => void } | null>(null);
-  const acceptance = useAcceptance(survey, onAccepted);
+  const navigation = useNavigation();
+  // The plan whose edits have been saved or given up, so that leaving it asks nothing more.
+  const settled = useRef<Plan | null>(null);
+  const acceptance = useAcceptance(survey, (accepted) => {
+    settled.current = accepted;
+    onAccepted();
+  });
   const redrawing = useAction(onRedraw);
 
   const plan = edits?.of === drawn ? edits.plan : drawn;
   const edit = (changed: Plan) => setEdits({ of: drawn, plan: changed });
-  const askFirst = (resume: () => void) => () => (plan === drawn ? resume() : setHeld({ resume }));
+  const askFirst = (resume: () => void) => () =>
+    plan === drawn || plan === settled.current ? resume() : setHeld({ resume });
+  usePreventRemove(plan !== drawn, ({ data }) => askFirst(() => navigation.dispatch(data.action))());
+  function discard(resume: () => void) {
+    settled.current = plan;
+    setHeld(null);
+    resume();
+  }
   const failure = acceptance.failure ?? redrawing.failure;
 
   return (
@@ -43,6 +57,7 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
       onLeave={askFirst(onLeave)}
       eye
       lock
+      scroll={false}
       footer={
         <>
           {failure ? <Notice kind="error" message={failure} /> : null}
@@ -69,26 +84,13 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
         </>
       }
     >
-      <PlannedWallets plan={plan} onEdit={edit} />
-      <PlannedEntries plan={plan} categories={survey.catalog.categories} onEdit={edit} />
-      {held && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you edited in this preview has not been saved."
-          actions={[
-            {
-              label: 'Discard',
-              variant: 'danger',
-              onPress: () => {
-                setHeld(null);
-                held.resume();
-              },
-            },
-          ]}
-          cancelLabel="Keep editing"
-          onCancel={() => setHeld(null)}
-        />
-      )}
+      <PlannedEntries
+        plan={plan}
+        categories={survey.catalog.categories}
+        onEdit={edit}
+        header={<PlannedWallets plan={plan} onEdit={edit} />}
+      />
+      {held && <DiscardDialog onDiscard={() => discard(held.resume)} onKeep={() => setHeld(null)} />}
     </Screen>
   );
 }

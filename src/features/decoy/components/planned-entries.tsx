@@ -1,43 +1,45 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
-import { Button } from '@/components/button';
-import { RowCard, Section } from '@/components/card';
+import { Section } from '@/components/card';
+import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
-import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import { iconForCategory } from '@/features/categories/category-icon';
 import { useFigures } from '@/hooks/use-figures';
 import { useVault } from '@/hooks/use-vault';
 import type { Catalog } from '@/ledger/catalog';
 import { nearDayText } from '@/ledger/day-text';
 
-import type { Plan, PlannedEntry } from '../plan';
+import { currencyOf, type Plan, type PlannedEntry } from '../plan';
 import { PlannedEntrySheet } from './planned-entry-sheet';
 
-type Props = { plan: Plan; categories: Catalog['categories']; onEdit: (plan: Plan) => void };
+type Props = {
+  plan: Plan;
+  categories: Catalog['categories'];
+  onEdit: (plan: Plan) => void;
+  header: ReactNode;
+};
 
-const PAGE = 40;
-
-/** The plan's entries, newest first. */
-export function PlannedEntries({ plan, categories, onEdit }: Props) {
+/** The plan's entries by day, newest first, as a wallet would list them. */
+export function PlannedEntries({ plan, categories, onEdit, header }: Props) {
   const figures = useFigures();
   const today = useVault().today();
-  const [shown, setShown] = useState(PAGE);
   const [editing, setEditing] = useState<PlannedEntry | null>(null);
-  const walletOf = (id: string | null) => plan.wallets.find((wallet) => wallet.id === id);
+  const nameOf = (id: string) => plan.wallets.find((wallet) => wallet.id === id)?.name;
 
   function row(entry: PlannedEntry) {
-    const { direction, note } = entry;
-    const { name, currency = plan.currency } = walletOf(entry.walletId) ?? {};
-    const receiver = walletOf(entry.toWalletId);
-    const kind = receiver ? 'Transfer' : (categories.get(entry.categoryId ?? '')?.name ?? 'Uncategorised');
-    const title = note ? `${kind} · ${figures.note(note)}` : kind;
-    const subtitle = `${nearDayText(entry.date, today)} · ${name}${receiver ? ` to ${receiver.name}` : ''}`;
+    const { direction, note, walletId, toWalletId } = entry;
+    const category = categories.get(entry.categoryId ?? '')?.name;
+    const title = toWalletId ? `To ${nameOf(toWalletId)}` : (category ?? 'Uncategorised');
+    const subtitle = [note && figures.note(note), nameOf(walletId)].filter(Boolean).join(' · ');
     const value = direction === 'out' ? -entry.amount : entry.amount;
+    const currency = currencyOf(plan, entry);
     const signed = direction === 'in';
     return (
       <ListRow
-        key={entry.key}
-        icon={direction}
+        icon={category ? iconForCategory(category) : direction}
         tone={direction}
         title={title}
         subtitle={subtitle}
@@ -48,20 +50,34 @@ export function PlannedEntries({ plan, categories, onEdit }: Props) {
     );
   }
 
-  const count = plan.entries.length;
+  const newestFirst = [...plan.entries].reverse();
+  const count = newestFirst.length;
   return (
-    <Section
-      title={count === 1 ? '1 entry' : `${count} entries`}
-      caption="Tap any that does not fit your life. A few notes in your own words help most."
-    >
-      {count === 0 ? (
-        <Text tone="soft">No entries are left. Redraw for new ones.</Text>
-      ) : (
-        <RowCard>{plan.entries.slice(-shown).reverse().map(row)}</RowCard>
-      )}
-      {count > shown && (
-        <Button variant="quiet" label="Show earlier entries" onPress={() => setShown(shown + PAGE)} />
-      )}
+    <>
+      <CardList
+        quietTitles
+        groups={[...new Set(newestFirst.map(({ date }) => date))].map((day) => ({
+          title: nearDayText(day, today),
+          rows: newestFirst.filter(({ date }) => date === day),
+        }))}
+        keyOf={({ key }) => String(key)}
+        renderRow={row}
+        header={
+          <View style={styles.header}>
+            {header}
+            <Section
+              title={count === 1 ? '1 entry' : `${count} entries`}
+              caption={
+                count === 0
+                  ? 'Redraw for new ones.'
+                  : 'Tap any that does not fit your life. A few notes in your own words help most.'
+              }
+            >
+              {null}
+            </Section>
+          </View>
+        }
+      />
       {editing && (
         <PlannedEntrySheet
           plan={plan}
@@ -71,6 +87,8 @@ export function PlannedEntries({ plan, categories, onEdit }: Props) {
           onClose={() => setEditing(null)}
         />
       )}
-    </Section>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.lg } });

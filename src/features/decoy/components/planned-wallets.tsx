@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/form';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFigures } from '@/hooks/use-figures';
 import { rangeText } from '@/ledger/day-text';
@@ -80,7 +81,8 @@ export function PlannedWallets({ plan, onEdit }: Props) {
           {plan.wallets.map((wallet) => (
             <ListRow
               key={wallet.id}
-              icon={wallet.type === 'other' ? 'wallet' : wallet.type}
+              icon={WALLET_LOOKS[wallet.type].icon}
+              subtitle={WALLET_LOOKS[wallet.type].label}
               title={wallet.name}
               label={figures.spoken(
                 `Wallet ${wallet.name}, ${figures.amount(balanceOf(wallet), wallet.currency)}`,

@@ -4,6 +4,7 @@ import { CardList } from '@/components/card-list';
 import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { AddTile } from '@/components/tile';
+import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
 import { hasRoomForWallet } from '@/features/wallets/wallets.service';
 import { useLedgerQuery, useVault } from '@/hooks/use-vault';
 
@@ -42,6 +43,7 @@ function Holdings({ home }: { home: HomeFigures }) {
         <>
           <HomeTotal home={home} />
           {holdings.length > 0 && <RecentFlows home={home} />}
+          <TopUpNudge />
         </>
       }
       footer={
