@@ -8,8 +8,8 @@ import type { Change } from './entity-index';
 import { changeFrom, POSTING_COLUMNS, type PostingRow } from './posting-rows';
 import { postings } from './schema';
 
-/** `localOnly` leaves out what sync brought, which the server already has. */
-export type ChangeFilter = { after: number; localOnly: boolean };
+/** `localOnly` leaves out what sync brought, which the server already has, except up to the number `resendUpTo`. */
+export type ChangeFilter = { after: number; localOnly: boolean; resendUpTo?: number };
 
 async function transactionChanges(books: Books, condition: SQL) {
   const rows = await books.db.values<PostingRow>(
@@ -18,11 +18,14 @@ async function transactionChanges(books: Books, condition: SQL) {
   return rows.map((row) => changeFrom(row, books.index));
 }
 
-const since = ({ after, localOnly }: ChangeFilter) =>
-  sql`seq > ${after * 2} AND local >= ${Number(localOnly)}`;
+const since = ({ after, localOnly, resendUpTo = 0 }: ChangeFilter) =>
+  sql`seq > ${after * 2} AND (local >= ${Number(localOnly)} OR seq <= ${resendUpTo * 2})`;
 
-const entitiesSince = (books: Books, { after, localOnly }: ChangeFilter) =>
-  [...books.index.changes.values()].filter(({ number, local }) => number > after && (local || !localOnly));
+export const passes = ({ number, local }: Change, { after, localOnly, resendUpTo = 0 }: ChangeFilter) =>
+  number > after && (local || !localOnly || number <= resendUpTo);
+
+const entitiesSince = (books: Books, filter: ChangeFilter) =>
+  [...books.index.changes.values()].filter((change) => passes(change, filter));
 
 /** Each record's latest change, tombstones too, oldest first. Pass the last `number` as `after` for the next page. */
 export async function listChanges(books: Books, filter: ChangeFilter, limit: number): Promise<Change[]> {

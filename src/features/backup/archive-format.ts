@@ -1,0 +1,64 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
+import { Refusal } from '@/ledger/refusal';
+import { type Cipher, type Cryptography, KEY_BYTES, SEAL_OVERHEAD } from '@/platform/device.types';
+import { purpose } from '@/vault/format';
+import { subkeyCipher } from '@/vault/keys';
+
+// The bytes of a backup file. docs/backup-format.md gives the layout and its reasons.
+
+export const MARKER = Uint8Array.of(0x89, 0x41, 0x4c, 0x43, 0x0d, 0x0a, 0x1a);
+export const ARCHIVE_VERSION = 1;
+export const SALT_BYTES = 32;
+export const NUMBER_BYTES = 4;
+export const CHECKSUM_BYTES = 16;
+
+export const SALT_AT = MARKER.length + 1;
+export const HEAD_AT = SALT_AT + SALT_BYTES;
+export const CHECKSUM_AT = HEAD_AT + SEAL_OVERHEAD + KEY_BYTES + NUMBER_BYTES;
+export const FRAMES_AT = CHECKSUM_AT + CHECKSUM_BYTES;
+export const FRAME_LENGTH_BYTES = SEAL_OVERHEAD + NUMBER_BYTES;
+
+/** A restore holds every photo in memory until the whole file has proved sound. */
+export const ARCHIVE_LIMIT_MB = 500;
+export const ARCHIVE_LIMIT_BYTES = ARCHIVE_LIMIT_MB * 1_000_000;
+
+const FAULTS = {
+  foreign: 'This is not an Alcove backup. Choose the file that “Export a backup” made.',
+  newer: 'A newer version of Alcove made this backup. Update the app, then try again.',
+  large: `This file is larger than ${ARCHIVE_LIMIT_MB} MB, the most that a backup can be.`,
+  truncated: 'This backup is cut short. Copy or download the whole file again.',
+  altered: 'This backup has been altered or damaged. Try another copy.',
+  words: 'These 24 words do not open this backup. Check the words, or choose another file.',
+};
+
+export class ArchiveFault extends Refusal {
+  constructor(readonly fault: keyof typeof FAULTS) {
+    super(FAULTS[fault]);
+  }
+}
+
+export const HEAD_PURPOSE = purpose('backup-head');
+export const lengthPurpose = (frame: number) => purpose('backup-length', frame);
+export const framePurpose = (frame: number) => purpose('backup-frame', frame);
+
+export const archiveCipher = (crypto: Cryptography, backupKey: Uint8Array, salt: Uint8Array) =>
+  subkeyCipher(crypto, backupKey, 'backup-file', salt);
+
+/** Needs no key, and so tells a damaged head from the wrong words. */
+export const checksumOf = async (crypto: Cryptography, start: Uint8Array) =>
+  (await crypto.sha256(start)).subarray(0, CHECKSUM_BYTES);
+
+export function numberBytes(value: number) {
+  const bytes = new Uint8Array(NUMBER_BYTES);
+  new DataView(bytes.buffer).setUint32(0, value);
+  return bytes;
+}
+
+export const numberAt = (bytes: Uint8Array, at = 0) => new DataView(bytes.buffer, bytes.byteOffset).getUint32(at);
+
+/** Even the length is sealed, so that two backups of one vault have no bytes in common. */
+export async function sealFrame(cipher: Cipher, frame: number, plain: Uint8Array) {
+  const sealed = await cipher.seal(plain, framePurpose(frame));
+  return concatBytes(await cipher.seal(numberBytes(sealed.length), lengthPurpose(frame)), sealed);
+}

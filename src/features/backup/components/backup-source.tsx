@@ -1,0 +1,50 @@
+import { Button } from '@/components/button';
+import { Explainer } from '@/components/explainer';
+import { HeadwayCard } from '@/components/headway-card';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useGate } from '@/hooks/use-gate';
+import { useLongJob } from '@/hooks/use-long-job';
+import { Refusal } from '@/ledger/refusal';
+import { pickFile } from '@/platform/file-picker';
+import type { TravelKeys } from '@/vault/keys';
+import type { StagedVault } from '@/vault/staged-vault';
+
+import { ARCHIVE_LIMIT_MB } from '../archive-format';
+import { stageArchive } from '../restore.service';
+
+/** Whoever is handed the staged vault closes it. */
+export type SourceProps = { keys: TravelKeys; onStaged: (staged: StagedVault) => void; onBack: () => void };
+
+function unreadable(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal('This file could not be read. Choose it again.');
+}
+
+/** Brings a vault from a backup file. It needs no open vault, and writes nothing. */
+export function BackupSource({ keys, onStaged, onBack }: SourceProps) {
+  const { device } = useGate();
+  const restore = useLongJob(async (report, signal) => {
+    const file = await pickFile().catch(unreadable);
+    if (!file) return;
+    const staged = await stageArchive(device, keys, file, report).catch(unreadable).finally(file.release);
+    if (signal.aborted) await staged.close();
+    else onStaged(staged);
+  });
+
+  return (
+    <Screen
+      title="Restore from a backup"
+      leading="back"
+      onLeave={onBack}
+      footer={<Button pill icon="file" label="Choose the backup file" busy={restore.busy} onPress={restore.run} />}
+    >
+      <Explainer
+        icon="restore"
+        title="Find your backup"
+        message={`Its name starts with “archive-”, unless you renamed it, and it is at most ${ARCHIVE_LIMIT_MB} MB. The whole file is checked before anything is saved on this device.`}
+      />
+      {restore.headway && <HeadwayCard {...restore.headway} />}
+      {restore.failure ? <Notice kind="error" title="Nothing was restored" message={restore.failure} /> : null}
+    </Screen>
+  );
+}

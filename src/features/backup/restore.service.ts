@@ -1,0 +1,29 @@
+import type { OnHeadway } from '@/ledger/headway';
+import type { Device } from '@/platform/device.types';
+import type { ReadableFile } from '@/platform/file.types';
+import type { TravelKeys } from '@/vault/keys';
+import { StagedVault } from '@/vault/staged-vault';
+
+import { arrivalsIn, withArchive } from './archive-reader';
+
+/** About the share of the time that checking takes. */
+const CHECKING = 0.1;
+
+/** Builds the vault in memory; nothing is written. The caller closes it. */
+export function stageArchive(device: Device, keys: TravelKeys, file: ReadableFile, report: OnHeadway = () => {}) {
+  return withArchive(device.crypto, keys.backupKey, file, async (archive) => {
+    // Opening every frame is quick, so damage near the end is told before the slow part begins.
+    await archive.eachFrame((_, fraction) => report({ label: 'Checking the file', fraction: fraction * CHECKING }));
+    const staged = await StagedVault.empty(device, archive.dataKey);
+    try {
+      await archive.eachFrame(async (frame, fraction) => {
+        await staged.add(arrivalsIn(frame), { local: true });
+        await report({ label: 'Restoring', fraction: CHECKING + fraction * (1 - CHECKING) });
+      });
+      return staged;
+    } catch (error) {
+      await staged.close();
+      throw error;
+    }
+  });
+}

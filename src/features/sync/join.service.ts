@@ -1,0 +1,52 @@
+import type { OnHeadway } from '@/ledger/headway';
+import { Refusal } from '@/ledger/refusal';
+import type { Device } from '@/platform/device.types';
+import { keyringOf, type TravelKeys } from '@/vault/keys';
+import { StagedVault } from '@/vault/staged-vault';
+
+import { openRecords } from './envelopes';
+import { findListedKey } from './mailbox';
+import { Remote } from './remote';
+import { readServerAddress } from './server-address';
+
+const NOT_FOUND =
+  'This server has no vault for these 24 words. Check the words and the address, and that sync is on in the other device’s Settings.';
+const EMPTY = 'The vault is listed here, but its records have not arrived. Let the other device finish syncing, then try again.';
+
+type JoinOptions = { address: string; signal: AbortSignal; report?: OnHeadway };
+
+async function fill(staged: StagedVault, device: Device, { address, signal, report }: JoinOptions) {
+  const keyring = await keyringOf(device.crypto, staged.dataKey);
+  let [received, syncSkipped] = [0, 0];
+  const { version, epoch } = await new Remote(address, keyring.vaultId, signal)
+    .pullAll(async (records) => {
+      const arrivals = await openRecords(keyring.sync, records);
+      await staged.add(arrivals, { local: false });
+      received += arrivals.length;
+      syncSkipped += records.length - arrivals.length;
+      await report?.({ label: `Records received: ${received}` });
+    })
+    .finally(keyring.destroy);
+  if (received === 0) throw new Refusal(EMPTY);
+  const cursors = { pulledVersion: version, seenVersion: version, pushedUpTo: staged.books.lastChange, resendUpTo: 0 };
+  const syncLink = { address, epoch, listed: true, ...cursors };
+  staged.preferences = { ...staged.preferences, syncOn: true, syncLink, syncSkipped };
+}
+
+/** Finds the vault that these keys listed last, and builds it in memory with sync on. The caller closes it. */
+export async function stageSynced(device: Device, keys: TravelKeys, options: JoinOptions) {
+  const address = readServerAddress(options.address);
+  if (!(await device.entitlement.isPremium()).premium)
+    throw new Refusal('Sync needs Premium. Restore your purchase or buy it first.');
+  await options.report?.({ label: 'Looking for your vault' });
+  const dataKey = await findListedKey(device.crypto, keys, address, options.signal);
+  if (!dataKey) throw new Refusal(NOT_FOUND);
+  const staged = await StagedVault.empty(device, dataKey).finally(() => dataKey.fill(0));
+  try {
+    await fill(staged, device, { ...options, address });
+    return staged;
+  } catch (error) {
+    await staged.close();
+    throw error;
+  }
+}

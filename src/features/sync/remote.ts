@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { Refusal } from '@/ledger/refusal';
+import {
+  MAX_PAGE_RECORDS,
+  PULL_PATH,
+  pullReplySchema,
+  PUSH_PATH,
+  pushReplySchema,
+  SYNC_FAILURE_STATUS,
+  type WireRecord,
+} from '@/ledger/wire';
+
+const TIMEOUT_MS = 90_000;
+/** Twice what the largest vault needs. It ends a round that a server would keep going for ever. */
+const CALL_LIMIT = 5_000;
+
+const TROUBLES = {
+  unreachable: 'The server could not be reached. Check the connection and the address.',
+  busy: 'The server is busy or out of order.',
+  refused: 'The server refused access.',
+  full: 'The server has no room for more.',
+  strange: 'That address does not answer as a sync server should.',
+};
+
+export class SyncTrouble extends Refusal {
+  constructor(
+    readonly trouble: keyof typeof TROUBLES,
+    /** How long the server asked to be left alone. */
+    readonly waitMs = 0,
+  ) {
+    super(TROUBLES[trouble]);
+  }
+}
+
+function troubleOf({ status, headers }: Response) {
+  if (status === 401 || status === 403) return new SyncTrouble('refused');
+  if (status === SYNC_FAILURE_STATUS['over-quota']) return new SyncTrouble('full');
+  if (status === SYNC_FAILURE_STATUS['rate-limited'] || status >= 500)
+    return new SyncTrouble('busy', (Number(headers.get('retry-after')) || 0) * 1000);
+  return new SyncTrouble('strange');
+}
+
+// Records are judged one by one, so that a bad one does not block its page.
+const pageSchema = pullReplySchema.extend({ records: z.array(z.unknown()).max(MAX_PAGE_RECORDS) });
+
+export type Page = z.infer<typeof pageSchema>;
+
+/** One vault, or one mailbox, on a server, for one round of calls. Every failure is a `SyncTrouble`. */
+export class Remote {
+  private calls = 0;
+
+  constructor(
+    private readonly address: string,
+    private readonly token: string,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  push = (records: WireRecord[]) => this.call(PUSH_PATH, pushReplySchema, JSON.stringify({ records }));
+
+  async pull(since: number): Promise<Page> {
+    const page = await this.call(`${PULL_PATH}?since=${since}`, pageSchema);
+    if (page.more && (page.version === since || page.records.length === 0)) throw new SyncTrouble('strange');
+    return page;
+  }
+
+  /** Every page from the start, all of one history. Returns the last. */
+  async pullAll(take: (records: unknown[]) => Promise<void>): Promise<Page> {
+    let page = await this.pull(0);
+    for (;;) {
+      await take(page.records);
+      if (!page.more) return page;
+      const next = await this.pull(page.version);
+      if (next.epoch !== page.epoch || next.version < page.version) throw new SyncTrouble('busy');
+      page = next;
+    }
+  }
+
+  private async call<Reply>(path: string, schema: z.ZodType<Reply>, body?: string): Promise<Reply> {
+    if (++this.calls > CALL_LIMIT) throw new SyncTrouble('strange');
+    const request = new AbortController();
+    const abort = () => request.abort();
+    const timer = setTimeout(abort, TIMEOUT_MS);
+    this.signal.addEventListener('abort', abort);
+    try {
+      if (this.signal.aborted) abort();
+      const response = await fetch(this.address + path, {
+        method: body ? 'POST' : 'GET',
+        headers: { authorization: `Bearer ${this.token}`, ...(body && { 'content-type': 'application/json' }) },
+        body,
+        // A cookie would tie two vaults together, and a redirect could lead off HTTPS.
+        credentials: 'omit',
+        redirect: 'error',
+        signal: request.signal,
+      });
+      const text = await response.text();
+      if (!response.ok) throw troubleOf(response);
+      return schema.parse(JSON.parse(text));
+    } catch (error) {
+      if (error instanceof SyncTrouble) throw error;
+      throw new SyncTrouble(error instanceof SyntaxError || error instanceof z.ZodError ? 'strange' : 'unreachable');
+    } finally {
+      clearTimeout(timer);
+      this.signal.removeEventListener('abort', abort);
+    }
+  }
+}

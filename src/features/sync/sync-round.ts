@@ -1,0 +1,127 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { listChanges, passes } from '@/database/changes';
+import type { Change } from '@/database/entity-index';
+import { MAX_PUSH_RECORDS, type PushReply, type WireRecord } from '@/ledger/wire';
+import type { OpenVault } from '@/vault/open-vault';
+import { inBatches } from '@/vault/parcels';
+import type { SyncLink } from '@/vault/preferences';
+
+import { openRecords, sealRecords } from './envelopes';
+import { listVault } from './mailbox';
+import { Remote, SyncTrouble } from './remote';
+import { freshLink, queueOf } from './sync.service';
+
+/** The vault was locked, the round cancelled, or the owner changed the sync settings. */
+class Overtaken extends Error {}
+class ServerForgot extends Error {}
+
+/** A blob starts with its random nonce. */
+const markOf = (record: unknown) => String((record as Partial<WireRecord> | null)?.blob).slice(0, 12);
+
+/** Each cursor is saved only after what it covers, so a round may be cut short anywhere. */
+class Round {
+  private readonly remote: Remote;
+  /** What was just pushed comes straight back, and need not be opened. */
+  private readonly echoes = new Set<string>();
+
+  constructor(
+    private readonly vault: OpenVault,
+    private link: SyncLink,
+    private readonly signal: AbortSignal,
+  ) {
+    this.remote = new Remote(link.address, vault.keys.vaultId, signal);
+  }
+
+  /** Starts over once if the server has lost data. A second loss waits for the next round. */
+  async run(startedOver = false): Promise<void> {
+    try {
+      await this.pull();
+      if (!this.link.listed) {
+        await listVault(this.vault, this.link.address, this.signal);
+        await this.save({ listed: true });
+      }
+      while (await this.push()) await this.pull();
+    } catch (error) {
+      if (!(error instanceof ServerForgot)) throw error;
+      this.echoes.clear();
+      await this.save(freshLink(this.vault, this.link.address));
+      if (startedOver) throw new SyncTrouble('strange');
+      return this.run(true);
+    }
+  }
+
+  private async pull() {
+    for (let more = true; more; ) {
+      const page = await this.remote.pull(this.link.pulledVersion);
+      const seen = this.heed(page, page.more ? this.link.pulledVersion : this.link.seenVersion);
+      const news = page.records.filter((record) => !this.echoes.has(markOf(record)));
+      const arrivals = await openRecords(this.vault.keys.sync, news);
+      this.assertWanted();
+      const outranking = arrivals.length > 0 ? await this.vault.merge(arrivals) : [];
+      // The server has had these already, so the older versions that it sent are replays.
+      const replayed = outranking.filter((change) => !passes(change, queueOf(this.link)));
+      await this.save({ ...seen, pulledVersion: page.version }, news.length - arrivals.length + replayed.length);
+      await this.send([...new Set(replayed)].slice(0, MAX_PUSH_RECORDS), { queued: false });
+      more = page.more;
+    }
+    this.echoes.clear();
+  }
+
+  /** False if the queue was empty. */
+  private async push() {
+    const { changes, lastChange } = await this.vault.read(async ({ books }) => ({
+      changes: await listChanges(books, queueOf(this.link), MAX_PUSH_RECORDS),
+      lastChange: books.lastChange,
+    }));
+    if (changes.length === 0) await this.save({ pushedUpTo: lastChange });
+    await this.send(changes, { queued: true });
+    return changes.length > 0;
+  }
+
+  private async send(changes: readonly Change[], { queued }: { queued: boolean }) {
+    const damaged = await inBatches(this.vault, changes, async (batch, upTo) => {
+      const records = await sealRecords(this.vault.keys.sync, batch);
+      this.assertWanted();
+      const seen = this.heed(await this.remote.push(records), this.link.seenVersion);
+      if (queued) for (const record of records) this.echoes.add(markOf(record));
+      await this.save(queued ? { ...seen, pushedUpTo: upTo } : seen);
+    });
+    await this.save({}, damaged);
+  }
+
+  private heed({ epoch, version }: PushReply, lowest: number) {
+    if (version < lowest || (this.link.epoch !== null && epoch !== this.link.epoch)) throw new ServerForgot();
+    return { epoch, seenVersion: Math.max(version, this.link.seenVersion) };
+  }
+
+  /** A round that finds nothing new writes nothing. */
+  private async save(change: Partial<SyncLink>, skipped = 0) {
+    const { syncSkipped } = this.assertWanted();
+    const syncLink = { ...this.link, ...change };
+    if (skipped === 0 && shallow(syncLink, this.link)) return;
+    this.link = syncLink;
+    await this.vault.setPreferences({ syncLink, syncSkipped: syncSkipped + skipped });
+  }
+
+  private assertWanted() {
+    const { preferences } = this.vault.state.getState();
+    const stopped = this.signal.aborted || this.vault.signal.aborted || !this.vault.isPremium();
+    if (stopped || !preferences.syncOn || preferences.syncLink !== this.link) throw new Overtaken();
+    return preferences;
+  }
+}
+
+/** Pulls and pushes until neither side has anything new. It does nothing while sync is off or Premium has lapsed. */
+export async function syncRound(vault: OpenVault, signal: AbortSignal = vault.signal): Promise<void> {
+  const { syncOn, syncLink } = vault.state.getState().preferences;
+  if (!syncOn || !syncLink || !vault.isPremium() || vault.signal.aborted) return;
+  try {
+    await new Round(vault, syncLink, signal).run();
+  } catch (error) {
+    if (error instanceof SyncTrouble && error.trouble === 'refused') await vault.device.entitlement.isPremium();
+    if (!(error instanceof Overtaken)) throw error;
+  } finally {
+    await vault.tidy();
+  }
+}
