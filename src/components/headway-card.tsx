@@ -12,7 +12,14 @@ export function HeadwayCard({ label, fraction }: Headway) {
   const { accent, raised } = usePalette();
   const percent = fraction === undefined ? undefined : Math.floor(fraction * 100);
   return (
-    <Card accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <View style={styles.line}>
         <Text variant="captionBold" style={styles.label}>
           {label}

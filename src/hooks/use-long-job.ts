@@ -7,7 +7,9 @@ import { useAction } from './use-action';
 const DRAW_EVERY_MS = 100;
 
 /** `useAction` for work that takes a while: it shows its headway, and stops when the screen goes. */
-export function useLongJob<Arguments extends unknown[]>(job: (report: OnHeadway, signal: AbortSignal, ...input: Arguments) => Promise<void>) {
+export function useLongJob<Arguments extends unknown[]>(
+  job: (report: OnHeadway, signal: AbortSignal, ...input: Arguments) => Promise<void>,
+) {
   const [headway, setHeadway] = useState<Headway | null>(null);
   const current = useRef<AbortController>(null);
   useEffect(() => () => current.current?.abort(), []);

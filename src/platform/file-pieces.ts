@@ -2,7 +2,12 @@ import { type File, type FileHandle, FileMode } from 'expo-file-system';
 
 import type { ReadableFile } from './file.types';
 
-export function withHandleAt<T>(file: File, mode: FileMode, offset: number, job: (handle: FileHandle) => T): T {
+export function withHandleAt<T>(
+  file: File,
+  mode: FileMode,
+  offset: number,
+  job: (handle: FileHandle) => T,
+): T {
   const handle = file.open(mode);
   try {
     handle.offset = offset;

@@ -13,7 +13,16 @@ type Kind = LedgerRecord['record'];
 /** Values travel without their names, which halves a ledger. The order is part of the format: only append. */
 const FIELDS: { [Of in Kind]: readonly (keyof Extract<LiveRecord, { record: Of }>)[] } = {
   profile: ['baseCurrency'],
-  wallet: ['name', 'type', 'currency', 'openingBalance', 'unitNote', 'locationPhotoId', 'archived', 'createdAt'],
+  wallet: [
+    'name',
+    'type',
+    'currency',
+    'openingBalance',
+    'unitNote',
+    'locationPhotoId',
+    'archived',
+    'createdAt',
+  ],
   transaction: [
     'walletId',
     'toWalletId',
@@ -51,7 +60,12 @@ export const contentOf = (record: LedgerRecord): unknown[] =>
     : [record.record, ...FIELDS[record.record].map((name) => (record as Record<string, unknown>)[name])];
 
 /** Throws unless this is a valid record. A photo takes the first of `images`. */
-export function arrivalFrom(id: unknown, updatedAt: unknown, content: unknown[], images: Uint8Array[]): Arrival {
+export function arrivalFrom(
+  id: unknown,
+  updatedAt: unknown,
+  content: unknown[],
+  images: Uint8Array[],
+): Arrival {
   const kind = content[0] as Kind;
   const fields: Record<string, unknown> = { record: kind, id, updatedAt, deleted: content.length === 1 };
   FIELDS[kind].forEach((name, at) => (fields[name] = content[at + 1]));
@@ -80,7 +94,7 @@ export function pack(value: unknown[], images: readonly Uint8Array[], padTo: num
 export function unpack(bytes: Uint8Array): { value: unknown[]; images: Uint8Array[] } {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const parts: Uint8Array[] = [];
-  for (let at = 0; at + LENGTH_BYTES <= bytes.length && view.getUint32(at) > 0; ) {
+  for (let at = 0; at + LENGTH_BYTES <= bytes.length && view.getUint32(at) > 0;) {
     const start = at + LENGTH_BYTES;
     at = start + view.getUint32(at);
     parts.push(bytes.subarray(start, at));

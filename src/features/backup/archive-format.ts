@@ -55,7 +55,8 @@ export function numberBytes(value: number) {
   return bytes;
 }
 
-export const numberAt = (bytes: Uint8Array, at = 0) => new DataView(bytes.buffer, bytes.byteOffset).getUint32(at);
+export const numberAt = (bytes: Uint8Array, at = 0) =>
+  new DataView(bytes.buffer, bytes.byteOffset).getUint32(at);
 
 /** Even the length is sealed, so that two backups of one vault have no bytes in common. */
 export async function sealFrame(cipher: Cipher, frame: number, plain: Uint8Array) {

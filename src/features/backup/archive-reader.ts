@@ -69,7 +69,10 @@ export async function withArchive<T>(
     if (!head) throw new ArchiveFault('words');
     const size = numberAt(head, KEY_BYTES);
     if (file.size !== size) throw new ArchiveFault(file.size < size ? 'truncated' : 'altered');
-    return await job({ dataKey: head.subarray(0, KEY_BYTES), eachFrame: (take) => eachFrame(file, cipher, take) });
+    return await job({
+      dataKey: head.subarray(0, KEY_BYTES),
+      eachFrame: (take) => eachFrame(file, cipher, take),
+    });
   } finally {
     head?.fill(0);
     cipher.destroy();

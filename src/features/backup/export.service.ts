@@ -28,7 +28,8 @@ const RECORDS_PER_FRAME = 4_000;
 const FRAME_PADDING = 4_096;
 
 const TOO_LARGE = `A backup holds at most ${ARCHIVE_LIMIT_MB} MB, and this vault has more. Remove some photos, or keep it safe with sync.`;
-const UNSOUND = 'The backup did not read back as it was written, so it was not kept. Check the free space and try again.';
+const UNSOUND =
+  'The backup did not read back as it was written, so it was not kept. Check the free space and try again.';
 
 /** A record that changes meanwhile is met again further on, so the file ends up as the vault stands at the end. */
 async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile, report: OnHeadway) {

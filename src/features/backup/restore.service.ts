@@ -10,10 +10,17 @@ import { arrivalsIn, withArchive } from './archive-reader';
 const CHECKING = 0.1;
 
 /** Builds the vault in memory; nothing is written. The caller closes it. */
-export function stageArchive(device: Device, keys: TravelKeys, file: ReadableFile, report: OnHeadway = () => {}) {
+export function stageArchive(
+  device: Device,
+  keys: TravelKeys,
+  file: ReadableFile,
+  report: OnHeadway = () => {},
+) {
   return withArchive(device.crypto, keys.backupKey, file, async (archive) => {
     // Opening every frame is quick, so damage near the end is told before the slow part begins.
-    await archive.eachFrame((_, fraction) => report({ label: 'Checking the file', fraction: fraction * CHECKING }));
+    await archive.eachFrame((_, fraction) =>
+      report({ label: 'Checking the file', fraction: fraction * CHECKING }),
+    );
     const staged = await StagedVault.empty(device, archive.dataKey);
     try {
       await archive.eachFrame(async (frame, fraction) => {

@@ -41,7 +41,11 @@ export async function openEnvelopes<T>(
 export const sealRecords = (cipher: Cipher, batch: readonly Arrival[]) =>
   Promise.all(
     batch.map(({ record, image }) =>
-      sealEnvelope(cipher, record, pack(contentOf(record), image ? [image] : [], image ? PHOTO_PADDING : RECORD_PADDING)),
+      sealEnvelope(
+        cipher,
+        record,
+        pack(contentOf(record), image ? [image] : [], image ? PHOTO_PADDING : RECORD_PADDING),
+      ),
     ),
   );
 

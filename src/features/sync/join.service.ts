@@ -11,7 +11,8 @@ import { readServerAddress } from './server-address';
 
 const NOT_FOUND =
   'This server has no vault for these 24 words. Check the words and the address, and that sync is on in the other device’s Settings.';
-const EMPTY = 'The vault is listed here, but its records have not arrived. Let the other device finish syncing, then try again.';
+const EMPTY =
+  'The vault is listed here, but its records have not arrived. Let the other device finish syncing, then try again.';
 
 type JoinOptions = { address: string; signal: AbortSignal; report?: OnHeadway };
 
@@ -28,7 +29,12 @@ async function fill(staged: StagedVault, device: Device, { address, signal, repo
     })
     .finally(keyring.destroy);
   if (received === 0) throw new Refusal(EMPTY);
-  const cursors = { pulledVersion: version, seenVersion: version, pushedUpTo: staged.books.lastChange, resendUpTo: 0 };
+  const cursors = {
+    pulledVersion: version,
+    seenVersion: version,
+    pushedUpTo: staged.books.lastChange,
+    resendUpTo: 0,
+  };
   const syncLink = { address, epoch, listed: true, ...cursors };
   staged.preferences = { ...staged.preferences, syncOn: true, syncLink, syncSkipped };
 }

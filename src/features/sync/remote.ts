@@ -86,7 +86,10 @@ export class Remote {
       if (this.signal.aborted) abort();
       const response = await fetch(this.address + path, {
         method: body ? 'POST' : 'GET',
-        headers: { authorization: `Bearer ${this.token}`, ...(body && { 'content-type': 'application/json' }) },
+        headers: {
+          authorization: `Bearer ${this.token}`,
+          ...(body && { 'content-type': 'application/json' }),
+        },
         body,
         // A cookie would tie two vaults together, and a redirect could lead off HTTPS.
         credentials: 'omit',
@@ -98,7 +101,9 @@ export class Remote {
       return schema.parse(JSON.parse(text));
     } catch (error) {
       if (error instanceof SyncTrouble) throw error;
-      throw new SyncTrouble(error instanceof SyntaxError || error instanceof z.ZodError ? 'strange' : 'unreachable');
+      throw new SyncTrouble(
+        error instanceof SyntaxError || error instanceof z.ZodError ? 'strange' : 'unreachable',
+      );
     } finally {
       clearTimeout(timer);
       this.signal.removeEventListener('abort', abort);

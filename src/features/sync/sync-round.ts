@@ -52,7 +52,7 @@ class Round {
   }
 
   private async pull() {
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       const page = await this.remote.pull(this.link.pulledVersion);
       const seen = this.heed(page, page.more ? this.link.pulledVersion : this.link.seenVersion);
       const news = page.records.filter((record) => !this.echoes.has(markOf(record)));
@@ -61,7 +61,10 @@ class Round {
       const outranking = arrivals.length > 0 ? await this.vault.merge(arrivals) : [];
       // The server has had these already, so the older versions that it sent are replays.
       const replayed = outranking.filter((change) => !passes(change, queueOf(this.link)));
-      await this.save({ ...seen, pulledVersion: page.version }, news.length - arrivals.length + replayed.length);
+      await this.save(
+        { ...seen, pulledVersion: page.version },
+        news.length - arrivals.length + replayed.length,
+      );
       await this.send([...new Set(replayed)].slice(0, MAX_PUSH_RECORDS), { queued: false });
       more = page.more;
     }
@@ -119,7 +122,8 @@ export async function syncRound(vault: OpenVault, signal: AbortSignal = vault.si
   try {
     await new Round(vault, syncLink, signal).run();
   } catch (error) {
-    if (error instanceof SyncTrouble && error.trouble === 'refused') await vault.device.entitlement.isPremium();
+    if (error instanceof SyncTrouble && error.trouble === 'refused')
+      await vault.device.entitlement.isPremium();
     if (!(error instanceof Overtaken)) throw error;
   } finally {
     await vault.tidy();

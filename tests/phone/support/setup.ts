@@ -5,6 +5,10 @@ import { phone } from './phone';
 
 // Only the native modules themselves are faked; everything above them is the code that a phone runs.
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+jest.mock('react-native-quick-base64', () => require('./fakes/quick-base64'));
+jest.mock('expo-document-picker', () => require('./fakes/expo-document-picker'));
+jest.mock('expo-network', () => require('./fakes/expo-network'));
+jest.mock('expo-sharing', () => require('./fakes/expo-sharing'));
 jest.mock('expo-sqlite', () => require('./fakes/expo-sqlite'));
 jest.mock('expo-secure-store', () => require('./fakes/expo-secure-store'));
 jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));

@@ -36,7 +36,9 @@ export function BackupSource({ keys, onStaged, onBack }: SourceProps) {
       title="Restore from a backup"
       leading="back"
       onLeave={onBack}
-      footer={<Button pill icon="file" label="Choose the backup file" busy={restore.busy} onPress={restore.run} />}
+      footer={
+        <Button pill icon="file" label="Choose the backup file" busy={restore.busy} onPress={restore.run} />
+      }
     >
       <Explainer
         icon="restore"
@@ -44,7 +46,9 @@ export function BackupSource({ keys, onStaged, onBack }: SourceProps) {
         message={`Its name starts with “archive-”, unless you renamed it, and it is at most ${ARCHIVE_LIMIT_MB} MB. The whole file is checked before anything is saved on this device.`}
       />
       {restore.headway && <HeadwayCard {...restore.headway} />}
-      {restore.failure ? <Notice kind="error" title="Nothing was restored" message={restore.failure} /> : null}
+      {restore.failure ? (
+        <Notice kind="error" title="Nothing was restored" message={restore.failure} />
+      ) : null}
     </Screen>
   );
 }

@@ -26,7 +26,11 @@ export function PremiumStep() {
   });
 
   return (
-    <Explainer icon="premium" title="Sync needs Premium" message="If you have it on another device, restore it here.">
+    <Explainer
+      icon="premium"
+      title="Sync needs Premium"
+      message="If you have it on another device, restore it here."
+    >
       <Button label="Restore purchase" disabled={ask.busy} onPress={() => ask.run('restore')} />
       <Button
         variant="secondary"

@@ -34,7 +34,9 @@ export function SyncSource({ keys, onStaged, onBack }: SourceProps) {
       title="Join a synced vault"
       leading="back"
       onLeave={onBack}
-      footer={<Button pill icon="sync" label="Join" disabled={!premium} busy={join.busy} onPress={form.submit} />}
+      footer={
+        <Button pill icon="sync" label="Join" disabled={!premium} busy={join.busy} onPress={form.submit} />
+      }
     >
       {premium ? (
         <Explainer
@@ -45,7 +47,11 @@ export function SyncSource({ keys, onStaged, onBack }: SourceProps) {
       ) : (
         <PremiumStep />
       )}
-      <AddressField control={form.control} hint="As in Settings, Sync, on your other device." onSubmit={form.submit} />
+      <AddressField
+        control={form.control}
+        hint="As in Settings, Sync, on your other device."
+        onSubmit={form.submit}
+      />
       {join.headway && <HeadwayCard {...join.headway} />}
       {join.failure ? <Notice kind="error" title="Could not join" message={join.failure} /> : null}
     </Screen>

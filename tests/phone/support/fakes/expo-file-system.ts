@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 import { phone } from '../phone';
 
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
+
 class Entry {
   constructor(...parts) {
     this.path = join(...parts.map((part) => part.path ?? decodeURI(part).replace(/^file:\/\//, '')));
@@ -36,6 +38,20 @@ export class File extends Entry {
   }
   write(content) {
     fs.writeFileSync(this.path, content);
+  }
+  open(mode) {
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      writeBytes(bytes) {
+        fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
