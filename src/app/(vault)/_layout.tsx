@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { VaultScope } from '@/features/lock/components/vault-scope';
 import { EntitlementWatch } from '@/features/premium/components/entitlement-watch';
+import { SyncRunner } from '@/features/sync/components/sync-runner';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -9,6 +10,7 @@ export default function VaultLayout() {
   return (
     <VaultScope>
       <EntitlementWatch />
+      <SyncRunner />
       <Stack screenOptions={{ headerShown: false }} />
     </VaultScope>
   );

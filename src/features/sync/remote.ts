@@ -33,6 +33,8 @@ export class SyncTrouble extends Refusal {
   }
 }
 
+export const isRefused = (error: unknown) => error instanceof SyncTrouble && error.trouble === 'refused';
+
 function troubleOf({ status, headers }: Response) {
   if (status === 401 || status === 403) return new SyncTrouble('refused');
   if (status === SYNC_FAILURE_STATUS['over-quota']) return new SyncTrouble('full');

@@ -9,7 +9,7 @@ import type { SyncLink } from '@/vault/preferences';
 
 import { openRecords, sealRecords } from './envelopes';
 import { listVault } from './mailbox';
-import { Remote, SyncTrouble } from './remote';
+import { isRefused, Remote, SyncTrouble } from './remote';
 import { freshLink, queueOf } from './sync.service';
 
 /** The vault was locked, the round cancelled, or the owner changed the sync settings. */
@@ -122,8 +122,7 @@ export async function syncRound(vault: OpenVault, signal: AbortSignal = vault.si
   try {
     await new Round(vault, syncLink, signal).run();
   } catch (error) {
-    if (error instanceof SyncTrouble && error.trouble === 'refused')
-      await vault.device.entitlement.isPremium();
+    if (isRefused(error)) await vault.device.entitlement.isPremium();
     if (!(error instanceof Overtaken)) throw error;
   } finally {
     await vault.tidy();

@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { AddTile } from '@/components/tile';
 import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
+import { SyncBadge } from '@/features/sync/components/sync-badge';
 import { hasRoomForWallet } from '@/features/wallets/wallets.service';
 import { useLedgerQuery, useVault } from '@/hooks/use-vault';
 
@@ -42,6 +43,7 @@ function Holdings({ home }: { home: HomeFigures }) {
       header={
         <>
           <HomeTotal home={home} />
+          <SyncBadge />
           {holdings.length > 0 && <RecentFlows home={home} />}
           <TopUpNudge />
         </>

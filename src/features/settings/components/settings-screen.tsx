@@ -1,6 +1,8 @@
 import { RowCard, Section } from '@/components/card';
 import { Screen } from '@/components/screen';
+import { BackupRow } from '@/features/backup/components/backup-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';
+import { SyncRow } from '@/features/sync/components/sync-row';
 
 import { PreferenceSwitch } from './preference-switch';
 
@@ -22,6 +24,12 @@ export function SettingsScreen() {
             title="Always start hidden"
             subtitle="Numbers are hidden after each unlock"
           />
+        </RowCard>
+      </Section>
+      <Section title="Backup and sync">
+        <RowCard>
+          <BackupRow />
+          <SyncRow />
         </RowCard>
       </Section>
       <Section title="Premium">

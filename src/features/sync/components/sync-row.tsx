@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+
+import { SettingsRow } from '@/components/list-row';
+
+import { pendingText, type SyncPhase, useSyncStanding } from '../use-sync';
+
+export const PHASE_TITLES: Record<SyncPhase, string> = {
+  off: 'Off',
+  lapsed: 'Paused without Premium',
+  refused: 'Paused by the server',
+  retrying: 'Waiting to try again',
+  working: 'Syncing',
+  settled: 'Up to date',
+};
+
+export function SyncRow() {
+  const { phase, pending } = useSyncStanding();
+  return (
+    <SettingsRow
+      icon="sync"
+      title="Sync"
+      tone={pending > 0 ? 'warning' : undefined}
+      subtitle={pending > 0 ? pendingText(pending) : PHASE_TITLES[phase]}
+      onPress={() => router.push('/sync')}
+    />
+  );
+}

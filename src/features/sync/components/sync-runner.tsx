@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { usePremium } from '@/hooks/use-gate';
+import { usePreference, useVault } from '@/hooks/use-vault';
+import { watchReconnects } from '@/platform/network';
+
+import { isRefused } from '../remote';
+import { syncAfresh, syncQuery } from '../sync-query';
+
+function Rounds() {
+  const vault = useVault();
+  const { isFetching, failureReason, refetch } = useQuery(syncQuery(vault));
+  const behind = useStore(
+    vault.state,
+    ({ lastChange, preferences }) => lastChange > (preferences.syncLink?.pushedUpTo ?? lastChange),
+  );
+  const due = behind && !isFetching && !failureReason;
+
+  useEffect(() => {
+    if (due) void refetch({ cancelRefetch: false });
+  }, [due, refetch]);
+  useEffect(() => {
+    if (isRefused(failureReason)) return;
+    // A network that comes back cuts a wait short, but leaves a sound round alone.
+    return watchReconnects(
+      () => void (failureReason ? syncAfresh(vault) : refetch({ cancelRefetch: false })),
+    );
+  }, [vault, failureReason, refetch]);
+  // Whatever was under way, waiting or paused ends with the reason for running.
+  useEffect(() => () => void syncAfresh(vault), [vault]);
+  return null;
+}
+
+/** Syncs the open vault after each change, on reconnecting and every few seconds. */
+export function SyncRunner() {
+  const on = usePreference('syncOn');
+  return usePremium() && on ? <Rounds /> : null;
+}

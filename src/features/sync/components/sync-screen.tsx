@@ -1,0 +1,111 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/button';
+import { RowCard } from '@/components/card';
+import { Explainer } from '@/components/explainer';
+import { FormSheet } from '@/components/form';
+import { SettingsRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useAction } from '@/hooks/use-action';
+import { useEntryForm } from '@/hooks/use-entry-form';
+import { usePremium } from '@/hooks/use-gate';
+import { usePreference, useVault } from '@/hooks/use-vault';
+import { defaultSyncAddress } from '@/platform/network';
+
+import { syncAfresh } from '../sync-query';
+import { startSyncOver, turnSyncOff, turnSyncOn } from '../sync.service';
+import { AddressField, type AddressValues } from './address-field';
+import { SyncStanding } from './sync-standing';
+
+const FRAME = { title: 'Sync', leading: 'back', lock: true } as const;
+
+function useAddressForm(onSaved: () => void) {
+  const vault = useVault();
+  return useEntryForm<AddressValues>({
+    defaults: { address: usePreference('syncLink')?.address ?? defaultSyncAddress() },
+    save: ({ address }) => turnSyncOn(vault, address),
+    onSaved,
+  });
+}
+
+function SyncIsOff() {
+  const form = useAddressForm(() => {});
+  const label = usePremium() ? 'Turn on sync' : 'Turn on sync with Premium';
+  return (
+    <Screen
+      {...FRAME}
+      footer={<Button pill icon="sync" label={label} busy={form.saving} onPress={form.submit} />}
+    >
+      <Explainer
+        icon="devices"
+        title="The same books on every device"
+        message="Records and photos are encrypted here before they are sent, so the server cannot read them. If you lose this device, your 24 words bring them back."
+      />
+      <AddressField
+        control={form.control}
+        hint="The server sees when this device connects and how much it sends."
+        onSubmit={form.submit}
+      />
+      {form.failure ? <Notice kind="error" message={form.failure} /> : null}
+    </Screen>
+  );
+}
+
+function AddressSheet({ onClose }: { onClose: () => void }) {
+  const vault = useVault();
+  const form = useAddressForm(() => {
+    void syncAfresh(vault);
+    onClose();
+  });
+  return (
+    <FormSheet form={form} title="Change the server" onClose={onClose}>
+      <AddressField
+        control={form.control}
+        hint="A new server is sent everything. Change it on your other devices too."
+        onSubmit={form.submit}
+      />
+    </FormSheet>
+  );
+}
+
+function SyncIsOn() {
+  const vault = useVault();
+  const skipped = usePreference('syncSkipped');
+  const address = usePreference('syncLink')?.address;
+  const [moving, setMoving] = useState(false);
+  const change = useAction((how: () => Promise<void>) => how());
+  const startOver = () => change.run(() => startSyncOver(vault).finally(() => void syncAfresh(vault)));
+  return (
+    <Screen {...FRAME}>
+      <SyncStanding />
+      {skipped > 0 && (
+        <Notice
+          kind="warning"
+          title={skipped === 1 ? '1 record was skipped' : `${skipped} records were skipped`}
+          message="Sync passes over a record that is forged, replayed, damaged or from a newer version of the app. Your books were not changed by it."
+          action={{ label: 'Check everything again', onPress: startOver }}
+          onDismiss={() => change.run(() => vault.setPreferences({ syncSkipped: 0 }))}
+        />
+      )}
+      {change.failure ? <Notice kind="error" message={change.failure} /> : null}
+      <RowCard>
+        <SettingsRow
+          icon="sync"
+          title="Sync this device"
+          subtitle="Turning it off leaves the encrypted copy on the server"
+          value
+          onValueChange={() => change.run(() => turnSyncOff(vault))}
+        />
+        <SettingsRow icon="devices" title="Server" subtitle={address} onPress={() => setMoving(true)} />
+      </RowCard>
+      <Notice
+        title="To add a device"
+        message="Install the app there and choose “Join a synced vault”. It asks for your 24 words and this server’s address."
+      />
+      {moving && <AddressSheet onClose={() => setMoving(false)} />}
+    </Screen>
+  );
+}
+
+export const SyncScreen = () => (usePreference('syncOn') ? <SyncIsOn /> : <SyncIsOff />);

@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { usePremium } from '@/hooks/use-gate';
+import { useLedgerQuery, usePreference, useVault } from '@/hooks/use-vault';
+import { Refusal } from '@/ledger/refusal';
+
+import { isRefused } from './remote';
+import { syncQuery } from './sync-query';
+import { countPending } from './sync.service';
+
+export type SyncPhase = 'off' | 'lapsed' | 'refused' | 'retrying' | 'working' | 'settled';
+
+/** How many changes the server has yet to acknowledge. */
+export function usePending(): number {
+  const on = usePreference('syncOn');
+  const link = usePreference('syncLink');
+  const { data = 0 } = useLedgerQuery(
+    ['sync-pending', link?.pushedUpTo, link?.resendUpTo],
+    (reader) => (link ? countPending(reader, link) : 0),
+    { keepPrevious: true, enabled: on },
+  );
+  return on ? data : 0;
+}
+
+/** Where sync stands. It only watches; `<SyncRunner>` does the work. */
+export function useSyncStanding() {
+  const on = usePreference('syncOn');
+  const premium = usePremium();
+  const pending = usePending();
+  const { data: syncedAt, failureReason } = useQuery({ ...syncQuery(useVault()), enabled: false });
+
+  function phase(): SyncPhase {
+    if (!on) return 'off';
+    if (!premium) return 'lapsed';
+    if (failureReason) return isRefused(failureReason) ? 'refused' : 'retrying';
+    return pending > 0 || syncedAt === undefined ? 'working' : 'settled';
+  }
+
+  return {
+    phase: phase(),
+    pending,
+    cause:
+      failureReason instanceof Refusal
+        ? failureReason.message
+        : 'What arrived could not be saved. Check the free space.',
+  };
+}
+
+export const pendingText = (pending: number) => `Sync pending (${pending})`;
