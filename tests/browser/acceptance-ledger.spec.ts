@@ -116,7 +116,7 @@ test('a transfer across currencies, a rate, a new person and a deletion', async 
   await field(page, 'Search or add').fill('Noor');
   await button(page, 'Add “Noor”').click();
   await button(page, 'Save').click();
-  await button(page, /Noor$/).click();
+  await button(page, /^Uncategorised.*Noor$/).click();
   await field(page, 'Note').fill('A change that is never saved');
   await button(page, 'Delete transaction').click();
   await button(page, 'Delete').click();
