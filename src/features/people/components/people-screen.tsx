@@ -59,8 +59,9 @@ function Ending({ overview, list }: { overview: DebtOverview; list: ListName }) 
   );
 }
 
-function Debts({ overview }: { overview: DebtOverview }) {
-  const [chosen, setChosen] = useState<ListName>('unsettled');
+type DebtsProps = { overview: DebtOverview; chosen: ListName; onChoose: (list: ListName) => void };
+
+function Debts({ overview, chosen, onChoose }: DebtsProps) {
   const anySettled = overview.settled.length > 0 || overview.hasOlder;
   const list = anySettled ? chosen : 'unsettled';
   const groups =
@@ -78,7 +79,7 @@ function Debts({ overview }: { overview: DebtOverview }) {
       header={
         <>
           <Totals overview={overview} />
-          {anySettled && <Segment label="Show" options={LISTS} value={list} onChange={setChosen} />}
+          {anySettled && <Segment label="Show" options={LISTS} value={list} onChange={onChoose} />}
         </>
       }
       footer={<Ending overview={overview} list={list} />}
@@ -87,6 +88,7 @@ function Debts({ overview }: { overview: DebtOverview }) {
 }
 
 export function PeopleScreen() {
+  const [chosen, setChosen] = useState<ListName>('unsettled');
   const query = useLedgerQuery(['debts'], debtOverview);
   return (
     <Screen
@@ -96,7 +98,9 @@ export function PeopleScreen() {
       lock
       scroll={query.isError || !query.data}
     >
-      <Loaded query={query}>{(overview) => <Debts overview={overview} />}</Loaded>
+      <Loaded query={query}>
+        {(overview) => <Debts overview={overview} chosen={chosen} onChoose={setChosen} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 const BENEFITS = [
   { icon: 'wallet', title: 'Unlimited wallets', detail: 'Free stops at 8' },
   { icon: 'history', title: 'Full history', detail: 'Free shows the last 30 days' },
-  { icon: 'receipt', title: 'Receipt photos', detail: 'Kept encrypted, out of your gallery' },
+  { icon: 'receipt', title: 'Receipt photos', detail: 'Encrypted, not in your gallery' },
   { icon: 'devices', title: 'Multi-device sync', detail: 'Only your devices can read it' },
 ] as const;
 

@@ -51,7 +51,7 @@ export function PaywallScreen() {
           {premium ? 'Premium is on' : 'Room for more'}
         </Text>
         <Text tone="soft" centered>
-          {premium ? 'Everything below is yours to use.' : 'Every security feature is free, and stays free.'}
+          {premium ? 'Everything below is yours to use.' : 'Every security feature stays free.'}
         </Text>
       </View>
       <Benefits />
