@@ -10,8 +10,11 @@ import { installVault, type NewVault } from './install';
 import { Lockout } from './lockout';
 import { OpenVault } from './open-vault';
 import { OwnerAccess } from './owner-access';
-import type { VaultKey } from './recovery-wraps';
+import { type VaultKey, wrapsReadable } from './recovery-wraps';
 import { closeFiles, discardFiles, openFiles, type VaultFiles } from './vault-files';
+
+/** The key in `device.storage` of the moment of setup, in milliseconds. */
+export const INSTALLED_AT = 'installedAt';
 
 export type Failure = 'unreadable' | 'in-use' | 'newer-format';
 
@@ -73,12 +76,13 @@ export class Gate {
   /** Makes the real vault and opens it. `beforeOpening` may add a decoy. A damaged install is set aside first. */
   async setUp(fresh: NewVault, beforeOpening?: (vault: OpenVault, access: OwnerAccess) => Promise<void>) {
     const { phase, visit } = this.state.getState();
-    if (phase !== 'first-run' && phase !== 'failed') throw new Error('There is a vault here already.');
+    if (phase === 'open') throw new Error('A vault is open.');
     // The iOS keychain outlives an uninstall.
     await this.slots.erase();
     await this.lockout.clear();
     await this.release();
-    await discardFiles(this.device, { keep: phase === 'failed' });
+    await discardFiles(this.device, { keep: phase !== 'first-run' });
+    await this.device.storage.set(INSTALLED_AT, String(this.device.clock.now()));
     this.files = await openFiles(this.device);
     const vault = await this.load(await installVault(this.device, this.files, fresh));
     if (beforeOpening) {
@@ -95,8 +99,8 @@ export class Gate {
     this.admit(vault, visit);
   }
 
-  /** Whether there are wraps to try the words against. */
-  hasFiles = () => this.files !== null && this.files.blocks.count > 0;
+  /** Whether the files still hold wraps to try the words against. */
+  canCheckWords = async () => this.files !== null && wrapsReadable(this.files.blocks);
 
   /** Null if the words belong to no vault here. The access closes at the next lock, if not before. */
   async access(entropy: Uint8Array): Promise<OwnerAccess | null> {
@@ -120,9 +124,12 @@ export class Gate {
     return entropy && this.access(entropy);
   }
 
-  /** Throws `DamagedStore` if the real vault does not open. */
-  async verify(access: OwnerAccess) {
-    await (await this.load(access.real)).lock();
+  async realVaultOpens(access: OwnerAccess) {
+    const vault = await this.load(access.real).catch((error: unknown) => {
+      if (error instanceof NewerFormat) throw error;
+    });
+    await vault?.lock();
+    return vault !== undefined;
   }
 
   /** Opens the real vault with the words, in place of any other. */
@@ -159,7 +166,7 @@ export class Gate {
     if (!(await this.device.sql.exists(BLOCK_FILE.name))) return 'first-run';
     this.files = await openFiles(this.device);
     const hasSlots = await this.slots.exist();
-    if (!this.hasFiles()) {
+    if (this.files.blocks.count === 0) {
       // Setup erases the slots first and writes them last, so with slots an empty file has been emptied since.
       if (hasSlots) throw new DamagedStore();
       return 'first-run';

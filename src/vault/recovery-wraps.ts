@@ -39,3 +39,9 @@ export const openWraps = (crypto: Cryptography, file: CellFile, master: Uint8Arr
     }
     return found;
   });
+
+export const wrapsReadable = (file: CellFile) =>
+  Promise.all(SLOTS.map((slot) => file.readExtra(extraName(slot)))).then(
+    () => true,
+    () => false,
+  );

@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
+
 import { RowCard, Section } from '@/components/card';
+import { SettingsRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { BackupRow } from '@/features/backup/components/backup-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';
@@ -12,6 +15,12 @@ export function SettingsScreen() {
     <Screen title="Settings" eye lock>
       <Section title="Privacy">
         <RowCard>
+          <SettingsRow
+            icon="key"
+            title="Codes and recovery"
+            subtitle="Your code and your 24 words"
+            onPress={() => router.navigate('/codes')}
+          />
           <PreferenceSwitch
             name="shakeLock"
             icon="shake"
@@ -23,6 +32,22 @@ export function SettingsScreen() {
             icon="eyeOff"
             title="Always start hidden"
             subtitle="Numbers are hidden after each unlock"
+          />
+        </RowCard>
+      </Section>
+      <Section title="Books">
+        <RowCard>
+          <SettingsRow
+            icon="rate"
+            title="Currency and rates"
+            subtitle="What your total is counted in"
+            onPress={() => router.navigate('/rates')}
+          />
+          <SettingsRow
+            icon="category"
+            title="Categories and people"
+            subtitle="Rename or delete them"
+            onPress={() => router.navigate('/labels')}
           />
         </RowCard>
       </Section>

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+
+import { RowCard, Section } from '@/components/card';
+import { SettingsRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { ConfirmDialog } from '@/components/sheet';
+import { DecoyUpkeepRow } from '@/features/decoy/components/decoy-upkeep-row';
+import { useAction } from '@/hooks/use-action';
+
+type DecoySectionProps = {
+  /** A decoy has no code after the keychain was lost, or its setup or removal was cut short. */
+  decoy: 'none' | 'without-code' | 'ready';
+  onAdd: () => void;
+  onSetCode: () => void;
+  onFill: () => void;
+  onRemove: () => Promise<void>;
+};
+
+export function DecoySection({ decoy, onAdd, onSetCode, onFill, onRemove }: DecoySectionProps) {
+  const [confirming, setConfirming] = useState(false);
+  const remove = useAction(() => onRemove().then(() => setConfirming(false)));
+
+  if (decoy === 'none') {
+    return (
+      <Section title="Decoy">
+        <RowCard>
+          <SettingsRow
+            icon="decoy"
+            title="Set a decoy code"
+            subtitle="Opens a second vault that you can show"
+            onPress={onAdd}
+          />
+        </RowCard>
+      </Section>
+    );
+  }
+  return (
+    <Section title="Decoy">
+      {decoy === 'without-code' && (
+        <Notice
+          kind="warning"
+          message="No code opens the decoy on this device. Its data is kept: set its code again."
+        />
+      )}
+      <RowCard>
+        <SettingsRow
+          icon="decoy"
+          title={decoy === 'ready' ? 'Change the decoy code' : 'Set the decoy code again'}
+          subtitle="The decoy keeps its data"
+          onPress={onSetCode}
+        />
+        <DecoyUpkeepRow onPress={onFill} />
+        <SettingsRow
+          icon="delete"
+          tone="danger"
+          title="Remove the decoy"
+          subtitle="Erases its code and its data"
+          onPress={() => setConfirming(true)}
+        />
+      </RowCard>
+      <Notice
+        icon="bell"
+        message="Reminders belong to the vault opened last. After the decoy is opened, this vault’s reminders pause until you open it again, so that none gives it away."
+      />
+      <ConfirmDialog
+        open={confirming}
+        title="Remove the decoy?"
+        message="Its code stops working and everything in it is overwritten. This vault stays as it is."
+        actions={[{ label: 'Remove', variant: 'danger', busy: remove.busy, onPress: remove.run }]}
+        failure={remove.failure}
+        onCancel={() => setConfirming(false)}
+      />
+    </Section>
+  );
+}

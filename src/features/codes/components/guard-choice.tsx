@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+const CHOICES = [
+  {
+    keepWords: true,
+    icon: 'code',
+    title: 'My unlock code',
+    detail:
+      'The 24 words stay in the vault, where you can read them again. So can anyone who saw you type your code.',
+  },
+  {
+    keepWords: false,
+    icon: 'key',
+    title: 'My Recovery Code',
+    detail:
+      'The words are erased from this device, so someone who saw your code can neither read them nor change a code. If you lose them, your codes can never be changed.',
+  },
+] as const;
+
+type GuardChoiceProps = { keepWords: boolean | null; onChange: (keepWords: boolean) => void };
+
+/** What the Codes page asks for. */
+export function GuardChoice({ keepWords, onChange }: GuardChoiceProps) {
+  const palette = usePalette();
+  return (
+    <View role="radiogroup" aria-label="Codes and recovery asks for" style={styles.choices}>
+      {CHOICES.map(({ icon, title, detail, ...choice }) => {
+        const chosen = choice.keepWords === keepWords;
+        return (
+          <Touchable
+            key={title}
+            role="radio"
+            aria-checked={chosen}
+            label={`${title}. ${detail}`}
+            onPress={() => onChange(choice.keepWords)}
+            style={[
+              styles.choice,
+              { backgroundColor: palette.card, borderColor: chosen ? palette.accent : palette.line },
+            ]}
+          >
+            <View style={styles.heading}>
+              <Icon name={icon} tone="accent" />
+              <Text variant="bodyBold" style={styles.title}>
+                {title}
+              </Text>
+              <View
+                style={[
+                  styles.ring,
+                  { borderColor: chosen ? palette.accent : palette.faint },
+                  chosen && styles.filled,
+                ]}
+              />
+            </View>
+            <Text variant="caption" tone="soft">
+              {detail}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+  choice: { padding: space.md, gap: space.sm, borderWidth: 1, borderRadius: radius.card },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  ring: { width: 22, height: 22, borderRadius: radius.round, borderWidth: 2 },
+  filled: { borderWidth: 7 },
+});

@@ -1,0 +1,25 @@
+import { Screen, type ScreenProps } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useModalKeys } from '@/hooks/use-modal-keys';
+
+export type StepProps = { title: string; intro?: string; onBack: () => void };
+
+/** One screen of a flow that keeps its secrets in memory, and so has no routes of its own. */
+export function Step({
+  intro,
+  onBack,
+  children,
+  ...screen
+}: StepProps & Pick<ScreenProps, 'footer' | 'children'>) {
+  useModalKeys(onBack);
+  return (
+    <Screen {...screen} leading="back" onLeave={onBack}>
+      {intro ? (
+        <Text tone="soft" centered>
+          {intro}
+        </Text>
+      ) : null}
+      {children}
+    </Screen>
+  );
+}

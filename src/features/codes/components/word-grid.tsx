@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { listedWord } from '@/vault/recovery-words';
+
+type WordGridProps = { words: readonly string[]; current?: number; onPick?: (at: number) => void };
+
+/** The 24 numbered words. They cannot be selected or copied. */
+export function WordGrid({ words, current, onPick }: WordGridProps) {
+  const palette = usePalette();
+  return (
+    <View style={styles.grid}>
+      {words.map((word, at) => {
+        const unknown = word !== '' && !listedWord(word);
+        const label = `Word ${at + 1}, ${word || 'empty'}${unknown ? ', not on the list' : ''}`;
+        const borderColor = unknown ? palette.danger : at === current ? palette.accent : palette.line;
+        const style = [
+          styles.cell,
+          { backgroundColor: at === current ? palette.raised : palette.card, borderColor },
+        ];
+        const content = (
+          <>
+            <Text variant="label" tone="faint" style={styles.fixed}>
+              {at + 1}
+            </Text>
+            <Text variant="bodyBold" tone={unknown ? 'danger' : 'strong'} style={[styles.fixed, styles.word]}>
+              {word}
+            </Text>
+          </>
+        );
+        return onPick ? (
+          <Touchable key={at} label={label} onPress={() => onPick(at)} style={style}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={at} accessible role="img" aria-label={label} style={style}>
+            {content}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  cell: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    minHeight: 52,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  fixed: { userSelect: 'none' },
+  word: { fontSize: 15, lineHeight: 20 },
+});

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { CurrencyField } from '@/components/picker-field';
+import { Step } from '@/features/codes/components/step';
+import { WordGrid } from '@/features/codes/components/word-grid';
+import { suggestedCurrency } from '@/hooks/region';
+import { useGate } from '@/hooks/use-gate';
+import { ENTROPY_BYTES, wordsOf } from '@/vault/recovery-words';
+
+import { finishNewSetup, placesToConfirm } from '../onboarding.service';
+import { ChoicesFlow } from './choices-flow';
+import { ConfirmWordsStep } from './confirm-words-step';
+
+export function NewVaultFlow({ onBack }: { onBack: () => void }) {
+  const gate = useGate();
+  const { crypto } = gate.device;
+  const [entropy] = useState(() => crypto.random(ENTROPY_BYTES));
+  const [step, setStep] = useState<'words' | { places: number[] } | 'choices'>('words');
+  const { control, getValues } = useForm({ defaultValues: { baseCurrency: suggestedCurrency() } });
+  const showWords = () => setStep('words');
+
+  if (step === 'words') {
+    return (
+      <Step
+        title="Your Recovery Code"
+        intro="Write these 24 words on paper, in order, and keep it away from this device. They open everything if you forget your code."
+        onBack={onBack}
+        footer={
+          <Button
+            label="I have written them down"
+            onPress={() => setStep({ places: placesToConfirm(crypto) })}
+          />
+        }
+      >
+        <WordGrid words={wordsOf(entropy)} />
+      </Step>
+    );
+  }
+  if (step !== 'choices') {
+    return (
+      <ConfirmWordsStep
+        words={wordsOf(entropy)}
+        places={step.places}
+        onBack={showWords}
+        onConfirmed={() => setStep('choices')}
+      />
+    );
+  }
+  return (
+    <ChoicesFlow
+      onBack={showWords}
+      lastQuestion={
+        <CurrencyField
+          control={control}
+          name="baseCurrency"
+          label="Base currency"
+          hint="Your total is shown in it."
+          suggested={[suggestedCurrency()]}
+        />
+      }
+      onChosen={(choices) => finishNewSetup(gate, entropy, getValues('baseCurrency'), choices)}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { IconWell } from '@/components/icon';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import type { Source } from '@/features/codes/components/source-step';
+
+const POINTS = [
+  {
+    icon: 'wallet',
+    title: 'Everything in one total',
+    detail: 'Cash, gift cards, crypto, gold and loans between friends, entered by hand.',
+  },
+  {
+    icon: 'shield',
+    title: 'Sealed on this device',
+    detail: 'Encrypted behind a code. No account, bank link, ads or tracking.',
+  },
+  {
+    icon: 'decoy',
+    title: 'Something else to show',
+    detail: 'An optional second code opens a decoy with finances of its own.',
+  },
+] as const;
+
+export function Welcome({
+  onStart,
+  onRestore,
+}: {
+  onStart: () => void;
+  onRestore: (source: Source) => void;
+}) {
+  return (
+    <Screen>
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            Alcove
+          </Text>
+          <Text tone="soft">A private record of the money you keep outside the bank.</Text>
+        </View>
+        {POINTS.map(({ icon, title, detail }) => (
+          <View key={title} style={styles.point}>
+            <IconWell name={icon} square />
+            <View style={styles.texts}>
+              <Text variant="bodyBold">{title}</Text>
+              <Text variant="caption" tone="soft">
+                {detail}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button label="Create a vault" onPress={onStart} />
+        <Button variant="secondary" label="Restore from a backup" onPress={() => onRestore('backup')} />
+        <Button variant="quiet" label="Join a synced vault" onPress={() => onRestore('sync')} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.sm,
+    paddingTop: space.lg,
+  },
+  heading: { gap: space.sm, marginBottom: space.md },
+  point: { flexDirection: 'row', gap: space.md },
+  texts: { flex: 1, gap: 2 },
+  actions: { gap: space.sm },
+});

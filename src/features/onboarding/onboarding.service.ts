@@ -1,0 +1,45 @@
+import { createDecoy } from '@/features/codes/codes.service';
+import type { Cryptography } from '@/platform/device.types';
+import type { Gate } from '@/vault/gate';
+import { masterKeyOf, travelKeysOf } from '@/vault/keys';
+import { WORD_COUNT } from '@/vault/recovery-words';
+import { StagedVault } from '@/vault/staged-vault';
+
+const WORDS_TO_CONFIRM = 3;
+
+export type Choices = { code: string; decoyCode: string | null; keepWords: boolean };
+
+/** Three different places among the 24, in order. */
+export function placesToConfirm(crypto: Cryptography): number[] {
+  const places = new Set<number>();
+  while (places.size < WORDS_TO_CONFIRM) places.add((crypto.random(1)[0] as number) % WORD_COUNT);
+  return [...places].sort((a, b) => a - b);
+}
+
+/** First run restores only a real vault, so only that role's keys are tried. */
+export async function restoreKeysOf(crypto: Cryptography, entropy: Uint8Array) {
+  const master = await masterKeyOf(crypto, entropy);
+  return travelKeysOf(crypto, master, 'real').finally(() => master.fill(0));
+}
+
+export function finishSetup(
+  gate: Gate,
+  entropy: Uint8Array,
+  staged: StagedVault,
+  { code, decoyCode, keepWords }: Choices,
+) {
+  return gate.setUp(
+    { entropy, code, keepWords, staged },
+    decoyCode ? (vault, access) => createDecoy(vault, access, decoyCode) : undefined,
+  );
+}
+
+export async function finishNewSetup(
+  gate: Gate,
+  entropy: Uint8Array,
+  baseCurrency: string,
+  choices: Choices,
+) {
+  const staged = await StagedVault.withStarters(gate.device, baseCurrency);
+  await finishSetup(gate, entropy, staged, choices).finally(() => staged.close());
+}
