@@ -51,7 +51,7 @@ const config: ExpoConfig = {
     './plugins/with-no-os-backup',
     './plugins/with-no-reporting',
     './plugins/with-alias-labels',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'react-native-quick-crypto',
     ['expo-alternate-app-icons', ['Calculator', 'Clock', 'Notes'].map(disguise)],
     ['expo-build-properties', { android: { networkInspector: false }, ios: { networkInspector: false } }],

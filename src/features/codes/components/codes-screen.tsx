@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { GuardedPad } from '@/features/lock/components/guarded-pad';
@@ -18,11 +19,13 @@ export function CodesScreen() {
   useEffect(() => () => void access?.close(), [access]);
 
   if (access) return <CodesPage access={access} />;
-  if (!vault.header.entropy) {
-    const enter = (granted: OwnerAccess) =>
-      granted.real.slot === vault.slot ? setAccess(granted) : gate.openReal(granted);
-    return <AccessByWords title={CODES_TITLE} onBack={goBack} onAccess={enter} />;
+
+  async function enter(granted: OwnerAccess) {
+    if (granted.real.slot === vault.slot) return setAccess(granted);
+    await gate.openReal(granted);
+    router.dismissTo('/');
   }
+  if (!vault.header.entropy) return <AccessByWords title={CODES_TITLE} onBack={goBack} onAccess={enter} />;
 
   async function check(code: string) {
     const granted = await gate.accessByCode(vault, code);

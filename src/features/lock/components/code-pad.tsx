@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -55,7 +55,7 @@ export function CodePad({ onCode, message, alarming, disabled, corner }: CodePad
   }
 
   const onKey = useEffectEvent((key: string) => void press(key));
-  useEffect(() => watchDigitKeys((key) => onKey(key)), []);
+  useLayoutEffect(() => watchDigitKeys((key) => onKey(key)), []);
 
   const cell = { width: side, height: side };
   const digitKey = (digit: string) => (
