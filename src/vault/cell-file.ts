@@ -4,7 +4,7 @@ import { NewerFormat } from '@/database/migrations';
 import type { Device, SqlConnection } from '@/platform/device.types';
 
 import { DamagedStore } from './errors';
-import { FORMAT_VERSION, type Slot } from './format';
+import { FORMAT_VERSION, type Slot, SLOTS } from './format';
 
 export type CellLayout = { name: string; cellBytes: number; initialCells: number };
 
@@ -19,13 +19,14 @@ export type CellWriter = {
 };
 
 // With these, in this order, and same-length updates only, no byte outside the cells tells which slot was used.
-const SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-  PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
-const CREATE = `CREATE TABLE cells (id INTEGER PRIMARY KEY, data BLOB NOT NULL);
+// Pages are as large as they come, because a browser takes up to 2 ms for each read or write, whatever its size.
+const SETTINGS = `PRAGMA page_size = 65536; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
+const CREATE = `${SLOTS.map((slot) => `CREATE TABLE cells_${slot} (id INTEGER PRIMARY KEY, data BLOB NOT NULL);`).join(' ')}
   CREATE TABLE extras (name TEXT PRIMARY KEY, data BLOB NOT NULL); PRAGMA user_version = ${FORMAT_VERSION};`;
 const BATCH_BYTES = 2 * 1024 * 1024;
 
-/** A SQLite file used only as a crash-safe array of equal, random-looking cells. Cell ids alternate between the slots. */
+/** A SQLite file used only as a crash-safe store of equal, random-looking cells, the same number in each slot. */
 export class CellFile {
   /** Cells in each slot; 0 in a file whose creation never finished. */
   count = 0;
@@ -43,7 +44,7 @@ export class CellFile {
       await file.connection.exec(SETTINGS);
       const version = await file.number('PRAGMA user_version');
       if (version > FORMAT_VERSION) throw new NewerFormat();
-      if (version > 0) file.count = Math.floor(((await file.number('SELECT max(id) FROM cells')) + 1) / 2);
+      if (version > 0) file.count = await file.number('SELECT max(id) + 1 FROM cells_0');
       return file;
     } catch (error) {
       await file.close();
@@ -59,8 +60,8 @@ export class CellFile {
   read(slot: Slot, start: number, count: number): Promise<Uint8Array[]> {
     return this.exclusive(async () => {
       const rows = await this.connection.rows<[Uint8Array]>(
-        'SELECT data FROM cells WHERE id >= ? AND id < ? AND id % 2 = ? ORDER BY id',
-        [start * 2, (start + count) * 2, slot],
+        `SELECT data FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
+        [start, start + count],
       );
       if (rows.length !== count) throw new DamagedStore();
       return rows.map(([data]) => data);
@@ -87,7 +88,6 @@ export class CellFile {
           await this.connection.exec(CREATE);
           await this.writer.grow(this.layout.initialCells);
         }
-        await this.writer.putExtra('touch', this.device.crypto.random(16));
         await work(this.writer);
         await this.connection.exec('COMMIT');
       } catch (error) {
@@ -102,7 +102,7 @@ export class CellFile {
   }
 
   /** Moves the file's date on without changing a cell, so that the date says nothing of the last save. */
-  touch = () => this.write(async () => {});
+  touch = () => this.write((writer) => writer.putExtra('touch', this.device.crypto.random(16)));
 
   close = () => this.exclusive(() => this.connection.close());
 
@@ -110,8 +110,8 @@ export class CellFile {
     put: async (slot, start, bytes) => {
       const size = this.layout.cellBytes;
       await this.connection.rows(
-        `UPDATE cells SET data = substr(?, (id / 2 - ${start}) * ${size} + 1, ${size})
-         WHERE id >= ${start * 2} AND id < ${(start + bytes.length / size) * 2} AND id % 2 = ${slot}`,
+        `UPDATE cells_${slot} SET data = substr(?, (id - ${start}) * ${size} + 1, ${size})
+         WHERE id >= ${start} AND id < ${start + bytes.length / size}`,
         [bytes],
       );
     },
@@ -122,13 +122,15 @@ export class CellFile {
     },
     grow: async (count) => {
       const size = this.layout.cellBytes;
-      for (let done = 0; done < count * 2; done += this.batch) {
-        const cells = Math.min(this.batch, count * 2 - done);
-        await this.connection.rows(
-          `WITH RECURSIVE added (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM added WHERE n < ${cells - 1})
-           INSERT INTO cells SELECT ${this.count * 2 + done} + n, substr(?, n * ${size} + 1, ${size}) FROM added`,
-          [this.noise(cells)],
-        );
+      for (const slot of SLOTS) {
+        for (let done = 0; done < count; done += this.batch) {
+          const cells = Math.min(this.batch, count - done);
+          await this.connection.rows(
+            `WITH RECURSIVE added (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM added WHERE n < ${cells - 1})
+             INSERT INTO cells_${slot} SELECT ${this.count + done} + n, substr(?, n * ${size} + 1, ${size}) FROM added`,
+            [this.noise(cells)],
+          );
+        }
       }
       this.count += count;
     },

@@ -6,7 +6,8 @@ export const FORMAT_VERSION = 1;
 export const CODE_COST: ScryptCost = { n: 2 ** 16, r: 8, p: 1 };
 export const MASTER_COST: ScryptCost = { n: 2 ** 14, r: 8, p: 1 };
 
-export const BLOCK_FILE = { name: 'store.db', cellBytes: 16 * 1024, initialCells: 1024 };
+// 16 bytes short of 16 KiB, so that four blocks and SQLite's row headers fill a page.
+export const BLOCK_FILE = { name: 'store.db', cellBytes: 16 * 1024 - 16, initialCells: 1024 };
 export const PHOTO_FILE = { name: 'pool.db', cellBytes: 192 * 1024, initialCells: 24 };
 export const PHOTO_GROWTH = 128;
 

@@ -20,6 +20,7 @@ const ledgerOf = (size) =>
       anEntry(wallet, 'out', `${at + 1}.25`, { date: daysAgo(at % 3000), note: `n${at}` }),
     ),
   });
+const PAGE = 65_536;
 const digest = (...parts) => createHash('sha256').update(Buffer.concat(parts)).digest('hex');
 const aPhoto = (vault) => ({
   record: 'photo',
@@ -45,28 +46,25 @@ function withoutPayload(folder, name) {
   const file = readFileSync(join(folder, name));
   const extras = name === 'store.db' ? ['touch', 'wrap-0', 'wrap-1'] : ['touch'];
   const payloads = withCells(folder, name, ({ all, extra }) => [...all(0), ...all(1), ...extras.map(extra)]);
-  // A payload lies in runs, cut by page headers. Each run is found by its first bytes.
-  const KEY = 6;
-  const starts = new Map();
-  for (let page = 0; page < file.length; page += 4096) starts.set(file.readUIntBE(page + 4, KEY), page + 4);
-  const zeroed = Buffer.from(file);
-  const leaves = [];
-  for (let page = 0; page < file.length; page += 4096) if (file[page] === 13) leaves.push(page);
-  const onLeaves = Buffer.concat(leaves.map((page) => file.subarray(page, page + 4096)));
+  // A payload lies in runs, cut by SQLite's page headers. Each is found by its first bytes and followed to its end.
+  let last = 0;
   for (const payload of payloads) {
-    // SQLite's rule for how much of a row stays on its leaf page; the row's header takes 5 bytes of that.
-    const surplus = 489 + ((payload.length + 5 - 489) % 4092);
-    const local = payload.length < 4096 ? payload.length : (surplus <= 4061 ? surplus : 489) - 5;
-    const found = onLeaves.indexOf(payload.subarray(0, local));
-    if (found < 0) throw new Error('A payload was not where SQLite puts it.');
-    const at = leaves[Math.floor(found / 4096)] + (found % 4096);
-    zeroed.fill(0, at, at + local);
-    for (let run = local; run < payload.length; run += 4092) {
-      const start = starts.get(payload.readUIntBE(run, KEY));
-      zeroed.fill(0, start, start + Math.min(4092, payload.length - run));
+    for (let done = 0; done < payload.length;) {
+      const start = payload.subarray(done, done + 16);
+      let at = file.indexOf(start, Math.max(0, last - 2 * PAGE));
+      if (at < 0) at = file.indexOf(start);
+      if (at < 0) throw new Error('A payload is not in the file.');
+      last = at;
+      // On a leaf page, a row that overflows keeps 8,194 bytes.
+      const room = done === 0 && payload.length > PAGE ? 8194 : PAGE - (at % PAGE);
+      const run = Math.min(room, payload.length - done);
+      if (!file.subarray(at, at + run).equals(payload.subarray(done, done + run)))
+        throw new Error('A run ends early.');
+      file.fill(0, at, at + run);
+      done += run;
     }
   }
-  return zeroed;
+  return file;
 }
 
 test('installs with no decoy, a small decoy and 50,000 transactions have the same files, but for sealed bytes', async () => {

@@ -10,14 +10,9 @@ export function withCells(folder, name, job) {
   const db = new Database(join(folder, name));
   try {
     return job({
-      get: (slot, index) =>
-        db
-          .prepare('SELECT data FROM cells WHERE id = ?')
-          .pluck()
-          .get(index * 2 + slot),
       set: (slot, index, data) =>
-        db.prepare('UPDATE cells SET data = ? WHERE id = ?').run(data, index * 2 + slot),
-      all: (slot) => db.prepare('SELECT data FROM cells WHERE id % 2 = ? ORDER BY id').pluck().all(slot),
+        db.prepare(`UPDATE cells_${slot} SET data = ? WHERE id = ?`).run(data, index),
+      all: (slot) => db.prepare(`SELECT data FROM cells_${slot} ORDER BY id`).pluck().all(),
       extra: (key) => db.prepare('SELECT data FROM extras WHERE name = ?').pluck().get(key),
     });
   } finally {
