@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo } from '../support/ledgers';
@@ -87,6 +87,11 @@ test('with the eye closed, debts that differ only in amounts look and read the s
       await expect(at).toBeVisible();
       // A sheet slides in.
       await at.hover();
+      // Chromium repaints only what moved, which leaves edges a shade off. A change of scheme repaints it all.
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        await page.screenshot();
+      }
       seen.push({ tree: await page.locator('body').ariaSnapshot(), pixels: await page.screenshot() });
     }
     await openTab(page, 'People');

@@ -28,7 +28,7 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
   const message = [
     'Its transactions and photos are deleted for good. Other wallets keep their balances.',
     naming('These debts are deleted too', debts?.deleted),
-    naming('These debts lose their repayments in this wallet', debts?.reopened),
+    naming('These debts lose their repayments in this wallet, which are then owed again', debts?.reopened),
     !wallet.archived && 'Archiving keeps its history, and can be undone.',
   ];
   const archive: ButtonProps = { label: 'Archive instead', busy: archiving.busy, onPress: archiving.run };
