@@ -2,6 +2,7 @@ import type { OnHeadway } from '@/ledger/headway';
 import { Refusal } from '@/ledger/refusal';
 import type { Device } from '@/platform/device.types';
 import { keyringOf, type TravelKeys } from '@/vault/keys';
+import type { Arrival } from '@/vault/photo-pool';
 import { StagedVault } from '@/vault/staged-vault';
 
 import { openRecords } from './envelopes';
@@ -19,15 +20,18 @@ type JoinOptions = { address: string; signal: AbortSignal; report?: OnHeadway };
 async function fill(staged: StagedVault, device: Device, { address, signal, report }: JoinOptions) {
   const keyring = await keyringOf(device.crypto, staged.dataKey);
   let [received, syncSkipped] = [0, 0];
-  const { version, epoch } = await new Remote(address, keyring.vaultId, signal)
-    .pullAll(async (records) => {
-      const arrivals = await openRecords(keyring.sync, records);
-      await staged.add(arrivals, { local: false });
-      received += arrivals.length;
-      syncSkipped += records.length - arrivals.length;
-      await report?.({ label: `Records received: ${received}` });
-    })
-    .finally(keyring.destroy);
+  async function read(records: unknown[]) {
+    const arrivals = await openRecords(keyring.sync, records);
+    syncSkipped += records.length - arrivals.length;
+    return arrivals;
+  }
+  async function take(arrivals: Arrival[]) {
+    await staged.add(arrivals, { local: false });
+    received += arrivals.length;
+    await report?.({ label: `Records received: ${received}` });
+  }
+  const remote = new Remote(address, keyring.vaultId, signal);
+  const { version, epoch } = await remote.pullAll(read, take).finally(keyring.destroy);
   if (received === 0) throw new Refusal(EMPTY);
   const cursors = {
     pulledVersion: version,

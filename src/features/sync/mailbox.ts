@@ -25,9 +25,10 @@ async function withMailbox<T>(
   const cipher = await subkeyCipher(crypto, keys.backupKey, 'mailbox-entry');
   const entries: Entry[] = [];
   try {
-    await remote.pullAll(async (records) => {
-      entries.push(...(await openEnvelopes(cipher, records, (label, dataKey) => ({ ...label, dataKey }))));
-    });
+    await remote.pullAll(
+      (records) => openEnvelopes(cipher, records, (label, dataKey) => ({ ...label, dataKey })),
+      async (page) => void entries.push(...page),
+    );
     return await job({ remote, cipher, newestFirst: entries.sort((a, b) => b.updatedAt - a.updatedAt) });
   } finally {
     for (const { dataKey } of entries) dataKey.fill(0);

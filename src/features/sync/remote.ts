@@ -6,6 +6,7 @@ import {
   PULL_PATH,
   pullReplySchema,
   PUSH_PATH,
+  type PushReply,
   pushReplySchema,
   SYNC_FAILURE_STATUS,
   type WireRecord,
@@ -66,15 +67,27 @@ export class Remote {
     return page;
   }
 
-  /** Every page from the start, all of one history. Returns the last. */
-  async pullAll(take: (records: unknown[]) => Promise<void>): Promise<Page> {
-    let page = await this.pull(0);
-    for (;;) {
-      await take(page.records);
-      if (!page.more) return page;
-      const next = await this.pull(page.version);
-      if (next.epoch !== page.epoch || next.version < page.version) throw new SyncTrouble('busy');
-      page = next;
+  /** Every page from the start, all of one history. The next is fetched and read while one is taken. Returns the last. */
+  async pullAll<Read>(
+    read: (records: unknown[]) => Promise<Read>,
+    take: (read: Read) => Promise<void>,
+  ): Promise<PushReply> {
+    const fetchAfter = async (before?: PushReply) => {
+      const { records, ...page } = await this.pull(before?.version ?? 0);
+      if (before && (page.epoch !== before.epoch || page.version < before.version))
+        throw new SyncTrouble('busy');
+      return { ...page, content: await read(records) };
+    };
+    for (let page = await fetchAfter(); ;) {
+      // Both must have ended before a failure is told, since the caller then frees what they use.
+      const [next, taken] = await Promise.allSettled([
+        page.more ? fetchAfter(page) : null,
+        take(page.content),
+      ]);
+      if (taken.status === 'rejected') throw taken.reason;
+      if (next.status === 'rejected') throw next.reason;
+      if (!next.value) return page;
+      page = next.value;
     }
   }
 

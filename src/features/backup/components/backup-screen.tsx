@@ -30,7 +30,7 @@ export function BackupScreen() {
       <Explainer
         icon="shield"
         title={useLastExportText()}
-        message={`A backup is one encrypted file of up to ${ARCHIVE_LIMIT_MB} MB, with all your records and photos. Only your 24 words open it; your unlock code does not.`}
+        message={`A backup is one encrypted file of up to ${ARCHIVE_LIMIT_MB}\u00a0MB, with all your records and photos. Only your 24 words open it; your unlock code does not.`}
       />
       {job.headway && <HeadwayCard {...job.headway} />}
       {job.failure ? <Notice kind="error" title="No backup was made" message={job.failure} /> : null}

@@ -43,7 +43,7 @@ export function BackupSource({ keys, onStaged, onBack }: SourceProps) {
       <Explainer
         icon="restore"
         title="Find your backup"
-        message={`Its name starts with “archive-”, unless you renamed it, and it is at most ${ARCHIVE_LIMIT_MB} MB. The whole file is checked before anything is saved on this device.`}
+        message={`Its name starts with “archive-”, unless you renamed it, and it is at most ${ARCHIVE_LIMIT_MB}\u00a0MB. The whole file is checked before anything is saved on this device.`}
       />
       {restore.headway && <HeadwayCard {...restore.headway} />}
       {restore.failure ? (

@@ -84,7 +84,7 @@ function SyncIsOn() {
           kind="warning"
           title={skipped === 1 ? '1 record was skipped' : `${skipped} records were skipped`}
           message="Sync passes over a record that is forged, replayed, damaged or from a newer version of the app. Your books were not changed by it."
-          action={{ label: 'Check everything again', onPress: startOver }}
+          action={{ label: 'Check again', onPress: startOver }}
           onDismiss={() => change.run(() => vault.setPreferences({ syncSkipped: 0 }))}
         />
       )}
