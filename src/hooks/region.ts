@@ -2,20 +2,19 @@ import { currencyOfRegion, isIsoCurrency } from '@/ledger/currency';
 import { numberStyleOf, type NumberStyle } from '@/ledger/number-style';
 import { deviceLocale } from '@/platform/locale';
 
-let cached: { key: string; style: NumberStyle } | undefined;
+let cached: NumberStyle | undefined;
 
-/** How this device writes numbers. Marks chosen in the system's settings outrank the language's. */
-export function deviceNumberStyle(): NumberStyle {
+/** Marks chosen in the system's settings outrank the language's. */
+function readNumberStyle(): NumberStyle {
   const { tag, decimal, group } = deviceLocale();
-  const key = [tag, decimal, group].join();
-  if (cached?.key !== key) {
-    const style = numberStyleOf(tag);
-    const chosen =
-      (decimal === '.' || decimal === ',') && decimal !== style.decimal && group && group !== decimal;
-    cached = { key, style: chosen ? { ...style, decimal, group } : style };
-  }
-  return cached.style;
+  const style = numberStyleOf(tag);
+  const chosen =
+    (decimal === '.' || decimal === ',') && decimal !== style.decimal && group && group !== decimal;
+  return chosen ? { ...style, decimal, group } : style;
 }
+
+/** How this device writes numbers. It is read once, because every amount on screen asks. */
+export const deviceNumberStyle = (): NumberStyle => (cached ??= readNumberStyle());
 
 /** The base currency to suggest on this device. */
 export function suggestedCurrency(): string {

@@ -31,9 +31,8 @@ export function useAmountEntry<Values extends FieldValues>({
 }: AmountEntry<Values>) {
   const figures = useFigures();
   const typing = useLiveTyping();
-  const [style] = useState(deviceNumberStyle);
   const [last, setLast] = useState<Typed | null>(null);
-  const read = (text: string) => readTypedAmount(text, style, { currency, balance, places });
+  const read = (text: string) => readTypedAmount(text, deviceNumberStyle(), { currency, balance, places });
 
   function problemWith(amount: string | null): string | null {
     if (amount) return placesProblem(amount, currency, places);

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { proportion, toMoney, type Money } from '@/ledger/money';
 import {
   formatCompact,
@@ -62,6 +60,5 @@ export type Figures = ReturnType<typeof figuresFor>;
 
 /** The only way from money to text. While numbers are hidden, nothing it returns depends on a value. */
 export function useFigures(): Figures {
-  const [style] = useState(deviceNumberStyle);
-  return figuresFor(usePreference('hideNumbers'), style);
+  return figuresFor(usePreference('hideNumbers'), deviceNumberStyle());
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { currencyOfRegion, placesOf } from '@/ledger/currency';
 import { ONE, toDecimal, toMoney } from '@/ledger/money';
