@@ -1,12 +1,14 @@
 import { amounts } from './amounts';
 import { backup } from './backup';
 import { receipts } from './receipts';
+import { report } from './report';
 
 /** Each verb is a thin script over the app's own services, for checking them from outside. */
 const VERBS: Record<string, { usage: string; run: (...input: string[]) => unknown }> = {
   amounts: { usage: 'FILE', run: amounts },
   backup: { usage: 'LEDGER OUT', run: backup },
   receipts: { usage: 'FILE', run: receipts },
+  report: { usage: 'LEDGER FROM TO', run: report },
 };
 
 async function main([name = '', ...input]: string[]) {

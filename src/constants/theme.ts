@@ -17,6 +17,13 @@ const dark = {
   warning: '#F1C66D',
   danger: '#FF6673',
   scrim: '#020610B8',
+  /** The slices of a chart, largest first. */
+  slice1: '#79A9FF',
+  slice2: '#52D1D8',
+  slice3: '#F1C66D',
+  slice4: '#C3A2FF',
+  slice5: '#FF9EC4',
+  slice6: '#A9D977',
 };
 
 export type Palette = typeof dark;
@@ -41,6 +48,12 @@ const light: Palette = {
   warning: '#8A5900',
   danger: '#B42331',
   scrim: '#13213A80',
+  slice1: '#135BC7',
+  slice2: '#0B8A99',
+  slice3: '#B87A00',
+  slice4: '#7B4FD0',
+  slice5: '#C7447F',
+  slice6: '#568A1E',
 };
 
 export const palettes = { dark, light };

@@ -27,7 +27,7 @@ export type DebtStanding = {
 type SumRow = [debt: number, flow: number, wallet: number, lastDate: number, ...Limbs];
 
 /** The flow of the transaction that starts a debt. Its repayments run the other way. */
-const openingFlow = ({ direction }: Pick<Debt, 'direction'>): Flow =>
+export const openingFlow = ({ direction }: Pick<Debt, 'direction'>): Flow =>
   direction === 'lent' ? 'debtOut' : 'debtIn';
 
 /** What a signed change to a wallet adds to the debt. */

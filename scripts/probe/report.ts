@@ -1,0 +1,67 @@
+import type { Reader } from '@/database/reader';
+import { debtStandings } from '@/features/people/debts.repository';
+import { balanceLine, walletStatements } from '@/features/reports/balances.repository';
+import { breakdown, incomeAndSpending, type Sides } from '@/features/reports/flows.repository';
+import { loansIn, owedAtEnd } from '@/features/reports/loans.repository';
+import { customPeriod } from '@/features/reports/periods';
+import { inBase } from '@/features/reports/selection';
+import { walletBalances } from '@/database/sums';
+import { type DayRange, monthOf } from '@/ledger/calendar';
+import { FLOWS } from '@/ledger/flows';
+import { magnitude, type Money, sum, toDecimal } from '@/ledger/money';
+import { daySchema } from '@/ledger/records';
+
+import { withLedgerVault } from '../support/install-ledger';
+import { readLedgerFile } from '../support/ledger-file';
+
+type Row = Record<string, Money>;
+
+const rowOf = ({ income, expense }: Sides): Row => ({ income: income.value, expense: expense.value });
+
+const tableOf = (groups: Map<string | null, Sides>): Record<string, Row> =>
+  Object.fromEntries([...groups].map(([key, sides]) => [key ?? 'none', rowOf(sides)]));
+
+async function figuresOf(reader: Reader, range: DayRange) {
+  const { catalog, today } = reader;
+  const balances = await walletBalances(reader);
+  const statements = await walletStatements(reader, { range });
+  const byPerson = tableOf(await breakdown(reader, { range }, 'person'));
+  for (const loan of await loansIn(reader, { range })) {
+    const row = (byPerson[loan.personId ?? 'none'] ??= {});
+    const side = loan.debt.direction === 'lent' ? 'owedToMe' : 'iOwe';
+    row[side] = (row[side] ?? 0n) + inBase(catalog, owedAtEnd(loan), loan.debt.walletId, monthOf(range.to));
+  }
+  return {
+    balances: Object.fromEntries(balances),
+    total: sum([...balances].map(([id, balance]) => inBase(catalog, balance, id, monthOf(today)))),
+    notInTotal: statements.filter(({ converted }) => !converted).map(({ wallet }) => wallet.id),
+    debts: Object.fromEntries(
+      (await debtStandings(reader)).map(({ debt, remaining, status }) => [debt.id, { remaining, status }]),
+    ),
+    summary: rowOf(await incomeAndSpending(reader, { range })),
+    byCategory: tableOf(await breakdown(reader, { range }, 'category')),
+    byPerson,
+    byWallet: Object.fromEntries(
+      statements.map(({ wallet, own: { opening, closing, flows } }) => [
+        wallet.id,
+        {
+          opening,
+          closing,
+          ...Object.fromEntries(FLOWS.map((flow) => [flow, magnitude(flows[flow].value)])),
+        },
+      ]),
+    ),
+    monthly: Object.fromEntries(
+      (await balanceLine(reader, { range }, 'month')).map(({ slot, value }) => [slot, value]),
+    ),
+  };
+}
+
+/** Prints a period's figures, unrounded, as the report screens read them. */
+export async function report(file: string, from: string, to: string): Promise<void> {
+  const { range } = customPeriod({ from: daySchema.parse(from), to: daySchema.parse(to) });
+  const figures = await withLedgerVault(readLedgerFile(file), ({ vault }) =>
+    vault.read((reader) => figuresOf(reader, range)),
+  );
+  console.log(JSON.stringify(figures, (_, value) => (typeof value === 'bigint' ? toDecimal(value) : value)));
+}

@@ -1,0 +1,94 @@
+import { Circle, Line, Path } from 'react-native-svg';
+
+import { Card } from '@/components/card';
+import { useFigures } from '@/hooks/use-figures';
+import { usePalette } from '@/hooks/use-palette';
+import { useCatalog } from '@/hooks/use-vault';
+import { dayText } from '@/ledger/day-text';
+
+import type { BalancePoint, Holdings } from '../balances.repository';
+import { balanceDetail } from '../details';
+import { periodText } from '../periods';
+import { daysOf } from '../slots';
+import { FigureButton } from './figure-button';
+import { Plot, useChosenColumn } from './plot';
+
+const MOST_DOTS = 13;
+
+/** The balance through a period, under the value of the chosen day or month. */
+export function BalanceChart({ points, holdings }: { points: readonly BalancePoint[]; holdings: Holdings }) {
+  const palette = usePalette();
+  const figures = useFigures();
+  const { baseCurrency } = useCatalog();
+  const slots = points.map(({ slot }) => slot);
+  const [chosen, choose] = useChosenColumn(slots);
+  const [first, last, point] = [points[0], points.at(-1), points[chosen]];
+  if (!first || !last || !point) return null;
+
+  const currency = holdings.currency ?? baseCurrency;
+  const days = daysOf(point.slot, holdings.range);
+  const said = ({ slot, value }: BalancePoint) =>
+    `${figures.amount(value, currency)}, ${periodText(daysOf(slot, holdings.range))}`;
+  const lowest = points.reduce((low, next) => (next.value < low.value ? next : low));
+  const highest = points.reduce((high, next) => (next.value > high.value ? next : high));
+
+  return (
+    <Card hero>
+      <FigureButton
+        context="Balance"
+        label={days.from === days.to ? dayText(days.to) : periodText(days)}
+        value={point.value}
+        currency={currency}
+        opens={balanceDetail('Balance', holdings, days.to)}
+      />
+      <Plot
+        slots={slots}
+        values={[lowest.value, highest.value]}
+        summary={`Balance chart. Starts at ${said(first)}. Ends at ${said(last)}. Lowest ${said(lowest)}. Highest ${said(highest)}.`}
+        reading={said(point)}
+        chosen={chosen}
+        onChoose={choose}
+      >
+        {({ x, y, floor }) => {
+          const path = `M${points.map(({ value }, at) => `${x(at)} ${y(value)}`).join('L')}`;
+          const mark = { cx: x(chosen), cy: y(point.value) };
+          return (
+            <>
+              <Path d={`${path}V${floor}H${x(0)}Z`} fill={palette.accent} fillOpacity={0.12} />
+              <Line
+                x1={mark.cx}
+                x2={mark.cx}
+                y1={mark.cy}
+                y2={floor}
+                stroke={palette.accent}
+                strokeOpacity={0.6}
+              />
+              <Path
+                d={path}
+                fill="none"
+                stroke={palette.accent}
+                strokeWidth={points.length > 62 ? 2 : 2.5}
+                strokeLinejoin="round"
+                strokeLinecap="round"
+              />
+              {points.length <= MOST_DOTS &&
+                points.map(({ slot, value }, at) => (
+                  <Circle
+                    key={slot}
+                    cx={x(at)}
+                    cy={y(value)}
+                    r={3.5}
+                    fill={palette.raised}
+                    stroke={palette.accent}
+                    strokeWidth={2}
+                  />
+                ))}
+              <Circle {...mark} r={10} fill={palette.accent} fillOpacity={0.2} />
+              <Circle {...mark} r={5.5} fill={palette.accent} stroke={palette.raised} strokeWidth={2} />
+            </>
+          );
+        }}
+      </Plot>
+    </Card>
+  );
+}

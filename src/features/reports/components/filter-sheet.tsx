@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Chip, ChipRow } from '@/components/chip';
+import { Icon } from '@/components/icon';
+import { Segment } from '@/components/segment';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius, space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useCatalog } from '@/hooks/use-vault';
+
+import { SIDE_NAMES } from '../details';
+import type { Axis } from '../flows.repository';
+import type { Filters } from '../selection';
+import { AXES, AXIS_LOOKS, filterText, nameOf } from '../wording';
+
+type FilterProps = { filters: Filters; onChange: (filters: Filters) => void };
+
+/** The filters in force. A tap removes one. */
+export function FilterChips({ filters, onChange }: FilterProps) {
+  const catalog = useCatalog();
+  const chips = AXES.flatMap((axis) => {
+    const label = filterText(catalog, filters, axis);
+    const remove = () => onChange({ ...filters, [AXIS_LOOKS[axis].filter]: undefined });
+    return label ? (
+      <Chip
+        key={axis}
+        role="checkbox"
+        selected
+        label={label}
+        icon={axis}
+        trailingIcon="close"
+        onPress={remove}
+      />
+    ) : (
+      []
+    );
+  });
+  return chips.length > 0 ? <ChipRow scroll>{chips}</ChipRow> : null;
+}
+
+type OptionProps = { name: string; note?: string; checked: boolean; onPress: () => void };
+
+function Option({ name, note, checked, onPress }: OptionProps) {
+  const { accent, faint } = usePalette();
+  return (
+    <Touchable
+      role="checkbox"
+      label={note ? `${name}, ${note}` : name}
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <View
+        style={[
+          styles.box,
+          checked ? { backgroundColor: accent, borderColor: accent } : { borderColor: faint },
+        ]}
+      >
+        {checked && <Icon name="check" tone="onAccent" size={16} />}
+      </View>
+      <Text numberOfLines={1} style={styles.grow}>
+        {name}
+      </Text>
+      <Text variant="caption" tone="faint">
+        {note}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Any of the ticked wallets, and any of the ticked categories, and any of the ticked people. */
+export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onClose: () => void }) {
+  const catalog = useCatalog();
+  const [axis, setAxis] = useState<Axis>('wallet');
+  const { filter, records } = AXIS_LOOKS[axis];
+  const ticked = filters[filter] ?? [];
+
+  function toggle(id: string | null) {
+    const ids = ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id];
+    onChange({ ...filters, [filter]: ids.length > 0 ? ids : undefined });
+  }
+
+  function noteOf(id: string | null) {
+    const kind = catalog.categories.get(id ?? '')?.kind;
+    return kind ? SIDE_NAMES[kind] : catalog.wallets.get(id ?? '')?.currency;
+  }
+
+  const tabs = AXES.map((value) => {
+    const { plural, filter: own } = AXIS_LOOKS[value];
+    return { value, label: filters[own] ? `${plural} (${filters[own].length})` : plural };
+  });
+  const footer = (
+    <View style={styles.buttons}>
+      <Button variant="secondary" label="Clear all" onPress={() => onChange({})} style={styles.grow} />
+      <Button label="Done" onPress={onClose} style={styles.grow} />
+    </View>
+  );
+
+  return (
+    <Sheet title="Filters" onClose={onClose} tall footer={footer}>
+      <View style={styles.tabs}>
+        <Segment label="Filter by" options={tabs} value={axis} onChange={setAxis} />
+      </View>
+      <FlatList
+        key={axis}
+        data={[...catalog[records].keys(), ...(axis === 'wallet' ? [] : [null])].map((id) => ({ id }))}
+        keyExtractor={({ id }) => id ?? 'none'}
+        initialNumToRender={20}
+        renderItem={({ item: { id } }) => (
+          <Option
+            name={nameOf(catalog, axis, id)}
+            note={noteOf(id)}
+            checked={ticked.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+  },
+  box: {
+    width: 22,
+    height: 22,
+    borderRadius: 6,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grow: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: space.sm },
+});

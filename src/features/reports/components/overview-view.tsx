@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider, Section } from '@/components/card';
+import { EmptyState, Loaded } from '@/components/states';
+import { space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
+
+import { netDetail, SIDE_NAMES, sideDetail } from '../details';
+import { netOf } from '../flows.repository';
+import { periodText } from '../periods';
+import { type Overview, readOverview, type Scope } from '../views.repository';
+import { BalanceChart } from './balance-chart';
+import { BalanceStatement } from './balance-statement';
+import { FigureButton } from './figure-button';
+import { StatementCard } from './statement-card';
+import { SIDE_TONES, TrendChart } from './trend-chart';
+
+const SIDES = ['income', 'expense'] as const;
+
+function Summary({ now, before, scope }: Overview) {
+  const { line } = usePalette();
+  const { baseCurrency } = useCatalog();
+  const selection = { ...scope.filters, range: scope.range };
+  const [income, spending] = SIDES.map((side) => (
+    <FigureButton
+      key={side}
+      label={SIDE_NAMES[side]}
+      swatch={SIDE_TONES[side]}
+      value={now[side].value}
+      currency={baseCurrency}
+      change={
+        before && { now: now[side].value, before: before[side].value, lessIsBetter: side === 'expense' }
+      }
+      opens={sideDetail(side, selection)}
+      style={styles.grow}
+    />
+  ));
+  return (
+    <Card hero role="group" aria-label="Summary" style={styles.summary}>
+      <FigureButton
+        label="Net"
+        variant="hero"
+        signed
+        tone="bySign"
+        value={netOf(now)}
+        currency={baseCurrency}
+        change={before && { now: netOf(now), before: netOf(before) }}
+        opens={netDetail(selection)}
+      />
+      <Divider />
+      <View style={styles.columns}>
+        {income}
+        <View style={{ width: 1, backgroundColor: line }} />
+        {spending}
+      </View>
+    </Card>
+  );
+}
+
+function PeriodBefore({ before, scope: { previous, filters } }: Overview) {
+  const { baseCurrency } = useCatalog();
+  if (!before || !previous) return null;
+  const selection = { ...filters, range: previous };
+  return (
+    <Section title="Period before" caption={periodText(previous)}>
+      <StatementCard
+        title="Period before"
+        currency={baseCurrency}
+        lines={[
+          { label: 'Income', value: before.income.value, opens: sideDetail('income', selection) },
+          { label: 'Spending', value: -before.expense.value, opens: sideDetail('expense', selection) },
+          { label: 'Net', value: netOf(before), result: true, opens: netDetail(selection) },
+        ]}
+      />
+    </Section>
+  );
+}
+
+function Figures(overview: Overview) {
+  const { scope, now, line, bars, statement } = overview;
+  const { range, filters } = scope;
+  const holdings = { range, walletIds: filters.walletIds };
+  const narrowed = filters.categoryIds ?? filters.personIds;
+  const caption = narrowed && 'Whole wallets, whatever the category or person';
+  return (
+    <>
+      <Summary {...overview} />
+      <Section title="Balance" caption={caption}>
+        <BalanceChart points={line} holdings={holdings} />
+      </Section>
+      <Section title="Income and spending">
+        {now.income.count + now.expense.count > 0 ? (
+          <TrendChart points={bars} sides={SIDES} selection={{ ...filters, range }} />
+        ) : (
+          <EmptyState
+            icon="reports"
+            title="Nothing in this period"
+            message="Income and spending are drawn here. Transfers and loans are neither."
+            action={{ label: 'Add a transaction', onPress: () => router.navigate('/transaction-form') }}
+          />
+        )}
+      </Section>
+      <Section title="What moved the balance" caption={caption}>
+        <BalanceStatement statement={statement} holdings={holdings} />
+      </Section>
+      <PeriodBefore {...overview} />
+    </>
+  );
+}
+
+export function OverviewView({ scope }: { scope: Scope }) {
+  const query = useLedgerQuery(['report', 'overview', scope], (reader) => readOverview(reader, scope), {
+    keepPrevious: true,
+  });
+  return <Loaded query={query}>{(overview) => <Figures {...overview} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 12 },
+  columns: { flexDirection: 'row', gap: space.md },
+  grow: { flex: 1 },
+});

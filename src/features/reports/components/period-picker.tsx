@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/button';
+import { Chip, ChipRow } from '@/components/chip';
+import { DateField } from '@/components/date-field';
+import { FittedText } from '@/components/fitted-text';
+import { FormSheet } from '@/components/form';
+import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import { useEntryForm } from '@/hooks/use-entry-form';
+import { usePremium } from '@/hooks/use-gate';
+import type { DayRange } from '@/ledger/calendar';
+
+import {
+  customPeriod,
+  type Period,
+  PERIOD_NAMES,
+  type PeriodKind,
+  periodText,
+  stepped,
+  type Timeline,
+} from '../periods';
+import type { Scope } from '../views.repository';
+
+type RangeSheetProps = { range: DayRange; onChoose: (period: Period) => void; onClose: () => void };
+
+function RangeSheet({ range, onChoose, onClose }: RangeSheetProps) {
+  const form = useEntryForm({
+    defaults: range,
+    save: (days) => onChoose(customPeriod(days)),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet form={form} title="Custom period" saveLabel="Show" onClose={onClose}>
+      <DateField control={form.control} name="from" label="First day" />
+      <DateField control={form.control} name="to" label="Last day" />
+    </FormSheet>
+  );
+}
+
+type PeriodPickerProps = {
+  period: Period;
+  scope: Scope;
+  timeline: Timeline;
+  onChoose: (period: Period) => void;
+};
+
+/** Without Premium every other period leads to the Paywall, and is there on the way back from buying. */
+export function PeriodPicker({ period, scope, timeline, onChoose }: PeriodPickerProps) {
+  const premium = usePremium();
+  const [customising, setCustomising] = useState(false);
+
+  function pick(kind: PeriodKind) {
+    if (kind !== 'custom') onChoose({ kind, steps: 0 });
+    else if (premium) setCustomising(true);
+    if (!premium && kind !== 'last30') router.navigate('/premium');
+  }
+
+  const arrow = (by: -1 | 1, icon: 'previous' | 'next', label: string) => {
+    const target = stepped(period, by, timeline);
+    const step = () => target && (premium ? onChoose(target) : router.navigate('/premium'));
+    return <IconButton icon={icon} label={label} disabled={!target} onPress={step} />;
+  };
+
+  return (
+    <>
+      <ChipRow label="Period" scroll>
+        {(Object.keys(PERIOD_NAMES) as PeriodKind[]).map((kind) => (
+          <Chip
+            key={kind}
+            label={PERIOD_NAMES[kind]}
+            trailingIcon={premium || kind === 'last30' ? undefined : 'premium'}
+            selected={kind === period.kind && (period.steps === 0 || kind === 'custom')}
+            onPress={() => pick(kind)}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.stepper}>
+        {arrow(-1, 'previous', 'Earlier period')}
+        <View aria-live="polite" style={styles.dates}>
+          <FittedText variant="bodyBold">{periodText(scope.range)}</FittedText>
+          {scope.previous && (
+            <Text variant="label" tone="faint" numberOfLines={1}>
+              against {periodText(scope.previous)}
+            </Text>
+          )}
+        </View>
+        {arrow(1, 'next', 'Later period')}
+      </View>
+      {customising && (
+        <RangeSheet range={scope.range} onChoose={onChoose} onClose={() => setCustomising(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -space.sm,
+    marginVertical: -space.xs,
+  },
+  dates: { flex: 1, alignItems: 'center' },
+});

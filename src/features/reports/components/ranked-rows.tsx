@@ -1,0 +1,122 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, FigureText } from '@/components/amount';
+import { Button } from '@/components/button';
+import { Card, RowCard } from '@/components/card';
+import { ListRow } from '@/components/list-row';
+import { ShareBar } from '@/components/masked';
+import type { IconName } from '@/constants/icons';
+import { space } from '@/constants/theme';
+import { useFigures } from '@/hooks/use-figures';
+import { useCatalog } from '@/hooks/use-vault';
+import type { Money } from '@/ledger/money';
+
+import type { Detail } from '../details';
+import { WHOLE_SHARE, withShares } from '../shares';
+import { useOpenDetail } from '../use-details';
+import { Change, type ChangeProps } from './change';
+import { Donut, SLICE_TONES } from './donut';
+
+const FIRST_ROWS = 8;
+const MORE_ROWS = 50;
+
+export type RankedRow = {
+  id: string | null;
+  name: string;
+  icon: IconName;
+  /** Under the name. It never depends on an amount. */
+  note: string;
+  value: Money;
+  /** The same money in its own currency. */
+  own?: { value: Money; currency: string };
+  change?: ChangeProps | null;
+  opens: Detail;
+};
+
+function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }) {
+  const figures = useFigures();
+  const { baseCurrency } = useCatalog();
+  const open = useOpenDetail();
+  const { name, icon, note, value, own, change, opens } = row;
+  const tone = figures.hidden ? 'soft' : (SLICE_TONES[rank] ?? 'faint');
+  const share = figures.share(row.share, WHOLE_SHARE);
+  const spoken = [
+    name,
+    figures.amount(value, baseCurrency),
+    own && figures.amount(own.value, own.currency),
+    `share ${share}`,
+    note,
+    change && `change ${figures.change(change.now, change.before)}`,
+  ];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={name}
+      subtitle={note}
+      label={figures.spoken(spoken.filter(Boolean).join(', '))}
+      onPress={() => open(opens)}
+      trailing={
+        <>
+          <Amount value={value} currency={baseCurrency} />
+          {own && <Amount variant="caption" tone="faint" {...own} />}
+          {change && <Change {...change} />}
+        </>
+      }
+    >
+      <View style={styles.share}>
+        <View style={styles.grow}>
+          <ShareBar part={row.share} whole={WHOLE_SHARE} tone={tone} />
+        </View>
+        <FigureText variant="label" tone="soft" style={styles.percent}>
+          {share}
+        </FigureText>
+      </View>
+    </ListRow>
+  );
+}
+
+type RankedRowsProps = {
+  rows: readonly RankedRow[];
+  /** Adds a donut of the shares, with `beside` next to it. */
+  donut?: { title: string; beside: ReactNode };
+};
+
+/** Rows with their shares: largest first, or by name while numbers are hidden. */
+export function RankedRows({ rows, donut }: RankedRowsProps) {
+  const figures = useFigures();
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const valueOf = ({ value }: RankedRow) => value;
+  const ranked = withShares(
+    figures.ranked(rows, ({ name }) => name, valueOf),
+    valueOf,
+  );
+  const more = Math.min(MORE_ROWS, ranked.length - limit);
+  return (
+    <>
+      {donut && (
+        <Card hero style={styles.hero}>
+          <View style={styles.beside}>{donut.beside}</View>
+          <Donut title={donut.title} rows={ranked} />
+        </Card>
+      )}
+      <RowCard>
+        {ranked.slice(0, limit).map((row, rank) => (
+          <Row key={row.id} row={row} rank={rank} />
+        ))}
+        {more > 0 && (
+          <Button variant="quiet" label={`Show ${more} more`} onPress={() => setLimit(limit + more)} />
+        )}
+      </RowCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  beside: { flex: 1, gap: 12 },
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginLeft: 56, marginTop: -2 },
+  grow: { flex: 1 },
+  percent: { minWidth: 40, textAlign: 'right' },
+});

@@ -1,0 +1,51 @@
+import { Section } from '@/components/card';
+import { Loaded } from '@/components/states';
+import { useLedgerQuery } from '@/hooks/use-vault';
+
+import { readPeople, readRanking, readWallets, type Scope } from '../views.repository';
+import { Breakdown, type SideChoice } from './breakdown';
+import { LoansSection } from './loans-section';
+import { WalletShares } from './wallet-shares';
+
+type ViewProps = { scope: Scope } & SideChoice;
+
+const STEADY = { keepPrevious: true };
+
+export function CategoryView({ scope, ...choice }: ViewProps) {
+  const query = useLedgerQuery(
+    ['report', 'category', scope],
+    (reader) => readRanking(reader, scope, 'category'),
+    STEADY,
+  );
+  return <Loaded query={query}>{(ranking) => <Breakdown ranking={ranking} {...choice} />}</Loaded>;
+}
+
+export function PersonView({ scope, ...choice }: ViewProps) {
+  const query = useLedgerQuery(['report', 'person', scope], (reader) => readPeople(reader, scope), STEADY);
+  return (
+    <Loaded query={query}>
+      {(people) => (
+        <>
+          <Breakdown ranking={people} {...choice} />
+          <LoansSection loans={people.loans} scope={people.scope} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function WalletView({ scope, ...choice }: ViewProps) {
+  const query = useLedgerQuery(['report', 'wallet', scope], (reader) => readWallets(reader, scope), STEADY);
+  return (
+    <Loaded query={query}>
+      {(wallets) => (
+        <>
+          <WalletShares statements={wallets.statements} scope={wallets.scope} />
+          <Section title="Paid from and into">
+            <Breakdown ranking={wallets} {...choice} />
+          </Section>
+        </>
+      )}
+    </Loaded>
+  );
+}

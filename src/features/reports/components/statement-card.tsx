@@ -1,0 +1,87 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, type AmountProps } from '@/components/amount';
+import { Card, Divider } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius, size, space } from '@/constants/theme';
+import { useFigures } from '@/hooks/use-figures';
+import type { Money } from '@/ledger/money';
+
+import type { Detail } from '../details';
+import { useOpenDetail } from '../use-details';
+
+export type StatementLine = {
+  label: string;
+  value: Money;
+  /** A level stands at a date. Any other line moves it, and shows its sign. */
+  level?: boolean;
+  /** Draws the rule of a sum above the line. */
+  result?: boolean;
+  tone?: AmountProps['tone'];
+  opens?: Detail;
+};
+
+function Line({ label, value, level, result, tone, opens, currency }: StatementLine & { currency: string }) {
+  const figures = useFigures();
+  const open = useOpenDetail();
+  const shape = { value, currency, signed: !level };
+  const content = (
+    <>
+      <Text variant={result ? 'bodyBold' : 'body'} tone={result ? 'strong' : 'soft'} style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.amount}>
+        <Amount {...shape} tone={tone} />
+      </View>
+    </>
+  );
+  if (!opens) return <View style={styles.line}>{content}</View>;
+  const spoken = figures.spoken(`${label}, ${figures.amount(value, currency, shape)}`);
+  return (
+    <Touchable label={spoken} onPress={() => open(opens)} style={[styles.line, styles.opening]}>
+      {content}
+      <Icon name="next" tone="faint" size={18} />
+    </Touchable>
+  );
+}
+
+/** Lines that add up to the one under the rule. */
+export function StatementCard({
+  title,
+  lines,
+  currency,
+}: {
+  title: string;
+  lines: readonly StatementLine[];
+  currency: string;
+}) {
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      {lines.map((line, at) => (
+        <Fragment key={at}>
+          {line.result && <Divider inset />}
+          <Line {...line} currency={currency} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingVertical: space.xs, gap: 0 },
+  line: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+  },
+  opening: { paddingRight: space.sm },
+  label: { flex: 1 },
+  amount: { maxWidth: '55%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,121 @@
+import { StyleSheet, View } from 'react-native';
+import { Rect } from 'react-native-svg';
+
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import { space } from '@/constants/theme';
+import { useFigures } from '@/hooks/use-figures';
+import { usePalette } from '@/hooks/use-palette';
+import { useCatalog } from '@/hooks/use-vault';
+
+import { SIDE_NAMES, sideDetail } from '../details';
+import type { Side, TrendPoint } from '../flows.repository';
+import { periodText } from '../periods';
+import type { Selection } from '../selection';
+import { daysOf } from '../slots';
+import { FigureButton } from './figure-button';
+import { Plot, useChosenColumn } from './plot';
+
+export const SIDE_TONES = { income: 'in', expense: 'out' } as const;
+
+const WIDEST_BAR = 18;
+
+type TrendChartProps = {
+  points: readonly TrendPoint[];
+  sides: readonly Side[];
+  selection: Selection;
+  /** The title of the page that a column opens. */
+  title?: string;
+};
+
+/** Bars for income, spending or both, under the figures of the chosen column. */
+export function TrendChart({ points, sides, selection, title }: TrendChartProps) {
+  const palette = usePalette();
+  const figures = useFigures();
+  const { baseCurrency } = useCatalog();
+  const slots = points.map(({ slot }) => slot);
+  const latest = points.findLastIndex((point) => sides.some((side) => point[side].count > 0));
+  const [chosen, choose] = useChosenColumn(slots, Math.max(0, latest));
+  const point = points[chosen];
+  if (!point) return null;
+
+  const currency = selection.currency ?? baseCurrency;
+  const range = daysOf(point.slot, selection.range);
+  const said = (at: TrendPoint, side: Side) =>
+    `${SIDE_NAMES[side].toLowerCase()} ${figures.amount(at[side].value, currency)}`;
+  const peaks = sides.map((side) => {
+    const peak = points.reduce((high, next) => (next[side].value > high[side].value ? next : high));
+    return `Highest ${said(peak, side)}, ${periodText(daysOf(peak.slot, selection.range))}.`;
+  });
+
+  return (
+    <Card hero>
+      <Plot
+        slots={slots}
+        values={[0n, ...points.flatMap((at) => sides.map((side) => at[side].value))]}
+        summary={`${sides.map((side) => SIDE_NAMES[side]).join(' and ')} chart. ${peaks.join(' ')}`}
+        reading={[periodText(range), ...sides.map((side) => said(point, side))].join(', ')}
+        chosen={chosen}
+        onChoose={choose}
+      >
+        {({ x, y, column, floor }) => {
+          const lane = Math.min(WIDEST_BAR, (column * 0.8) / sides.length);
+          const band = Math.min(column, lane * sides.length + space.md);
+          return (
+            <>
+              <Rect
+                x={x(chosen) - band / 2}
+                y={10}
+                width={band}
+                height={floor - 10}
+                rx={Math.min(6, band / 2)}
+                fill={palette.accent}
+                fillOpacity={0.16}
+              />
+              {points.flatMap((at, index) =>
+                sides.map((side, order) => {
+                  const height = Math.max(2, floor - y(at[side].value));
+                  return at[side].count === 0 ? null : (
+                    <Rect
+                      key={at.slot + side}
+                      x={x(index) + lane * (order - sides.length / 2 + 0.06)}
+                      y={floor - height}
+                      width={lane * 0.88}
+                      height={height}
+                      rx={Math.min(3, lane / 3)}
+                      fill={palette[SIDE_TONES[side]]}
+                    />
+                  );
+                }),
+              )}
+            </>
+          );
+        }}
+      </Plot>
+      <Text variant="captionBold" style={styles.when}>
+        {periodText(range)}
+      </Text>
+      <View style={styles.figures}>
+        {sides.map((side) => (
+          <FigureButton
+            key={side}
+            context={periodText(range)}
+            label={SIDE_NAMES[side]}
+            swatch={SIDE_TONES[side]}
+            variant="bodyBold"
+            value={point[side].value}
+            currency={currency}
+            opens={sideDetail(side, { ...selection, range }, title)}
+            style={styles.figure}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { marginTop: space.xs },
+  figures: { flexDirection: 'row', gap: space.md, marginVertical: -space.xs },
+  figure: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { Reader } from '@/database/reader';
+import { type Grouping, type Sum, sumPostings } from '@/database/sums';
+import { monthOf } from '@/ledger/calendar';
+import { EARNED_AND_SPENT } from '@/ledger/flows';
+import type { Money } from '@/ledger/money';
+
+import { type Selection, valuationOf } from './selection';
+import { type Grain, type Slot, slotOf, slotsOf } from './slots';
+
+export type Side = 'income' | 'expense';
+export type Tally = { value: Money; count: number };
+/** Both sides are positive. */
+export type Sides = Record<Side, Tally>;
+export type Axis = 'category' | 'person' | 'wallet';
+
+export const noSides = (): Sides => ({ income: { value: 0n, count: 0 }, expense: { value: 0n, count: 0 } });
+
+export const netOf = ({ income, expense }: Sides): Money => income.value - expense.value;
+
+async function sidesBy<Key>(
+  reader: Reader,
+  selection: Selection,
+  grouping: Grouping,
+  keyOf: (part: Sum) => Key,
+): Promise<Map<Key, Sides>> {
+  const { filter, worth } = valuationOf(reader.catalog, { flows: EARNED_AND_SPENT, ...selection });
+  const groups = new Map<Key, Sides>();
+  for (const part of await sumPostings(reader, filter, grouping)) {
+    const key = keyOf(part);
+    let sides = groups.get(key);
+    if (!sides) groups.set(key, (sides = noSides()));
+    const value = worth(part.amount, part.walletId, monthOf(part.when));
+    const tally = sides[part.flow as Side];
+    tally.value += part.flow === 'income' ? value : -value;
+    tally.count += part.count;
+  }
+  return groups;
+}
+
+export const incomeAndSpending = async (reader: Reader, selection: Selection): Promise<Sides> =>
+  (await sidesBy(reader, selection, { by: 'flow', per: 'rate' }, () => null)).get(null) ?? noSides();
+
+/** Income and spending by category, person or wallet. The key is null for no category or person. */
+export const breakdown = (reader: Reader, selection: Selection, axis: Axis) =>
+  sidesBy(reader, selection, { by: axis === 'wallet' ? 'flow' : axis, per: 'rate' }, (part) =>
+    axis === 'wallet' ? part.walletId : part.key,
+  );
+
+export type TrendPoint = Sides & { slot: Slot };
+
+/** Income and spending in each day, month or year of the range, the empty ones included. */
+export async function trend(reader: Reader, selection: Selection, grain: Grain): Promise<TrendPoint[]> {
+  const per = grain === 'day' ? 'day' : 'month';
+  const groups = await sidesBy(reader, selection, { by: 'flow', per }, ({ when }) => slotOf(when, grain));
+  return slotsOf(selection.range, grain).map((slot) => ({ slot, ...(groups.get(slot) ?? noSides()) }));
+}
