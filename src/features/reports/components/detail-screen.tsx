@@ -116,9 +116,8 @@ function LoansPage({ title, selection }: PageProps<'loans'>) {
 /** Whatever a figure of a report opens. */
 export function DetailScreen({ id }: { id: string }) {
   const detail = useDetail(id);
-  switch (detail?.kind) {
-    case undefined:
-      return <Redirect href="/reports" />;
+  if (!detail) return <Redirect href="/reports" />;
+  switch (detail.kind) {
     case 'wallet':
       return <WalletPage {...detail} />;
     case 'rates':
