@@ -53,4 +53,9 @@ test('the owner previews, redraws, edits and accepts a decoy, and tops it up fro
   await press('Accept');
   await findText('Add your first wallet');
   await gone('Add the missing days');
+
+  await switchTo(DECOY_CODE);
+  await act(async () => router.push('/top-up'));
+  await waitFor(() => expect(router.canGoBack()).toBe(false), PATIENCE);
+  await find('button', /^Biscuit tin, /);
 });

@@ -5,7 +5,7 @@ import { type Day, dayAt, daysFrom, shiftDay } from '@/ledger/calendar';
 import { toDecimal, toMoney } from '@/ledger/money';
 import { Refusal } from '@/ledger/refusal';
 import type { Device } from '@/platform/device.types';
-import type { Gate } from '@/vault/gate';
+import { type Gate, INSTALLED_AT } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
 import type { WriteDraft } from '@/vault/stamping';
 
@@ -32,7 +32,7 @@ const freshChance = ({ crypto }: Device) => chanceFrom(crypto.random(SEED_BYTES)
 
 async function installTime({ storage, clock }: Device) {
   const now = clock.now();
-  return Math.min(now, Number(await storage.get('installedAt')) || now);
+  return Math.min(now, Number(await storage.get(INSTALLED_AT)) || now);
 }
 
 function lastDayToFill({ device, today }: OpenVault): Day {

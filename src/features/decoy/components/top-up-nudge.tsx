@@ -14,17 +14,18 @@ export function TopUpNudge() {
   const [settled, setSettled] = useState(false);
   const [dismissed, setDismissed] = useState(false);
   const { data: freshness } = useFreshness({ enabled: settled && !dismissed });
+  const stale = Boolean(freshness && isStale(freshness));
   useFocusEffect(
     useCallback(() => {
       const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
       return () => {
         clearTimeout(timer);
         // What it shows is checked again on the way back, and silence is not.
-        if (freshness && isStale(freshness)) setSettled(false);
+        if (stale) setSettled(false);
       };
-    }, [freshness]),
+    }, [stale]),
   );
-  if (dismissed || !freshness || !isStale(freshness)) return null;
+  if (dismissed || !freshness || !stale) return null;
   return (
     <Notice
       icon="history"

@@ -11,6 +11,7 @@ import {
   spendable,
 } from '../plan';
 import type { Chance } from './chance';
+import { MONTH_DAYS } from './days';
 import { inventRoutine } from './invented-routine';
 import { type Cast, drawParts, drawPersona, type Persona, type Role } from './persona';
 import { least, most, type Prices, pricesIn, scaled } from './prices';
@@ -31,6 +32,8 @@ export type FillRequest = {
 const SMALLEST = 3;
 const LARGEST = 1_000_000;
 const SHORTEST_DAYS = 70;
+/** As a share of income. */
+const LEAST_SPENT = 0.8;
 const ATTEMPTS = 200;
 
 type CastWallet = PlannedWallet & { role: Role };
@@ -77,7 +80,7 @@ function shareOut(wallets: CastWallet[], spare: Money, monthly: Money, chance: C
   });
 }
 
-/** One life, or null if it cannot end on the total or has gone quiet. */
+/** One life, or null if it cannot end on the total, hoards or has gone quiet. */
 function attempt(request: FillRequest, prices: Prices, thrift: number): Plan | null {
   const { currency, total, holdings, installed, through, chance } = request;
   const wealth = proportion(total, prices.lunch);
@@ -106,6 +109,9 @@ function attempt(request: FillRequest, prices: Prices, thrift: number): Plan | n
     small.map((one) => (isRefilled(one.id) ? one : { ...one, start: routine.monthly * 100n })),
   );
   const entries = keyed(liveThrough(routine, deep, sum([...deep.values()]), setting));
+  const spent = sum(entries.filter(({ direction }) => direction === 'out').map(({ amount }) => amount));
+  // Someone who spends far less than they earn would grow richer with every top-up.
+  if (spent < scaled(routine.monthly, (LEAST_SPENT * length) / MONTH_DAYS)) return null;
   const lowest = lowestBalances({ wallets: small, entries });
   const needy = small.map((one) => ({ ...one, start: one.start - least(0n, lowest.get(one.id) ?? 0n) }));
 

@@ -151,13 +151,19 @@ export function learnRoutine(rows: readonly Entry[], setting: Setting): Routine 
   );
   const series = kinds.flatMap((kind) => findSeries(kind, lastDay, span));
   const scheduled = new Set(series.flatMap((one) => one.rows));
+  // A payday that fell outside its schedule is still that pay, and no second income.
+  const isStrayPay = (row: Entry) =>
+    row.direction === 'in' &&
+    series.some(({ rows: [pay] }) => pay && kindOf(pay) === kindOf(row) && row.amount * 2n > pay.amount);
 
   // Weeks are counted back from the last entry, so that the newest is whole. Those with no entry say nothing.
   const weekOf = (day: Day) => Math.ceil(daysFrom(lastDay, day) / 7);
   const weeks = [...new Set(rows.map(({ date }) => weekOf(date)))];
   const loose = kinds
     .map((kind) =>
-      kind.filter((row) => !scheduled.has(row) && (row.amount * 2n < monthly || kind.length > 2)),
+      kind.filter(
+        (row) => !scheduled.has(row) && !isStrayPay(row) && (row.amount * 2n < monthly || kind.length > 2),
+      ),
     )
     .filter((kind) => kind.length > 0);
 

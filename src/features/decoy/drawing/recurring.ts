@@ -22,7 +22,8 @@ const unlikeness = (one: Entry, other: Entry) => Math.abs(Math.log(proportion(on
 
 /** Follows a row back through earlier periods. It may miss one, but stops at two in a row. */
 function follow(newest: Entry, rows: readonly Entry[], period: Period): Series {
-  const slack = period === 'month' ? 4 : 1;
+  // Pay on the last workday of the month moves furthest.
+  const slack = period !== 'month' ? 1 : newest.direction === 'in' ? 7 : 4;
   const found = [{ row: newest, due: newest.date }];
   for (let back = 1, missed = 0; missed < 2; back += 1) {
     const expected = periodsOn(newest.date, -back, period);
