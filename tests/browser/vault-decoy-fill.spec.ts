@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { button, CODE, DECOY_CODE, openApp, openTab, typeCode, unlock } from './support/app';
@@ -48,7 +48,9 @@ test('the owner fills the decoy, and tops it up from the nudge three weeks later
   await page.getByRole('textbox', { name: 'Name' }).fill('Saifu');
   await button(page, 'Done').click();
 
-  await button(page, /^[^,]+, minus ¥/).first().click();
+  await button(page, /^[^,]+, minus ¥/)
+    .first()
+    .click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('9000000');
   await button(page, 'Done').click();
   await expect(page.getByText('would go below zero')).toBeVisible();
@@ -65,7 +67,8 @@ test('the owner fills the decoy, and tops it up from the nudge three weeks later
 
   await switchTo(page, DECOY_CODE);
   await expect(button(page, /^Saifu, /)).toBeVisible();
-  for (const balance of approved) await expect(page.getByText(balance, { exact: true }).first()).toBeVisible();
+  for (const balance of approved)
+    await expect(page.getByText(balance, { exact: true }).first()).toBeVisible();
 
   await page.clock.setFixedTime(Date.now() + 21 * DAY);
   await switchTo(page, CODE);

@@ -11,7 +11,8 @@ const pressFirst = async (name) => {
   const [row] = await rows(name);
   await act(async () => fireEvent.press(row));
 };
-const walletLabels = async () => (await rows(/^Wallet .*, /)).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+const walletLabels = async () =>
+  (await rows(/^Wallet .*, /)).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 const gone = (name) => waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull(), PATIENCE);
 
 async function switchTo(code) {
