@@ -1,6 +1,12 @@
 import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
+import { Platform } from 'react-native';
 
 import { APP_ICON_NAMES, type AppIcon, appIconNamed } from './app-icon-names';
+
+export const DISGUISE_REACH =
+  Platform.OS === 'ios'
+    ? 'The picture on your Home Screen. The name under it stays Alcove, as it does in notifications and Settings.'
+    : 'The picture and name on your home screen. Notifications and the system’s list of apps still say Alcove.';
 
 // Android goes on reporting the icon that the app was opened through.
 let chosen: AppIcon | undefined;

@@ -1,5 +1,7 @@
 import { APP_ICON_NAMES, type AppIcon, appIconNamed } from './app-icon-names';
 
+export const DISGUISE_REACH = 'The picture and name on this browser’s tab. The address stays the same.';
+
 // public/icon.js reads the same item, to dress the tab before the app has loaded.
 const STORAGE_KEY = 'icon';
 

@@ -39,7 +39,7 @@ function typeAndStackOnly({ event_id, timestamp, level, release }: ErrorEvent, t
   };
 }
 
-export function connect(dsn: string): void {
+export function connect(dsn: string, isExpected: (thrown: unknown) => boolean): void {
   init({
     dsn,
     // The native SDKs queue events on disk and do not pass them through beforeSend.
@@ -51,6 +51,7 @@ export function connect(dsn: string): void {
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     integrations: (all) => all.filter(({ name }) => KEPT_INTEGRATIONS.includes(name)),
-    beforeSend: (event, hint) => typeAndStackOnly(event, hint.originalException),
+    beforeSend: (event, { originalException: thrown }) =>
+      isExpected(thrown) ? null : typeAndStackOnly(event, thrown),
   });
 }

@@ -2,6 +2,9 @@ import * as Notifications from 'expo-notifications';
 
 import { type NotificationAccess, REMINDER_TEXT } from './notifications-shared';
 
+/** Ends the sentence that says when a reminder comes. */
+export const REMINDER_SCOPE = '';
+
 const CHANNEL_ID = 'reminders';
 // iOS keeps this many pending requests and silently drops the rest.
 const PENDING_LIMIT = 64;

@@ -1,5 +1,7 @@
 import { type NotificationAccess, REMINDER_TEXT } from './notifications-shared';
 
+export const REMINDER_SCOPE = ', while this tab is open';
+
 // A timer stands still while the computer sleeps and overflows after 24 days, so the clock is polled.
 const POLL_MS = 30_000;
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { VaultScope } from '@/features/lock/components/vault-scope';
 import { EntitlementWatch } from '@/features/premium/components/entitlement-watch';
+import { ReminderScheduler } from '@/features/reminders/components/reminder-scheduler';
 import { SyncRunner } from '@/features/sync/components/sync-runner';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +11,7 @@ export default function VaultLayout() {
   return (
     <VaultScope>
       <EntitlementWatch />
+      <ReminderScheduler />
       <SyncRunner />
       <Stack screenOptions={{ headerShown: false }} />
     </VaultScope>

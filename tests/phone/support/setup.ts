@@ -7,6 +7,8 @@ import { phone } from './phone';
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('react-native-quick-base64', () => require('./fakes/quick-base64'));
 jest.mock('expo-document-picker', () => require('./fakes/expo-document-picker'));
+jest.mock('expo-alternate-app-icons', () => require('./fakes/expo-alternate-app-icons'));
+jest.mock('expo-notifications', () => require('./fakes/expo-notifications'));
 jest.mock('expo-network', () => require('./fakes/expo-network'));
 jest.mock('expo-sharing', () => require('./fakes/expo-sharing'));
 jest.mock('expo-sqlite', () => require('./fakes/expo-sqlite'));

@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { AddTile } from '@/components/tile';
 import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
+import { DueNotice } from '@/features/reminders/components/due-notice';
 import { SyncBadge } from '@/features/sync/components/sync-badge';
 import { hasRoomForWallet } from '@/features/wallets/wallets.service';
 import { useLedgerQuery, useVault } from '@/hooks/use-vault';
@@ -45,6 +46,7 @@ function Holdings({ home }: { home: HomeFigures }) {
           <HomeTotal home={home} />
           <SyncBadge />
           {holdings.length > 0 && <RecentFlows home={home} />}
+          <DueNotice />
           <TopUpNudge />
         </>
       }

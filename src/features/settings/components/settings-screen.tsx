@@ -4,7 +4,9 @@ import { RowCard, Section } from '@/components/card';
 import { SettingsRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { BackupRow } from '@/features/backup/components/backup-row';
+import { DisguiseRow } from '@/features/disguise/components/disguise-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';
+import { RemindersRow } from '@/features/reminders/components/reminders-row';
 import { SyncRow } from '@/features/sync/components/sync-row';
 
 import { PreferenceSwitch } from './preference-switch';
@@ -33,6 +35,7 @@ export function SettingsScreen() {
             title="Always start hidden"
             subtitle="Numbers are hidden after each unlock"
           />
+          <DisguiseRow />
         </RowCard>
       </Section>
       <Section title="Books">
@@ -49,6 +52,7 @@ export function SettingsScreen() {
             subtitle="Rename or delete them"
             onPress={() => router.navigate('/labels')}
           />
+          <RemindersRow />
         </RowCard>
       </Section>
       <Section title="Backup and sync">

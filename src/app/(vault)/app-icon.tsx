@@ -1,0 +1,1 @@
+export { DisguiseScreen as default } from '@/features/disguise/components/disguise-screen';

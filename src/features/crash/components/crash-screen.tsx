@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppFrame } from '@/components/app-frame';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { reportCrash } from '@/platform/crash-reports';
+
+/**
+ * Takes the place of the whole app, whose unmounting locks the vault. Anyone may be looking, so it shows
+ * nothing of the error or of what the app keeps.
+ */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportCrash(error), [error]);
+  return (
+    <AppFrame>
+      <Screen>
+        <View style={styles.centre}>
+          <EmptyState
+            icon="warning"
+            title="Something went wrong"
+            message="What you had saved is still there."
+            action={{ label: 'Retry', onPress: () => void retry() }}
+          />
+        </View>
+      </Screen>
+    </AppFrame>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,5 @@
+import { startCrashReports } from '@/platform/crash-reports';
+import { VaultLocked } from '@/vault/errors';
+
+/** Work that a lock cuts short has not failed. */
+export const watchForCrashes = () => startCrashReports((thrown) => thrown instanceof VaultLocked);

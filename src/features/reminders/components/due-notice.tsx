@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+
+import { RowCard } from '@/components/card';
+import { SettingsRow } from '@/components/list-row';
+import { useVault } from '@/hooks/use-vault';
+
+import { useDueDays } from '../use-reminders';
+
+const debtsAre = (count: number) => (count === 1 ? 'A debt is' : 'Debts are');
+
+/** For Home. It gives no name, amount or count, and needs no permission. */
+export function DueNotice() {
+  const today = useVault().today();
+  const dueDays = useDueDays() ?? [];
+  const overdue = dueDays.filter((day) => day < today).length;
+  const due = dueDays.filter((day) => day === today).length;
+  if (overdue + due === 0) return null;
+  return (
+    <RowCard>
+      <SettingsRow
+        icon="bell"
+        tone={overdue ? 'warning' : 'accent'}
+        title={overdue ? `${debtsAre(overdue)} overdue` : `${debtsAre(due)} due today`}
+        subtitle={overdue && due ? `${due === 1 ? 'Another is' : 'Others are'} due today` : undefined}
+        onPress={() => router.navigate('/people')}
+      />
+    </RowCard>
+  );
+}
