@@ -18,6 +18,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
   resolver: '<rootDir>/tests/phone/support/resolver.js',
+  // renderRouter fakes timers. Clearing a fake immediate with the real function stalls Node's own, and so `act`.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   setupFilesAfterEnv: ['<rootDir>/tests/phone/support/setup.ts'],
   moduleNameMapper,
   transformIgnorePatterns,

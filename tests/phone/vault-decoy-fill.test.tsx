@@ -13,7 +13,8 @@ const pressFirst = async (name) => {
 };
 const walletLabels = async () =>
   (await rows(/^Wallet .*, /)).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
-const gone = (name) => waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull(), PATIENCE);
+const gone = (name) =>
+  waitFor(() => expect(screen.queryAllByRole('button', { name }).length).toBe(0), PATIENCE);
 
 async function switchTo(code) {
   await press('Lock');
