@@ -171,7 +171,7 @@ test('forged and replayed records are skipped and counted, and the rest arrives'
     { ...old, id: randomUUID() },
     { ...wallet, deleted: true },
     opaqueRecord({ id: cash.id, deleted: true }),
-    { id: 7, blob: '*' },
+    { id: 7, blob: { toString: 1 } },
     null,
   ];
   jest

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
-import { MAX_PUSH_RECORDS, type PushReply, type WireRecord } from '@/ledger/wire';
+import { MAX_PUSH_RECORDS, type PushReply } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
 import { inBatches } from '@/vault/parcels';
 import type { SyncLink } from '@/vault/preferences';
@@ -17,7 +17,10 @@ class Overtaken extends Error {}
 class ServerForgot extends Error {}
 
 /** A blob starts with its random nonce. */
-const markOf = (record: unknown) => String((record as Partial<WireRecord> | null)?.blob).slice(0, 12);
+function markOf(record: unknown) {
+  const blob = (record as { blob?: unknown } | null)?.blob;
+  return typeof blob === 'string' ? blob.slice(0, 12) : '';
+}
 
 /** Each cursor is saved only after what it covers, so a round may be cut short anywhere. */
 class Round {
