@@ -3,6 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import {
   type Day,
   type DayRange,
+  daysFrom,
   FIRST_DAY,
   LAST_DAY,
   type Month,
@@ -66,6 +67,12 @@ function split({ from, to }: DayRange): { whole: DayRange; ends: DayRange[] } {
   };
 }
 
+/** Over years of several wallets, reading the table straight through beats visiting it from an index. */
+function sourceFor({ walletIds, debtIds }: PostingFilter, { from, to }: DayRange): SQL {
+  const broad = !debtIds && walletIds?.length !== 1 && daysFrom(from, to) > 366;
+  return broad ? sql`${postings} NOT INDEXED` : sql`${postings}`;
+}
+
 /** Sums what `listPostings` would list, within the free window. Whole months come from the rollups. */
 export async function sumPostings(reader: Reader, filter: PostingFilter, grouping: Grouping): Promise<Sum[]> {
   const { by, per } = grouping;
@@ -81,7 +88,7 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
         part,
       ) => sql`SELECT wallet, ${sql.raw(`${by === 'net' ? 0 : 'flow'}, ${keyed ? by : 0}, date / ${per === 'day' ? 1 : 100}`)},
                       count(*), ${LIMB_SUMS}
-                    FROM ${postings} WHERE ${dateWithin(part)} AND ${matching(reader, filter)} GROUP BY 1, 2, 3, 4`,
+                    FROM ${sourceFor(filter, part)} WHERE ${dateWithin(part)} AND ${matching(reader, filter)} GROUP BY 1, 2, 3, 4`,
     );
   if (axis !== null && whole.from <= whole.to) {
     queries.push(

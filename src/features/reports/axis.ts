@@ -21,8 +21,11 @@ export function axisTicks(values: readonly Money[]): Money[] {
   return ticks;
 }
 
-/** The columns that get a label: evenly apart, ending with the last. */
+/** The columns that get a label, evenly apart. A few are counted back from the last; many get both ends. */
 export function labelledColumns(count: number, room: number): number[] {
-  const every = Math.ceil(count / Math.max(1, room));
+  const most = Math.max(2, room);
+  if (count > 3 * most)
+    return Array.from({ length: most }, (_, at) => Math.round((at * (count - 1)) / (most - 1)));
+  const every = Math.ceil(count / most);
   return Array.from({ length: count }, (_, at) => at).filter((at) => (count - 1 - at) % every === 0);
 }

@@ -1,12 +1,13 @@
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { sumPostings, walletBalances } from '@/database/sums';
-import { monthOf, shiftDay } from '@/ledger/calendar';
+import { monthOf } from '@/ledger/calendar';
 import { type Flow, FLOWS } from '@/ledger/flows';
 import { type Money, sum } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
 import type { Tally } from './flows.repository';
+import { eveOf } from './periods';
 import { chosenWallets, hasRate, inBase, type Selection, valuationOf } from './selection';
 import { type Slot, slotsOf } from './slots';
 
@@ -23,7 +24,7 @@ export async function balanceLine(
 ): Promise<BalancePoint[]> {
   const range = visibleRange(reader, holdings.range);
   const { wallets, filter, worth } = valuationOf(reader.catalog, { range, walletIds, currency });
-  const levels = await walletBalances(reader, shiftDay(range.from, -1));
+  const levels = await walletBalances(reader, eveOf(range));
   const changes = new Map(slotsOf(range, grain).map((slot) => [slot, new Map<string, Money>()]));
   for (const { when, walletId, amount } of await sumPostings(reader, filter, { by: 'net', per: grain })) {
     const moved = changes.get(when);
@@ -66,7 +67,7 @@ export async function walletStatements(
 ): Promise<WalletStatement[]> {
   const { catalog } = reader;
   const range = visibleRange(reader, holdings.range);
-  const eve = range.from > range.to ? range.to : shiftDay(range.from, -1);
+  const eve = eveOf(range);
   const openings = await walletBalances(reader, eve);
   const rows = new Map(
     chosenWallets(catalog, { walletIds }).map((wallet) => [

@@ -1,9 +1,10 @@
-import { type DayRange, type Day, FIRST_DAY, shiftDay } from '@/ledger/calendar';
+import { type DayRange, type Day, FIRST_DAY } from '@/ledger/calendar';
 import type { Debt } from '@/ledger/records';
 
 import type { Holdings } from './balances.repository';
 import type { Side } from './flows.repository';
 import { type Loan, type LoanStatement, owedAtEnd } from './loans.repository';
+import { eveOf } from './periods';
 import type { Selection } from './selection';
 
 /** A figure, and the way to the transactions that make it. */
@@ -86,7 +87,7 @@ export function loanDetail(
     const flows = [outgoing ? 'debtOut' : 'debtIn'] as const;
     return { kind: 'moved', title, selection: { debtIds, currency, range, flows }, outgoing };
   }
-  const to = line === 'opening' ? shiftDay(range.from, -1) : range.to;
+  const to = line === 'opening' ? eveOf(range) : range.to;
   const selection = { debtIds, currency, range: { from: FIRST_DAY, to } };
   return { kind: 'owed', title, selection, outgoing: direction === 'lent' };
 }

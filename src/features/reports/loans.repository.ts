@@ -1,14 +1,16 @@
 import { sql } from 'drizzle-orm';
 
-import { fromLimbs, LIMB_SUMS, type Limbs, packDate } from '@/database/columns';
-import { matching, visibleRange } from '@/database/posting-filter';
+import { fromLimbs, LIMB_SUMS, type Limbs } from '@/database/columns';
+import { dateWithin, matching, visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
 import { openingFlow } from '@/features/people/debts.repository';
+import { type DayRange, FIRST_DAY } from '@/ledger/calendar';
 import { FLOWS } from '@/ledger/flows';
 import { type Money, sum } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
+import { eveOf } from './periods';
 import type { Selection } from './selection';
 
 /** One debt within a period. What is owed is positive, whichever way the debt runs. */
@@ -35,12 +37,13 @@ export const owedAtEnd = ({ opening, added, repaid }: Loan): Money => opening + 
 export async function loansIn(reader: Reader, { walletIds, personIds, ...rest }: Selection): Promise<Loan[]> {
   const { catalog, books, today } = reader;
   const range = visibleRange(reader, rest.range);
+  // Each half is grouped in the order of postings_by_debt, which then answers alone and without sorting.
+  const half = (within: number, days: DayRange) =>
+    sql`SELECT debt, flow, ${within}, ${LIMB_SUMS} FROM ${postings} INDEXED BY postings_by_debt
+        WHERE debt > 0 AND ${dateWithin(days)} AND ${matching(reader, { walletIds: [...catalog.wallets.keys()] })}
+        GROUP BY debt, flow`;
   const rows = await books.db.values<[debt: number, flow: number, within: number, ...Limbs]>(
-    sql`SELECT debt, flow, date >= ${packDate(range.from)}, ${LIMB_SUMS}
-        FROM ${postings} INDEXED BY postings_by_debt
-        WHERE debt > 0 AND date <= ${packDate(range.to)}
-          AND ${matching(reader, { walletIds: [...catalog.wallets.keys()] })}
-        GROUP BY 1, 2, 3`,
+    sql`${half(0, { from: FIRST_DAY, to: eveOf(range) })} UNION ALL ${half(1, range)}`,
   );
   const asOf = range.to < today ? range.to : today;
   const loans = new Map<Debt, Loan>();

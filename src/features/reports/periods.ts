@@ -36,7 +36,7 @@ export type Timeline = DayRange & { today: Day };
 
 const isWholeMonths = ({ from, to }: DayRange) => from === monthStart(from) && to === monthEnd(to);
 
-const monthNumber = (day: Day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+export const monthNumber = (day: Day) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
 
 export const monthsIn = ({ from, to }: DayRange) => monthNumber(to) - monthNumber(from) + 1;
 
@@ -83,6 +83,9 @@ export function stepped(period: Period, by: -1 | 1, timeline: Timeline): Period 
   const pastTheEnd = by > 0 && next.steps > 0 && from > timeline.to;
   return period.kind === 'allTime' || from < FIRST_DAY || to > LAST_DAY || pastTheEnd ? null : next;
 }
+
+/** The day on whose end a range's opening figures are read. The free window may have emptied the range. */
+export const eveOf = ({ from, to }: DayRange): Day => (from > to ? to : shiftDay(from, -1));
 
 export function customPeriod(range: DayRange): Period & { kind: 'custom' } {
   if (range.from > range.to) throw new Refusal('The last day is before the first day.', 'to');

@@ -1,7 +1,7 @@
 import { type DayRange, daysFrom, monthEnd, monthStart, shiftDay } from '@/ledger/calendar';
 import { dayText, monthText } from '@/ledger/day-text';
 
-import { monthsIn } from './periods';
+import { monthNumber, monthsIn } from './periods';
 
 /** A chart's column: YYYY-MM-DD, YYYY-MM or YYYY. Every day in it starts with this text. */
 export type Slot = string;
@@ -21,7 +21,7 @@ export const slotOf = (dayOrMonth: string, grain: Grain): Slot => dayOrMonth.sli
 export function slotsOf(range: DayRange, grain: Grain): Slot[] {
   const { from, to } = range;
   if (grain === 'day') return Array.from({ length: daysFrom(from, to) + 1 }, (_, at) => shiftDay(from, at));
-  const first = Number(from.slice(0, 4)) * 12 + Number(from.slice(5, 7)) - 1;
+  const first = monthNumber(from) - 1;
   const months = Array.from({ length: monthsIn(range) }, (_, at) => {
     const month = first + at;
     return slotOf(`${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}`, grain);

@@ -14,6 +14,16 @@ export const AXES = Object.keys(AXIS_LOOKS) as Axis[];
 export const nameOf = (catalog: Catalog, axis: Axis, id: string | null): string =>
   catalog[AXIS_LOOKS[axis].records].get(id ?? '')?.name ?? AXIS_LOOKS[axis].none;
 
+/** Drops whatever has been deleted since it was ticked. */
+export function liveFilters(catalog: Catalog, filters: Filters): Filters {
+  const live: Filters = {};
+  for (const { filter, records } of Object.values(AXIS_LOOKS)) {
+    const ids = filters[filter]?.filter((id) => id === null || catalog[records].has(id));
+    if (ids?.length) live[filter] = ids;
+  }
+  return live;
+}
+
 export const countText = (count: number) => `${count} ${count === 1 ? 'transaction' : 'transactions'}`;
 
 /** "Cash", "3 wallets", or null when the axis is not filtered. */

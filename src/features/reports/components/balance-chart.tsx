@@ -51,15 +51,16 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
       >
         {({ x, y, floor }) => {
           const path = `M${points.map(({ value }, at) => `${x(at)} ${y(value)}`).join('L')}`;
+          const ground = highest.value < 0n ? floor : Math.min(floor, y(0n));
           const mark = { cx: x(chosen), cy: y(point.value) };
           return (
             <>
-              <Path d={`${path}V${floor}H${x(0)}Z`} fill={palette.accent} fillOpacity={0.12} />
+              <Path d={`${path}V${ground}H${x(0)}Z`} fill={palette.accent} fillOpacity={0.12} />
               <Line
                 x1={mark.cx}
                 x2={mark.cx}
                 y1={mark.cy}
-                y2={floor}
+                y2={ground}
                 stroke={palette.accent}
                 strokeOpacity={0.6}
               />

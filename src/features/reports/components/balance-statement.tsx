@@ -1,9 +1,10 @@
 import { useCatalog } from '@/hooks/use-vault';
-import { shiftDay } from '@/ledger/calendar';
+import type { Day } from '@/ledger/calendar';
 import type { Flow } from '@/ledger/flows';
 
 import { type Holdings, type Statement, tallyOf } from '../balances.repository';
 import { balanceDetail, sideDetail } from '../details';
+import { eveOf } from '../periods';
 import { valuationOf } from '../selection';
 import { StatementCard, type StatementLine } from './statement-card';
 
@@ -18,13 +19,13 @@ export function BalanceStatement({ statement, holdings }: { statement: Statement
   const { wallets, currency } = valuationOf(useCatalog(), holdings);
   const { range } = holdings;
   const { opening, flows, rates, closing } = statement;
-  const level = (label: string, day: string) => ({
+  const level = (label: string, day: Day) => ({
     label,
     level: true,
     opens: balanceDetail(label, holdings, day),
   });
   const lines: StatementLine[] = [
-    { ...level('Opening balance', shiftDay(range.from, -1)), value: opening },
+    { ...level('Opening balance', eveOf(range)), value: opening },
     { label: 'Income', value: flows.income.value, tone: 'in', opens: sideDetail('income', holdings) },
     { label: 'Spending', value: flows.expense.value, tone: 'out', opens: sideDetail('expense', holdings) },
   ];

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { FigureText } from '@/components/amount';
 import { Veil } from '@/components/masked';
 import { Text } from '@/components/text';
-import { radius, type Tone } from '@/constants/theme';
+import { type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { proportion, sum } from '@/ledger/money';
@@ -25,7 +25,7 @@ type Slice = { name: string; share: bigint };
 function Ring({ title, rows }: { title: string; rows: readonly Slice[] }) {
   const palette = usePalette();
   const figures = useFigures();
-  const [touched, setTouched] = useState<number>(0);
+  const [touched, setTouched] = useState(0);
   const rest = { name: 'All others', share: sum(rows.slice(SLICE_TONES.length).map(({ share }) => share)) };
   const shown = [...rows.slice(0, SLICE_TONES.length), rest].filter(({ share }) => share > 0n);
   const slices = shown.map((slice, at) => ({
@@ -87,7 +87,7 @@ export const Donut = (props: { title: string; rows: readonly Slice[] }) => (
 const ring = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none' };
 
 const styles = StyleSheet.create({
-  box: { width: SIZE, height: SIZE, borderRadius: radius.round },
+  box: { width: SIZE, height: SIZE },
   drawing: { pointerEvents: 'none', userSelect: 'none' },
   fromTheTop: { transform: [{ rotate: '-90deg' }] },
   centre: { position: 'absolute', inset: THICKNESS + 12, alignItems: 'center', justifyContent: 'center' },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { Chip, ChipRow } from '@/components/chip';
@@ -24,6 +24,8 @@ import {
 } from '../periods';
 import type { Scope } from '../views.repository';
 
+const CHIP_LEAD = 128;
+
 type RangeSheetProps = { range: DayRange; onChoose: (period: Period) => void; onClose: () => void };
 
 function RangeSheet({ range, onChoose, onClose }: RangeSheetProps) {
@@ -37,6 +39,40 @@ function RangeSheet({ range, onChoose, onClose }: RangeSheetProps) {
       <DateField control={form.control} name="from" label="First day" />
       <DateField control={form.control} name="to" label="Last day" />
     </FormSheet>
+  );
+}
+
+/** The chosen chip is brought into view when the row first appears. */
+function PeriodChips({ period, onPick }: { period: Period; onPick: (kind: PeriodKind) => void }) {
+  const premium = usePremium();
+  const row = useRef<ScrollView>(null);
+  const reveal = (x: number) => row.current?.scrollTo({ x: Math.max(0, x - CHIP_LEAD), animated: false });
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bleed}
+      contentContainerStyle={styles.gutter}
+    >
+      <ChipRow key={String(premium)} label="Period">
+        {(Object.keys(PERIOD_NAMES) as PeriodKind[]).map((kind) => (
+          <View
+            key={kind}
+            onLayout={({ nativeEvent }) =>
+              kind === period.kind && nativeEvent.layout.width > 0 && reveal(nativeEvent.layout.x)
+            }
+          >
+            <Chip
+              label={PERIOD_NAMES[kind]}
+              trailingIcon={premium || kind === 'last30' ? undefined : 'premium'}
+              selected={kind === period.kind && (period.steps === 0 || kind === 'custom')}
+              onPress={() => onPick(kind)}
+            />
+          </View>
+        ))}
+      </ChipRow>
+    </ScrollView>
   );
 }
 
@@ -66,17 +102,7 @@ export function PeriodPicker({ period, scope, timeline, onChoose }: PeriodPicker
 
   return (
     <>
-      <ChipRow label="Period" scroll>
-        {(Object.keys(PERIOD_NAMES) as PeriodKind[]).map((kind) => (
-          <Chip
-            key={kind}
-            label={PERIOD_NAMES[kind]}
-            trailingIcon={premium || kind === 'last30' ? undefined : 'premium'}
-            selected={kind === period.kind && (period.steps === 0 || kind === 'custom')}
-            onPress={() => pick(kind)}
-          />
-        ))}
-      </ChipRow>
+      <PeriodChips period={period} onPick={pick} />
       <View style={styles.stepper}>
         {arrow(-1, 'previous', 'Earlier period')}
         <View aria-live="polite" style={styles.dates}>
@@ -97,6 +123,8 @@ export function PeriodPicker({ period, scope, timeline, onChoose }: PeriodPicker
 }
 
 const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -space.md, flexGrow: 0 },
+  gutter: { paddingHorizontal: space.md },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

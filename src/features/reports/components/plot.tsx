@@ -53,7 +53,7 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
     choose(Math.floor((nativeEvent.locationX - INSET.left) / (column || 1)));
   const step = (name: string) => choose(chosen + (STEPS[name] ?? 0));
   const keys = Platform.select<object>({ web: { onKeyDown: ({ key }: KeyboardEvent) => step(key) } });
-  const labelRoom = Math.floor(across / (slots[0]?.length === 10 || slots.length > 12 ? 64 : 40));
+  const labelRoom = Math.floor(across / (slots[0]?.length === 10 || slots.length > 12 ? 60 : 40));
 
   return (
     <View
@@ -98,7 +98,11 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
           {labelledColumns(slots.length, labelRoom).map((at) => (
             <AxisLabel
               key={at}
-              place={{ left: Math.max(-6, x(at) - LABEL_WIDTH / 2), top: floor + 9, width: LABEL_WIDTH }}
+              place={{
+                left: Math.max(slots.length > 12 ? 4 : -LABEL_WIDTH, x(at) - LABEL_WIDTH / 2),
+                top: floor + 9,
+                width: LABEL_WIDTH,
+              }}
             >
               {slotLabel(slots[at] ?? '', slots.length)}
             </AxisLabel>

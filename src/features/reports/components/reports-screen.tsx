@@ -16,6 +16,7 @@ import type { Side } from '../flows.repository';
 import { type Period, rangeOf, stepped, type Timeline } from '../periods';
 import { chosenWallets, type Filters, hasRate } from '../selection';
 import { readTimeline } from '../views.repository';
+import { liveFilters } from '../wording';
 import { FilterChips, FilterSheet } from './filter-sheet';
 import { OverviewView } from './overview-view';
 import { PeriodPicker } from './period-picker';
@@ -34,8 +35,9 @@ export function ReportsScreen() {
   const [view, setView] = useState<ViewName>('Overview');
   const [chosen, setChosen] = useState<Period>({ kind: 'sixMonths', steps: 0 });
   const [side, setSide] = useState<Side>('expense');
-  const [filters, setFilters] = useState<Filters>({});
+  const [ticked, setFilters] = useState<Filters>({});
   const [filtering, setFiltering] = useState(false);
+  const filters = liveFilters(catalog, ticked);
   const period = premium ? chosen : FREE_PERIOD;
   const Figures = VIEWS[view];
 

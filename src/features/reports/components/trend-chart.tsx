@@ -40,6 +40,7 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
   if (!point) return null;
 
   const currency = selection.currency ?? baseCurrency;
+  const paired = sides.length > 1;
   const range = daysOf(point.slot, selection.range);
   const said = (at: TrendPoint, side: Side) =>
     `${SIDE_NAMES[side].toLowerCase()} ${figures.amount(at[side].value, currency)}`;
@@ -49,7 +50,7 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
   });
 
   return (
-    <Card hero>
+    <Card hero style={styles.card}>
       <Plot
         slots={slots}
         values={[0n, ...points.flatMap((at) => sides.map((side) => at[side].value))]}
@@ -92,15 +93,17 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
           );
         }}
       </Plot>
-      <Text variant="captionBold" style={styles.when}>
-        {periodText(range)}
-      </Text>
+      {paired && (
+        <Text variant="captionBold" style={styles.when}>
+          {periodText(range)}
+        </Text>
+      )}
       <View style={styles.figures}>
         {sides.map((side) => (
           <FigureButton
             key={side}
-            context={periodText(range)}
-            label={SIDE_NAMES[side]}
+            context={paired ? periodText(range) : SIDE_NAMES[side]}
+            label={paired ? SIDE_NAMES[side] : periodText(range)}
             swatch={SIDE_TONES[side]}
             variant="bodyBold"
             value={point[side].value}
@@ -115,7 +118,8 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
 }
 
 const styles = StyleSheet.create({
-  when: { marginTop: space.xs },
-  figures: { flexDirection: 'row', gap: space.md, marginVertical: -space.xs },
+  card: { gap: 12 },
+  figures: { flexDirection: 'row', gap: space.md, marginBottom: -space.xs },
+  when: { marginBottom: -space.sm },
   figure: { flex: 1 },
 });

@@ -6,10 +6,10 @@ import { ListRow } from '@/components/list-row';
 import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog } from '@/hooks/use-vault';
-import { shiftDay } from '@/ledger/calendar';
 
 import { combined, type WalletStatement } from '../balances.repository';
 import { balanceDetail } from '../details';
+import { eveOf } from '../periods';
 import { useOpenDetail } from '../use-details';
 import type { Scope } from '../views.repository';
 import { FigureButton } from './figure-button';
@@ -62,7 +62,7 @@ export function WalletShares({
         tone="soft"
         value={opening}
         currency={baseCurrency}
-        opens={balanceDetail('Opening total', holdings, shiftDay(range.from, -1))}
+        opens={balanceDetail('Opening total', holdings, eveOf(range))}
       />
     </>
   );
