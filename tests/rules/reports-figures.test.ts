@@ -26,7 +26,11 @@ const JUNE = scopeOf(month('2026-06'));
 const entry = (wallet, direction, amount, more = {}) =>
   anEntry(wallet, direction, amount, { date: today, ...more });
 const plain = (figures) =>
-  JSON.parse(JSON.stringify(figures, (_, value) => (typeof value === 'bigint' ? toDecimal(value) : value)));
+  JSON.parse(
+    JSON.stringify(figures, function (key, value) {
+      return typeof this[key] === 'bigint' ? toDecimal(this[key]) : value;
+    }),
+  );
 
 async function books(rows, premium = true) {
   const { vault } = await installed({ ledger: aLedger({ today, ...rows }), premium, now: noonOf(today) });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listPostings } from '@/database/postings';
 import { balanceLine, combined, tallyOf, walletStatements } from '@/features/reports/balances.repository';
@@ -125,24 +125,22 @@ async function check(reader, { moves, worth, balance }, selection) {
         detail.selection.currency ? row.amount : worth({ ...row, date: row.transaction.date }),
       ),
     );
-    expect([figure.value, figure.listed.count].join()).toBe([value, rows.length].join());
-    expect(`${(figure.carried ?? 0n) + (detail.outgoing ? -listed : listed) + (figure.rates ?? 0n)}`).toBe(
-      `${value}`,
-    );
+    expect([figure.value, figure.listed.count]).toEqual([value, rows.length]);
+    expect((figure.carried ?? 0n) + (detail.outgoing ? -listed : listed) + (figure.rates ?? 0n)).toBe(value);
   }
 
   for (const side of ['income', 'expense']) {
     for (const axis of ['category', 'person', 'wallet']) {
       const groups = [...(await breakdown(reader, selection, axis))];
-      expect(`${sum(groups.map(([, sides]) => sides[side].value))}`).toBe(`${expected(side, () => true)}`);
-      for (const [id] of groups) {
+      expect(sum(groups.map(([, sides]) => sides[side].value))).toBe(expected(side, () => true));
+      for (const [id, sides] of groups) {
         const value = expected(side, (move) => move[`${axis}Id`] === id);
-        expect(`${new Map(groups).get(id)[side].value}`).toBe(`${value}`);
+        expect(sides[side].value).toBe(value);
         await expectDrillDown(sideDetail(side, { ...selection, [`${axis}Ids`]: [id] }), value);
       }
     }
     for (const point of await trend(reader, selection, 'month')) {
-      expect(`${point[side].value}`).toBe(`${expected(side, during(daysOf(point.slot, range)))}`);
+      expect(point[side].value).toBe(expected(side, during(daysOf(point.slot, range))));
     }
   }
 
@@ -153,8 +151,8 @@ async function check(reader, { moves, worth, balance }, selection) {
   const eve = shiftDay(range.from, -1);
   const statements = await walletStatements(reader, holdings);
   for (const { wallet, own } of statements) {
-    expect([own.opening, own.opening + tallyOf(own).value, own.closing].join()).toBe(
-      [eve, range.to, range.to].map((date) => balance(wallet, date)).join(),
+    expect([own.opening, own.opening + tallyOf(own).value, own.closing]).toEqual(
+      [eve, range.to, range.to].map((date) => balance(wallet, date)),
     );
     await expectDrillDown(
       balanceDetail('', { walletIds: [wallet.id], currency: wallet.currency }, range.to),
@@ -168,12 +166,15 @@ async function check(reader, { moves, worth, balance }, selection) {
       .filter(({ walletId }) => among(walletIds, walletId))
       .map(worth),
   );
-  expect([all.opening, tallyOf(all).value, all.opening + moved + all.rates, all.closing].join()).toBe(
-    [totalOn(eve), moved, totalOn(range.to), totalOn(range.to)].join(),
-  );
+  expect([all.opening, tallyOf(all).value, all.opening + moved + all.rates, all.closing]).toEqual([
+    totalOn(eve),
+    moved,
+    totalOn(range.to),
+    totalOn(range.to),
+  ]);
   await expectDrillDown(balanceDetail('', holdings, range.to), all.closing);
   for (const { slot, value } of await balanceLine(reader, holdings, 'month')) {
-    expect(`${value}`).toBe(`${totalOn(daysOf(slot, range).to)}`);
+    expect(value).toBe(totalOn(daysOf(slot, range).to));
   }
 
   const loans = await loansIn(reader, { range });
@@ -183,9 +184,7 @@ async function check(reader, { moves, worth, balance }, selection) {
     const paid = sum(
       moves.filter(({ debtId, date }) => debtId === id && date <= range.to).map(({ amount }) => amount),
     );
-    expect(`${statement.opening + statement.added - statement.repaid}`).toBe(
-      `${direction === 'lent' ? -paid : paid}`,
-    );
+    expect(statement.opening + statement.added - statement.repaid).toBe(direction === 'lent' ? -paid : paid);
     for (const [line, value] of Object.entries(statement)) {
       await expectDrillDown(loanDetail(line, direction, own, { range, currency: 'USD' }), value);
     }
