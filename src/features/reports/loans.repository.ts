@@ -5,7 +5,7 @@ import { dateWithin, matching, visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
 import { openingFlow } from '@/features/people/debts.repository';
-import { type DayRange, FIRST_DAY } from '@/ledger/calendar';
+import { FIRST_DAY } from '@/ledger/calendar';
 import { FLOWS } from '@/ledger/flows';
 import { type Money, sum } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
@@ -37,13 +37,14 @@ export const owedAtEnd = ({ opening, added, repaid }: Loan): Money => opening + 
 export async function loansIn(reader: Reader, { walletIds, personIds, ...rest }: Selection): Promise<Loan[]> {
   const { catalog, books, today } = reader;
   const range = visibleRange(reader, rest.range);
-  // Each half is grouped in the order of postings_by_debt, which then answers alone and without sorting.
-  const half = (within: number, days: DayRange) =>
-    sql`SELECT debt, flow, ${within}, ${LIMB_SUMS} FROM ${postings} INDEXED BY postings_by_debt
-        WHERE debt > 0 AND ${dateWithin(days)} AND ${matching(reader, { walletIds: [...catalog.wallets.keys()] })}
-        GROUP BY debt, flow`;
-  const rows = await books.db.values<[debt: number, flow: number, within: number, ...Limbs]>(
-    sql`${half(0, { from: FIRST_DAY, to: eveOf(range) })} UNION ALL ${half(1, range)}`,
+  const live = matching(reader, { walletIds: [...catalog.wallets.keys()] });
+  // Both are grouped in the order of postings_by_debt, which then answers alone and without sorting.
+  const source = sql`${postings} INDEXED BY postings_by_debt WHERE debt > 0 AND ${live}`;
+  const rows = await books.db.values<[debt: number, flow: number | null, ...Limbs]>(
+    sql`SELECT debt, NULL, ${LIMB_SUMS} FROM ${source} AND ${dateWithin({ from: FIRST_DAY, to: eveOf(range) })}
+        GROUP BY debt HAVING sum(l0) OR sum(l1) OR sum(l2) OR sum(l3)
+        UNION ALL
+        SELECT debt, flow, ${LIMB_SUMS} FROM ${source} AND ${dateWithin(range)} GROUP BY debt, flow`,
   );
   const asOf = range.to < today ? range.to : today;
   const loans = new Map<Debt, Loan>();
@@ -58,9 +59,9 @@ export async function loansIn(reader: Reader, { walletIds, personIds, ...rest }:
       loan = { debt, personId, currency: wallet.currency, opening: 0n, added: 0n, repaid: 0n, pastDue };
       loans.set(debt, loan);
     }
-    const moved = fromLimbs(row[3], row[4], row[5], row[6]);
+    const moved = fromLimbs(row[2], row[3], row[4], row[5]);
     const owed = debt.direction === 'lent' ? -moved : moved;
-    if (!row[2]) loan.opening += owed;
+    if (row[1] === null) loan.opening += owed;
     else if (FLOWS[row[1]] === openingFlow(debt)) loan.added += owed;
     else loan.repaid -= owed;
   }

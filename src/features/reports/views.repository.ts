@@ -49,41 +49,47 @@ function withinWindow(reader: Reader, { range, previous, filters }: Scope): Scop
 }
 
 // Each view's figures carry their scope, since the last ones stay on screen until the next are read.
+// Queries are asked together, because each crosses to another thread and back.
 
 export async function readOverview(reader: Reader, wanted: Scope) {
   const scope = withinWindow(reader, wanted);
   const { range, previous, filters } = scope;
   const holdings = { range, walletIds: filters.walletIds };
-  return {
-    scope,
-    now: await incomeAndSpending(reader, { ...filters, range }),
-    before: previous && (await incomeAndSpending(reader, { ...filters, range: previous })),
-    bars: await readBars(reader, { ...filters, range }),
-    line: await readLine(reader, holdings),
-    statement: combined(await walletStatements(reader, holdings)),
-  };
+  const [now, before, bars, line, statements] = await Promise.all([
+    incomeAndSpending(reader, { ...filters, range }),
+    previous && incomeAndSpending(reader, { ...filters, range: previous }),
+    readBars(reader, { ...filters, range }),
+    readLine(reader, holdings),
+    walletStatements(reader, holdings),
+  ]);
+  return { scope, now, before, bars, line, statement: combined(statements) };
 }
 
 export async function readRanking(reader: Reader, wanted: Scope, axis: Axis) {
   const scope = withinWindow(reader, wanted);
   const { range, previous, filters } = scope;
-  return {
-    scope,
-    axis,
-    now: await breakdown(reader, { ...filters, range }, axis),
-    before: previous && (await breakdown(reader, { ...filters, range: previous }, axis)),
-  };
+  const [now, before] = await Promise.all([
+    breakdown(reader, { ...filters, range }, axis),
+    previous && breakdown(reader, { ...filters, range: previous }, axis),
+  ]);
+  return { scope, axis, now, before };
 }
 
-export const readPeople = async (reader: Reader, scope: Scope) => ({
-  ...(await readRanking(reader, scope, 'person')),
-  loans: await loansIn(reader, { ...scope.filters, range: scope.range }),
-});
+export async function readPeople(reader: Reader, scope: Scope) {
+  const [ranking, loans] = await Promise.all([
+    readRanking(reader, scope, 'person'),
+    loansIn(reader, { ...scope.filters, range: scope.range }),
+  ]);
+  return { ...ranking, loans };
+}
 
-export const readWallets = async (reader: Reader, scope: Scope) => ({
-  ...(await readRanking(reader, scope, 'wallet')),
-  statements: await walletStatements(reader, { range: scope.range, walletIds: scope.filters.walletIds }),
-});
+export async function readWallets(reader: Reader, scope: Scope) {
+  const [ranking, statements] = await Promise.all([
+    readRanking(reader, scope, 'wallet'),
+    walletStatements(reader, { range: scope.range, walletIds: scope.filters.walletIds }),
+  ]);
+  return { ...ranking, statements };
+}
 
 export type Overview = Awaited<ReturnType<typeof readOverview>>;
 export type Ranking = Awaited<ReturnType<typeof readRanking>>;

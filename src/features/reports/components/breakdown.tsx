@@ -87,7 +87,7 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
 
   return (
     <View style={styles.stack}>
-      <ChipRow label="Direction">
+      <ChipRow label="Direction" scroll>
         {(['expense', 'income'] as const).map((each) => (
           <Chip
             key={each}

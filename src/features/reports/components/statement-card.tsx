@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   opening: { paddingRight: space.sm },
-  label: { flex: 1 },
+  label: { flex: 1, marginRight: space.xs },
   amount: { maxWidth: '55%', alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
@@ -19,6 +19,12 @@ import { Plot, useChosenColumn } from './plot';
 export const SIDE_TONES = { income: 'in', expense: 'out' } as const;
 
 const WIDEST_BAR = 18;
+
+/** A bar with a rounded top. All the bars of a side make one path, which draws far faster than a shape each. */
+function barOutline(left: number, floor: number, width: number, height: number): string {
+  const r = Math.min(4, width / 2, height);
+  return `M${left} ${floor}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${floor}Z`;
+}
 
 type TrendChartProps = {
   points: readonly TrendPoint[];
@@ -73,22 +79,14 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
                 fill={palette.accent}
                 fillOpacity={0.16}
               />
-              {points.flatMap((at, index) =>
-                sides.map((side, order) => {
+              {sides.map((side, order) => {
+                const bars = points.map((at, index) => {
+                  const left = x(index) + lane * (order - sides.length / 2 + 0.06);
                   const height = Math.max(2, floor - y(at[side].value));
-                  return at[side].count === 0 ? null : (
-                    <Rect
-                      key={at.slot + side}
-                      x={x(index) + lane * (order - sides.length / 2 + 0.06)}
-                      y={floor - height}
-                      width={lane * 0.88}
-                      height={height}
-                      rx={Math.min(3, lane / 3)}
-                      fill={palette[SIDE_TONES[side]]}
-                    />
-                  );
-                }),
-              )}
+                  return at[side].count > 0 ? barOutline(left, floor, lane * 0.88, height) : '';
+                });
+                return <Path key={side} d={bars.join('')} fill={palette[SIDE_TONES[side]]} />;
+              })}
             </>
           );
         }}
