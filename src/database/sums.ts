@@ -23,8 +23,8 @@ import { AXES, postings, rollups } from './schema';
 export type Grouping = {
   /** `net` adds all of a wallet's flows together, and then `Sum.flow` means nothing. */
   by: 'net' | 'flow' | 'category' | 'person';
-  /** `rate` merges months that share a rate, which is the fastest; `Sum.when` is then one of those months. */
-  per: 'rate' | 'month' | 'day';
+  /** `rate` merges months that share a rate, and `year` does so within each year; `Sum.when` is then one of them. */
+  per: 'rate' | 'year' | 'month' | 'day';
 };
 
 /** A signed sum in the wallet's own currency. Several may share a group, so add them up. */
@@ -38,6 +38,8 @@ export type Sum = {
   count: number;
   amount: Money;
 };
+
+const ROLLUP_SPANS = { rate: '', year: ', month / 100', month: ', month', day: '' };
 
 type SumRow = [wallet: number, flow: number, key: number, when: number, count: number, ...Limbs];
 
@@ -95,7 +97,7 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
       sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${rollups}
           WHERE axis = ${axis} AND month BETWEEN ${packDate(monthOf(whole.from))} AND ${packDate(monthOf(whole.to))}
             AND ${matching(reader, filter, 'key')}
-          GROUP BY wallet, flow, key, era ${sql.raw(per === 'month' ? ', month' : '')}`,
+          GROUP BY wallet, flow, key, era ${sql.raw(ROLLUP_SPANS[per])}`,
     );
   }
   if (queries.length === 0) return [];

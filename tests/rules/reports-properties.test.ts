@@ -26,7 +26,7 @@ const debts = ['lent', 'borrowed'].map(
 );
 const ids = Array.from({ length: 40 }, () => randomUUID());
 
-const day = fc.nat(240).map((count) => shiftDay('2025-01-01', count));
+const day = fc.nat(240).map((count) => shiftDay('2024-10-01', count));
 const decimal = fc
   .tuple(fc.nat(999_999_999), fc.bigInt(1n, 10n ** 18n - 1n))
   .map(([whole, part]) => `${whole}.${part}`);
@@ -139,7 +139,11 @@ async function check(reader, { moves, worth, balance }, selection) {
         await expectDrillDown(sideDetail(side, { ...selection, [`${axis}Ids`]: [id] }), value);
       }
     }
-    for (const point of await trend(reader, selection, 'month')) {
+    const points = [
+      ...(await trend(reader, selection, 'month')),
+      ...(await trend(reader, selection, 'year')),
+    ];
+    for (const point of points) {
       expect(point[side].value).toBe(expected(side, during(daysOf(point.slot, range))));
     }
   }

@@ -50,7 +50,8 @@ export type TrendPoint = Sides & { slot: Slot };
 
 /** Income and spending in each day, month or year of the range, the empty ones included. */
 export async function trend(reader: Reader, selection: Selection, grain: Grain): Promise<TrendPoint[]> {
-  const per = grain === 'day' ? 'day' : 'month';
-  const groups = await sidesBy(reader, selection, { by: 'flow', per }, ({ when }) => slotOf(when, grain));
+  const groups = await sidesBy(reader, selection, { by: 'flow', per: grain }, ({ when }) =>
+    slotOf(when, grain),
+  );
   return slotsOf(selection.range, grain).map((slot) => ({ slot, ...(groups.get(slot) ?? noSides()) }));
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Amount } from '@/components/amount';
-import { RowCard, Section } from '@/components/card';
+import { Section } from '@/components/card';
 import { Chip, ChipRow } from '@/components/chip';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
@@ -12,6 +12,7 @@ import { type Loan, loanStatement } from '../loans.repository';
 import { useOpenDetail } from '../use-details';
 import type { Scope } from '../views.repository';
 import { nameOf } from '../wording';
+import { GrowingCard } from './growing-card';
 import { DEBT_SIDES, LoanStatements } from './loan-statements';
 
 /** The loans of one currency at a time: their statements, and then who owes whom at the end. */
@@ -53,7 +54,7 @@ export function LoansSection({ loans, scope }: { loans: readonly Loan[]; scope: 
         </ChipRow>
       )}
       <LoanStatements loans={own} selection={selection} />
-      <RowCard>
+      <GrowingCard>
         {rows.map(({ personId, direction, closing }) => {
           const title = nameOf(catalog, 'person', personId);
           return (
@@ -73,7 +74,7 @@ export function LoansSection({ loans, scope }: { loans: readonly Loan[]; scope: 
             />
           );
         })}
-      </RowCard>
+      </GrowingCard>
     </Section>
   );
 }

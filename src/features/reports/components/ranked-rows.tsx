@@ -1,9 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount, FigureText } from '@/components/amount';
-import { Button } from '@/components/button';
-import { Card, RowCard } from '@/components/card';
+import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { ShareBar } from '@/components/masked';
 import type { IconName } from '@/constants/icons';
@@ -17,9 +16,7 @@ import { WHOLE_SHARE, withShares } from '../shares';
 import { useOpenDetail } from '../use-details';
 import { Change, type ChangeProps } from './change';
 import { Donut, SLICE_TONES } from './donut';
-
-const FIRST_ROWS = 8;
-const MORE_ROWS = 50;
+import { GrowingCard } from './growing-card';
 
 export type RankedRow = {
   id: string | null;
@@ -86,13 +83,11 @@ type RankedRowsProps = {
 /** Rows with their shares: largest first, or by name while numbers are hidden. */
 export function RankedRows({ rows, donut }: RankedRowsProps) {
   const figures = useFigures();
-  const [limit, setLimit] = useState(FIRST_ROWS);
   const valueOf = ({ value }: RankedRow) => value;
   const ranked = withShares(
     figures.ranked(rows, ({ name }) => name, valueOf),
     valueOf,
   );
-  const more = Math.min(MORE_ROWS, ranked.length - limit);
   return (
     <>
       {donut && (
@@ -101,14 +96,11 @@ export function RankedRows({ rows, donut }: RankedRowsProps) {
           <Donut title={donut.title} rows={ranked} />
         </Card>
       )}
-      <RowCard>
-        {ranked.slice(0, limit).map((row, rank) => (
+      <GrowingCard>
+        {ranked.map((row, rank) => (
           <Row key={row.id} row={row} rank={rank} />
         ))}
-        {more > 0 && (
-          <Button variant="quiet" label={`Show ${more} more`} onPress={() => setLimit(limit + more)} />
-        )}
-      </RowCard>
+      </GrowingCard>
     </>
   );
 }
