@@ -35,6 +35,8 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        // Repainting only what moved leaves edges a shade off, which would spoil comparisons of pixels.
+        '--disable-partial-raster',
         '--disable-quic',
         '--no-first-run',
         '--disable-background-networking',
