@@ -18,7 +18,7 @@ import { Button, IconButton, type ButtonProps } from './button';
 import { Notice } from './notice';
 import { Overlay } from './overlay';
 import { Text } from './text';
-import { EyeButton } from './vault-controls';
+import { EyeButton, LockButton } from './vault-controls';
 
 type PanelProps = {
   title: string;
@@ -79,7 +79,7 @@ export type SheetProps = {
   open?: boolean;
   title: string;
   onClose: () => void;
-  /** Set it when the sheet shows an amount. */
+  /** Set it when the sheet shows an amount. It then has the lock too. */
   eye?: boolean;
   /** Fills the screen, and leaves scrolling and padding to its content. */
   tall?: boolean;
@@ -97,6 +97,7 @@ export function Sheet({ open = true, title, onClose, eye, tall, footer, children
           {title}
         </Text>
         {eye && <EyeButton />}
+        {eye && <LockButton />}
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {tall ? (

@@ -152,6 +152,7 @@ test('deleting a wallet changes no other balance, and names the debts it affects
   const mira = aPerson('Mira');
   const own = aLoan(a, mira, 'lent', '80', { date: daysAgo(90) });
   const other = aLoan(b, mira, 'lent', '30');
+  const settled = aLoan(b, mira, 'borrowed', '4');
   const transactions = [
     anEntry(a, 'transfer', '500', { toWalletId: b.id }),
     anEntry(a, 'transfer', '10', { toWalletId: euros.id, toAmount: '9', date: daysAgo(200) }),
@@ -160,29 +161,34 @@ test('deleting a wallet changes no other balance, and names the debts it affects
     own.entry,
     anEntry(b, 'in', '20', { debtId: own.debt.id }),
     other.entry,
-    anEntry(a, 'in', '30', { debtId: other.debt.id }),
+    anEntry(a, 'in', '12', { debtId: other.debt.id }),
+    settled.entry,
+    anEntry(a, 'out', '4', { debtId: settled.debt.id }),
   ];
   const { vault } = await open({
     wallets: [a, b, euros],
     people: [mira],
-    debts: [own.debt, other.debt],
+    debts: [own.debt, other.debt, settled.debt],
     transactions,
   });
   await expect(deleteTransaction(vault, other.entry.id)).rejects.toThrow(/through its debt/);
   expect(await vault.read((reader) => debtsAffected(reader, a.id))).toMatchObject({
     deleted: [{ id: own.debt.id }],
-    reopened: [{ id: other.debt.id }],
+    reduced: [{ id: other.debt.id }, { id: settled.debt.id }],
   });
 
   await deleteWallet(vault, a.id);
-  expect(await home(vault)).toMatchObject({ balances: ['490', '7'], income: '0', spending: '0' });
+  expect(await home(vault)).toMatchObject({ balances: ['494', '7'], income: '0', spending: '0' });
   expect((await postingsOf(vault)).map(({ flow }) => flow).sort()).toEqual([
     'adjustedIn',
     'adjustedIn',
+    'adjustedIn',
+    'adjustedOut',
     'adjustedOut',
     'debtOut',
   ]);
-  expect([...catalogOf(vault).debts.keys()]).toEqual([other.debt.id]);
+  expect([...catalogOf(vault).debts.values()]).toMatchObject([{ id: other.debt.id, principal: '18' }]);
+  expect((await postingsOf(vault)).find(({ flow }) => flow === 'debtOut').transaction.amount).toBe('18');
 });
 
 test('labels are added once, renamed, and deleted without losing transactions', async () => {

@@ -23,7 +23,7 @@ const EVENING_HOUR = 18;
 /** The days since the last entry; null if there is none. */
 export type Freshness = { age: number | null };
 
-export const isStale = ({ age }: Freshness): boolean => age !== null && age >= STALE_DAYS;
+export const isStale = ({ age }: Freshness): boolean => age === null || age >= STALE_DAYS;
 
 /** What a plan is drawn from. `revision` tells whether the vault has changed since. */
 export type Survey = Holdings & { revision: number; installed: Day };

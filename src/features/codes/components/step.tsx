@@ -1,6 +1,9 @@
+import { use } from 'react';
+
 import { Screen, type ScreenProps } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useModalKeys } from '@/hooks/use-modal-keys';
+import { VaultContext } from '@/hooks/use-vault';
 
 export type StepProps = { title: string; intro?: string; onBack: () => void };
 
@@ -13,7 +16,7 @@ export function Step({
 }: StepProps & Pick<ScreenProps, 'footer' | 'children'>) {
   useModalKeys(onBack);
   return (
-    <Screen {...screen} leading="back" onLeave={onBack}>
+    <Screen {...screen} leading="back" lock={use(VaultContext) !== null} onLeave={onBack}>
       {intro ? (
         <Text tone="soft" centered>
           {intro}

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Screen } from '@/components/screen';
 import { EmptyState, ErrorState } from '@/components/states';
-import { useVault } from '@/hooks/use-vault';
+import { usePreference, useVault } from '@/hooks/use-vault';
 import { daysFrom } from '@/ledger/calendar';
 
 import { type FillChoice, planFill, planTopUp, type Survey } from '../decoy.service';
@@ -43,7 +43,8 @@ function TopUp({ survey, onClose }: FlowProps) {
   const vault = useVault();
   const [plan, setPlan] = useState(() => planTopUp(vault, survey));
   const [isEmpty] = useState(plan.entries.length === 0);
-  if (isEmpty) {
+  const hidden = usePreference('hideNumbers');
+  if (isEmpty && !hidden) {
     const isCurrent = daysFrom(survey.lastDay ?? vault.today(), vault.today()) <= 3;
     return (
       <Screen title="Missing days" leading="close" onLeave={onClose} lock>

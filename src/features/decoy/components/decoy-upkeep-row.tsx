@@ -25,7 +25,7 @@ export function DecoyUpkeepRow({ onPress }: { onPress: () => void }) {
   return (
     <SettingsRow
       icon={age === null ? 'edit' : 'history'}
-      tone={age === null || isStale(freshness) ? 'warning' : undefined}
+      tone={isStale(freshness) ? 'warning' : undefined}
       title={age === null ? 'Fill the decoy' : 'Add the missing days'}
       subtitle={
         age === null ? 'It has no entries, which gives it away' : `The decoy’s last entry is ${ageText(age)}`

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { DiscardDialog } from '@/components/form';
+import { Veil } from '@/components/masked';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
+import { usePreference } from '@/hooks/use-vault';
 
 import type { Survey } from '../decoy.service';
 import type { Plan } from '../plan';
@@ -30,6 +32,7 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
   const [edits, setEdits] = useState<{ of: Plan; plan: Plan } | null>(null);
   const [held, setHeld] = useState<{ resume: () => void } | null>(null);
   const navigation = useNavigation();
+  const hidden = usePreference('hideNumbers');
   // The plan whose edits have been saved or given up, so that leaving it asks nothing more.
   const settled = useRef<Plan | null>(null);
   const acceptance = useAcceptance(survey, (accepted) => {
@@ -69,27 +72,30 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
               label="Redraw"
               disabled={acceptance.busy}
               onPress={askFirst(() => void redrawing.run())}
-              style={styles.button}
+              style={styles.fill}
             />
             <Button
               pill
               icon="check"
               label="Accept"
               busy={acceptance.busy}
-              disabled={plan.entries.length === 0}
+              disabled={hidden || plan.entries.length === 0}
               onPress={() => void acceptance.run(plan)}
-              style={styles.button}
+              style={styles.fill}
             />
           </View>
         </>
       }
     >
-      <PlannedEntries
-        plan={plan}
-        categories={survey.catalog.categories}
-        onEdit={edit}
-        header={<PlannedWallets plan={plan} onEdit={edit} />}
-      />
+      {/* Which entries are drawn depends on the amounts, so masking their figures would not be enough. */}
+      <Veil what="Preview" style={[styles.fill, hidden && styles.inset]}>
+        <PlannedEntries
+          plan={plan}
+          categories={survey.catalog.categories}
+          onEdit={edit}
+          header={<PlannedWallets plan={plan} onEdit={edit} />}
+        />
+      </Veil>
       {held && <DiscardDialog onDiscard={() => discard(held.resume)} onKeep={() => setHeld(null)} />}
     </Screen>
   );
@@ -97,5 +103,6 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
+  fill: { flex: 1 },
+  inset: { margin: space.md },
 });

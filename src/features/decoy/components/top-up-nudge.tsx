@@ -9,7 +9,7 @@ import { useFreshness } from '../use-decoy';
 /** Opening the other vault waits until Home has drawn its own figures. */
 const HEAD_START_MS = 800;
 
-/** For Home, once the decoy is two weeks stale. Others may see this screen, so its words name no second vault. */
+/** For Home, while the decoy is empty or two weeks stale. Others may see this screen, so its words name no second vault. */
 export function TopUpNudge() {
   const [settled, setSettled] = useState(false);
   const [dismissed, setDismissed] = useState(false);
@@ -26,12 +26,16 @@ export function TopUpNudge() {
     }, [stale]),
   );
   if (dismissed || !freshness || !stale) return null;
+  const empty = freshness.age === null;
   return (
     <Notice
       icon="history"
-      title="Time for a top-up"
-      message={`It has been ${freshness.age} days.`}
-      action={{ label: 'Add the missing days', onPress: () => router.push('/top-up') }}
+      title={empty ? 'One thing is left to set up' : 'Time for a top-up'}
+      message={empty ? 'It takes about a minute.' : `It has been ${freshness.age} days.`}
+      action={{
+        label: empty ? 'Add everyday entries' : 'Add the missing days',
+        onPress: () => router.push('/top-up'),
+      }}
       onDismiss={() => setDismissed(true)}
     />
   );

@@ -28,7 +28,10 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
   const message = [
     'Its transactions and photos are deleted for good. Other wallets keep their balances.',
     naming('These debts are deleted too', debts?.deleted),
-    naming('These debts lose their repayments in this wallet, which are then owed again', debts?.reopened),
+    naming(
+      'These debts lose the part that was repaid here, and what remains of them stays the same',
+      debts?.reduced,
+    ),
     !wallet.archived && 'Archiving keeps its history, and can be undone.',
   ];
   const archive: ButtonProps = { label: 'Archive instead', busy: archiving.busy, onPress: archiving.run };
