@@ -7,6 +7,14 @@ import { MODEST, staleDecoy, tourLedger, WILD, withPhoto } from './support/tour-
 // Tall, so that the pictures hold what a phone would scroll to.
 test.use({ viewport: { width: 390, height: 1500 } });
 
+/** After a sheet slides in, Chromium may leave an edge a shade off. A change of scheme draws everything again. */
+async function repaint(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(200);
+  }
+}
+
 test('two vaults that differ only in amounts look and read the same on every route while hidden, and differ when shown', async ({
   browser,
 }) => {
@@ -25,8 +33,9 @@ test('two vaults that differ only in amounts look and read the same on every rou
   const differing = [];
 
   const unvisited = await tour(pages, { ...STOPS, ...TOP_UP_STOP, ...LOCK_STOPS }, async (stop) => {
-    let tree = '';
+    let [tree, tries] = ['', 0];
     await expect(async () => {
+      if (tries++ > 0) await both(repaint);
       const trees = await both(treeOf);
       expect(trees[1], stop).toBe(trees[0]);
       const pixels = await both((page) => page.screenshot());

@@ -14,7 +14,6 @@ const dismiss = async (page) => {
     .click();
 };
 const back = tap('Back');
-const discard = [tap('Close'), tap('Discard')];
 
 /** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. */
 export const STOPS = {
@@ -42,7 +41,10 @@ export const STOPS = {
   'delete-debt': [tap('Close'), tap('Delete')],
   'edit-repayment': [dismiss, first(/^Repayment/)],
   'repayment-error': [dismiss, tap('Record repayment'), type('Amount', '500'), tap('Save')],
-  'new-debt': [...discard, back, tap('Lend or borrow')],
+  'repay-in-full': [pick('Repay in full')],
+  settled: [tap('Save')],
+  'settled-debts': [back, pick('Settled')],
+  'new-debt': [tap('Add debt')],
   overview: [tap('Close'), tab('Reports')],
   'drill-down': [first(/^Net,/)],
   filters: [back, tap('Filters')],
