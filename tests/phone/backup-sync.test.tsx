@@ -1,5 +1,4 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { request } from 'node:http';
 import { join } from 'node:path';
 
 import { act, screen, waitFor } from 'expo-router/testing-library';
@@ -12,23 +11,10 @@ import { CODE, find, findText, launch, openApp, press, type, typeCode } from './
 import { picker } from './support/fakes/expo-document-picker';
 import { setConnected } from './support/fakes/expo-network';
 import { shared } from './support/fakes/expo-sharing';
+import { nodeFetch } from './support/node-fetch';
 import { phone } from './support/phone';
 
 const ledger = aLedger({ wallets: [aWallet({ name: 'Tin ☕', openingBalance: '100' })] });
-
-/** The phone's `fetch` is native too. This one speaks to loopback through Node. */
-const nodeFetch = (url, { method, headers, body }) =>
-  new Promise((resolve, reject) => {
-    request(url, { method, headers }, (reply) => {
-      let text = '';
-      reply.on('data', (chunk) => (text += chunk));
-      reply.on('end', () =>
-        resolve({ ok: reply.statusCode === 200, status: reply.statusCode, text: async () => text }),
-      );
-    })
-      .on('error', reject)
-      .end(body);
-  });
 
 async function startOnBlankPhone(how, entropy) {
   await press('Lock');

@@ -123,6 +123,24 @@ describe('iOS', () => {
   });
 });
 
+// The app's libraries are devDependencies, so that installing the server does not fetch them.
+test.each(['android', 'ios'])('every native library in package.json is linked on %s', (platform) => {
+  const linked = (command: string) => {
+    const cli = resolve('node_modules/expo/bin/autolinking');
+    return JSON.parse(execFileSync(process.execPath, [cli, command, '-p', platform, '--json'], { encoding: 'utf8' }));
+  };
+  const names = [
+    ...linked('resolve').modules.map(({ packageName }) => packageName),
+    ...Object.keys(linked('react-native-config').dependencies),
+  ];
+  const { dependencies, devDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const native = Object.keys({ ...dependencies, ...devDependencies }).filter((name) =>
+    existsSync(join('node_modules', name, platform)),
+  );
+  expect(native).toEqual(expect.arrayContaining(['expo-sqlite', 'react-native-quick-crypto']));
+  expect(native.filter((name) => !names.includes(name))).toEqual([]);
+});
+
 test.each([`${ANDROID}/AndroidManifest.xml`, `${ANDROID}/res/values/strings.xml`, 'ios/Alcove/Info.plist'])(
   '%s says nothing of money and opens no development link',
   (path) => expect(generated(path)).not.toMatch(/money|financ|wallet|cash|receipt|vault|exp\+/i),

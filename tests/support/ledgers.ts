@@ -32,4 +32,16 @@ export function aLoan(wallet, person, direction, principal, { date = TODAY, ...m
   return { debt, entry: anEntry(wallet, direction === 'lent' ? 'out' : 'in', principal, link) };
 }
 
+/** Loans to Ana from one wallet, each due that many days from today. */
+export function loansDueIn(...days) {
+  const [wallet, ana] = [aWallet(), aPerson('Ana')];
+  const loans = days.map((count) => aLoan(wallet, ana, 'lent', '200', { dueDate: daysAgo(-count) }));
+  return aLedger({
+    wallets: [wallet],
+    people: [ana],
+    debts: loans.map(({ debt }) => debt),
+    transactions: loans.map(({ entry }) => entry),
+  });
+}
+
 export const aLedger = (more = {}) => ({ baseCurrency: 'USD', today: TODAY, ...more });

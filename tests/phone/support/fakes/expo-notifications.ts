@@ -17,6 +17,11 @@ export const notificationCentre = {
   },
 };
 
+export function resetNotifications() {
+  const permission = { granted: false, canAskAgain: true };
+  Object.assign(notificationCentre, { permission, ownerAgrees: true, pending: [], shown: [] });
+}
+
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => null);
 
@@ -27,9 +32,9 @@ export async function requestPermissionsAsync() {
   return notificationCentre.permission;
 }
 
-export async function scheduleNotificationAsync(request: Request) {
+export const scheduleNotificationAsync = jest.fn(async (request: Request) => {
   notificationCentre.pending.push(request);
-}
+});
 
 export async function cancelAllScheduledNotificationsAsync() {
   notificationCentre.pending = [];
