@@ -16,7 +16,9 @@ function recordNotifications() {
   };
 }
 
-test('12. Neutral reminder: a locked tab notifies at 09:00 with "You have a reminder" only', async ({ page }) => {
+test('12. Neutral reminder: a locked tab notifies at 09:00 with "You have a reminder" only', async ({
+  page,
+}) => {
   await page.addInitScript(recordNotifications);
   await page.clock.install();
   await openApp(page, { ledger: loansDueIn(-1, 2) });

@@ -11,7 +11,9 @@ function failIconStorage() {
   };
 }
 
-test('a crash shows a neutral screen, and Retry leads through the code to a vault that saves', async ({ page }) => {
+test('a crash shows a neutral screen, and Retry leads through the code to a vault that saves', async ({
+  page,
+}) => {
   await openApp(page, { ledger: aLedger({ wallets: [aWallet({ name: 'Tin', openingBalance: '100' })] }) });
   await page.evaluate(failIconStorage);
   await openTab(page, 'Settings');

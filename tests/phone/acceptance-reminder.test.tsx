@@ -27,7 +27,9 @@ test('12. Neutral reminder: a debt’s reminder comes at 09:00 and says "You hav
   await press(/^Person/);
   await press('Ana', 'radio');
   await press(/^Due date/);
-  await act(async () => fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(nineIn(3))));
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(nineIn(3))),
+  );
   if (Platform.OS === 'ios') await press('Done');
   expect(centre.permission.canAskAgain).toBe(true);
   await press('Save');

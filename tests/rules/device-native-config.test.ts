@@ -127,7 +127,9 @@ describe('iOS', () => {
 test.each(['android', 'ios'])('every native library in package.json is linked on %s', (platform) => {
   const linked = (command: string) => {
     const cli = resolve('node_modules/expo/bin/autolinking');
-    return JSON.parse(execFileSync(process.execPath, [cli, command, '-p', platform, '--json'], { encoding: 'utf8' }));
+    return JSON.parse(
+      execFileSync(process.execPath, [cli, command, '-p', platform, '--json'], { encoding: 'utf8' }),
+    );
   };
   const names = [
     ...linked('resolve').modules.map(({ packageName }) => packageName),
