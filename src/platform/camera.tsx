@@ -1,6 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import type { ViewfinderProps } from './camera-shared';
 
@@ -9,6 +9,13 @@ export const askForCamera = async (): Promise<boolean> =>
   (await Camera.requestCameraPermissionsAsync()).granted;
 
 export const cameraAllowed = async (): Promise<boolean> => (await Camera.getCameraPermissionsAsync()).granted;
+
+/** Resolves to directions for the owner where the settings cannot be opened for them. */
+export const openCameraSettings = (): Promise<string | null> =>
+  Linking.openSettings().then(
+    () => null,
+    () => 'Open the Settings app, find this app, and allow the camera.',
+  );
 
 export function Viewfinder({ ref, onReady, onFail }: ViewfinderProps) {
   const camera = useRef<CameraView>(null);

@@ -20,6 +20,9 @@ export async function askForCamera(): Promise<boolean> {
 export const cameraAllowed = async (): Promise<boolean> =>
   (await navigator.permissions.query({ name: 'camera' })).state === 'granted';
 
+export const openCameraSettings = async (): Promise<string | null> =>
+  'A page cannot open the browser’s settings. Select the icon beside the address, and allow the camera.';
+
 export function Viewfinder({ ref, onReady, onFail }: ViewfinderProps) {
   const video = useRef<HTMLVideoElement>(null);
   const fail = useEffectEvent(onFail);

@@ -1,5 +1,6 @@
 import { findTransaction } from '@/database/postings';
 import { wholeHistory, type Reader } from '@/database/reader';
+import { photoRemoval, planPhoto, type PhotoChange } from '@/features/photos/photos.service';
 import { requireFit, requireWallet, requireWalletInUse } from '@/features/wallets/wallets.service';
 import { removal, type Draft, type Transaction } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
@@ -7,7 +8,9 @@ import type { OpenVault } from '@/vault/open-vault';
 
 /** Fields that do not apply to the direction are ignored, so a form may keep them while it changes. */
 export type TransactionInput = Pick<Transaction, 'direction' | 'amount' | 'walletId' | 'date'> &
-  Partial<Pick<Transaction, 'toWalletId' | 'toAmount' | 'categoryId' | 'personId' | 'note'>>;
+  Partial<Pick<Transaction, 'toWalletId' | 'toAmount' | 'categoryId' | 'personId' | 'note'>> & {
+    photo?: PhotoChange;
+  };
 
 export const categoryKindOf = (direction: Transaction['direction']) =>
   direction === 'in' ? 'income' : 'expense';
@@ -70,18 +73,16 @@ export async function saveTransaction(
   id?: string,
 ): Promise<string> {
   const transactionId = id ?? vault.newId();
-  await vault.write(async (reader) => [
-    draftOf(reader, input, transactionId, id ? await requireEditable(reader, id) : null),
-  ]);
+  await vault.write(async (reader) => {
+    const draft = draftOf(reader, input, transactionId, id ? await requireEditable(reader, id) : null);
+    const photo = planPhoto(vault, reader, 'receipt', draft.receiptPhotoId, input.photo);
+    return [...photo.drafts, { ...draft, receiptPhotoId: photo.id }];
+  });
   return transactionId;
 }
 
 export const deleteTransaction = (vault: OpenVault, id: string) =>
   vault.write(async (reader) => {
     const transaction = await requireEditable(reader, id);
-    const { receiptPhotoId } = transaction;
-    return [
-      removal(transaction),
-      ...(receiptPhotoId ? [removal({ record: 'photo', id: receiptPhotoId })] : []),
-    ];
+    return [removal(transaction), ...photoRemoval(transaction.receiptPhotoId)];
   });

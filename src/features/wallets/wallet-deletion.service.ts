@@ -1,5 +1,6 @@
 import { listPostings } from '@/database/postings';
 import { wholeHistory, type Reader } from '@/database/reader';
+import { photoRemoval } from '@/features/photos/photos.service';
 import { magnitude, sum, toDecimal, toMoney } from '@/ledger/money';
 import { removal, type Debt, type Draft, type Transaction } from '@/ledger/records';
 import type { OpenVault } from '@/vault/open-vault';
@@ -69,8 +70,6 @@ async function deletionOf(reader: Reader, id: string, newId: () => string): Prom
       ({ walletId }) => walletId !== id,
     ),
   ];
-  const photoRemoval = (photoId: string | null) =>
-    photoId ? [removal({ record: 'photo', id: photoId })] : [];
 
   return [
     ...postings.flatMap(({ transaction }): Draft[] => {

@@ -1,5 +1,6 @@
 import type { Reader } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
+import { planPhoto, type PhotoChange } from '@/features/photos/photos.service';
 import type { Catalog } from '@/ledger/catalog';
 import { isIsoCurrency, placesProblem } from '@/ledger/currency';
 import { magnitude, MAX_WHOLE_DIGITS, ONE, toDecimal, toMoney } from '@/ledger/money';
@@ -11,7 +12,9 @@ import { hasTransactions } from './wallets.repository';
 
 export const FREE_WALLETS = 8;
 
-export type WalletInput = Pick<Wallet, 'name' | 'type' | 'currency' | 'openingBalance' | 'unitNote'>;
+export type WalletInput = Pick<Wallet, 'name' | 'type' | 'currency' | 'openingBalance' | 'unitNote'> & {
+  photo?: PhotoChange;
+};
 
 export const takesTicker = (type: WalletType): boolean => type === 'crypto' || type === 'gold';
 
@@ -44,7 +47,11 @@ export function requireFit(amount: string, currency: string, field: string): voi
 }
 
 /** Adds a wallet, or with `id` changes one. Returns its id. */
-export async function saveWallet(vault: OpenVault, input: WalletInput, id?: string): Promise<string> {
+export async function saveWallet(
+  vault: OpenVault,
+  { photo: photoChange, ...input }: WalletInput,
+  id?: string,
+): Promise<string> {
   const walletId = id ?? vault.newId();
   await vault.write(async (reader) => {
     const before = id ? requireWallet(reader.catalog, id) : null;
@@ -63,7 +70,9 @@ export async function saveWallet(vault: OpenVault, input: WalletInput, id?: stri
 
     const kept = before ?? { locationPhotoId: null, archived: false, createdAt: vault.device.clock.now() };
     const unitNote = input.unitNote?.trim() || null;
-    return [{ ...kept, ...input, record: 'wallet', id: walletId, currency, openingBalance, unitNote }];
+    const photo = planPhoto(vault, reader, 'location', kept.locationPhotoId, photoChange);
+    const checked = { currency, openingBalance, unitNote, locationPhotoId: photo.id };
+    return [...photo.drafts, { ...kept, ...input, ...checked, record: 'wallet', id: walletId }];
   });
   return walletId;
 }

@@ -6,6 +6,9 @@ import { phone } from './phone';
 // Only the native modules themselves are faked; everything above them is the code that a phone runs.
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('react-native-quick-base64', () => require('./fakes/quick-base64'));
+jest.mock('@react-native-ml-kit/text-recognition', () => require('./fakes/ml-kit-text-recognition'));
+jest.mock('expo-camera', () => require('./fakes/expo-camera'));
+jest.mock('expo-image-manipulator', () => require('./fakes/expo-image-manipulator'));
 jest.mock('expo-document-picker', () => require('./fakes/expo-document-picker'));
 jest.mock('expo-alternate-app-icons', () => require('./fakes/expo-alternate-app-icons'));
 jest.mock('expo-notifications', () => require('./fakes/expo-notifications'));

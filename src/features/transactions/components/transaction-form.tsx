@@ -8,8 +8,11 @@ import { Segment } from '@/components/segment';
 import { NoteField } from '@/components/text-field';
 import { CategoryTiles } from '@/features/categories/components/category-tiles';
 import { PersonField } from '@/features/categories/components/person-field';
+import { PhotoField } from '@/features/photos/components/photo-field';
+import { ReceiptScanner, type Scan } from '@/features/photos/components/receipt-scanner';
 import { WalletField } from '@/features/wallets/components/wallet-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
+import { usePremium } from '@/hooks/use-gate';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import { last30Days } from '@/ledger/calendar';
 import type { Transaction } from '@/ledger/records';
@@ -33,6 +36,7 @@ const SIGNS = { out: 'remove', in: 'add', transfer: 'transfer' } as const;
 export function TransactionForm({ transaction, walletId: firstWalletId, uses }: FormStart) {
   const vault = useVault();
   const { wallets, baseCurrency } = useCatalog();
+  const premium = usePremium();
   const today = vault.today();
   const form = useEntryForm<Required<TransactionInput>>({
     defaults: {
@@ -45,6 +49,7 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
       personId: transaction?.personId ?? null,
       date: transaction?.date ?? today,
       note: transaction?.note ?? '',
+      photo: 'keep',
     },
     save: (input) => saveTransaction(vault, input, transaction?.id),
   });
@@ -57,8 +62,15 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
   const toCurrency = wallets.get(toWalletId ?? '')?.currency ?? currency;
   const transfer = direction === 'transfer';
   const adjustment = Boolean(transaction?.adjustment || transaction?.debtId);
-  const outOfSight = !vault.isPremium() && date < last30Days(today).from;
+  const outOfSight = !premium && date < last30Days(today).from;
   const title = adjustment ? 'Edit adjustment' : transaction ? 'Edit transaction' : 'New transaction';
+
+  function fillFrom(scan: Scan) {
+    for (const name of ['amount', 'date', 'photo'] as const) {
+      const found = scan[name];
+      if (found) form.setValue(name, found, { shouldDirty: true, shouldValidate: true });
+    }
+  }
 
   return (
     <FormScreen form={form} title={title} tone={direction}>
@@ -95,6 +107,14 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
           onChange={(id) => form.setValue('categoryId', id, { shouldDirty: true })}
         />
       )}
+      <ReceiptScanner onScan={fillFrom} />
+      <PhotoField
+        control={control}
+        name="photo"
+        label="Receipt photo"
+        heldId={transaction?.receiptPhotoId ?? null}
+        canRetake={premium}
+      />
       <DateField
         control={control}
         name="date"

@@ -6,6 +6,7 @@ import { Field } from '@/components/field';
 import { FormScreen } from '@/components/form';
 import { CurrencyField } from '@/components/picker-field';
 import { NoteField, TextField } from '@/components/text-field';
+import { PhotoField } from '@/features/photos/components/photo-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { WALLET_TYPES, type Wallet, type WalletType } from '@/ledger/records';
@@ -35,6 +36,7 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
       currency: wallet?.currency ?? baseCurrency,
       openingBalance: wallet?.openingBalance ?? '',
       unitNote: wallet?.unitNote ?? '',
+      photo: 'keep',
     },
     save: (input) => saveWallet(vault, input, wallet?.id),
   });
@@ -88,6 +90,14 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
         onSubmitEditing={form.submit}
       />
       <NoteField control={control} name="unitNote" label="Note" />
+      <PhotoField
+        control={control}
+        name="photo"
+        label="Location photo"
+        hint="A reminder of where it is kept."
+        addLabel="Add photo"
+        heldId={wallet?.locationPhotoId ?? null}
+      />
     </FormScreen>
   );
 }

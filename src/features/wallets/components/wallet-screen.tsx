@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
+import { PhotoView } from '@/features/photos/components/photo-view';
 import { PostingList } from '@/features/transactions/components/posting-list';
 import { useCatalog } from '@/hooks/use-vault';
 
@@ -28,6 +29,9 @@ export function WalletScreen({ id }: { id: string }) {
           <>
             <BalanceCard wallet={wallet} />
             <WalletActions wallet={wallet} />
+            {wallet.locationPhotoId && (
+              <PhotoView source={{ id: wallet.locationPhotoId }} label="Location photo" />
+            )}
           </>
         }
       />
