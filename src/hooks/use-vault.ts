@@ -20,6 +20,15 @@ export const useCatalog = () => useStore(useVault().state, ({ catalog }) => cata
 export const usePreference = <Name extends keyof Preferences>(name: Name) =>
   useStore(useVault().state, ({ preferences }) => preferences[name]);
 
+export const ledgerQuery = <T>(
+  vault: OpenVault,
+  key: readonly unknown[],
+  read: (reader: Reader) => T | Promise<T>,
+) => ({
+  queryKey: [LEDGER_KEY, vault.today(), ...key],
+  queryFn: () => vault.read(read),
+});
+
 /** Reads the books, and again after every change. `keepPrevious` shows the last key's result until the new one is in. */
 export function useLedgerQuery<T>(
   key: readonly unknown[],
@@ -28,8 +37,7 @@ export function useLedgerQuery<T>(
 ) {
   const vault = useVault();
   return useQuery({
-    queryKey: [LEDGER_KEY, vault.today(), ...key],
-    queryFn: () => vault.read(read),
+    ...ledgerQuery(vault, key, read),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
   });

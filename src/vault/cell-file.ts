@@ -57,14 +57,29 @@ export class CellFile {
     return Math.floor(BATCH_BYTES / this.layout.cellBytes);
   }
 
-  read(slot: Slot, start: number, count: number): Promise<Uint8Array[]> {
-    return this.exclusive(async () => {
+  /** Hands each cell to `use`. The batches are asked for together, so that one is read while the last is used. */
+  read<T>(
+    slot: Slot,
+    start: number,
+    count: number,
+    use: (cell: Uint8Array, position: number) => Promise<T>,
+  ): Promise<T[]> {
+    const readBatch = async (from: number) => {
+      const end = Math.min(from + this.batch, start + count);
       const rows = await this.connection.rows<[Uint8Array]>(
         `SELECT data FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
-        [start, start + count],
+        [from, end],
       );
-      if (rows.length !== count) throw new DamagedStore();
-      return rows.map(([data]) => data);
+      if (rows.length !== end - from) throw new DamagedStore();
+      return Promise.all(rows.map(([cell], at) => use(cell, from + at)));
+    };
+    return this.exclusive(async () => {
+      const batches = Array.from({ length: Math.ceil(count / this.batch) }, (_, at) =>
+        readBatch(start + at * this.batch),
+      );
+      // No statement may still be running when the file is next used, even after a failure.
+      await Promise.allSettled(batches);
+      return (await Promise.all(batches)).flat();
     });
   }
 

@@ -37,7 +37,11 @@ export class Gate {
   private settling: Promise<unknown> = Promise.resolve();
   private readonly held = new Set<() => Promise<void>>();
 
-  constructor(readonly device: Device) {
+  /** `prepare` runs between a right code and showing its vault, and must not fail. */
+  constructor(
+    readonly device: Device,
+    private readonly prepare?: (vault: OpenVault) => Promise<void>,
+  ) {
     this.lockout = new Lockout(device);
     this.slots = new CodeSlots(device);
   }
@@ -59,7 +63,9 @@ export class Gate {
     try {
       const key = await this.lockout.attempt(() => this.slots.open(code));
       if (!key) return false;
-      this.admit(await this.load(key).finally(() => key.dataKey.fill(0)), visit);
+      const vault = await this.load(key).finally(() => key.dataKey.fill(0));
+      await this.prepare?.(vault);
+      this.admit(vault, visit);
     } catch (error) {
       if (!(error instanceof VaultLocked)) this.enter({ phase: 'failed', failure: failureOf(error) });
     }

@@ -57,8 +57,9 @@ export class PhotoPool {
   }
 
   async get(photo: Photo): Promise<Uint8Array> {
-    const [sealed] = await this.file.read(this.slot, cellOf(photo), 1);
-    const plain = await this.cipher.open(sealed as Uint8Array, this.purposeOf(photo));
+    const [plain] = await this.file.read(this.slot, cellOf(photo), 1, (sealed) =>
+      this.cipher.open(sealed, this.purposeOf(photo)),
+    );
     if (!plain) throw new DamagedStore();
     const length = new DataView(plain.buffer, plain.byteOffset).getUint32(0);
     return plain.subarray(LENGTH_BYTES, LENGTH_BYTES + length);

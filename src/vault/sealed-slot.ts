@@ -41,8 +41,9 @@ export class SealedSlot {
   ) {}
 
   private async readManifest(): Promise<Manifest> {
-    const [sealed] = await this.file.read(this.slot, 0, 1);
-    const plain = await this.cipher.open(sealed as Uint8Array, purpose('manifest', this.slot));
+    const [plain] = await this.file.read(this.slot, 0, 1, (sealed) =>
+      this.cipher.open(sealed, purpose('manifest', this.slot)),
+    );
     if (!plain) throw new ManifestClosed();
     const manifest = decodeManifest(plain);
     plain.fill(0);
@@ -134,24 +135,12 @@ export class SealedSlot {
 
   private async openBlocks(manifest: Manifest, start: number, count: number) {
     const bytes = new Uint8Array(count * PAYLOAD);
-    const batches = Array.from(
-      { length: Math.ceil(count / this.file.batch) },
-      (_, at) => at * this.file.batch,
-    );
-    // The reads queue up, so each batch is decrypted while the next is read.
-    await Promise.all(
-      batches.map(async (done) => {
-        const blocks = await this.file.read(this.slot, start + done, Math.min(this.file.batch, count - done));
-        await Promise.all(
-          blocks.map(async (sealed, at) => {
-            const plain = await this.cipher.open(sealed, this.blockPurpose(manifest, start + done + at));
-            if (plain?.length !== PAYLOAD) throw new DamagedStore();
-            bytes.set(plain, (done + at) * PAYLOAD);
-            plain.fill(0);
-          }),
-        );
-      }),
-    );
+    await this.file.read(this.slot, start, count, async (sealed, position) => {
+      const plain = await this.cipher.open(sealed, this.blockPurpose(manifest, position));
+      if (plain?.length !== PAYLOAD) throw new DamagedStore();
+      bytes.set(plain, (position - start) * PAYLOAD);
+      plain.fill(0);
+    });
     return bytes;
   }
 

@@ -8,14 +8,15 @@ import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
 import { DueNotice } from '@/features/reminders/components/due-notice';
 import { SyncBadge } from '@/features/sync/components/sync-badge';
 import { hasRoomForWallet } from '@/features/wallets/wallets.service';
-import { useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { useVault } from '@/hooks/use-vault';
 
-import { readHome, type HomeFigures } from '../home.repository';
+import type { HomeFigures } from '../home.repository';
+import { useHome } from '../use-home';
 import { HoldingRow } from './holding-row';
 import { HomeTotal, RecentFlows } from './home-total';
 
 export function HomeScreen() {
-  const query = useLedgerQuery(['home'], readHome);
+  const query = useHome();
   return (
     <Screen title="Home" eye lock scroll={query.isError || !query.data}>
       <Loaded query={query}>{(home) => <Holdings home={home} />}</Loaded>

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { AppFrame } from '@/components/app-frame';
+import { prepareHome } from '@/features/home/use-home';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { GateContext } from '@/hooks/use-gate';
 import { usePalette, useScheme } from '@/hooks/use-palette';
@@ -18,7 +19,7 @@ import { Gate } from '@/vault/gate';
 import { Cover } from './cover';
 
 export function AppRoot() {
-  const [gate] = useState(() => new Gate(thisDevice()));
+  const [gate] = useState(() => new Gate(thisDevice(), prepareHome));
   const { phase, visit } = useStore(gate.state);
   const fontsReady = useAppFonts();
   const { page } = usePalette();
