@@ -75,4 +75,6 @@ module.exports = defineConfig([
   { files: ['src/hooks/use-figures.ts'], rules: forbid(DEVICE_MODULES) },
   { files: ['*.js', 'scripts/**', 'server/**', 'plugins/**'], languageOptions: { globals: globals.node } },
   { files: ['tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  // A jest.mock factory can only load its fake with require.
+  { files: ['tests/phone/support/setup.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

@@ -11,7 +11,8 @@ export const logEntryFor = (changes: readonly Change[]) =>
 /** The books as they stood at the last save: the image, with the log played over it. */
 export async function loadBooks(engine: SqlEngine, slot: SealedSlot): Promise<Books> {
   const { image, log } = await slot.load();
-  const books = await Books.open(engine, image).finally(() => image.fill(0));
+  // A browser moves the image to SQLite's worker, which zeroes it, and leaves nothing here.
+  const books = await Books.open(engine, image).finally(() => image.length > 0 && image.fill(0));
   try {
     const lines = new TextDecoder().decode(log).split('\n').slice(0, -1);
     const changes = lines.flatMap((line) => JSON.parse(line) as Change[]);

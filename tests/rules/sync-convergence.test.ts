@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SyncTrouble } from '@/features/sync/remote';
 import { syncRound } from '@/features/sync/sync-round';
