@@ -22,7 +22,7 @@ test('the real server’s database, log and requests hold no plaintext, and noth
   const network = jest.spyOn(globalThis, 'fetch');
 
   /** Gives a vault the same content as the other, syncs it, and returns what it sent. */
-  async function use(vault) {
+  async function syncFully(vault) {
     network.mockClear();
     owner.time.wall += 60_000;
     const wallet = { name: 'Floorboard', type: 'cash', currency: 'USD', openingBalance: '0', unitNote: null };
@@ -52,8 +52,8 @@ test('the real server’s database, log and requests hold no plaintext, and noth
   }
 
   try {
-    const real = await use(owner.vault);
-    const decoy = await owner.gate.withOtherVault(owner.vault, use);
+    const real = await syncFully(owner.vault);
+    const decoy = await owner.gate.withOtherVault(owner.vault, syncFully);
     expect(await recordsIn((await joined(owner.entropy, server.url)).vault)).toEqual(real.held);
     expect(await recordsIn((await joined(owner.entropy, server.url, { role: 'decoy' })).vault)).toEqual(
       decoy.held,
