@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, IconWell } from './icon';
@@ -39,6 +40,7 @@ export function ListRow({
   chevron,
   selected,
 }: ListRowProps) {
+  const stacked = useCramped();
   const content = (
     <>
       <View style={styles.line}>
@@ -52,8 +54,9 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
+          {stacked && trailing ? <View style={styles.under}>{trailing}</View> : null}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {!stacked && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {selected && <Icon name="check" tone="accent" />}
         {chevron && <Icon name="next" tone="faint" size={20} />}
       </View>
@@ -144,6 +147,7 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, gap: 2 },
+  under: { alignItems: 'flex-start', gap: 2 },
   trailing: { maxWidth: '52%', alignItems: 'flex-end', gap: 2 },
   track: { width: 48, padding: 3, borderWidth: 1, borderRadius: radius.round },
   thumb: { width: 20, height: 20, borderRadius: radius.round },

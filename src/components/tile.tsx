@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon, IconWell } from './icon';
@@ -47,11 +48,12 @@ export function TileGrid({
   columns?: number;
   children: ReactNode;
 }) {
+  const across = useCramped() ? 2 : columns;
   return (
     <View role={label ? 'radiogroup' : undefined} aria-label={label} style={styles.grid}>
       {Children.map(
         children,
-        (tile) => tile && <View style={[styles.cell, { width: `${100 / columns}%` }]}>{tile}</View>,
+        (tile) => tile && <View style={[styles.cell, { width: `${100 / across}%` }]}>{tile}</View>,
       )}
     </View>
   );

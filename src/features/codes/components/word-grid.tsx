@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/fitted-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, space } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePalette } from '@/hooks/use-palette';
 import { listedWord } from '@/vault/recovery-words';
 
 type WordGridProps = { words: readonly string[]; current?: number; onPick?: (at: number) => void };
 
-/** The 24 numbered words. They cannot be selected or copied. */
+/** The 24 numbered words. They cannot be selected or copied, and a long one shrinks rather than breaks. */
 export function WordGrid({ words, current, onPick }: WordGridProps) {
   const palette = usePalette();
+  const flexBasis = useCramped() ? ('45%' as const) : ('30%' as const);
   return (
     <View style={styles.grid}>
       {words.map((word, at) => {
@@ -19,16 +22,20 @@ export function WordGrid({ words, current, onPick }: WordGridProps) {
         const borderColor = unknown ? palette.danger : at === current ? palette.accent : palette.line;
         const style = [
           styles.cell,
-          { backgroundColor: at === current ? palette.raised : palette.card, borderColor },
+          { flexBasis, backgroundColor: at === current ? palette.raised : palette.card, borderColor },
         ];
         const content = (
           <>
             <Text variant="label" tone="faint" style={styles.fixed}>
               {at + 1}
             </Text>
-            <Text variant="bodyBold" tone={unknown ? 'danger' : 'strong'} style={[styles.fixed, styles.word]}>
+            <FittedText
+              variant="bodyBold"
+              tone={unknown ? 'danger' : 'strong'}
+              style={[styles.fixed, styles.word]}
+            >
               {word}
-            </Text>
+            </FittedText>
           </>
         );
         return onPick ? (
@@ -48,7 +55,6 @@ export function WordGrid({ words, current, onPick }: WordGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   cell: {
-    flexBasis: '30%',
     flexGrow: 1,
     minHeight: 52,
     paddingHorizontal: 10,

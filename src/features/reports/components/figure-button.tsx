@@ -1,8 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Amount, type AmountProps } from '@/components/amount';
+import { FittedText } from '@/components/fitted-text';
 import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
@@ -44,9 +44,9 @@ export function FigureButton({ label, context, opens, swatch, change, style, ...
     >
       <View style={styles.caption}>
         {swatch && <View style={[styles.swatch, { backgroundColor: palette[swatch] }]} />}
-        <Text variant="captionBold" tone="soft" numberOfLines={1} style={styles.label}>
+        <FittedText variant="captionBold" tone="soft" style={styles.label}>
           {label}
-        </Text>
+        </FittedText>
         <Icon name="next" tone="faint" size={16} />
       </View>
       <Amount variant="amount" {...amount} />
