@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -136,8 +136,11 @@ test.each(['android', 'ios'])('every native library in package.json is linked on
     ...Object.keys(linked('react-native-config').dependencies),
   ];
   const { dependencies, devDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const buildFile = platform === 'ios' ? /\.podspec$/ : /^build\.gradle/;
   const native = Object.keys({ ...dependencies, ...devDependencies }).filter((name) =>
-    existsSync(join('node_modules', name, platform)),
+    ['', platform]
+      .map((folder) => join('node_modules', name, folder))
+      .some((folder) => existsSync(folder) && readdirSync(folder).some((file) => buildFile.test(file))),
   );
   expect(native).toEqual(expect.arrayContaining(['expo-sqlite', 'react-native-quick-crypto']));
   expect(native.filter((name) => !names.includes(name))).toEqual([]);

@@ -21,7 +21,15 @@ export async function takePhoto(opener, scene) {
 
 /** The scene in the picture that the screen shows under this label. */
 export async function sceneShown(label) {
-  const [image] = await screen.findAllByLabelText(label, {}, { timeout: 30_000 });
+  const image = await waitFor(
+    () => {
+      // A sheet that shows the photo has the same label.
+      const found = screen.getAllByLabelText(label).findLast(({ props }) => props.source);
+      expect(found).toBeDefined();
+      return found;
+    },
+    { timeout: 30_000 },
+  );
   expect(image.props.cachePolicy).toBe('none');
   return Buffer.from(image.props.source[0].uri.split(',')[1], 'base64').toString().trim();
 }
