@@ -52,6 +52,7 @@ export async function install(device: Device, seed: InstallSeed = {}) {
       }),
   );
   await staged.close();
+  await vaultOf(gate).tidy();
   return { gate, vault: vaultOf(gate), entropy };
 }
 

@@ -15,14 +15,18 @@ export function asRefusal(error: unknown): Refusal {
 /**
  * Runs a write for a button. A second tap while it is under way is ignored, `NeedsPremium` opens the
  * Paywall, and any other failure becomes `failure`. `run` resolves to whether the write succeeded.
+ * A switch passes `everyTap`, since its second tap means something new.
  */
-export function useAction<Arguments extends unknown[]>(action: (...input: Arguments) => unknown) {
+export function useAction<Arguments extends unknown[]>(
+  action: (...input: Arguments) => unknown,
+  { everyTap = false } = {},
+) {
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
 
   async function run(...input: Arguments): Promise<boolean> {
-    if (underWay.current) return false;
+    if (underWay.current && !everyTap) return false;
     underWay.current = true;
     setBusy(true);
     setFailure(null);

@@ -145,10 +145,11 @@ export class OpenVault {
   tidy = () =>
     this.disk(async () => {
       this.assertOpen();
-      if (this.isPremium()) await this.pool.growForPremium();
       if (this.sealed.manifest.logLength > LOG_LIMIT_BYTES)
         await this.saveImage(await this.read(({ books }) => books.serialize()));
-    }).catch(() => {});
+    })
+      .then(() => (this.isPremium() ? this.pool.growForPremium() : undefined))
+      .catch(() => {});
 
   /** Takes effect at once. The keys are zeroed as soon as a save under way has finished with them. */
   lock = (): Promise<void> => {

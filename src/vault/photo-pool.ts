@@ -9,6 +9,7 @@ import { PHOTO_FILE, PHOTO_GROWTH, purpose, type Slot } from './format';
 
 const PAYLOAD = PHOTO_FILE.cellBytes - SEAL_OVERHEAD;
 const LENGTH_BYTES = 4;
+const GROWTH_STEP = 4;
 export const PHOTO_BYTE_LIMIT = PAYLOAD - LENGTH_BYTES;
 
 /** A record on its way in. A live photo record brings its picture. */
@@ -43,10 +44,11 @@ export class PhotoPool {
   ) {}
 
   async put(images: readonly PlacedImage[]) {
+    for (const { photo } of images)
+      if (cellOf(photo) >= this.file.count) await this.growToHold(cellOf(photo));
     for (let at = 0; at < images.length; at += this.file.batch) {
       await this.file.write(async (writer) => {
         for (const { photo, image } of images.slice(at, at + this.file.batch)) {
-          while (cellOf(photo) >= this.file.count) await writer.grow(PHOTO_GROWTH);
           const plain = new Uint8Array(PAYLOAD);
           new DataView(plain.buffer).setUint32(0, image.length);
           plain.set(image, LENGTH_BYTES);
@@ -73,9 +75,14 @@ export class PhotoPool {
   }
 
   /** Every Premium install grows once, photos or not, so the file's size is no sign of receipts. */
-  async growForPremium() {
-    const small = () => this.file.count === PHOTO_FILE.initialCells;
-    if (small()) await this.file.write(async (writer) => (small() ? writer.grow(PHOTO_GROWTH) : undefined));
+  growForPremium = () => this.growToHold(PHOTO_FILE.initialCells);
+
+  /** To the next of the standard sizes, a little at a time so that saves and screens get their turns. */
+  private async growToHold(cell: number) {
+    const { initialCells } = PHOTO_FILE;
+    const size = initialCells + PHOTO_GROWTH * Math.ceil((cell + 1 - initialCells) / PHOTO_GROWTH);
+    const short = () => this.file.count < size;
+    while (short()) await this.file.write(async (writer) => (short() ? writer.grow(GROWTH_STEP) : undefined));
   }
 
   private purposeOf = (photo: Photo) => purpose('photo', this.slot, photo.id);

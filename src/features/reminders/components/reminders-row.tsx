@@ -10,9 +10,11 @@ export function RemindersRow() {
   const vault = useVault();
   const wanted = usePreference('remindersOn');
   const { access, ask } = useNotificationAccess();
-  const save = useAction((remindersOn: boolean) =>
-    // A browser shows its question only during the tap.
-    Promise.all([remindersOn && access === 'undecided' && ask(), vault.setPreferences({ remindersOn })]),
+  const save = useAction(
+    (remindersOn: boolean) =>
+      // A browser shows its question only during the tap.
+      Promise.all([remindersOn && access === 'undecided' && ask(), vault.setPreferences({ remindersOn })]),
+    { everyTap: true },
   );
   return (
     <>

@@ -13,7 +13,7 @@ type PreferenceSwitchProps = {
 
 export function PreferenceSwitch({ name, ...row }: PreferenceSwitchProps) {
   const vault = useVault();
-  const save = useAction((value: boolean) => vault.setPreferences({ [name]: value }));
+  const save = useAction((value: boolean) => vault.setPreferences({ [name]: value }), { everyTap: true });
   return (
     <>
       <SettingsRow {...row} value={usePreference(name)} onValueChange={save.run} />
