@@ -4,7 +4,7 @@ import { Refusal } from '@/ledger/refusal';
 import { type Cipher, SEAL_OVERHEAD } from '@/platform/device.types';
 
 import type { CellFile } from './cell-file';
-import { DamagedStore } from './errors';
+import { DamagedStore, isCorruption } from './errors';
 import { PHOTO_FILE, PHOTO_GROWTH, purpose, type Slot } from './format';
 
 const PAYLOAD = PHOTO_FILE.cellBytes - SEAL_OVERHEAD;
@@ -59,9 +59,13 @@ export class PhotoPool {
   }
 
   async get(photo: Photo): Promise<Uint8Array> {
-    const [plain] = await this.file.read(this.slot, cellOf(photo), 1, (sealed) =>
-      this.cipher.open(sealed, this.purposeOf(photo)),
-    );
+    // The file that replaces a ruined one has no tables until its first write.
+    if (this.file.count === 0) throw new DamagedStore();
+    const [plain] = await this.file
+      .read(this.slot, cellOf(photo), 1, (sealed) => this.cipher.open(sealed, this.purposeOf(photo)))
+      .catch((error: unknown) => {
+        throw isCorruption(error) ? new DamagedStore() : error;
+      });
     if (!plain) throw new DamagedStore();
     const length = new DataView(plain.buffer, plain.byteOffset).getUint32(0);
     return plain.subarray(LENGTH_BYTES, LENGTH_BYTES + length);

@@ -1,6 +1,7 @@
 import type { Device } from '@/platform/device.types';
 
 import { CellFile } from './cell-file';
+import { isCorruption } from './errors';
 import { BLOCK_FILE, PHOTO_FILE } from './format';
 
 /** The two files that every install has, whatever is in them. */
@@ -13,7 +14,7 @@ async function openPhotoFile(device: Device) {
   try {
     return await CellFile.open(device, PHOTO_FILE);
   } catch (error) {
-    if (!/not a database|malformed/.test(String(error))) throw error;
+    if (!isCorruption(error)) throw error;
     await device.sql.discard(PHOTO_FILE.name, asideName(device, PHOTO_FILE.name));
     return CellFile.open(device, PHOTO_FILE);
   }

@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ARCHIVE_LIMIT_BYTES } from '@/features/backup/archive-format';
@@ -10,7 +10,7 @@ import { PHOTO_BYTE_LIMIT } from '@/vault/photo-pool';
 import { entropyOf } from '@/vault/recovery-words';
 
 import { fileOf, memoryFile } from '../../scripts/support/memory-file';
-import { blankDevice, installed } from '../support/devices';
+import { blankDevice, installed, relaunch, vaultOf } from '../support/devices';
 import { aCategory, aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo, TODAY } from '../support/ledgers';
 import { readBackup } from '../support/read-backup';
 import { addPhoto, archiveOf, balanceOf, keysOf, recordsIn, restored } from '../support/travel';
@@ -149,6 +149,27 @@ test('changes made during an export are in it, and a damaged photo does not stop
   const copy = (await restored(entropy, file.bytes())).vault;
   expect(await balanceOf(copy, cash)).toBe('4209');
   expect([damagedPhotos, await copy.readPhoto(damaged)]).toEqual([1, null]);
+});
+
+// Only an overflow page starts with a zero: the top byte of the next page's number.
+function breakOverflowChains(file) {
+  for (let at = 0; at < file.length; at += 65_536) if (file[at] === 0) file.fill(0x7f, at, at + 4);
+  return file;
+}
+
+test.each([
+  ['broken pages', breakOverflowChains],
+  ['only noise', (file) => file.fill(7)],
+])('after recovery, a photo file of %s does not stop a backup', async (_, spoil) => {
+  const { gate, vault, entropy, folder } = await installed({ ledger: aLedger({ wallets: [cash] }) });
+  await addPhoto(vault, images[2]);
+  await gate.stop();
+  const pool = join(folder, 'pool.db');
+  writeFileSync(pool, spoil(readFileSync(pool)));
+  await gate.device.keychain.remove('slots');
+  const again = await relaunch(gate);
+  await again.openReal(await again.access(entropy));
+  expect((await writeArchive(vaultOf(again), memoryFile())).damagedPhotos).toBe(1);
 });
 
 test('a backup made by release 1.0 still restores', async () => {
