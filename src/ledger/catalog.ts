@@ -2,7 +2,7 @@ import type { Month } from './calendar';
 import { type Money, ONE, toMoney } from './money';
 import type { Category, Debt, LiveRecord, Person, Photo, Profile, Rate, Wallet } from './records';
 
-export type RateStep = { month: Month; rate: Money };
+type RateStep = { month: Month; rate: Money };
 
 /** Every live record but the transactions: small enough to keep in memory and read without waiting. */
 export type Catalog = {

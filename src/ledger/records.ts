@@ -69,12 +69,12 @@ export const transactionSchema = record('transaction', {
   adjustment: z.boolean(),
 });
 
-export const categorySchema = record('category', { name: name(30), kind: z.enum(['income', 'expense']) });
+const categorySchema = record('category', { name: name(30), kind: z.enum(['income', 'expense']) });
 
 export const personSchema = record('person', { name: name(40) });
 
 /** Its status and what remains are derived from the transactions that carry its id. */
-export const debtSchema = record('debt', {
+const debtSchema = record('debt', {
   personId: id,
   direction: z.enum(['lent', 'borrowed']),
   principal: positive,
@@ -85,14 +85,14 @@ export const debtSchema = record('debt', {
 });
 
 /** From `month` on, one unit of `currency` is worth `rate` units of `base`. */
-export const rateSchema = record('rate', {
+const rateSchema = record('rate', {
   base: currencySchema,
   currency: currencySchema,
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
   rate: positive,
 });
 
-export const photoSchema = record('photo', {
+const photoSchema = record('photo', {
   kind: z.enum(['location', 'receipt']),
   /** Where this device keeps the sealed picture. Empty in a backup and in sync. */
   cipherFile: z.string().max(40),
@@ -100,7 +100,7 @@ export const photoSchema = record('photo', {
 });
 
 /** The settings that belong to the books, and so travel with them. */
-export const profileSchema = record('profile', { baseCurrency: currencySchema });
+const profileSchema = record('profile', { baseCurrency: currencySchema });
 
 const liveSchema = z.discriminatedUnion('record', [
   walletSchema,

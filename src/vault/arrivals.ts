@@ -5,7 +5,7 @@ import { Refusal } from '@/ledger/refusal';
 import type { Arrival } from './photo-pool';
 
 /** Deleted records count too. The limit keeps the image in a phone's memory and each SQL sum exact. */
-export const RECORD_LIMIT = 500_000;
+const RECORD_LIMIT = 500_000;
 
 /** The arrivals that are newer than what the books hold, and the held changes that outrank the others. */
 export async function keepNewer(books: Books, arrivals: readonly Arrival[]) {

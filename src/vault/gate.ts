@@ -16,7 +16,7 @@ import { closeFiles, discardFiles, openFiles, type VaultFiles } from './vault-fi
 /** The key in `device.storage` of the moment of setup, in milliseconds. */
 export const INSTALLED_AT = 'installedAt';
 
-export type Failure = 'unreadable' | 'in-use' | 'newer-format';
+type Failure = 'unreadable' | 'in-use' | 'newer-format';
 
 export type GateState =
   | { phase: 'starting' | 'first-run' | 'locked' | 'needs-words' }

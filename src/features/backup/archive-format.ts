@@ -10,8 +10,8 @@ import { subkeyCipher } from '@/vault/keys';
 export const MARKER = Uint8Array.of(0x89, 0x41, 0x4c, 0x43, 0x0d, 0x0a, 0x1a);
 export const ARCHIVE_VERSION = 1;
 export const SALT_BYTES = 32;
-export const NUMBER_BYTES = 4;
-export const CHECKSUM_BYTES = 16;
+const NUMBER_BYTES = 4;
+const CHECKSUM_BYTES = 16;
 
 export const SALT_AT = MARKER.length + 1;
 export const HEAD_AT = SALT_AT + SALT_BYTES;

@@ -13,7 +13,7 @@ export type Tally = { value: Money; count: number };
 export type Sides = Record<Side, Tally>;
 export type Axis = 'category' | 'person' | 'wallet';
 
-export const noSides = (): Sides => ({ income: { value: 0n, count: 0 }, expense: { value: 0n, count: 0 } });
+const noSides = (): Sides => ({ income: { value: 0n, count: 0 }, expense: { value: 0n, count: 0 } });
 
 export const netOf = ({ income, expense }: Sides): Money => income.value - expense.value;
 

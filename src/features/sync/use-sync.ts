@@ -11,7 +11,7 @@ import { countPending } from './sync.service';
 export type SyncPhase = 'off' | 'lapsed' | 'refused' | 'retrying' | 'working' | 'settled';
 
 /** How many changes the server has yet to acknowledge. */
-export function usePending(): number {
+function usePending(): number {
   const on = usePreference('syncOn');
   const link = usePreference('syncLink');
   const { data = 0 } = useLedgerQuery(
