@@ -65,7 +65,6 @@ test('a crash locks the vault behind a neutral screen, and Sentry gets its type 
   for (const event of events) {
     expect(Object.keys(event).sort().join(' ')).toBe('event_id exception level platform sdk tags timestamp');
   }
-  process.stderr.write(received[1].body.slice(0, 400) + received[2].body);
 
   await press('Retry');
   await unlock();
