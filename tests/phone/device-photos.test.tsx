@@ -1,5 +1,5 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { aLedger, aWallet, TODAY } from '../support/ledgers';
@@ -68,7 +68,8 @@ test('an unreadable picture can be taken again, and a shake leaves no photo on s
   let expose;
   lens.exposure = new Promise((resolve) => (expose = resolve));
   await press('Retake photo');
-  await press('Take photo');
+  // `press` would wait for the picture.
+  fireEvent.press(await find('button', 'Take photo'));
   await press('Lock');
   await find('button', 'Forgot');
   expose();
