@@ -9,7 +9,7 @@ import {
 import type { NumberStyle } from '@/ledger/number-style';
 
 import { deviceNumberStyle } from './region';
-import { usePreference } from './use-vault';
+import { useNumbersHidden } from './use-numbers-hidden';
 
 export const MASK = '•••••';
 
@@ -60,5 +60,5 @@ export type Figures = ReturnType<typeof figuresFor>;
 
 /** The only way from money to text. While numbers are hidden, nothing it returns depends on a value. */
 export function useFigures(): Figures {
-  return figuresFor(usePreference('hideNumbers'), deviceNumberStyle());
+  return figuresFor(useNumbersHidden(), deviceNumberStyle());
 }

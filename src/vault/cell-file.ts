@@ -31,6 +31,7 @@ export class CellFile {
   /** Cells in each slot; 0 in a file whose creation never finished. */
   count = 0;
   private readonly exclusive = pLimit(1);
+  private ahead: Uint8Array[][] | null = null;
 
   private constructor(
     private readonly device: Device,
@@ -66,12 +67,10 @@ export class CellFile {
   ): Promise<T[]> {
     const readBatch = async (from: number) => {
       const end = Math.min(from + this.batch, start + count);
-      const rows = await this.connection.rows<[Uint8Array]>(
-        `SELECT data FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
-        [from, end],
-      );
-      if (rows.length !== end - from) throw new DamagedStore();
-      return Promise.all(rows.map(([cell], at) => use(cell, from + at)));
+      const early = this.ahead?.[slot];
+      const cells =
+        early && early.length >= end ? early.slice(from, end) : await this.select(slot, from, end);
+      return Promise.all(cells.map((cell, at) => use(cell, from + at)));
     };
     return this.exclusive(async () => {
       const batches = Array.from({ length: Math.ceil(count / this.batch) }, (_, at) =>
@@ -81,6 +80,27 @@ export class CellFile {
       await Promise.allSettled(batches);
       return (await Promise.all(batches)).flat();
     });
+  }
+
+  /**
+   * Reads both slots' first cells while `key` is being worked out, so that `use` finds them waiting.
+   * They are still sealed, and it does the same whichever slot will open.
+   */
+  async readingAhead<Key, T>(key: Promise<Key>, use: (key: Key) => Promise<T>): Promise<T> {
+    const ahead: Uint8Array[][] = (this.ahead = [[], []]);
+    let waiting = true;
+    const fill = async () => {
+      for (let from = 0; waiting && from < this.layout.initialCells; from += this.batch) {
+        for (const slot of SLOTS) ahead[slot]?.push(...(await this.select(slot, from, from + this.batch)));
+      }
+    };
+    // The proper read reports any damage.
+    void this.exclusive(fill).catch(() => {});
+    try {
+      return await use(await key.finally(() => (waiting = false)));
+    } finally {
+      this.ahead = null;
+    }
   }
 
   readExtra(name: string): Promise<Uint8Array> {
@@ -97,6 +117,7 @@ export class CellFile {
   write(work: (writer: CellWriter) => Promise<void>): Promise<void> {
     return this.exclusive(async () => {
       const before = this.count;
+      this.ahead = null;
       await this.connection.exec('BEGIN IMMEDIATE');
       try {
         if (before === 0) {
@@ -156,6 +177,15 @@ export class CellFile {
       );
     },
   };
+
+  private async select(slot: Slot, from: number, end: number) {
+    const rows = await this.connection.rows<[Uint8Array]>(
+      `SELECT data FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
+      [from, end],
+    );
+    if (rows.length !== end - from) throw new DamagedStore();
+    return rows.map(([cell]) => cell);
+  }
 
   private noise = (cells: number) => this.device.crypto.random(cells * this.layout.cellBytes);
 

@@ -61,9 +61,11 @@ export class Gate {
   async unlock(code: string): Promise<boolean> {
     const { visit } = this.state.getState();
     try {
-      const key = await this.lockout.attempt(() => this.slots.open(code));
-      if (!key) return false;
-      const vault = await this.load(key).finally(() => key.dataKey.fill(0));
+      const vault = await this.readyFiles().blocks.readingAhead(
+        this.lockout.attempt(() => this.slots.open(code)),
+        async (key) => key && this.load(key).finally(() => key.dataKey.fill(0)),
+      );
+      if (!vault) return false;
       await this.prepare?.(vault);
       this.admit(vault, visit);
     } catch (error) {

@@ -10,7 +10,7 @@ import { nodeDevice } from '../../../scripts/support/node-device';
 const BLANK = '/blank-for-tests';
 
 /** A page of the app's origin without the app, for reaching its storage. */
-export async function openBlankPage(page) {
+async function openBlankPage(page) {
   await page.route(`**${BLANK}`, (route) =>
     route.fulfill({ contentType: 'text/html', body: '<input type="file" multiple>' }),
   );

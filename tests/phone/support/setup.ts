@@ -38,3 +38,7 @@ require('react-native-gesture-handler/jestSetup');
 
 beforeEach(() => phone.wipe());
 afterAll(() => rmSync(phone.folder, { recursive: true, force: true }));
+
+// Real storage and key derivation finish outside `act`, and printing each warning about that takes seconds.
+const { error } = console;
+console.error = (...parts) => String(parts[0]).includes('act(') || error(...parts);
