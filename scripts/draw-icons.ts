@@ -1,4 +1,4 @@
-// Draws every icon: `npx tsx scripts/draw-icons.ts [path to Chromium]`. The results are committed.
+// Draws every icon: `npm run icons -- [path to Chromium]`. The results are committed.
 import { writeFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';

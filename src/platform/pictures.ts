@@ -1,13 +1,10 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
+import { removeFile } from './file-pieces';
 import { encodeWithin, type Size } from './pictures-fit';
 
-export function discardPicture(uri: string): void {
-  const file = new File(uri);
-  // A lock sweeps the cache, perhaps before this runs.
-  if (file.exists) file.delete();
-}
+export const discardPicture = (uri: string) => removeFile(new File(uri));
 
 /** Lends decoded pixels, and frees them at once instead of leaving them to the garbage collector. */
 async function withPixels<Result>(
