@@ -58,19 +58,19 @@ export class CellFile {
     return Math.floor(BATCH_BYTES / this.layout.cellBytes);
   }
 
-  /** Hands each cell to `use`. The batches are asked for together, so that one is read while the last is used. */
+  /** Hands each cell to `take`. The batches are asked for together, so that one is read while the last is used. */
   read<T>(
     slot: Slot,
     start: number,
     count: number,
-    use: (cell: Uint8Array, position: number) => Promise<T>,
+    take: (cell: Uint8Array, position: number) => Promise<T>,
   ): Promise<T[]> {
     const readBatch = async (from: number) => {
       const end = Math.min(from + this.batch, start + count);
       const early = this.ahead?.[slot];
       const cells =
         early && early.length >= end ? early.slice(from, end) : await this.select(slot, from, end);
-      return Promise.all(cells.map((cell, at) => use(cell, from + at)));
+      return Promise.all(cells.map((cell, at) => take(cell, from + at)));
     };
     return this.exclusive(async () => {
       const batches = Array.from({ length: Math.ceil(count / this.batch) }, (_, at) =>
@@ -83,10 +83,10 @@ export class CellFile {
   }
 
   /**
-   * Reads both slots' first cells while `key` is being worked out, so that `use` finds them waiting.
+   * Reads both slots' first cells while `key` is being worked out, so that `take` finds them waiting.
    * They are still sealed, and it does the same whichever slot will open.
    */
-  async readingAhead<Key, T>(key: Promise<Key>, use: (key: Key) => Promise<T>): Promise<T> {
+  async readingAhead<Key, T>(key: Promise<Key>, take: (key: Key) => Promise<T>): Promise<T> {
     const ahead: Uint8Array[][] = (this.ahead = [[], []]);
     let waiting = true;
     const fill = async () => {
@@ -97,7 +97,7 @@ export class CellFile {
     // The proper read reports any damage.
     void this.exclusive(fill).catch(() => {});
     try {
-      return await use(await key.finally(() => (waiting = false)));
+      return await take(await key.finally(() => (waiting = false)));
     } finally {
       this.ahead = null;
     }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { IconWell } from '@/components/icon';
 import { Screen } from '@/components/screen';
+import { SellingPoint } from '@/components/selling-point';
 import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
 import type { Source } from '@/features/codes/components/source-step';
@@ -41,16 +41,8 @@ export function Welcome({
           </Text>
           <Text tone="soft">A private record of the money you keep outside the bank.</Text>
         </View>
-        {POINTS.map(({ icon, title, detail }) => (
-          <View key={title} style={styles.point}>
-            <IconWell name={icon} square />
-            <View style={styles.texts}>
-              <Text variant="bodyBold">{title}</Text>
-              <Text variant="caption" tone="soft">
-                {detail}
-              </Text>
-            </View>
-          </View>
+        {POINTS.map((point) => (
+          <SellingPoint key={point.title} {...point} />
         ))}
       </View>
       <View style={styles.actions}>
@@ -71,7 +63,5 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
   },
   heading: { gap: space.sm, marginBottom: space.md },
-  point: { flexDirection: 'row', gap: space.md },
-  texts: { flex: 1, gap: 2 },
   actions: { gap: space.sm },
 });

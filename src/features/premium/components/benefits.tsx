@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
-import { IconWell } from '@/components/icon';
-import { Text } from '@/components/text';
+import { SellingPoint } from '@/components/selling-point';
 import { space } from '@/constants/theme';
 
 const BENEFITS = [
@@ -15,16 +14,8 @@ const BENEFITS = [
 export function Benefits() {
   return (
     <Card hero style={styles.card}>
-      {BENEFITS.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={styles.row}>
-          <IconWell name={icon} square />
-          <View style={styles.texts}>
-            <Text variant="bodyBold">{title}</Text>
-            <Text variant="caption" tone="soft">
-              {detail}
-            </Text>
-          </View>
-        </View>
+      {BENEFITS.map((point) => (
+        <SellingPoint key={point.title} {...point} />
       ))}
     </Card>
   );
@@ -32,6 +23,4 @@ export function Benefits() {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1 },
 });
