@@ -42,6 +42,8 @@ test('6. Hide numbers: the eye masks every report, its charts and its drill-down
   await find('button', /^Balance, .*\$1,000\.00$/);
 
   await press('Hide numbers');
+  // Home lies under this tab, and follows one frame later.
+  await act(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
   const figures = /615|373|1,000|\$|%/;
   expectNowhere(figures);
   for (const [view, row] of [
