@@ -71,6 +71,8 @@ module.exports = defineConfig([
   { files: ['src/**'], rules: { 'no-console': 'error', ...forbid(DEVICE_MODULES, MONEY_FORMATTER) } },
   { files: ['src/{app,features,components,hooks}/**'], rules: forbidSyntax(HAND_FORMATTING) },
   { files: ['src/**/*.tsx'], rules: forbidSyntax([...HAND_FORMATTING, ...RAW_MONEY]) },
+  // The React Compiler silently leaves a component that it cannot handle without memoising.
+  { files: ['src/**/*.tsx'], rules: { 'react-hooks/todo': 'error' } },
   { files: ['src/platform/**'], rules: forbid(MONEY_FORMATTER) },
   { files: ['src/hooks/use-figures.ts'], rules: forbid(DEVICE_MODULES) },
   { files: ['*.js', 'scripts/**', 'server/**', 'plugins/**'], languageOptions: { globals: globals.node } },

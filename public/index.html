@@ -24,6 +24,10 @@
         flex: 1;
         height: 100%;
       }
+      /* A screen under another. One under a sheet is inert instead, and still shows. */
+      [aria-hidden='true']:not([inert]) [data-screen] {
+        content-visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         html,
         body {

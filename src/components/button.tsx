@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint, usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -34,6 +34,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const palette = usePalette();
+  const { fill, edge } = usePaint();
   const colour = tone ?? (variant === 'danger' ? 'danger' : 'accent');
   const ink = variant === 'primary' ? 'onAccent' : colour;
   return (
@@ -44,9 +45,9 @@ export function Button({
       onPress={() => busy || onPress()}
       style={[
         styles.button,
-        variant === 'quiet' ? styles.quiet : { borderWidth: 1, borderColor: palette[colour] },
-        variant === 'primary' && { backgroundColor: palette[colour] },
-        pill && { borderRadius: radius.round },
+        variant === 'quiet' ? styles.quiet : [styles.outlined, edge[colour]],
+        variant === 'primary' && fill[colour],
+        pill && styles.pill,
         style,
       ]}
     >
@@ -87,6 +88,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
+  outlined: { borderWidth: 1 },
+  pill: { borderRadius: radius.round },
   quiet: { minHeight: size.target, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -3,13 +3,13 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Divider } from './card';
 import { AboveTabBar } from './screen';
 import { Text } from './text';
 
-export type RowGroup<Row> = { title: string; rows: readonly Row[] };
+type RowGroup<Row> = { title: string; rows: readonly Row[] };
 
 type Item<Row> = { key: string; title: string } | { key: string; row: Row; first: boolean; last: boolean };
 
@@ -34,7 +34,7 @@ export function CardList<Row>({
   footer,
   onEndReached,
 }: CardListProps<Row>) {
-  const palette = usePalette();
+  const { fill, edge } = usePaint();
   const aboveTabBar = use(AboveTabBar);
   const items = groups.flatMap(({ title, rows }): Item<Row>[] => [
     ...(rows.length > 0 ? [{ key: title, title }] : []),
@@ -53,14 +53,7 @@ export function CardList<Row>({
         {item.title}
       </Text>
     ) : (
-      <View
-        style={[
-          styles.row,
-          item.first && styles.first,
-          item.last && styles.last,
-          { backgroundColor: palette.card, borderColor: palette.line },
-        ]}
-      >
+      <View style={[styles.row, item.first && styles.first, item.last && styles.last, fill.card, edge.line]}>
         {!item.first && <Divider inset />}
         {renderRow(item.row)}
       </View>
@@ -74,6 +67,8 @@ export function CardList<Row>({
       getItemType={(item) => ('title' in item ? 'title' : 'row')}
       // A new row belongs in sight, not above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
+      // As on a phone. A browser's default draws a thousand points more before a list can show.
+      drawDistance={250}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Text } from './text';
 
@@ -16,18 +16,18 @@ type CardProps = ViewProps & {
 
 /** An outlined, padded surface whose children stand 8 apart. */
 export function Card({ hero, raised, border = 'line', style, ...rest }: CardProps) {
-  const palette = usePalette();
-  const surface = {
-    backgroundColor: raised ? palette.raised : palette.card,
-    borderColor: palette[border],
-    borderRadius: hero ? radius.hero : radius.card,
-  };
-  return <View {...rest} style={[styles.card, surface, style]} />;
+  const { fill, edge } = usePaint();
+  return (
+    <View
+      {...rest}
+      style={[styles.card, hero && styles.hero, raised ? fill.raised : fill.card, edge[border], style]}
+    />
+  );
 }
 
 export function Divider({ inset }: { inset?: boolean }) {
-  const { line } = usePalette();
-  return <View style={[styles.divider, inset && styles.inset, { backgroundColor: line }]} />;
+  const { fill } = usePaint();
+  return <View style={[styles.divider, inset && styles.inset, fill.line]} />;
 }
 
 /** One card of rows with a line between each two. */
@@ -69,7 +69,8 @@ export function Section({ title, caption, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, padding: space.md, gap: space.sm },
+  hero: { borderRadius: radius.hero },
+  card: { borderWidth: 1, borderRadius: radius.card, padding: space.md, gap: space.sm },
   rows: { padding: 0, gap: 0 },
   divider: { height: 1 },
   inset: { marginHorizontal: space.md },

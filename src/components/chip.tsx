@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -19,15 +19,9 @@ type ChipProps = {
   trailingIcon?: IconName;
 };
 
-export function Chip({
-  label,
-  onPress,
-  selected,
-  role = selected === undefined ? 'button' : 'radio',
-  icon,
-  trailingIcon,
-}: ChipProps) {
-  const palette = usePalette();
+export function Chip({ label, onPress, selected, role: wanted, icon, trailingIcon }: ChipProps) {
+  const { fill, edge } = usePaint();
+  const role = wanted ?? (selected === undefined ? 'button' : 'radio');
   const ink = selected ? 'onSelection' : 'soft';
   return (
     <Touchable
@@ -35,13 +29,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={onPress}
-      style={[
-        styles.chip,
-        {
-          backgroundColor: selected ? palette.selection : palette.card,
-          borderColor: selected ? palette.accent : palette.line,
-        },
-      ]}
+      style={[styles.chip, selected ? [fill.selection, edge.accent] : [fill.card, edge.line]]}
     >
       {icon && <Icon name={icon} tone={ink} size={18} />}
       <Text variant="captionBold" tone={ink} numberOfLines={1} style={styles.label}>

@@ -2,16 +2,19 @@ import { StyleSheet, type TextStyle } from 'react-native';
 
 import { Text, type TextProps } from './text';
 
-// The observer runs between layout and paint, and a transform causes no further layout.
-function keepFitted(line: HTMLSpanElement) {
-  const box = line.parentElement ?? line;
-  const observer = new ResizeObserver(() => {
-    const scale = box.clientWidth / line.offsetWidth;
-    line.style.transform = scale < 1 ? `scale(${scale})` : '';
+/** Runs between layout and paint. Every line is measured before any is changed, or each would cost a layout. */
+const observer = new ResizeObserver((entries) => {
+  const scales = entries.map(({ target }) => {
+    const line = (target.firstElementChild ?? target) as HTMLElement;
+    return { line, scale: (line.parentElement?.clientWidth ?? NaN) / line.offsetWidth };
   });
-  observer.observe(box);
-  observer.observe(line);
-  return () => observer.disconnect();
+  for (const { line, scale } of scales) line.style.transform = scale < 1 ? `scale(${scale})` : '';
+});
+
+function keepFitted(line: HTMLSpanElement) {
+  const watched = [line, line.parentElement ?? line];
+  for (const element of watched) observer.observe(element);
+  return () => watched.forEach((element) => observer.unobserve(element));
 }
 
 /** Browsers have no `adjustsFontSizeToFit`, and ignore a label on plain text unless it has a role. */

@@ -1,32 +1,37 @@
-import { SymbolView } from 'expo-symbols';
 import { StyleSheet, View } from 'react-native';
 
-import { ICONS, type IconName } from '@/constants/icons';
+import type { IconName } from '@/constants/icons';
 import { radius, size as sizes, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
-/** Decorative. The expo-symbols patch draws it in the first frame, at one size whatever the text size. */
-export function Icon({ name, tone = 'soft', size = 22 }: { name: IconName; tone?: Tone; size?: number }) {
-  const [ios, material] = ICONS[name];
-  const palette = usePalette();
-  return (
-    <View aria-hidden>
-      <SymbolView name={{ ios, android: material, web: material }} size={size} tintColor={palette[tone]} />
-    </View>
-  );
-}
+import { Glyph } from './glyph';
 
-type WellProps = { name: IconName; tone?: Tone; square?: boolean; size?: number };
+type IconProps = { name: IconName; tone?: Tone; size?: number };
+
+/** Decorative, and of one size whatever the text size. */
+export const Icon = ({ name, tone = 'soft', size = 22 }: IconProps) => (
+  <Glyph name={name} tone={tone} size={size} />
+);
 
 /** An icon on a raised circle, or on a rounded square as in Settings. */
-export function IconWell({ name, tone = 'accent', square, size = sizes.well }: WellProps) {
-  const { raised } = usePalette();
-  const borderRadius = square ? radius.card : radius.round;
+export function IconWell({ name, tone = 'accent', square, size }: IconProps & { square?: boolean }) {
+  const { fill } = usePaint();
   return (
-    <View style={[styles.well, { width: size, height: size, borderRadius, backgroundColor: raised }]}>
-      <Icon name={name} tone={tone} size={size / 2} />
+    <View
+      style={[styles.well, square && styles.square, fill.raised, size ? { width: size, height: size } : null]}
+    >
+      <Glyph name={name} tone={tone} size={(size ?? sizes.well) / 2} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ well: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  well: {
+    width: sizes.well,
+    height: sizes.well,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  square: { borderRadius: radius.card },
+});

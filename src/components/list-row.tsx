@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useCramped } from '@/hooks/use-cramped';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Icon, IconWell } from './icon';
 import { Text } from './text';
@@ -99,7 +99,7 @@ export function SettingsRow({
   value,
   onValueChange,
 }: SettingsRowProps) {
-  const palette = usePalette();
+  const { fill, edge } = usePaint();
   return (
     <Touchable
       label={[title, subtitle].filter(Boolean).join(', ')}
@@ -122,14 +122,9 @@ export function SettingsRow({
         <Icon name="next" tone="faint" size={20} />
       ) : (
         <View
-          style={[
-            styles.track,
-            value
-              ? { backgroundColor: palette.accent, borderColor: palette.accent, alignItems: 'flex-end' }
-              : { backgroundColor: palette.raised, borderColor: palette.faint },
-          ]}
+          style={[styles.track, value ? [fill.accent, edge.accent, styles.on] : [fill.raised, edge.faint]]}
         >
-          <View style={[styles.thumb, { backgroundColor: value ? palette.onAccent : palette.faint }]} />
+          <View style={[styles.thumb, value ? fill.onAccent : fill.faint]} />
         </View>
       )}
     </Touchable>
@@ -150,5 +145,6 @@ const styles = StyleSheet.create({
   under: { alignItems: 'flex-start', gap: 2 },
   trailing: { maxWidth: '52%', alignItems: 'flex-end', gap: 2 },
   track: { width: 48, padding: 3, borderWidth: 1, borderRadius: radius.round },
+  on: { alignItems: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: radius.round },
 });

@@ -3,28 +3,22 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, size, space, type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 import type { Money } from '@/ledger/money';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
-type ShareBarProps = { part: Money; whole: Money; tone?: Tone; /** Overrides the tone. */ color?: string };
+type ShareBarProps = { part: Money; whole: Money; tone?: Tone };
 
 /** An 8-high progress or share bar, which is an empty track while hidden. Put its figure beside it. */
-export function ShareBar({ part, whole, tone = 'accent', color }: ShareBarProps) {
-  const palette = usePalette();
-  const fill = useFigures().fill(part, whole);
+export function ShareBar({ part, whole, tone = 'accent' }: ShareBarProps) {
+  const { fill } = usePaint();
+  const filled = useFigures().fill(part, whole);
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: palette.line }]}>
-      {fill ? (
-        <View
-          style={[
-            styles.bar,
-            styles.fill,
-            { width: `${fill * 100}%`, backgroundColor: color ?? palette[tone] },
-          ]}
-        />
+    <View aria-hidden style={[styles.bar, fill.line]}>
+      {filled ? (
+        <View style={[styles.bar, styles.filled, fill[tone], { width: `${filled * 100}%` }]} />
       ) : null}
     </View>
   );
@@ -40,15 +34,10 @@ type VeilProps = {
 
 /** Shows a chart or photo, or while hidden a neutral panel. The content is then not mounted at all. */
 export function Veil({ what, style, children }: VeilProps) {
-  const { raised } = usePalette();
+  const { fill } = usePaint();
   if (!useFigures().hidden) return <View style={style}>{children}</View>;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${what} hidden`}
-      style={[style, styles.cover, { backgroundColor: raised }]}
-    >
+    <View accessible role="img" aria-label={`${what} hidden`} style={[style, styles.cover, fill.raised]}>
       <Icon name="eyeOff" tone="faint" size={24} />
       <Text variant="label" tone="faint" centered>
         {what} hidden
@@ -59,7 +48,7 @@ export function Veil({ what, style, children }: VeilProps) {
 
 const styles = StyleSheet.create({
   bar: { height: size.bar, borderRadius: radius.round },
-  fill: { minWidth: size.bar },
+  filled: { minWidth: size.bar },
   cover: {
     flexDirection: 'column',
     alignItems: 'center',

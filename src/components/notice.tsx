@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Button, IconButton } from './button';
 import { Card } from './card';
@@ -11,9 +11,9 @@ import { Text } from './text';
 
 /** A word of status in a round outline. */
 export function StatusPill({ label, tone = 'soft', icon }: { label: string; tone?: Tone; icon?: IconName }) {
-  const palette = usePalette();
+  const { edge } = usePaint();
   return (
-    <View style={[styles.pill, { borderColor: palette[tone] }]}>
+    <View style={[styles.pill, edge[tone]]}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
       <Text variant="label" tone={tone}>
         {label}

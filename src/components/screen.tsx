@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { goBack } from '@/hooks/go-back';
 import { usePalette } from '@/hooks/use-palette';
+import { SCREEN_MARK } from '@/platform/screen-stacking';
 
 import { IconButton } from './button';
 import { Text } from './text';
@@ -80,7 +81,7 @@ export function Screen(props: ScreenProps) {
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.fill, frame]}>
+    <View {...SCREEN_MARK} style={[styles.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title || leading || eye || lock ? <Header {...props} /> : null}
         {scroll ? (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { FittedText } from './fitted-text';
 import { Touchable } from './touchable';
@@ -15,9 +15,9 @@ type SegmentProps<Value> = {
 
 /** One choice of two to four, as radios on a raised track. */
 export function Segment<Value extends string>({ label, options, value, onChange }: SegmentProps<Value>) {
-  const palette = usePalette();
+  const { fill } = usePaint();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: palette.raised }]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, fill.raised]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -27,7 +27,7 @@ export function Segment<Value extends string>({ label, options, value, onChange 
             label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, selected && { backgroundColor: palette[option.tone ?? 'accent'] }]}
+            style={[styles.option, selected && fill[option.tone ?? 'accent']]}
           >
             <FittedText
               variant={options.length > 3 ? 'captionBold' : 'bodyBold'}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Button } from './button';
 import { Card } from './card';
@@ -38,15 +38,15 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 /** A card of grey rows, while its content loads. */
 export function Skeleton({ rows = 3 }: { rows?: number }) {
-  const grey = { backgroundColor: usePalette().raised, borderRadius: radius.round };
+  const grey = [usePaint().fill.raised, styles.grey];
   return (
     <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} style={styles.row}>
           <View style={[grey, styles.well]} />
           <View style={styles.lines}>
-            <View style={[grey, { height: 14, width: '60%' }]} />
-            <View style={[grey, { height: 10, width: '35%' }]} />
+            <View style={[grey, styles.title]} />
+            <View style={[grey, styles.subtitle]} />
           </View>
         </View>
       ))}
@@ -64,6 +64,8 @@ export function ErrorState({
   return <Notice kind="error" message={message} action={{ label: 'Retry', onPress: onRetry }} />;
 }
 
+const SKELETON = <Skeleton />;
+
 type LoadedProps<Data> = {
   query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
   skeleton?: ReactNode;
@@ -71,7 +73,7 @@ type LoadedProps<Data> = {
 };
 
 /** Renders a query's data, or else its skeleton or error. */
-export function Loaded<Data>({ query, skeleton = <Skeleton />, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, skeleton = SKELETON, children }: LoadedProps<Data>) {
   if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
   return query.data === undefined ? skeleton : children(query.data);
 }
@@ -82,5 +84,8 @@ const styles = StyleSheet.create({
   skeleton: { gap: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   well: { width: size.well, height: size.well },
+  grey: { borderRadius: radius.round },
+  title: { height: 14, width: '60%' },
+  subtitle: { height: 10, width: '35%' },
   lines: { flex: 1, gap: space.sm },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { FittedText } from './fitted-text';
 import { Icon } from './icon';
@@ -16,7 +16,7 @@ const PLUS = 60;
 const LIFT = 14;
 
 function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
-  const { selection } = usePalette();
+  const { fill } = usePaint();
   const ink = current ? 'onSelection' : 'soft';
   return (
     <Touchable
@@ -24,7 +24,7 @@ function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
       label={label}
       aria-selected={current}
       onPress={onPress}
-      style={[styles.tab, current && { backgroundColor: selection }]}
+      style={[styles.tab, current && fill.selection]}
     >
       <Icon name={icon} tone={ink} />
       <FittedText variant="label" tone={ink} maxFontSizeMultiplier={1.3}>
@@ -36,7 +36,7 @@ function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
 
 /** Four tabs around the raised plus. */
 export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: string; onAdd: () => void }) {
-  const palette = usePalette();
+  const { fill, edge } = usePaint();
   const { bottom } = useSafeAreaInsets();
   const buttons = tabs.map((tab) => <TabButton key={tab.label} {...tab} />);
   return (
@@ -46,9 +46,9 @@ export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: strin
         role="tablist"
         style={[
           styles.bar,
+          fill.card,
+          edge.line,
           {
-            backgroundColor: palette.card,
-            borderColor: palette.line,
             height: size.tabBar + bottom,
             paddingBottom: space.sm + bottom,
           },
@@ -58,7 +58,7 @@ export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: strin
         <View style={styles.gap} />
         {buttons.slice(2)}
       </View>
-      <Touchable label={addLabel} onPress={onAdd} style={[styles.plus, { backgroundColor: palette.accent }]}>
+      <Touchable label={addLabel} onPress={onAdd} style={[styles.plus, fill.accent]}>
         <Icon name="add" tone="onAccent" size={30} />
       </Touchable>
     </View>

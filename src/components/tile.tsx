@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useCramped } from '@/hooks/use-cramped';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Icon, IconWell } from './icon';
 import { Text } from './text';
@@ -14,7 +14,7 @@ type TileProps = { label: string; icon: IconName; onPress: () => void; selected?
 
 /** An icon over a word: a radio when `selected` is given, else a button. */
 export function Tile({ label, icon, onPress, selected, tone = 'accent' }: TileProps) {
-  const palette = usePalette();
+  const { fill, edge } = usePaint();
   const ink = selected ? tone : 'soft';
   return (
     <Touchable
@@ -22,13 +22,7 @@ export function Tile({ label, icon, onPress, selected, tone = 'accent' }: TilePr
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={onPress}
-      style={[
-        styles.tile,
-        {
-          backgroundColor: selected ? palette.raised : palette.card,
-          borderColor: selected ? palette[tone] : palette.line,
-        },
-      ]}
+      style={[styles.tile, selected ? [fill.raised, edge[tone]] : [fill.card, edge.line]]}
     >
       <Icon name={icon} tone={ink} size={24} />
       <Text variant="label" tone={ink} centered numberOfLines={2} style={styles.word}>
@@ -61,9 +55,9 @@ export function TileGrid({
 
 /** The dashed tile that ends a list. */
 export function AddTile({ label, onPress }: { label: string; onPress: () => void }) {
-  const { faint } = usePalette();
+  const { edge } = usePaint();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.add, { borderColor: faint }]}>
+    <Touchable label={label} onPress={onPress} style={[styles.add, edge.faint]}>
       <IconWell name="add" size={36} />
       <Text variant="bodyBold" tone="accent">
         {label}

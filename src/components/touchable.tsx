@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 
 import { size } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { usePaint } from '@/hooks/use-palette';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** What a screen reader says. */
@@ -23,7 +23,7 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 
 /** The base of every control: labelled, 48 points or more, and visibly pressed, focused or disabled. */
 export function Touchable({ label, role = 'button', onPress, disabled, style, ...rest }: TouchableProps) {
-  const { accent } = usePalette();
+  const { ring } = usePaint();
   const [focused, setFocused] = useState(false);
   // A browser draws its own ring, and only for the keyboard. It presses only buttons with the space bar.
   const platformProps = Platform.select<object>({
@@ -46,7 +46,7 @@ export function Touchable({ label, role = 'button', onPress, disabled, style, ..
       {...rest}
       style={({ pressed }) => [
         styles.target,
-        { outlineColor: accent },
+        ring.accent,
         disabled && styles.disabled,
         style,
         focused && styles.focused,

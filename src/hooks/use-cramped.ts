@@ -1,9 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
 
-const LEAST_WIDTH = 280;
+export const CrampedContext = createContext(false);
 
 /** Whether the system's text is so large for this screen that things side by side should stack. */
-export function useCramped() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < LEAST_WIDTH;
-}
+export const useCramped = () => use(CrampedContext);

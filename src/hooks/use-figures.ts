@@ -6,7 +6,6 @@ import {
   formatPercent,
   type MoneyOptions,
 } from '@/ledger/money-format';
-import type { NumberStyle } from '@/ledger/number-style';
 
 import { deviceNumberStyle } from './region';
 import { useNumbersHidden } from './use-numbers-hidden';
@@ -20,26 +19,26 @@ const NUMBER_IN_TEXT = /\p{N}+(?:[.,'’\s\u066b\u066c]\p{N}+)*/gu;
 
 const exact = (value: Figure) => (typeof value === 'string' ? toMoney(value) : value);
 
-function figuresFor(hidden: boolean, style: NumberStyle) {
+function figuresFor(hidden: boolean) {
   const veil = (text: () => string) => (hidden ? MASK : text());
   return {
     hidden,
     /** "$1,204.70" */
     amount: (value: Figure, currency: string, options?: MoneyOptions) =>
-      veil(() => formatMoney(exact(value), currency, style, options)),
+      veil(() => formatMoney(exact(value), currency, deviceNumberStyle(), options)),
     /** What one unit is worth in `base`, with every decimal place. */
     rate: (value: Figure, base: string) =>
-      veil(() => formatMoney(exact(value), base, style, { exact: true })),
+      veil(() => formatMoney(exact(value), base, deviceNumberStyle(), { exact: true })),
     /** "12.5%" */
-    share: (part: Money, whole: Money) => veil(() => formatPercent(part, whole, style)),
+    share: (part: Money, whole: Money) => veil(() => formatPercent(part, whole, deviceNumberStyle())),
     /** "+12.5%", or a dash when there was nothing before. */
     change: (now: Money, before: Money) =>
-      veil(() => (before === 0n ? '–' : formatPercent(now - before, before, style, true))),
+      veil(() => (before === 0n ? '–' : formatPercent(now - before, before, deviceNumberStyle(), true))),
     /** "1.2K", for a chart's axis. */
-    compact: (value: Money) => veil(() => formatCompact(value, style)),
+    compact: (value: Money) => veil(() => formatCompact(value, deviceNumberStyle())),
     /** A stored amount as an input shows it. */
     editable: (value: Figure, currency: string) =>
-      veil(() => formatForEditing(exact(value), currency, style)),
+      veil(() => formatForEditing(exact(value), currency, deviceNumberStyle())),
     /** The owner's own text, with each number in it masked while hidden. */
     note: (text: string) => (hidden ? text.replace(NUMBER_IN_TEXT, MASK) : text),
     /** Any text made of the above, as a screen reader should say it. */
@@ -58,7 +57,7 @@ function figuresFor(hidden: boolean, style: NumberStyle) {
 
 export type Figures = ReturnType<typeof figuresFor>;
 
+const [SHOWN, HIDDEN] = [figuresFor(false), figuresFor(true)];
+
 /** The only way from money to text. While numbers are hidden, nothing it returns depends on a value. */
-export function useFigures(): Figures {
-  return figuresFor(useNumbersHidden(), deviceNumberStyle());
-}
+export const useFigures = (): Figures => (useNumbersHidden() ? HIDDEN : SHOWN);

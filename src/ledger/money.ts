@@ -9,6 +9,8 @@ export const MAX_PLACES = 18;
 
 const SCALE = 2 * MAX_PLACES;
 export const ONE: Money = 10n ** BigInt(SCALE);
+/** For components: the React Compiler passes over one that holds a bigint literal. */
+export const ZERO: Money = 0n;
 
 /** Reads plain decimal text, such as a record holds. Typed input goes through `readTypedAmount` first. */
 export function toMoney(decimal: string): Money {

@@ -4,6 +4,7 @@ import { VaultScope } from '@/features/lock/components/vault-scope';
 import { EntitlementWatch } from '@/features/premium/components/entitlement-watch';
 import { ReminderScheduler } from '@/features/reminders/components/reminder-scheduler';
 import { SyncRunner } from '@/features/sync/components/sync-runner';
+import { STACKING } from '@/platform/screen-stacking';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -13,7 +14,7 @@ export default function VaultLayout() {
       <EntitlementWatch />
       <ReminderScheduler />
       <SyncRunner />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, ...STACKING }} />
     </VaultScope>
   );
 }

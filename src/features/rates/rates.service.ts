@@ -10,17 +10,19 @@ const recordsFor = ({ rates, baseCurrency }: Catalog, { currency, month }: Omit<
   rates.filter((rate) => rate.base === baseCurrency && rate.currency === currency && rate.month === month);
 
 /** Each currency that a wallet holds or a rate names, with its rates newest first. */
-export function ratesByCurrency(catalog: Catalog): { currency: string; rates: Rate[] }[] {
-  const held = [...catalog.wallets.values()].map((wallet) => wallet.currency);
-  return [...new Set([...held, ...catalog.rateSteps.keys()])]
-    .filter((currency) => currency !== catalog.baseCurrency)
+export function ratesByCurrency({
+  wallets,
+  rates,
+  baseCurrency,
+}: Catalog): { currency: string; rates: Rate[] }[] {
+  const inForce = rates.filter(({ base }) => base === baseCurrency);
+  return [...new Set([...wallets.values(), ...inForce].map(({ currency }) => currency))]
+    .filter((currency) => currency !== baseCurrency)
     .sort()
-    .map((currency) => ({
-      currency,
-      rates: (catalog.rateSteps.get(currency) ?? [])
-        .flatMap(({ month }) => recordsFor(catalog, { currency, month }).slice(-1))
-        .reverse(),
-    }));
+    .map((currency) => {
+      const own = inForce.filter((rate) => rate.currency === currency);
+      return { currency, rates: [...new Map(own.map((rate) => [rate.month, rate])).values()].reverse() };
+    });
 }
 
 /** Applies from its month on, and replaces any rate for that same month. */

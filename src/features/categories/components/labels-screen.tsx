@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { RowCard } from '@/components/card';
+import { GrowingCard } from '@/components/growing-card';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Segment } from '@/components/segment';
@@ -12,6 +12,7 @@ import { iconForCategory } from '../category-icon';
 import { labelsOf, type Label, type LabelKind } from '../labels.service';
 import { LabelSheet } from './label-sheet';
 
+const FIRST_LABELS = 30;
 const KINDS = [
   { value: 'expense', label: 'Spending' },
   { value: 'income', label: 'Income' },
@@ -36,7 +37,7 @@ export function LabelsScreen() {
         />
       ) : (
         <>
-          <RowCard>
+          <GrowingCard key={kind} first={FIRST_LABELS}>
             {labels.map((label) => (
               <ListRow
                 key={label.id}
@@ -46,7 +47,7 @@ export function LabelsScreen() {
                 onPress={() => setEditing({ label })}
               />
             ))}
-          </RowCard>
+          </GrowingCard>
           <AddTile {...add} />
         </>
       )}

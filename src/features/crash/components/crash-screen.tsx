@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppFrame } from '@/components/app-frame';
+import { DisplaySettings } from '@/components/display-settings';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { reportCrash } from '@/platform/crash-reports';
@@ -14,18 +15,20 @@ import { reportCrash } from '@/platform/crash-reports';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => reportCrash(error), [error]);
   return (
-    <AppFrame>
-      <Screen>
-        <View style={styles.centre}>
-          <EmptyState
-            icon="warning"
-            title="Something went wrong"
-            message="What you had saved is still there."
-            action={{ label: 'Retry', onPress: () => void retry() }}
-          />
-        </View>
-      </Screen>
-    </AppFrame>
+    <DisplaySettings>
+      <AppFrame>
+        <Screen>
+          <View style={styles.centre}>
+            <EmptyState
+              icon="warning"
+              title="Something went wrong"
+              message="What you had saved is still there."
+              action={{ label: 'Retry', onPress: () => void retry() }}
+            />
+          </View>
+        </Screen>
+      </AppFrame>
+    </DisplaySettings>
   );
 }
 

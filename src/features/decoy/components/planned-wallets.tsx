@@ -11,7 +11,7 @@ import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFigures } from '@/hooks/use-figures';
 import { rangeText } from '@/ledger/day-text';
-import { sum } from '@/ledger/money';
+import { sum, ZERO } from '@/ledger/money';
 
 import { closingBalances, type Plan, type PlannedWallet } from '../plan';
 import { dropWallet, heirOf, renameWallet } from '../plan-edits';
@@ -60,7 +60,7 @@ export function PlannedWallets({ plan, onEdit }: Props) {
   const figures = useFigures();
   const [editing, setEditing] = useState<PlannedWallet | null>(null);
   const closing = closingBalances(plan);
-  const balanceOf = ({ id }: PlannedWallet) => closing.get(id) ?? 0n;
+  const balanceOf = ({ id }: PlannedWallet) => closing.get(id) ?? ZERO;
   const counted = plan.wallets.filter(({ currency }) => currency === plan.currency);
   const [first, last] = [plan.entries[0], plan.entries.at(-1)];
   const canEdit = plan.wallets.some(({ origin }) => origin !== 'kept');

@@ -4,6 +4,7 @@ import { Amount } from '@/components/amount';
 import { ListRow } from '@/components/list-row';
 import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
 import { useFigures } from '@/hooks/use-figures';
+import { ZERO } from '@/ledger/money';
 
 import type { Holding } from '../home.repository';
 
@@ -26,7 +27,7 @@ export function HoldingRow({
       label={figures.spoken(`${wallet.name}, ${label}, ${figures.amount(balance, wallet.currency)}`)}
       trailing={
         <>
-          <Amount value={balance} currency={wallet.currency} tone={balance < 0n ? 'out' : 'strong'} />
+          <Amount value={balance} currency={wallet.currency} tone={balance < ZERO ? 'out' : 'strong'} />
           {foreign && worth !== null && (
             <Amount variant="caption" tone="faint" value={worth} currency={baseCurrency} />
           )}

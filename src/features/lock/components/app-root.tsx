@@ -7,8 +7,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { AppFrame } from '@/components/app-frame';
+import { DisplaySettings } from '@/components/display-settings';
 import { prepareHome } from '@/features/home/use-home';
-import { useAppFonts } from '@/hooks/use-app-fonts';
 import { GateContext } from '@/hooks/use-gate';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { thisDevice } from '@/platform/device';
@@ -16,9 +16,10 @@ import { sweepScratchFiles } from '@/platform/scratch-files';
 import { blockScreenCapture } from '@/platform/screen-privacy';
 import { Gate } from '@/vault/gate';
 
+import { useAppFonts } from '../use-app-fonts';
 import { Cover } from './cover';
 
-export function AppRoot() {
+function GatedApp() {
   const [gate] = useState(() => new Gate(thisDevice(), prepareHome));
   const { phase, visit } = useStore(gate.state);
   const fontsReady = useAppFonts();
@@ -54,5 +55,11 @@ export function AppRoot() {
     </GateContext>
   );
 }
+
+export const AppRoot = () => (
+  <DisplaySettings>
+    <GatedApp />
+  </DisplaySettings>
+);
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
 import { useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
-import { magnitude } from '@/ledger/money';
+import { magnitude, ZERO } from '@/ledger/money';
 
 import { inCurrency, SIDES, statusLooks } from '../debt-looks';
 import type { DebtStanding } from '../debts.repository';
@@ -20,7 +20,7 @@ export function DebtCard({ standing }: { standing: DebtStanding }) {
   const side = SIDES[debt.direction];
   const money = inCurrency(standing.currency);
   const dueTone = status === 'overdue' ? 'warning' : 'soft';
-  const heading = remaining < 0n ? 'Overpaid by' : status === 'settled' ? 'Remaining' : side.owing;
+  const heading = remaining < ZERO ? 'Overpaid by' : status === 'settled' ? 'Remaining' : side.owing;
   return (
     <Card hero role="group" aria-label="Debt" style={styles.card}>
       <View style={styles.line}>

@@ -19,6 +19,7 @@ import { useAction } from '@/hooks/use-action';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
+import { ZERO } from '@/ledger/money';
 import type { Transaction } from '@/ledger/records';
 
 import { inCurrency, personOf, SIDES } from '../debt-looks';
@@ -80,7 +81,7 @@ function DebtDetail({ view }: { view: DebtView }) {
       lock
       scroll={false}
       footer={
-        remaining > 0n && <Button pill icon="add" label="Record repayment" onPress={() => setSheet({})} />
+        remaining > ZERO && <Button pill icon="add" label="Record repayment" onPress={() => setSheet({})} />
       }
     >
       <CardList
@@ -96,7 +97,7 @@ function DebtDetail({ view }: { view: DebtView }) {
         header={
           <>
             <DebtCard standing={view} />
-            {remaining < 0n && (
+            {remaining < ZERO && (
               <Notice
                 kind="warning"
                 message="The repayments add up to more than the loan. Two devices may have recorded the same one: open it to change or delete it."

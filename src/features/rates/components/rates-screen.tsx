@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { FigureText } from '@/components/amount';
 import { Button } from '@/components/button';
-import { RowCard, Section } from '@/components/card';
+import { Section } from '@/components/card';
 import { Field, SelectBox } from '@/components/field';
+import { GrowingCard } from '@/components/growing-card';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { currencyOptions, currencyText } from '@/components/picker-field';
@@ -18,6 +19,8 @@ import type { Rate } from '@/ledger/records';
 
 import { ratesByCurrency, setBaseCurrency } from '../rates.service';
 import { RateSheet } from './rate-sheet';
+
+const NEWEST_RATES = 4;
 
 function BaseCurrencyField() {
   const vault = useVault();
@@ -45,26 +48,25 @@ function BaseCurrencyField() {
   );
 }
 
+function RateRow({ rate, onPress }: { rate: Rate; onPress: () => void }) {
+  const figures = useFigures();
+  const since = `From ${monthText(rate.month)}`;
+  const worth = figures.rate(rate.rate, rate.base);
+  return (
+    <ListRow
+      title={`1 ${rate.currency}`}
+      subtitle={since}
+      label={figures.spoken(`${since}, 1 ${rate.currency} = ${worth}`)}
+      trailing={<FigureText variant="bodyBold">{worth}</FigureText>}
+      onPress={onPress}
+    />
+  );
+}
+
 export function RatesScreen() {
   const catalog = useCatalog();
-  const figures = useFigures();
   const [editing, setEditing] = useState<{ currency: string; rate?: Rate } | null>(null);
   const currencies = ratesByCurrency(catalog);
-
-  const row = (rate: Rate) => {
-    const since = `From ${monthText(rate.month)}`;
-    const worth = figures.rate(rate.rate, rate.base);
-    return (
-      <ListRow
-        key={rate.id}
-        title={`1 ${rate.currency}`}
-        subtitle={since}
-        label={figures.spoken(`${since}, 1 ${rate.currency} = ${worth}`)}
-        trailing={<FigureText variant="bodyBold">{worth}</FigureText>}
-        onPress={() => setEditing({ currency: rate.currency, rate })}
-      />
-    );
-  };
 
   return (
     <Screen title="Rates" leading="back" eye lock>
@@ -78,7 +80,11 @@ export function RatesScreen() {
             action={rates.length > 0 && <Button variant="quiet" {...add} />}
           >
             {rates.length > 0 ? (
-              <RowCard>{rates.map(row)}</RowCard>
+              <GrowingCard first={NEWEST_RATES}>
+                {rates.map((rate) => (
+                  <RateRow key={rate.id} rate={rate} onPress={() => setEditing({ currency, rate })} />
+                ))}
+              </GrowingCard>
             ) : (
               <Notice
                 kind="warning"

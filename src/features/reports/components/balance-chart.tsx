@@ -5,6 +5,7 @@ import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
+import { ZERO } from '@/ledger/money';
 
 import type { BalancePoint, Holdings } from '../balances.repository';
 import { balanceDetail } from '../details';
@@ -21,7 +22,7 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
   const slots = points.map(({ slot }) => slot);
-  const [chosen, choose] = useChosenColumn(slots);
+  const [chosen, choose] = useChosenColumn(slots, slots.length - 1);
   const [first, last, point] = [points[0], points.at(-1), points[chosen]];
   if (!first || !last || !point) return null;
 
@@ -51,7 +52,7 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
       >
         {({ x, y, floor }) => {
           const path = `M${points.map(({ value }, at) => `${x(at)} ${y(value)}`).join('L')}`;
-          const ground = highest.value < 0n ? floor : Math.min(floor, y(0n));
+          const ground = highest.value < ZERO ? floor : Math.min(floor, y(ZERO));
           const mark = { cx: x(chosen), cy: y(point.value) };
           return (
             <>

@@ -8,7 +8,7 @@ import { iconForCategory } from '@/features/categories/category-icon';
 import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
 import { useCatalog } from '@/hooks/use-vault';
 import type { Catalog } from '@/ledger/catalog';
-import { sum } from '@/ledger/money';
+import { sum, ZERO } from '@/ledger/money';
 
 import { SIDE_NAMES, sideDetail } from '../details';
 import type { Axis, Side, Sides } from '../flows.repository';
@@ -48,7 +48,8 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
         }
       : scope.filters;
 
-  const rows = counted(now).map(([id, { [side]: tally }]): RankedRow => {
+  const rows = counted(now).map(([id, sides]): RankedRow => {
+    const tally = sides[side];
     const name = nameOf(catalog, axis, id);
     return {
       id,
@@ -56,7 +57,7 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
       icon: iconOf(catalog, axis, id),
       note: countText(tally.count),
       value: tally.value,
-      change: before && { now: tally.value, before: before.get(id)?.[side].value ?? 0n, lessIsBetter },
+      change: before && { now: tally.value, before: before.get(id)?.[side].value ?? ZERO, lessIsBetter },
       opens: sideDetail(side, { ...scope.filters, range: scope.range, [filter]: [id] }, name),
     };
   });

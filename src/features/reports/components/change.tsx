@@ -1,6 +1,6 @@
 import { FigureText } from '@/components/amount';
 import { useFigures } from '@/hooks/use-figures';
-import type { Money } from '@/ledger/money';
+import { type Money, ZERO } from '@/ledger/money';
 
 export type ChangeProps = { now: Money; before: Money; lessIsBetter?: boolean };
 
@@ -9,7 +9,7 @@ export function Change({ now, before, lessIsBetter = false }: ChangeProps) {
   const figures = useFigures();
   const welcome = now < before === lessIsBetter;
   return (
-    <FigureText variant="label" tone={before === 0n || now === before ? 'faint' : welcome ? 'in' : 'out'}>
+    <FigureText variant="label" tone={before === ZERO || now === before ? 'faint' : welcome ? 'in' : 'out'}>
       {figures.change(now, before)}
     </FigureText>
   );

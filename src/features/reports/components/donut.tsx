@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
-import { proportion, sum } from '@/ledger/money';
+import { proportion, sum, ZERO } from '@/ledger/money';
 
 import { WHOLE_SHARE } from '../shares';
 
@@ -27,7 +27,7 @@ function Ring({ title, rows }: { title: string; rows: readonly Slice[] }) {
   const figures = useFigures();
   const [touched, setTouched] = useState(0);
   const rest = { name: 'All others', share: sum(rows.slice(SLICE_TONES.length).map(({ share }) => share)) };
-  const shown = [...rows.slice(0, SLICE_TONES.length), rest].filter(({ share }) => share > 0n);
+  const shown = [...rows.slice(0, SLICE_TONES.length), rest].filter(({ share }) => share > ZERO);
   const slices = shown.map((slice, at) => ({
     ...slice,
     start: proportion(sum(shown.slice(0, at).map(({ share }) => share)), WHOLE_SHARE),

@@ -1,3 +1,4 @@
+import { ZERO } from '@/ledger/money';
 import { LOAN_LINES, loanDetail } from '../details';
 import { type Loan, loanStatement } from '../loans.repository';
 import type { Selection } from '../selection';
@@ -32,7 +33,7 @@ export function LoanStatements({
           line('added'),
           { ...line('repaid'), value: -statement.repaid },
           { ...line('closing'), level: true, result: true },
-          { ...line('overdue'), level: true, tone: statement.overdue > 0n ? 'warning' : 'soft' },
+          { ...line('overdue'), level: true, tone: statement.overdue > ZERO ? 'warning' : 'soft' },
         ]}
       />
     );

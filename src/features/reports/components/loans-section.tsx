@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Amount } from '@/components/amount';
 import { Section } from '@/components/card';
 import { Chip, ChipRow } from '@/components/chip';
+import { GrowingCard } from '@/components/growing-card';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { useFigures } from '@/hooks/use-figures';
@@ -12,7 +13,6 @@ import { type Loan, loanStatement } from '../loans.repository';
 import { useOpenDetail } from '../use-details';
 import type { Scope } from '../views.repository';
 import { nameOf } from '../wording';
-import { GrowingCard } from './growing-card';
 import { DEBT_SIDES, LoanStatements } from './loan-statements';
 
 /** The loans of one currency at a time: their statements, and then who owes whom at the end. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { BelowFold } from '@/components/below-fold';
 import { Card, Divider, Section } from '@/components/card';
 import { EmptyState, Loaded } from '@/components/states';
 import { space } from '@/constants/theme';
@@ -19,7 +20,9 @@ import { SIDE_TONES, TrendChart } from './trend-chart';
 
 const SIDES = ['income', 'expense'] as const;
 
-function Summary({ now, before, scope }: Overview) {
+type Props = { overview: Overview };
+
+function Summary({ overview: { now, before, scope } }: Props) {
   const { line } = usePalette();
   const { baseCurrency } = useCatalog();
   const selection = { ...scope.filters, range: scope.range };
@@ -59,7 +62,8 @@ function Summary({ now, before, scope }: Overview) {
   );
 }
 
-function PeriodBefore({ before, scope: { previous, filters } }: Overview) {
+function PeriodBefore({ overview: { before, scope } }: Props) {
+  const { previous, filters } = scope;
   const { baseCurrency } = useCatalog();
   if (!before || !previous) return null;
   const selection = { ...filters, range: previous };
@@ -78,7 +82,7 @@ function PeriodBefore({ before, scope: { previous, filters } }: Overview) {
   );
 }
 
-function Figures(overview: Overview) {
+function Figures({ overview }: Props) {
   const { scope, now, line, bars, statement } = overview;
   const { range, filters } = scope;
   const holdings = { range, walletIds: filters.walletIds };
@@ -86,26 +90,28 @@ function Figures(overview: Overview) {
   const caption = narrowed && 'Whole wallets, whatever the category or person';
   return (
     <>
-      <Summary {...overview} />
+      <Summary overview={overview} />
       <Section title="Balance" caption={caption}>
         <BalanceChart points={line} holdings={holdings} />
       </Section>
-      <Section title="Income and spending">
-        {now.income.count + now.expense.count > 0 ? (
-          <TrendChart points={bars} sides={SIDES} selection={{ ...filters, range }} />
-        ) : (
-          <EmptyState
-            icon="reports"
-            title="Nothing in this period"
-            message="Income and spending are drawn here. Transfers and loans are neither."
-            action={{ label: 'Add a transaction', onPress: () => router.navigate('/transaction-form') }}
-          />
-        )}
-      </Section>
-      <Section title="What moved the balance" caption={caption}>
-        <BalanceStatement statement={statement} holdings={holdings} />
-      </Section>
-      <PeriodBefore {...overview} />
+      <BelowFold>
+        <Section title="Income and spending">
+          {now.income.count + now.expense.count > 0 ? (
+            <TrendChart points={bars} sides={SIDES} selection={{ ...filters, range }} />
+          ) : (
+            <EmptyState
+              icon="reports"
+              title="Nothing in this period"
+              message="Income and spending are drawn here. Transfers and loans are neither."
+              action={{ label: 'Add a transaction', onPress: () => router.navigate('/transaction-form') }}
+            />
+          )}
+        </Section>
+        <Section title="What moved the balance" caption={caption}>
+          <BalanceStatement statement={statement} holdings={holdings} />
+        </Section>
+        <PeriodBefore overview={overview} />
+      </BelowFold>
     </>
   );
 }
@@ -114,7 +120,7 @@ export function OverviewView({ scope }: { scope: Scope }) {
   const query = useLedgerQuery(['report', 'overview', scope], (reader) => readOverview(reader, scope), {
     keepPrevious: true,
   });
-  return <Loaded query={query}>{(overview) => <Figures {...overview} />}</Loaded>;
+  return <Loaded query={query}>{(overview) => <Figures overview={overview} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({

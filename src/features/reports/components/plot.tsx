@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import { radius } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
-import { type Money, proportion } from '@/ledger/money';
+import { type Money, proportion, ZERO } from '@/ledger/money';
 
 import { axisTicks, labelledColumns } from '../axis';
 import { type Slot, slotLabel } from '../slots';
@@ -17,7 +17,7 @@ const INSET = { top: 20, bottom: 34, left: 12, right: 52 };
 const LABEL_WIDTH = 60;
 const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
-export type Scales = {
+type Scales = {
   x: (column: number) => number;
   y: (value: Money) => number;
   column: number;
@@ -41,7 +41,7 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
   const figures = useFigures();
   const [width, setWidth] = useState(0);
   const ticks = axisTicks(values);
-  const [low = 0n, high = 0n] = [ticks[0], ticks.at(-1)];
+  const [low = ZERO, high = ZERO] = [ticks[0], ticks.at(-1)];
   const floor = HEIGHT - INSET.bottom;
   const across = Math.max(0, width - INSET.left - INSET.right);
   const column = across / slots.length;
@@ -85,7 +85,7 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
                 y1={y(tick)}
                 y2={y(tick)}
                 stroke={palette.line}
-                strokeDasharray={tick === 0n ? undefined : '2 4'}
+                strokeDasharray={tick === ZERO ? undefined : '2 4'}
               />
             ))}
             {children({ x, y, column, floor })}
@@ -127,7 +127,7 @@ export const Plot = (props: PlotProps) => (
 );
 
 /** The column under the finger. Until one is touched, and again in another period, it is `usual`. */
-export function useChosenColumn(slots: readonly Slot[], usual = slots.length - 1) {
+export function useChosenColumn(slots: readonly Slot[], usual: number) {
   const period = `${slots[0]} ${slots.length}`;
   const [touched, setTouched] = useState<{ period: string; column: number } | null>(null);
   const choose = (column: number) => setTouched({ period, column });

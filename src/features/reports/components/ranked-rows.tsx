@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount, FigureText } from '@/components/amount';
 import { Card } from '@/components/card';
+import { GrowingCard } from '@/components/growing-card';
 import { ListRow } from '@/components/list-row';
 import { ShareBar } from '@/components/masked';
 import type { IconName } from '@/constants/icons';
@@ -16,7 +17,6 @@ import { WHOLE_SHARE, withShares } from '../shares';
 import { useOpenDetail } from '../use-details';
 import { Change, type ChangeProps } from './change';
 import { Donut, SLICE_TONES } from './donut';
-import { GrowingCard } from './growing-card';
 
 export type RankedRow = {
   id: string | null;

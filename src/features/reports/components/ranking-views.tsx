@@ -1,3 +1,4 @@
+import { BelowFold } from '@/components/below-fold';
 import { Section } from '@/components/card';
 import { Loaded } from '@/components/states';
 import { useLedgerQuery } from '@/hooks/use-vault';
@@ -27,7 +28,9 @@ export function PersonView({ scope, ...choice }: ViewProps) {
       {(people) => (
         <>
           <Breakdown ranking={people} {...choice} />
-          <LoansSection loans={people.loans} scope={people.scope} />
+          <BelowFold>
+            <LoansSection loans={people.loans} scope={people.scope} />
+          </BelowFold>
         </>
       )}
     </Loaded>
@@ -41,9 +44,11 @@ export function WalletView({ scope, ...choice }: ViewProps) {
       {(wallets) => (
         <>
           <WalletShares statements={wallets.statements} scope={wallets.scope} />
-          <Section title="Paid from and into">
-            <Breakdown ranking={wallets} {...choice} />
-          </Section>
+          <BelowFold>
+            <Section title="Paid from and into">
+              <Breakdown ranking={wallets} {...choice} />
+            </Section>
+          </BelowFold>
         </>
       )}
     </Loaded>

@@ -7,6 +7,7 @@ import { space } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
+import { ZERO } from '@/ledger/money';
 
 import { SIDE_NAMES, sideDetail } from '../details';
 import type { Side, TrendPoint } from '../flows.repository';
@@ -59,7 +60,7 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
     <Card hero style={styles.card}>
       <Plot
         slots={slots}
-        values={[0n, ...points.flatMap((at) => sides.map((side) => at[side].value))]}
+        values={[ZERO, ...points.flatMap((at) => sides.map((side) => at[side].value))]}
         summary={`${sides.map((side) => SIDE_NAMES[side]).join(' and ')} chart. ${peaks.join(' ')}`}
         reading={[periodText(range), ...sides.map((side) => said(point, side))].join(', ')}
         chosen={chosen}

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountCard, AmountField } from '@/components/amount-field';
+import { BelowFold } from '@/components/below-fold';
 import { DateField } from '@/components/date-field';
 import { FormScreen } from '@/components/form';
 import { Segment } from '@/components/segment';
@@ -107,27 +108,29 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
           onChange={(id) => form.setValue('categoryId', id, { shouldDirty: true })}
         />
       )}
-      <ReceiptScanner onScan={fillFrom} />
-      <PhotoField
-        control={control}
-        name="photo"
-        label="Receipt photo"
-        heldId={transaction?.receiptPhotoId ?? null}
-        canRetake={premium}
-      />
-      <DateField
-        control={control}
-        name="date"
-        label="Date"
-        hint={
-          outOfSight
-            ? 'It will count in the balance. Lists show the last 30 days without Premium.'
-            : undefined
-        }
-      />
-      <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
-      {!transfer && <PersonField control={control} name="personId" label="Person" optional />}
-      {transaction && <DeleteTransaction id={transaction.id} onDeleted={() => form.leave()} />}
+      <BelowFold>
+        <ReceiptScanner onScan={fillFrom} />
+        <PhotoField
+          control={control}
+          name="photo"
+          label="Receipt photo"
+          heldId={transaction?.receiptPhotoId ?? null}
+          canRetake={premium}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          hint={
+            outOfSight
+              ? 'It will count in the balance. Lists show the last 30 days without Premium.'
+              : undefined
+          }
+        />
+        <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
+        {!transfer && <PersonField control={control} name="personId" label="Person" optional />}
+        {transaction && <DeleteTransaction id={transaction.id} onDeleted={() => form.leave()} />}
+      </BelowFold>
     </FormScreen>
   );
 }

@@ -13,7 +13,7 @@ import { walletBalances } from '@/database/sums';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
-import { convert } from '@/ledger/money';
+import { convert, ZERO } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
 import { WALLET_LOOKS } from '../wallet-looks';
@@ -22,7 +22,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }) {
   const catalog = useCatalog();
   const query = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
   const rate = rateIn(catalog, wallet.currency, monthOf(useVault().today()));
-  const balance = query.data?.get(wallet.id) ?? 0n;
+  const balance = query.data?.get(wallet.id) ?? ZERO;
   const { label, icon } = WALLET_LOOKS[wallet.type];
 
   return (
@@ -40,7 +40,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }) {
             variant="hero"
             value={balance}
             currency={wallet.currency}
-            tone={balance < 0n ? 'out' : 'strong'}
+            tone={balance < ZERO ? 'out' : 'strong'}
           />
         )}
       </Loaded>

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
+import { Button } from './button';
+import { RowCard } from './card';
 
-const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
 
 /** A card of the first few rows, which shows more when asked. */
-export function GrowingCard({ children }: { children: ReactElement[] }) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
+export function GrowingCard({ first = 8, children }: { first?: number; children: ReactElement[] }) {
+  const [limit, setLimit] = useState(first);
   const more = Math.min(MORE_ROWS, children.length - limit);
   return (
     <RowCard>

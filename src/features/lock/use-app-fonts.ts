@@ -3,7 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 
-import { symbolFont } from '@/constants/symbol-font';
+import { GLYPH_FONT } from '@/components/glyph';
 import { typeface } from '@/constants/theme';
 
 /** True once text and icons can be drawn. A font that fails to load never keeps the owner out. */
@@ -12,7 +12,7 @@ export function useAppFonts(): boolean {
     [typeface.regular]: Inter_400Regular,
     [typeface.semibold]: Inter_600SemiBold,
     [typeface.bold]: Inter_700Bold,
-    ...symbolFont,
+    ...GLYPH_FONT,
   });
   return loaded || failure !== null;
 }

@@ -1,0 +1,19 @@
+import { SymbolView } from 'expo-symbols';
+import { View } from 'react-native';
+
+import { ICONS } from '@/constants/icons';
+import { usePalette } from '@/hooks/use-palette';
+
+import type { GlyphProps } from './glyph.types';
+
+/** SF Symbols come with the system. */
+export const GLYPH_FONT: Record<string, number> = {};
+
+export function Glyph({ name, tone, size }: GlyphProps) {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <SymbolView name={ICONS[name][0]} size={size} tintColor={palette[tone]} />
+    </View>
+  );
+}

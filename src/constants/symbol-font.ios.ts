@@ -1,2 +1,0 @@
-/** SF Symbols come with the system. */
-export const symbolFont: Record<string, number> = {};
