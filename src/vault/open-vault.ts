@@ -15,7 +15,7 @@ import { VaultLocked } from './errors';
 import type { Slot } from './format';
 import { type Keyring, keyringOf } from './keys';
 import type { Header } from './manifest';
-import { type Arrival, PhotoPool, placePhotos } from './photo-pool';
+import { type Arrival, PhotoPool } from './photo-pool';
 import type { Preferences } from './preferences';
 import type { VaultKey } from './recovery-wraps';
 import { SealedSlot } from './sealed-slot';
@@ -174,8 +174,7 @@ export class OpenVault {
   private async commit(arrivals: readonly Arrival[], { local, scrub }: { local: boolean; scrub: boolean }) {
     if (arrivals.length === 0) return;
     const before = this.books.catalog;
-    const { records, placed } = placePhotos(before, arrivals);
-    await this.pool.put(placed);
+    const records = await this.pool.admit(before, arrivals);
     await this.read(async ({ books }) => {
       const changes = books.number(records, local);
       const entry = scrub ? null : logEntryFor(changes);

@@ -18,15 +18,15 @@ export type PlacedImage = { photo: Photo; image: Uint8Array };
 
 const cellOf = (photo: Photo) => Number(photo.cipherFile.split('#')[1]);
 
-/** Gives each arriving photo a cell that no live photo holds. */
-export function placePhotos(catalog: Catalog, arrivals: readonly Arrival[]) {
+/** Gives each arriving photo a cell that no live photo holds, and that is not `ruined`. */
+export function placePhotos(catalog: Catalog, arrivals: readonly Arrival[], ruined: readonly number[] = []) {
   const placed: PlacedImage[] = [];
   let taken: Set<number> | undefined;
   let cell = 0;
   const records = arrivals.map(({ record, image }) => {
     if (record.record !== 'photo' || record.deleted) return record;
     if (!image || image.length > PHOTO_BYTE_LIMIT) throw new Refusal('This picture is too large to keep.');
-    taken ??= new Set([...catalog.photos.values()].map(cellOf));
+    taken ??= new Set([...ruined, ...[...catalog.photos.values()].map(cellOf)]);
     while (taken.has(cell)) cell++;
     const photo = { ...record, cipherFile: `${PHOTO_FILE.name}#${cell++}` };
     placed.push({ photo, image });
@@ -42,6 +42,21 @@ export class PhotoPool {
     private readonly slot: Slot,
     private readonly cipher: Cipher,
   ) {}
+
+  /** Stores the arriving pictures, passing over cells on a damaged page. Returns the records, placed. */
+  async admit(
+    catalog: Catalog,
+    arrivals: readonly Arrival[],
+    ruined: number[] = [],
+  ): Promise<LedgerRecord[]> {
+    const { records, placed } = placePhotos(catalog, arrivals, ruined);
+    for (const cell of placed.map(({ photo }) => cellOf(photo))) {
+      if (cell < this.file.count && !(await this.sealedIn(cell)))
+        return this.admit(catalog, arrivals, [...ruined, cell]);
+    }
+    await this.put(placed);
+    return records;
+  }
 
   async put(images: readonly PlacedImage[]) {
     for (const { photo } of images)
@@ -61,11 +76,8 @@ export class PhotoPool {
   async get(photo: Photo): Promise<Uint8Array> {
     // The file that replaces a ruined one has no tables until its first write.
     if (this.file.count === 0) throw new DamagedStore();
-    const [plain] = await this.file
-      .read(this.slot, cellOf(photo), 1, (sealed) => this.cipher.open(sealed, this.purposeOf(photo)))
-      .catch((error: unknown) => {
-        throw isCorruption(error) ? new DamagedStore() : error;
-      });
+    const sealed = await this.sealedIn(cellOf(photo));
+    const plain = sealed && (await this.cipher.open(sealed, this.purposeOf(photo)));
     if (!plain) throw new DamagedStore();
     const length = new DataView(plain.buffer, plain.byteOffset).getUint32(0);
     return plain.subarray(LENGTH_BYTES, LENGTH_BYTES + length);
@@ -80,6 +92,18 @@ export class PhotoPool {
 
   /** Every Premium install grows once, photos or not, so the file's size is no sign of receipts. */
   growForPremium = () => this.growToHold(PHOTO_FILE.initialCells);
+
+  /** Null if the cell lies on a damaged page. */
+  private sealedIn = (cell: number) =>
+    this.file
+      .read(this.slot, cell, 1, async (sealed) => sealed)
+      .then(
+        ([sealed]) => sealed,
+        (error: unknown) => {
+          if (isCorruption(error) || error instanceof DamagedStore) return null;
+          throw error;
+        },
+      );
 
   /** To the next of the standard sizes, a little at a time so that saves and screens get their turns. */
   private async growToHold(cell: number) {
