@@ -49,7 +49,9 @@ export function readTypedAmount(typed: string, style: NumberStyle, rules: Amount
   // A lone mark before three digits is read the region's way, and only where the other way is unlikely.
   const doubtful = THOUSANDS_OR_FRACTION.test(text);
   if (doubtful && text.includes(style.decimal) && places < 3) return refuse(placesLimit(currency, places));
-  if (doubtful && !text.includes(style.decimal) && (places >= 3 || !text.includes(style.group))) {
+  // Nobody pads a rate in dollars to three places with zeros, so 60,000 is sixty thousand.
+  const couldBeFraction = places >= 3 && !(text.endsWith('000') && placesOf(currency) < 3);
+  if (doubtful && !text.includes(style.decimal) && (couldBeFraction || !text.includes(style.group))) {
     return refuse(
       `This could mean thousands or decimals. Leave the mark out, or use “${style.decimal}” for decimals.`,
     );

@@ -47,6 +47,15 @@ describe('typed amounts', () => {
     expect(read(locale, currency, text)).toEqual({ amount: null, error: expect.stringMatching(cause) });
   });
 
+  test('a rate in round thousands may be grouped, and one that could be a fraction is refused', () => {
+    const rate = (text, currency) => readTypedAmount(text, english, { currency, places: 18 }).amount;
+    expect([rate('60,000', 'USD'), rate('1,085', 'USD'), rate('60,000', 'KWD')]).toEqual([
+      '60000',
+      null,
+      null,
+    ]);
+  });
+
   test('a balance may be zero or negative', () => {
     expect(['0', '−$12.50', '$-3'].map((text) => read('en-US', 'USD', text, true).amount)).toEqual([
       '0',
