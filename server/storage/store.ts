@@ -57,7 +57,7 @@ async function lockVault(query: Query, tokenHash: string) {
 async function push(query: Query, tokenHash: string, records: WireRecord[], limits: ServerSettings) {
   if (records.length === 0) {
     const known = await findVault(query, tokenHash);
-    return { version: known?.version ?? 0, epoch: known?.epoch ?? null };
+    return { version: known?.version ?? 0, epoch: known?.epoch ?? null, stored: 0 };
   }
 
   const vault = await lockVault(query, tokenHash);
@@ -102,7 +102,7 @@ async function push(query: Query, tokenHash: string, records: WireRecord[], limi
       vault.id,
     ]);
   }
-  return { version, epoch: vault.epoch };
+  return { version, epoch: vault.epoch, stored: winners.length };
 }
 
 /** The stored records are JSON already, and go out without being parsed. */

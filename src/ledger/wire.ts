@@ -44,7 +44,8 @@ const epoch = z.string().max(64).nullable();
 
 export const pushRequestSchema = z.object({ records: z.array(wireRecordSchema).max(MAX_PUSH_RECORDS) });
 
-export const pushReplySchema = z.object({ version, epoch });
+/** `stored` counts the records that won, which took the versions up to `version`. A server may leave it out. */
+export const pushReplySchema = z.object({ version, epoch, stored: version.optional() });
 
 export const pullQuerySchema = z.object({
   since: z
@@ -53,7 +54,7 @@ export const pullQuerySchema = z.object({
     .transform(Number),
 });
 
-/** `version` is the next `since`. A push's version never is: other devices' records may lie below it. */
+/** `version` is the next `since`. A push's is not, unless `stored` shows that nothing else lies below it. */
 export const pullReplySchema = z.object({
   records: z.array(wireRecordSchema),
   version,

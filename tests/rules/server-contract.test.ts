@@ -47,14 +47,14 @@ describe.each([...ENGINES, 'stand-in'] as const)('the sync protocol on %s', (kin
     const tombstone = opaqueRecord({ deleted: true });
     const { version, epoch } = await vault.push(first);
     expect(version).toBe(2);
-    expect(await vault.push([tombstone])).toEqual({ version: 3, epoch });
+    expect(await vault.push([tombstone])).toEqual({ version: 3, epoch, stored: 1 });
 
     expect(pullReplySchema.parse(await vault.pull(0)).records).toEqual([...first, tombstone]);
     expect(await vault.pull(2)).toEqual({ records: [tombstone], version: 3, epoch, more: false });
     expect(await vault.pull(3)).toEqual({ records: [], version: 3, epoch, more: false });
 
     const other = wireClient(server.url);
-    expect(await other.push([])).toEqual({ version: 0, epoch: null });
+    expect(await other.push([])).toEqual({ version: 0, epoch: null, stored: 0 });
     expect(await other.pull(0)).toEqual({ records: [], version: 0, epoch: null, more: false });
     const sameId = await other.push([opaqueRecord({ id: first[0]!.id })]);
     expect(sameId.version).toBe(1);
@@ -67,7 +67,7 @@ describe.each([...ENGINES, 'stand-in'] as const)('the sync protocol on %s', (kin
     const at = (updatedAt: number, deleted = false) => opaqueRecord({ id, updatedAt, deleted });
     const newest = at(9);
     const { version } = await vault.push([at(5), newest, at(7)]);
-    expect((await vault.push([newest, at(8), at(8, true)])).version).toBe(version);
+    expect(await vault.push([newest, at(8), at(8, true)])).toMatchObject({ version, stored: 0 });
     expect(await vault.pullAll()).toEqual([newest]);
 
     const removal = at(10, true);

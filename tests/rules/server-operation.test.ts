@@ -213,6 +213,7 @@ test('opens the database of release 1.0', async () => {
   const vault = wireClient((await start()).url, token);
   expect(await vault.pull(0)).toEqual(reply);
   expect(await vault.push([...reply.records, opaqueRecord()])).toEqual({
+    stored: 1,
     version: reply.version + 1,
     epoch: reply.epoch,
   });

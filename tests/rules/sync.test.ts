@@ -121,8 +121,30 @@ test('clashes keep the money: two last repayments, and an entry that outlives it
   await settle(a, b);
 
   expect(toDecimal((await a.vault.read(debtStandings))[0].remaining)).toBe('-20');
-  expect(toDecimal((await a.vault.read(readHome)).total)).toBe('120');
+  const { total, strays } = await a.vault.read(readHome);
+  expect([toDecimal(total), strays]).toEqual(['120', true]);
   expect(await recordsIn(a.vault)).toContainEqual(expect.objectContaining({ id: orphan, amount: '5' }));
+});
+
+test('a push is not pulled back, and never hides what another device pushed just before it', async () => {
+  const [a, b] = await pair();
+  const pulledFrom = () => server.requests.at(-1).url;
+  await spend(a.vault, '1');
+  await syncRound(a.vault);
+  expect(pulledFrom()).toBe(`/sync/pull?since=${preferencesOf(a.vault).syncLink.pulledVersion}`);
+
+  await spend(a.vault, '2');
+  await spend(b.vault, '4');
+  const { fetch } = globalThis;
+  const network = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, request) => {
+    if (request.method === 'POST') {
+      network.mockRestore();
+      await syncRound(b.vault);
+    }
+    return fetch(url, request);
+  });
+  await syncRound(a.vault);
+  expect([await balanceOf(a.vault, cash), preferencesOf(a.vault).syncSkipped]).toEqual(['93', 0]);
 });
 
 test('a server that lost its data, and then a new server, get everything from a device that only joined', async () => {

@@ -27,16 +27,17 @@ const rank = ({ updatedAt, blob }: WireRecord) => String(updatedAt).padStart(16,
 function memoryStore(vaults: Map<string, MemoryVault>): RecordStore {
   return {
     async push(key, records) {
-      if (records.length === 0 && !vaults.has(key)) return { version: 0, epoch: null };
+      if (records.length === 0 && !vaults.has(key)) return { version: 0, epoch: null, stored: 0 };
       const vault: MemoryVault = vaults.get(key) ?? { epoch: randomUUID(), version: 0, rows: new Map() };
       vaults.set(key, vault);
+      const before = vault.version;
       for (const record of records) {
         const held = vault.rows.get(record.id);
         if (held && rank(held.record) >= rank(record)) continue;
         vault.rows.delete(record.id);
         vault.rows.set(record.id, { version: ++vault.version, record });
       }
-      return { version: vault.version, epoch: vault.epoch };
+      return { version: vault.version, epoch: vault.epoch, stored: vault.version - before };
     },
     async pull(key, since) {
       const vault = vaults.get(key);
@@ -94,5 +95,3 @@ export async function startStandIn() {
     },
   };
 }
-
-export type StandIn = Awaited<ReturnType<typeof startStandIn>>;

@@ -16,17 +16,9 @@ import { freshLink, queueOf } from './sync.service';
 class Overtaken extends Error {}
 class ServerForgot extends Error {}
 
-/** A blob starts with its random nonce. */
-function markOf(record: unknown) {
-  const blob = (record as { blob?: unknown } | null)?.blob;
-  return typeof blob === 'string' ? blob.slice(0, 12) : '';
-}
-
 /** Each cursor is saved only after what it covers, so a round may be cut short anywhere. */
 class Round {
   private readonly remote: Remote;
-  /** What was just pushed comes straight back, and need not be opened. */
-  private readonly echoes = new Set<string>();
 
   constructor(
     private readonly vault: OpenVault,
@@ -47,7 +39,6 @@ class Round {
       while (await this.push()) await this.pull();
     } catch (error) {
       if (!(error instanceof ServerForgot)) throw error;
-      this.echoes.clear();
       await this.save(freshLink(this.vault, this.link.address));
       if (startedOver) throw new SyncTrouble('strange');
       return this.run(true);
@@ -58,20 +49,18 @@ class Round {
     for (let more = true; more;) {
       const page = await this.remote.pull(this.link.pulledVersion);
       const seen = this.heed(page, page.more ? this.link.pulledVersion : this.link.seenVersion);
-      const news = page.records.filter((record) => !this.echoes.has(markOf(record)));
-      const arrivals = await openRecords(this.vault.keys.sync, news);
+      const arrivals = await openRecords(this.vault.keys.sync, page.records);
       this.assertWanted();
       const outranking = arrivals.length > 0 ? await this.vault.merge(arrivals) : [];
       // The server has had these already, so the older versions that it sent are replays.
       const replayed = outranking.filter((change) => !passes(change, queueOf(this.link)));
       await this.save(
         { ...seen, pulledVersion: page.version },
-        news.length - arrivals.length + replayed.length,
+        page.records.length - arrivals.length + replayed.length,
       );
       await this.send([...new Set(replayed)].slice(0, MAX_PUSH_RECORDS), { queued: false });
       more = page.more;
     }
-    this.echoes.clear();
   }
 
   /** False if the queue was empty. */
@@ -89,9 +78,15 @@ class Round {
     const damaged = await inBatches(this.vault, changes, async (batch, upTo) => {
       const records = await sealRecords(this.vault.keys.sync, batch);
       this.assertWanted();
-      const seen = this.heed(await this.remote.push(records), this.link.seenVersion);
-      if (queued) for (const record of records) this.echoes.add(markOf(record));
-      await this.save(queued ? { ...seen, pushedUpTo: upTo } : seen);
+      const reply = await this.remote.push(records);
+      const seen = this.heed(reply, this.link.seenVersion);
+      // If nothing came between the last pull and these records, the next pull need not fetch them back.
+      const adjoins = reply.stored === reply.version - this.link.pulledVersion;
+      await this.save({
+        ...seen,
+        ...(adjoins && { pulledVersion: reply.version }),
+        ...(queued && { pushedUpTo: upTo }),
+      });
     });
     await this.save({}, damaged);
   }
