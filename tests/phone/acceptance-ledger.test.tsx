@@ -81,3 +81,17 @@ test('a failed save keeps what was typed, and two taps on a slow one make one tr
   expect(await screen.findAllByRole('button', { name: /^Uncategorised/ })).toHaveLength(1);
   disk.mockRestore();
 });
+
+test('8,400 yen less 650 is 7,750 on Home, in the wallet and in reports', async () => {
+  const yen = aWallet({ currency: 'JPY', openingBalance: '8400' });
+  await openApp({ ledger: aLedger({ baseCurrency: 'JPY', wallets: [yen] }) });
+  await press('Add transaction');
+  await type('Amount', '650');
+  await press('Save');
+  await press('Cash, Cash, ¥7,750');
+  expect(await within(await screen.findByLabelText('Balance')).findByText('¥7,750')).toBeOnTheScreen();
+  await press('Back');
+  expect(total().getByText('¥7,750')).toBeOnTheScreen();
+  await press('Reports', 'tab');
+  await find('button', 'Closing balance, ¥7,750');
+});

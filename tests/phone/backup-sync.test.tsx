@@ -1,13 +1,27 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { wordsOf } from '@/vault/recovery-words';
 
-import { aLedger, aWallet } from '../support/ledgers';
+import { installed, vaultOf } from '../support/devices';
+import { aLedger, anEntry, aWallet } from '../support/ledgers';
 import { emptyDatabase, startServer } from '../support/sync-server';
-import { CODE, find, findText, launch, openApp, press, type, typeCode } from './support/app';
+import { archiveOf } from '../support/travel';
+import {
+  CODE,
+  DECOY_CODE,
+  find,
+  findText,
+  launch,
+  openApp,
+  plantVault,
+  press,
+  type,
+  typeCode,
+  unlock,
+} from './support/app';
 import { picker } from './support/fakes/expo-document-picker';
 import { setConnected } from './support/fakes/expo-network';
 import { shared } from './support/fakes/expo-sharing';
@@ -26,10 +40,14 @@ async function startOnBlankPhone(how, entropy) {
   await press('Continue');
 }
 
-async function finishSetup() {
-  await typeCode(CODE);
+async function newCode(code) {
+  await typeCode(code);
   await findText('Enter the same six digits again.');
-  await typeCode(CODE);
+  await typeCode(code);
+}
+
+async function finishSetup() {
+  await newCode(CODE);
   await press(/^My unlock code/, 'radio');
   await press('Open my vault');
 }
@@ -54,6 +72,62 @@ test('a backup goes to the share sheet, and restores on a blank phone through th
   await press('Choose the backup file');
   await finishSetup();
   await find('button', 'Tin ☕, Cash, $100.00');
+});
+
+test('a damaged store asks for the words, and is replaced from a backup', async () => {
+  const { vault, entropy } = await installed({ ledger });
+  picker.choice = await archiveOf(vault);
+  await plantVault({ entropy });
+  truncateSync(join(phone.folder, 'store.db'), 1_000_000);
+  launch();
+  await findText('Something could not be read');
+  await press('Use the Recovery Code');
+  await type(/^Word \d+ of 24/, wordsOf(entropy).join(' '));
+  await press('Continue');
+  await press('Restore from a backup');
+  await press('Choose the backup file');
+  await finishSetup();
+  await find('button', 'Tin ☕, Cash, $100.00');
+  expect(readdirSync(phone.folder)).toContainEqual(expect.stringMatching(/^store\.db\.\d+\.old$/));
+});
+
+test('a decoy comes back from its own backup, and not from the real vault’s', async () => {
+  const purse = aLedger({ wallets: [aWallet({ name: 'Purse', openingBalance: '7' })] });
+  const { gate, vault, entropy } = await installed({ ledger, decoy: { ledger: purse } });
+  picker.choice = await archiveOf(vault);
+  gate.lock();
+  await gate.unlock(DECOY_CODE);
+  const decoyBackup = await archiveOf(vaultOf(gate));
+
+  await openApp({ ledger, entropy });
+  await press('Settings', 'tab');
+  await press(/^Codes and recovery/);
+  await typeCode(CODE);
+  await press(/^Set a decoy code/);
+  await press(/^Restore a decoy/);
+  await press('Choose the backup file');
+  await findText(/do not open this backup/);
+  picker.choice = decoyBackup;
+  await press('Choose the backup file');
+  await newCode(DECOY_CODE);
+  await findText('The decoy code is set.');
+  await press('Lock');
+  await unlock(DECOY_CODE);
+  await find('button', 'Purse, Cash, $7.00');
+});
+
+test('a transaction that outlived its wallet is listed outside the total, and can be moved', async () => {
+  await openApp({ ledger: { ...ledger, transactions: [anEntry(aWallet(), 'in', '5')] } });
+  await find('button', 'Tin ☕, Cash, $100.00');
+  await press(/^Deleted wallet/);
+  await press(/^Uncategorised/);
+  await press('Wallet, Deleted wallet');
+  await press(/^Tin/, 'radio');
+  await press('Save');
+  await findText('No transactions');
+  await press('Back');
+  await find('button', 'Tin ☕, Cash, $105.00');
+  expect(screen.queryByText('Deleted wallet')).toBeNull();
 });
 
 test('11. Offline sync: a transaction made in airplane mode is pending, and then reaches another phone', async () => {

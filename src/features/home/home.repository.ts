@@ -1,8 +1,9 @@
 import type { Reader } from '@/database/reader';
-import { sumPostings, walletBalances } from '@/database/sums';
+import { walletBalances } from '@/database/sums';
+import { incomeAndSpending } from '@/features/reports/flows.repository';
+import { hasStrays } from '@/features/wallets/wallets.repository';
 import { last30Days, monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
-import { EARNED_AND_SPENT } from '@/ledger/flows';
 import { convert, sum, type Money } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
@@ -16,34 +17,29 @@ export type HomeFigures = {
   holdings: Holding[];
   income: Money;
   spending: Money;
+  /** Whether some transactions have outlived their wallet. */
+  strays: boolean;
 };
 
 export async function readHome(reader: Reader): Promise<HomeFigures> {
   const { catalog, today } = reader;
-  const balances = await walletBalances(reader);
+  const [balances, recent, strays] = await Promise.all([
+    walletBalances(reader),
+    incomeAndSpending(reader, { range: last30Days(today) }),
+    hasStrays(reader),
+  ]);
   const holdings = [...catalog.wallets.values()].map((wallet) => {
     const balance = balances.get(wallet.id) ?? 0n;
     const rate = rateIn(catalog, wallet.currency, monthOf(today));
     return { wallet, balance, worth: rate === null ? null : convert(balance, rate) };
   });
 
-  const flows = { income: 0n, spending: 0n };
-  const recent = await sumPostings(
-    reader,
-    { range: last30Days(today), flows: EARNED_AND_SPENT },
-    { by: 'flow', per: 'month' },
-  );
-  for (const { walletId, flow, when, amount } of recent) {
-    const wallet = catalog.wallets.get(walletId);
-    const value = convert(amount, (wallet && rateIn(catalog, wallet.currency, when)) ?? 0n);
-    if (flow === 'income') flows.income += value;
-    else flows.spending -= value;
-  }
-
   return {
     baseCurrency: catalog.baseCurrency,
     total: sum(holdings.map(({ worth }) => worth ?? 0n)),
     holdings,
-    ...flows,
+    income: recent.income.value,
+    spending: recent.expense.value,
+    strays,
   };
 }

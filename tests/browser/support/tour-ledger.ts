@@ -42,6 +42,7 @@ const wallets = {
   coins: aWallet({ name: 'Cold storage', type: 'crypto', currency: 'BTC' }),
   grams: aWallet({ name: 'Gold coins', type: 'gold', currency: 'GOLD-G' }),
 };
+const deletedElsewhere = aWallet();
 const categories = {
   food: aCategory('Groceries'),
   rent: aCategory('Rent'),
@@ -88,6 +89,7 @@ export function tourLedger(amounts) {
         date: daysAgo(8),
       }),
       anEntry(cash, 'out', amounts.counted, { adjustment: true, date: daysAgo(11) }),
+      anEntry(deletedElsewhere, 'out', amounts.fares, { date: daysAgo(3) }),
       lent.entry,
       borrowed.entry,
       anEntry(cash, 'in', amounts.repaid, { debtId: lent.debt.id, personId: ana.id, date: daysAgo(6) }),

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 
+import { RowCard } from '@/components/card';
 import { CardList } from '@/components/card-list';
+import { SettingsRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { EmptyState, Loaded } from '@/components/states';
 import { AddTile } from '@/components/tile';
 import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
 import { DueNotice } from '@/features/reminders/components/due-notice';
 import { SyncBadge } from '@/features/sync/components/sync-badge';
+import { DELETED_WALLET } from '@/features/wallets/wallet-looks';
 import { hasRoomForWallet } from '@/features/wallets/wallets.service';
 import { useVault } from '@/hooks/use-vault';
 
@@ -23,6 +26,18 @@ export function HomeScreen() {
     </Screen>
   );
 }
+
+const StraysRow = () => (
+  <RowCard>
+    <SettingsRow
+      icon="wallet"
+      tone="warning"
+      title={DELETED_WALLET}
+      subtitle="It left transactions that are not in total"
+      onPress={() => router.navigate('/wallets/deleted')}
+    />
+  </RowCard>
+);
 
 function Holdings({ home }: { home: HomeFigures }) {
   const vault = useVault();
@@ -48,6 +63,7 @@ function Holdings({ home }: { home: HomeFigures }) {
           <SyncBadge />
           {holdings.length > 0 && <RecentFlows home={home} />}
           <DueNotice />
+          {home.strays && <StraysRow />}
           <TopUpNudge />
         </>
       }

@@ -1,0 +1,1 @@
+export { StraysScreen as default } from '@/features/wallets/components/strays-screen';
