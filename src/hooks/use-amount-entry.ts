@@ -17,6 +17,9 @@ export type AmountEntry<Values extends FieldValues> = AmountRules & {
 
 type Typed = { text: string; amount: string; currency: string };
 
+/** Null for text that cannot be read, so that the form knows of a change and asks before losing it. */
+const formValue = ({ text, amount }: Typed) => amount || (text.trim() ? null : '');
+
 /**
  * Keeps plain decimal text in the form ('' for none) and the typed text beside it. A value that came from
  * elsewhere is never read back from the screen, so it survives a save untouched, hidden or not.
@@ -55,16 +58,16 @@ export function useAmountEntry<Values extends FieldValues>({
   function enter(text: string) {
     const next = typedAs(text);
     setLast(next);
-    onChange(next.amount);
+    onChange(formValue(next));
   }
 
   // The same text may mean something else in another currency.
   if (typed && typed.currency !== currency) setLast(typedAs(typed.text));
 
   // Told again after the render, the form validates with the text that is now on screen.
-  const report = useEffectEvent((understood: string) => onChange(understood));
+  const report = useEffectEvent((entered: Typed) => onChange(formValue(entered)));
   useLayoutEffect(() => {
-    if (last) report(last.amount);
+    if (last) report(last);
   }, [last]);
 
   const text = typed?.text ?? (amount && figures.editable(amount, currency));
