@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space } from '@/constants/theme';
+import { goBack } from '@/hooks/go-back';
 import { usePaint } from '@/hooks/use-palette';
 
 import { Button } from './button';
@@ -35,6 +36,16 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
     </Card>
   );
 }
+
+/** For a screen whose record has gone, as when another device deleted it. */
+export const NotHere = ({ icon, what }: { icon: IconName; what: string }) => (
+  <EmptyState
+    icon={icon}
+    title={`This ${what} is not here`}
+    message="It may have been deleted."
+    action={{ label: 'Go back', onPress: goBack }}
+  />
+);
 
 /** A card of grey rows, while its content loads. */
 export function Skeleton({ rows = 3 }: { rows?: number }) {

@@ -68,7 +68,14 @@ export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: strin
 const styles = StyleSheet.create({
   frame: { marginTop: -LIFT, paddingTop: LIFT, pointerEvents: 'box-none' },
   bar: { flexDirection: 'row', padding: space.sm, borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.card },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    borderRadius: radius.card,
+  },
   gap: { width: PLUS + space.md },
   plus: {
     position: 'absolute',

@@ -10,7 +10,7 @@ import { type Flow, FLOWS } from '@/ledger/flows';
 import type { Money } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
-export type DebtStatus = 'open' | 'overdue' | 'settled';
+type DebtStatus = 'open' | 'overdue' | 'settled';
 
 export type DebtStanding = {
   debt: Debt;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { RowCard, Section } from '@/components/card';
+import { DeleteDialog } from '@/components/delete-dialog';
 import { SettingsRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
-import { ConfirmDialog } from '@/components/sheet';
 import { DecoyUpkeepRow } from '@/features/decoy/components/decoy-upkeep-row';
-import { useAction } from '@/hooks/use-action';
 
 type DecoySectionProps = {
   /** A decoy has no code after the keychain was lost, or its setup or removal was cut short. */
@@ -18,7 +17,6 @@ type DecoySectionProps = {
 
 export function DecoySection({ decoy, onAdd, onSetCode, onFill, onRemove }: DecoySectionProps) {
   const [confirming, setConfirming] = useState(false);
-  const remove = useAction(() => onRemove().then(() => setConfirming(false)));
 
   if (decoy === 'none') {
     return (
@@ -62,14 +60,15 @@ export function DecoySection({ decoy, onAdd, onSetCode, onFill, onRemove }: Deco
         icon="bell"
         message="Reminders belong to the vault opened last. After the decoy is opened, this vault’s reminders pause until you open it again, so that none gives it away."
       />
-      <ConfirmDialog
-        open={confirming}
-        title="Remove the decoy?"
-        message="Its code stops working and everything in it is overwritten. This vault stays as it is."
-        actions={[{ label: 'Remove', variant: 'danger', busy: remove.busy, onPress: remove.run }]}
-        failure={remove.failure}
-        onCancel={() => setConfirming(false)}
-      />
+      {confirming && (
+        <DeleteDialog
+          title="Remove the decoy?"
+          message="Its code stops working and everything in it is overwritten. This vault stays as it is."
+          confirmLabel="Remove"
+          onDelete={() => onRemove().then(() => setConfirming(false))}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,16 +1,10 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '@/components/states';
-import { goBack } from '@/hooks/go-back';
+import { EmptyState, NotHere } from '@/components/states';
 
 export function DebtAbsent({ why }: { why: 'missing' | 'beforeWindow' }) {
   return why === 'missing' ? (
-    <EmptyState
-      icon="loan"
-      title="This debt is not here"
-      message="It may have been deleted."
-      action={{ label: 'Go back', onPress: goBack }}
-    />
+    <NotHere icon="loan" what="debt" />
   ) : (
     <EmptyState
       icon="done"

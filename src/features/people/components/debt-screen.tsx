@@ -5,17 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
+import { DeleteButton } from '@/components/delete-dialog';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { ConfirmDialog } from '@/components/sheet';
 import { Loaded } from '@/components/states';
 import { space } from '@/constants/theme';
 import type { Posting } from '@/database/posting-rows';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { walletName } from '@/features/transactions/posting-looks';
 import { goBack } from '@/hooks/go-back';
-import { useAction } from '@/hooks/use-action';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
@@ -54,23 +53,9 @@ function EntryRow({ view, posting, onPress }: { view: DebtView; posting: Posting
   );
 }
 
-function DeleteDebtDialog({ id, onClose }: { id: string; onClose: () => void }) {
-  const vault = useVault();
-  const deletion = useAction(() => deleteDebt(vault, id).then(() => vault.signal.aborted || goBack()));
-  return (
-    <ConfirmDialog
-      title="Delete this debt?"
-      message="The loan and its repayments are removed from your wallets, whose balances change to match. This cannot be undone."
-      actions={[{ label: 'Delete debt', variant: 'danger', busy: deletion.busy, onPress: deletion.run }]}
-      failure={deletion.failure}
-      onCancel={onClose}
-    />
-  );
-}
-
 function DebtDetail({ view }: { view: DebtView }) {
   const { debt, opening, repayments, remaining } = view;
-  const [deleting, setDeleting] = useState(false);
+  const vault = useVault();
   const [sheet, setSheet] = useState<{ repayment?: Transaction } | null>(null);
   const edit = () => router.navigate({ pathname: '/debt-form', params: { id: debt.id } });
   return (
@@ -105,11 +90,12 @@ function DebtDetail({ view }: { view: DebtView }) {
             )}
             <View style={styles.actions}>
               <Button variant="secondary" icon="edit" label="Edit" onPress={edit} style={styles.action} />
-              <Button
-                variant="danger"
-                icon="delete"
+              <DeleteButton
                 label="Delete"
-                onPress={() => setDeleting(true)}
+                title="Delete this debt?"
+                message="The loan and its repayments are removed from your wallets, whose balances change to match. This cannot be undone."
+                confirmLabel="Delete debt"
+                onDelete={() => deleteDebt(vault, debt.id).then(() => vault.signal.aborted || goBack())}
                 style={styles.action}
               />
             </View>
@@ -118,7 +104,6 @@ function DebtDetail({ view }: { view: DebtView }) {
         footer={view.hasOlder && <OlderWithheld what="Transactions" />}
       />
       {sheet && <RepaymentSheet history={view} repayment={sheet.repayment} onClose={() => setSheet(null)} />}
-      {deleting && <DeleteDebtDialog id={debt.id} onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Amount } from '@/components/amount';
 import { AmountField } from '@/components/amount-field';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DateField } from '@/components/date-field';
+import { DeleteButton } from '@/components/delete-dialog';
 import { FormSheet } from '@/components/form';
 import { Notice } from '@/components/notice';
 import { Segment } from '@/components/segment';
-import { ConfirmDialog } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { NoteField } from '@/components/text-field';
 import { WalletField } from '@/features/wallets/components/wallet-field';
-import { useAction } from '@/hooks/use-action';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import type { Transaction } from '@/ledger/records';
@@ -27,25 +24,6 @@ const EXTENTS = [
   { value: 'typed', label: 'An amount' },
   { value: 'full', label: 'Repay in full' },
 ] as const;
-
-function DeleteRepayment({ id, onDeleted }: { id: string; onDeleted: () => void }) {
-  const vault = useVault();
-  const [asking, setAsking] = useState(false);
-  const deletion = useAction(() => deleteRepayment(vault, id).then(onDeleted));
-  return (
-    <>
-      <Button variant="danger" icon="delete" label="Delete repayment" onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        open={asking}
-        title="Delete this repayment?"
-        message="It is owed again, and the wallet's balance changes to match."
-        actions={[{ label: 'Delete', variant: 'danger', busy: deletion.busy, onPress: deletion.run }]}
-        failure={deletion.failure}
-        onCancel={() => setAsking(false)}
-      />
-    </>
-  );
-}
 
 type RepaymentSheetProps = { history: DebtHistory; repayment?: Transaction; onClose: () => void };
 
@@ -124,7 +102,14 @@ export function RepaymentSheet({ history, repayment, onClose }: RepaymentSheetPr
       <WalletField control={control} name="walletId" label={repaidVia} currency={currency ?? undefined} />
       <DateField control={control} name="date" label="Date" />
       <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
-      {repayment && <DeleteRepayment id={repayment.id} onDeleted={onClose} />}
+      {repayment && (
+        <DeleteButton
+          label="Delete repayment"
+          title="Delete this repayment?"
+          message="It is owed again, and the wallet’s balance changes to match."
+          onDelete={() => deleteRepayment(vault, repayment.id).then(onClose)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountCard, AmountField } from '@/components/amount-field';
 import { BelowFold } from '@/components/below-fold';
 import { DateField } from '@/components/date-field';
+import { DeleteButton } from '@/components/delete-dialog';
 import { FormScreen } from '@/components/form';
 import { Segment } from '@/components/segment';
 import { NoteField } from '@/components/text-field';
@@ -18,8 +19,12 @@ import { useCatalog, useVault } from '@/hooks/use-vault';
 import { last30Days } from '@/ledger/calendar';
 import type { Transaction } from '@/ledger/records';
 
-import { categoryKindOf, saveTransaction, type TransactionInput } from '../transactions.service';
-import { DeleteTransaction } from './delete-transaction';
+import {
+  categoryKindOf,
+  deleteTransaction,
+  saveTransaction,
+  type TransactionInput,
+} from '../transactions.service';
 
 export type FormStart = {
   transaction: Transaction | null;
@@ -129,7 +134,14 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
         />
         <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
         {!transfer && <PersonField control={control} name="personId" label="Person" optional />}
-        {transaction && <DeleteTransaction id={transaction.id} onDeleted={() => form.leave()} />}
+        {transaction && (
+          <DeleteButton
+            label="Delete transaction"
+            title="Delete this transaction?"
+            message="The balance changes to match. This cannot be undone."
+            onDelete={() => deleteTransaction(vault, transaction.id).then(() => form.leave())}
+          />
+        )}
       </BelowFold>
     </FormScreen>
   );

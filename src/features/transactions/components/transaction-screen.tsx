@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
+import { EmptyState, Loaded, NotHere } from '@/components/states';
 import { findTransaction } from '@/database/postings';
-import { goBack } from '@/hooks/go-back';
 import { useLedgerQuery } from '@/hooks/use-vault';
 
 import { categoryUses, usualWalletId } from '../transactions.repository';
@@ -31,12 +30,7 @@ export function TransactionScreen({ id, walletId }: { id?: string; walletId?: st
       <Loaded query={query} skeleton={null}>
         {() =>
           id ? (
-            <EmptyState
-              icon="receipt"
-              title="This transaction is not here"
-              message="It may have been deleted."
-              action={{ label: 'Go back', onPress: goBack }}
-            />
+            <NotHere icon="receipt" what="transaction" />
           ) : (
             <EmptyState
               icon="wallet"
