@@ -12,6 +12,8 @@ export function openSqlite(folder: string): Driver {
   db.pragma('synchronous = FULL');
   // Ids are random, so one push touches hundreds of index pages; rarer checkpoints copy each just once.
   db.pragma('wal_autocheckpoint = 10000');
+  // A statement of many rows keeps its own undo log, which would otherwise be a file.
+  db.pragma('temp_store = MEMORY');
   // A replaced record's ciphertext should not linger in free pages.
   db.pragma('secure_delete = ON');
 
