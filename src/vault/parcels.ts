@@ -103,12 +103,13 @@ export function unpack(bytes: Uint8Array): { value: unknown[]; images: Uint8Arra
 }
 
 /**
- * Hands changes over with their pictures, a few at a time; `upTo` is the last change that a batch covers.
+ * Hands changes over with their pictures, `most` at a time or fewer; `upTo` is the last change that a batch covers.
  * A damaged picture must not hold back everything else, so it is left out. Returns how many were.
  */
 export async function inBatches(
   vault: OpenVault,
   changes: readonly Change[],
+  most: number,
   take: (batch: Arrival[], upTo: number) => Promise<void>,
 ): Promise<number> {
   let batch: Arrival[] = [];
@@ -125,7 +126,7 @@ export async function inBatches(
       if (image) batch.push({ record, image });
       photos++;
     } else batch.push({ record });
-    if (photos === PHOTOS_PER_BATCH || change === changes.at(-1)) {
+    if (photos === PHOTOS_PER_BATCH || batch.length === most || change === changes.at(-1)) {
       await take(batch, change.number);
       [batch, photos] = [[], 0];
     }

@@ -40,7 +40,7 @@ async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile,
   for (;;) {
     const changes = await vault.read(({ books }) => listChanges(books, everything, RECORDS_PER_FRAME));
     if (changes.length === 0) return written;
-    written.damagedPhotos += await inBatches(vault, changes, async (batch, upTo) => {
+    written.damagedPhotos += await inBatches(vault, changes, RECORDS_PER_FRAME, async (batch, upTo) => {
       const rows = batch.map(({ record }) => [record.id, record.updatedAt, ...contentOf(record)]);
       const images = batch.flatMap(({ image }) => (image ? [image] : []));
       const sealed = await sealFrame(cipher, frame++, pack(rows, images, FRAME_PADDING));

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
-import { MAX_PUSH_RECORDS, type PushReply } from '@/ledger/wire';
+import { MAX_PUSH_RECORDS, type PushReply, type WireRecord } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
 import { inBatches } from '@/vault/parcels';
 import type { SyncLink } from '@/vault/preferences';
@@ -11,6 +11,8 @@ import { openRecords, sealRecords } from './envelopes';
 import { listVault } from './mailbox';
 import { isRefused, Remote, SyncTrouble } from './remote';
 import { freshLink, queueOf } from './sync.service';
+
+const CHANGES_BETWEEN_PULLS = 5 * MAX_PUSH_RECORDS;
 
 /** The vault was locked, the round cancelled, or the owner changed the sync settings. */
 class Overtaken extends Error {}
@@ -58,7 +60,7 @@ class Round {
         { ...seen, pulledVersion: page.version },
         page.records.length - arrivals.length + replayed.length,
       );
-      await this.send([...new Set(replayed)].slice(0, MAX_PUSH_RECORDS), { queued: false });
+      await this.send([...new Set(replayed)], { queued: false });
       more = page.more;
     }
   }
@@ -66,7 +68,7 @@ class Round {
   /** False if the queue was empty. */
   private async push() {
     const { changes, lastChange } = await this.vault.read(async ({ books }) => ({
-      changes: await listChanges(books, queueOf(this.link), MAX_PUSH_RECORDS),
+      changes: await listChanges(books, queueOf(this.link), CHANGES_BETWEEN_PULLS),
       lastChange: books.lastChange,
     }));
     if (changes.length === 0) await this.save({ pushedUpTo: lastChange });
@@ -74,21 +76,26 @@ class Round {
     return changes.length > 0;
   }
 
+  /** Each batch is sealed while the one before it is on its way. */
   private async send(changes: readonly Change[], { queued }: { queued: boolean }) {
-    const damaged = await inBatches(this.vault, changes, async (batch, upTo) => {
+    let delivering = Promise.resolve();
+    const damaged = await inBatches(this.vault, changes, MAX_PUSH_RECORDS, async (batch, upTo) => {
       const records = await sealRecords(this.vault.keys.sync, batch);
-      this.assertWanted();
-      const reply = await this.remote.push(records);
-      const seen = this.heed(reply, this.link.seenVersion);
-      // If nothing came between the last pull and these records, the next pull need not fetch them back.
-      const adjoins = reply.stored === reply.version - this.link.pulledVersion;
-      await this.save({
-        ...seen,
-        ...(adjoins && { pulledVersion: reply.version }),
-        ...(queued && { pushedUpTo: upTo }),
-      });
-    });
+      await delivering;
+      delivering = this.deliver(records, queued ? { pushedUpTo: upTo } : {});
+      // A failure is told at the next wait for it.
+      delivering.catch(() => {});
+    }).finally(() => delivering);
     await this.save({}, damaged);
+  }
+
+  private async deliver(records: WireRecord[], progress: Partial<SyncLink>) {
+    this.assertWanted();
+    const reply = await this.remote.push(records);
+    const seen = this.heed(reply, this.link.seenVersion);
+    // If nothing came between the last pull and these records, the next pull need not fetch them back.
+    const adjoins = reply.stored === reply.version - this.link.pulledVersion;
+    await this.save({ ...seen, ...progress, ...(adjoins && { pulledVersion: reply.version }) });
   }
 
   private heed({ epoch, version }: PushReply, lowest: number) {
