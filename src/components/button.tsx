@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, type Tone } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePaint, usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
@@ -35,6 +36,7 @@ export function Button({
 }: ButtonProps) {
   const palette = usePalette();
   const { fill, edge } = usePaint();
+  const cramped = useCramped();
   const colour = tone ?? (variant === 'danger' ? 'danger' : 'accent');
   const ink = variant === 'primary' ? 'onAccent' : colour;
   return (
@@ -54,9 +56,9 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
-        icon && <Icon name={icon} tone={ink} size={20} />
+        icon && !cramped && <Icon name={icon} tone={ink} size={20} />
       )}
-      <Text variant="bodyBold" tone={ink} centered style={styles.label}>
+      <Text variant="bodyBold" tone={ink} centered maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -3,77 +3,62 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { space, type Tone } from '@/constants/theme';
-import { useFigures, type Figure } from '@/hooks/use-figures';
-import { usePalette } from '@/hooks/use-palette';
+import { useCramped } from '@/hooks/use-cramped';
+import type { Figure } from '@/hooks/use-figures';
+import { usePaint } from '@/hooks/use-palette';
 
 import { Amount } from './amount';
-import { Card, Divider } from './card';
+import { Card } from './card';
 import { FittedText } from './fitted-text';
 import { Icon } from './icon';
-import { Touchable } from './touchable';
 
-export type FigureColumn = {
+/** Two things side by side with a line between, or one over the other with large text. */
+export function Pair({ left, right }: { left: ReactNode; right: ReactNode }) {
+  const { fill } = usePaint();
+  const stacked = useCramped();
+  return (
+    <View style={[styles.pair, !stacked && styles.across]}>
+      <View style={!stacked && styles.half}>{left}</View>
+      <View style={[styles.line, fill.line]} />
+      <View style={!stacked && styles.half}>{right}</View>
+    </View>
+  );
+}
+
+type ColumnProps = {
   label: string;
   icon: IconName;
   tone: Tone;
   value: Figure;
   currency: string;
   signed?: boolean;
-  /** Under the amount. */
-  detail?: ReactNode;
-  onPress?: () => void;
 };
 
-function Column({ label, icon, tone, value, currency, signed, detail, onPress }: FigureColumn) {
-  const figures = useFigures();
-  const content = (
+function Column({ label, icon, ...amount }: ColumnProps) {
+  return (
     <>
       <View style={styles.caption}>
-        <Icon name={icon} tone={tone} size={16} />
+        <Icon name={icon} tone={amount.tone} size={16} />
         <FittedText variant="label" tone="soft">
           {label}
         </FittedText>
       </View>
-      <Amount variant="amount" value={value} currency={currency} signed={signed} tone={tone} />
-      {detail}
+      <Amount variant="amount" {...amount} />
     </>
   );
-  if (!onPress) return <View style={styles.column}>{content}</View>;
-  const spoken = figures.spoken(`${label}, ${figures.amount(value, currency)}`);
-  return (
-    <Touchable label={spoken} onPress={onPress} style={styles.column}>
-      {content}
-    </Touchable>
-  );
 }
 
-/** Two figures side by side, with anything else under a line. */
-export function FigureCard({
-  left,
-  right,
-  children,
-}: {
-  left: FigureColumn;
-  right: FigureColumn;
-  children?: ReactNode;
-}) {
-  const { line } = usePalette();
-  return (
-    <Card style={styles.card}>
-      <View style={styles.columns}>
-        <Column {...left} />
-        <View style={{ width: 1, backgroundColor: line }} />
-        <Column {...right} />
-      </View>
-      {children ? <Divider /> : null}
-      {children}
-    </Card>
-  );
-}
+/** A card of two figures. */
+export const FigureCard = ({ left, right }: { left: ColumnProps; right: ColumnProps }) => (
+  <Card>
+    <Pair left={<Column {...left} />} right={<Column {...right} />} />
+  </Card>
+);
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
-  columns: { flexDirection: 'row', gap: space.md },
-  column: { flex: 1, gap: 6 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pair: { gap: space.md },
+  across: { flexDirection: 'row' },
+  half: { flex: 1 },
+  line: { minWidth: 1, minHeight: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 6 },
 });

@@ -74,7 +74,7 @@ export function FormSheet<Values extends FieldValues>({
   tone,
   onClose,
   ...sheet
-}: SaveProps<Values> & Omit<SheetProps, 'open' | 'footer'>) {
+}: SaveProps<Values> & Omit<SheetProps, 'footer'>) {
   const { isDirty } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
   return (

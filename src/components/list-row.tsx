@@ -44,7 +44,7 @@ export function ListRow({
   const content = (
     <>
       <View style={styles.line}>
-        {icon && <IconWell name={icon} tone={tone} />}
+        {icon && !stacked && <IconWell name={icon} tone={tone} />}
         <View style={styles.texts}>
           <Text variant="bodyBold" numberOfLines={1}>
             {title}
@@ -100,6 +100,7 @@ export function SettingsRow({
   onValueChange,
 }: SettingsRowProps) {
   const { fill, edge } = usePaint();
+  const cramped = useCramped();
   return (
     <Touchable
       label={[title, subtitle].filter(Boolean).join(', ')}
@@ -109,7 +110,7 @@ export function SettingsRow({
       onPress={onPress ?? (() => onValueChange(!value))}
       style={[styles.row, styles.line]}
     >
-      <IconWell name={icon} tone={tone} square />
+      {!cramped && <IconWell name={icon} tone={tone} square />}
       <View style={styles.texts}>
         <Text variant="bodyBold">{title}</Text>
         {subtitle ? (

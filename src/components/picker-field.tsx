@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import type { IconName } from '@/constants/icons';
+import { useCramped } from '@/hooks/use-cramped';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
 import { currencySchema } from '@/ledger/records';
 
@@ -16,7 +17,7 @@ export type PickerFieldProps<Values extends FieldValues> = Bound<Values> &
     /** The words for no choice, such as "No one". They make the field optional, with null for none. */
     none?: string;
     disabled?: boolean;
-    /** Shows the label inside the box. */
+    /** Shows the label inside the box, where there is room. */
     inline?: boolean;
     /** The error when nothing is chosen. */
     missing?: string;
@@ -37,9 +38,10 @@ export function PickerField<Values extends FieldValues>({
   none,
   disabled,
   describe,
-  inline,
+  inline: compact,
   missing = 'Choose one.',
 }: PickerFieldProps<Values>) {
+  const cramped = useCramped();
   const [open, setOpen] = useState(false);
   const {
     field: { ref, value, onChange },
@@ -49,6 +51,7 @@ export function PickerField<Values extends FieldValues>({
     name,
     rules: { validate: (chosen) => Boolean(chosen || none) || missing },
   });
+  const inline = compact && !cramped;
   const chosen = options.find((option) => option.value === value);
   return (
     <Field inline={inline} label={label} hint={hint} error={error?.message}>

@@ -75,8 +75,6 @@ function Raised(props: PanelProps) {
 }
 
 export type SheetProps = {
-  /** Defaults to true, so a sheet may simply be mounted while it is wanted. */
-  open?: boolean;
   title: string;
   onClose: () => void;
   /** Set it when the sheet shows an amount. It then has the lock too. */
@@ -87,13 +85,19 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet. It goes when its owner unmounts, and so at every lock. */
-export function Sheet({ open = true, title, onClose, eye, tall, footer, children }: SheetProps) {
-  if (!open) return null;
+/** A bottom sheet; mount it while it is wanted. It goes when its owner unmounts, and so at every lock. */
+export function Sheet({ title, onClose, eye, tall, footer, children }: SheetProps) {
   return (
     <Raised title={title} onClose={onClose} tall={tall}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="section" numberOfLines={2} style={styles.fill}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="section"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {eye && <EyeButton />}
@@ -113,7 +117,6 @@ export function Sheet({ open = true, title, onClose, eye, tall, footer, children
 }
 
 type ConfirmDialogProps = {
-  open?: boolean;
   title: string;
   /** Never holds an amount. */
   message: string;
@@ -125,9 +128,8 @@ type ConfirmDialogProps = {
   failure?: string | null;
 };
 
-/** A question in the middle of the screen. */
+/** A question in the middle of the screen. Mount it while it is wanted. */
 export function ConfirmDialog({
-  open = true,
   title,
   message,
   actions,
@@ -135,7 +137,6 @@ export function ConfirmDialog({
   onCancel,
   failure,
 }: ConfirmDialogProps) {
-  if (!open) return null;
   return (
     <Raised title={title} onClose={onCancel} centred>
       <ScrollView contentContainerStyle={styles.question}>
@@ -157,6 +158,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', padding: space.lg },
   panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },

@@ -23,7 +23,7 @@ export function useEntryForm<Values extends FieldValues>({
   save,
   onSaved = goBack,
 }: Options<Values>) {
-  const { control, setValue, getValues, setError, clearErrors, reset, handleSubmit } = useForm<Values>({
+  const { control, setValue, getValues, setError, reset, handleSubmit } = useForm<Values>({
     defaultValues: defaults as DefaultValues<Values>,
   });
   const finished = useRef(false);
@@ -60,11 +60,9 @@ export function useEntryForm<Values extends FieldValues>({
     control,
     setValue,
     getValues,
-    setError,
-    clearErrors,
     leave,
     /** Readies the form for another entry. */
-    reset(values: Values = defaults) {
+    reset(values: Values) {
       finished.current = false;
       reset(values);
     },

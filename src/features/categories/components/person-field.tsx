@@ -10,7 +10,7 @@ import { addLabel } from '../labels.service';
 export function PersonField<Values extends FieldValues>({
   optional,
   ...rest
-}: Bound<Values> & { optional?: boolean; disabled?: boolean }) {
+}: Bound<Values> & { optional?: boolean }) {
   const vault = useVault();
   const { people } = useCatalog();
   return (

@@ -26,13 +26,14 @@ export function GuardSection({ access }: { access: OwnerAccess }) {
         onChange={(keep) => (keep ? void change.run(true) : setConfirming(kept))}
       />
       {change.failure ? <Notice kind="error" message={change.failure} /> : null}
-      <ConfirmDialog
-        open={confirming}
-        title="Erase the stored words?"
-        message="First check that you have all 24 on paper. Without them you could never again change a code or open this page."
-        actions={[{ label: 'Erase the words', variant: 'danger', onPress: () => void change.run(false) }]}
-        onCancel={() => setConfirming(false)}
-      />
+      {confirming && (
+        <ConfirmDialog
+          title="Erase the stored words?"
+          message="First check that you have all 24 on paper. Without them you could never again change a code or open this page."
+          actions={[{ label: 'Erase the words', variant: 'danger', onPress: () => void change.run(false) }]}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
     </Section>
   );
 }

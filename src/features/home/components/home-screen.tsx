@@ -33,7 +33,7 @@ const StraysRow = () => (
       icon="wallet"
       tone="warning"
       title={DELETED_WALLET}
-      subtitle="It left transactions that are not in total"
+      subtitle="Its entries are not in total"
       onPress={() => router.navigate('/wallets/deleted')}
     />
   </RowCard>

@@ -16,7 +16,7 @@ export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: H
       </Text>
       <View style={styles.figure}>
         <Amount variant="hero" value={total} currency={baseCurrency} />
-        <Text tone="faint" style={styles.code}>
+        <Text tone="faint" maxFontSizeMultiplier={1.2} style={styles.code}>
           {baseCurrency}
         </Text>
       </View>

@@ -1,9 +1,7 @@
 import { AmountField } from '@/components/amount-field';
-import { Button } from '@/components/button';
+import { DeleteButton } from '@/components/delete-dialog';
 import { FormSheet } from '@/components/form';
-import { Notice } from '@/components/notice';
 import { PickerField } from '@/components/picker-field';
-import { useAction } from '@/hooks/use-action';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import { monthOf, shiftDay } from '@/ledger/calendar';
@@ -32,7 +30,6 @@ export function RateSheet({
     save: (input) => setRate(vault, input),
     onSaved: onClose,
   });
-  const deletion = useAction((unwanted: Rate) => deleteRate(vault, unwanted).then(onClose));
   const months = Array.from({ length: MONTHS_OFFERED }, (_, back) =>
     monthOf(shiftDay(today, -back, 'month')),
   );
@@ -58,14 +55,12 @@ export function RateSheet({
         describe={monthText}
         disabled={Boolean(rate)}
       />
-      {deletion.failure ? <Notice kind="error" message={deletion.failure} /> : null}
       {rate && (
-        <Button
-          variant="quiet"
-          tone="danger"
+        <DeleteButton
           label="Delete rate"
-          busy={deletion.busy}
-          onPress={() => void deletion.run(rate)}
+          title="Delete this rate?"
+          message="Totals and reports for its months will use your other rates, if there are any."
+          onDelete={() => deleteRate(vault, rate).then(onClose)}
         />
       )}
     </FormSheet>

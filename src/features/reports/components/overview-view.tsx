@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BelowFold } from '@/components/below-fold';
 import { Card, Divider, Section } from '@/components/card';
+import { Pair } from '@/components/figure-card';
 import { EmptyState, Loaded } from '@/components/states';
-import { space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
 import { netDetail, SIDE_NAMES, sideDetail } from '../details';
@@ -23,7 +22,6 @@ const SIDES = ['income', 'expense'] as const;
 type Props = { overview: Overview };
 
 function Summary({ overview: { now, before, scope } }: Props) {
-  const { line } = usePalette();
   const { baseCurrency } = useCatalog();
   const selection = { ...scope.filters, range: scope.range };
   const [income, spending] = SIDES.map((side) => (
@@ -37,7 +35,6 @@ function Summary({ overview: { now, before, scope } }: Props) {
         before && { now: now[side].value, before: before[side].value, lessIsBetter: side === 'expense' }
       }
       opens={sideDetail(side, selection)}
-      style={styles.grow}
     />
   ));
   return (
@@ -53,11 +50,7 @@ function Summary({ overview: { now, before, scope } }: Props) {
         opens={netDetail(selection)}
       />
       <Divider />
-      <View style={styles.columns}>
-        {income}
-        <View style={{ width: 1, backgroundColor: line }} />
-        {spending}
-      </View>
+      <Pair left={income} right={spending} />
     </Card>
   );
 }
@@ -125,6 +118,4 @@ export function OverviewView({ scope }: { scope: Scope }) {
 
 const styles = StyleSheet.create({
   summary: { gap: 12 },
-  columns: { flexDirection: 'row', gap: space.md },
-  grow: { flex: 1 },
 });

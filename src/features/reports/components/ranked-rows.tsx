@@ -8,6 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { ShareBar } from '@/components/masked';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog } from '@/hooks/use-vault';
 import type { Money } from '@/ledger/money';
@@ -35,6 +36,7 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
   const open = useOpenDetail();
+  const stacked = useCramped();
   const { name, icon, note, value, own, change, opens } = row;
   const tone = figures.hidden ? 'soft' : (SLICE_TONES[rank] ?? 'faint');
   const share = figures.share(row.share, WHOLE_SHARE);
@@ -62,7 +64,7 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
         </>
       }
     >
-      <View style={styles.share}>
+      <View style={[styles.share, !stacked && styles.underName]}>
         <View style={styles.grow}>
           <ShareBar part={row.share} whole={WHOLE_SHARE} tone={tone} />
         </View>
@@ -83,6 +85,7 @@ type RankedRowsProps = {
 /** Rows with their shares: largest first, or by name while numbers are hidden. */
 export function RankedRows({ rows, donut }: RankedRowsProps) {
   const figures = useFigures();
+  const stacked = useCramped();
   const valueOf = ({ value }: RankedRow) => value;
   const ranked = withShares(
     figures.ranked(rows, ({ name }) => name, valueOf),
@@ -91,8 +94,8 @@ export function RankedRows({ rows, donut }: RankedRowsProps) {
   return (
     <>
       {donut && (
-        <Card hero style={styles.hero}>
-          <View style={styles.beside}>{donut.beside}</View>
+        <Card hero style={[styles.hero, !stacked && styles.across]}>
+          <View style={[styles.totals, stacked ? styles.above : styles.grow]}>{donut.beside}</View>
           <Donut title={donut.title} rows={ranked} />
         </Card>
       )}
@@ -106,9 +109,12 @@ export function RankedRows({ rows, donut }: RankedRowsProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  beside: { flex: 1, gap: 12 },
-  share: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginLeft: 56, marginTop: -2 },
+  across: { flexDirection: 'row' },
+  hero: { alignItems: 'center', gap: 12 },
+  totals: { gap: 12 },
+  above: { alignSelf: 'stretch' },
+  share: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -2 },
+  underName: { marginLeft: 56 },
   grow: { flex: 1 },
   percent: { minWidth: 40, textAlign: 'right' },
 });

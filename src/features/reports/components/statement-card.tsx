@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, size, space } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-cramped';
 import { useFigures } from '@/hooks/use-figures';
 import type { Money } from '@/ledger/money';
 
@@ -27,13 +28,18 @@ export type StatementLine = {
 function Line({ label, value, level, result, tone, opens, currency }: StatementLine & { currency: string }) {
   const figures = useFigures();
   const open = useOpenDetail();
+  const stacked = useCramped();
   const shape = { value, currency, signed: !level };
   const content = (
     <>
-      <Text variant={result ? 'bodyBold' : 'body'} tone={result ? 'strong' : 'soft'} style={styles.label}>
+      <Text
+        variant={result ? 'bodyBold' : 'body'}
+        tone={result ? 'strong' : 'soft'}
+        style={stacked ? styles.above : styles.label}
+      >
         {label}
       </Text>
-      <View style={styles.amount}>
+      <View style={[styles.amount, stacked ? styles.label : styles.beside]}>
         <Amount {...shape} tone={tone} />
       </View>
     </>
@@ -75,6 +81,8 @@ const styles = StyleSheet.create({
   line: {
     minHeight: size.target,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
@@ -83,5 +91,7 @@ const styles = StyleSheet.create({
   },
   opening: { paddingRight: space.sm },
   label: { flex: 1, marginRight: space.xs },
-  amount: { maxWidth: '55%', alignItems: 'flex-end' },
+  above: { width: '100%' },
+  amount: { alignItems: 'flex-end' },
+  beside: { maxWidth: '55%' },
 });

@@ -11,7 +11,6 @@ type WalletFieldProps<Values extends FieldValues> = Bound<Values> & {
   currency?: string;
   /** Leaves out this wallet. */
   except?: string | null;
-  disabled?: boolean;
   inline?: boolean;
 };
 
