@@ -15,7 +15,7 @@ import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 import type { Side } from '../flows.repository';
 import { type Period, rangeOf, stepped, type Timeline } from '../periods';
 import { chosenWallets, type Filters, hasRate } from '../selection';
-import { readTimeline } from '../views.repository';
+import { readTimeline, type Scope } from '../views.repository';
 import { liveFilters } from '../wording';
 import { FilterChips, FilterSheet } from './filter-sheet';
 import { OverviewView } from './overview-view';
@@ -27,6 +27,11 @@ type ViewName = keyof typeof VIEWS;
 
 const VIEW_OPTIONS = (Object.keys(VIEWS) as ViewName[]).map((value) => ({ value, label: value }));
 const FREE_PERIOD: Period = { kind: 'last30', steps: 0 };
+
+function scopeOf(period: Period, timeline: Timeline, filters: Filters, compared: boolean): Scope {
+  const earlier = compared ? stepped(period, -1, timeline) : null;
+  return { range: rangeOf(period, timeline), previous: earlier && rangeOf(earlier, timeline), filters };
+}
 
 export function ReportsScreen() {
   const catalog = useCatalog();
@@ -40,30 +45,24 @@ export function ReportsScreen() {
   const filters = liveFilters(catalog, ticked);
   const period = premium ? chosen : FREE_PERIOD;
   const Figures = VIEWS[view];
+  const timeline = query.data;
+  const scope = timeline && scopeOf(period, timeline, filters, premium);
+  const unrated = chosenWallets(catalog, filters).filter((wallet) => !hasRate(catalog, wallet));
 
-  function report(timeline: Timeline) {
-    const earlier = premium ? stepped(period, -1, timeline) : null;
-    const scope = {
-      range: rangeOf(period, timeline),
-      previous: earlier && rangeOf(earlier, timeline),
-      filters,
-    };
-    return (
-      <>
-        <View style={styles.controls}>
-          <Segment label="Report" options={VIEW_OPTIONS} value={view} onChange={setView} />
-          <PeriodPicker period={period} scope={scope} timeline={timeline} onChoose={setChosen} />
-          <FilterChips filters={filters} onChange={setFilters} />
-          <NotInTotal
-            wallets={chosenWallets(catalog, filters).filter((wallet) => !hasRate(catalog, wallet))}
-          />
-        </View>
-        {/* The key drops the figures that were kept on screen, when Premium lapses. */}
-        <Figures key={String(premium)} scope={scope} side={side} onSide={setSide} />
-        {!premium && <OlderWithheld what="Figures" />}
-      </>
-    );
-  }
+  // Made here rather than in `Loaded`'s callback, so that a tap redraws only what it changes.
+  const report = timeline && scope && (
+    <>
+      <View style={styles.controls}>
+        <Segment label="Report" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <PeriodPicker period={period} scope={scope} timeline={timeline} onChoose={setChosen} />
+        <FilterChips filters={filters} onChange={setFilters} />
+        <NotInTotal wallets={unrated} />
+      </View>
+      {/* The key drops the figures that were kept on screen, when Premium lapses. */}
+      <Figures key={String(premium)} scope={scope} side={side} onSide={setSide} />
+      {!premium && <OlderWithheld what="Figures" />}
+    </>
+  );
 
   if (catalog.wallets.size === 0) {
     return (
@@ -84,7 +83,7 @@ export function ReportsScreen() {
   );
   return (
     <Screen title="Reports" eye lock actions={filterButton}>
-      <Loaded query={query}>{report}</Loaded>
+      <Loaded query={query}>{() => report}</Loaded>
       {filtering && (
         <FilterSheet filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />
       )}
