@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo } from '../support/ledgers';
+import { aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo, loansDueIn } from '../support/ledgers';
 import { button, openApp, openTab } from './support/app';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -76,6 +76,17 @@ test('a debt is listed, repaid, reopened, edited and deleted', async ({ page }) 
   await expect(button(page, /^(Ana|Ben),/)).toHaveText([/Ben/]);
   await openTab(page, 'Home');
   await expect(button(page, /^Cash.*\$950.00/)).toBeVisible();
+});
+
+test('a long list draws only the rows in sight, also while another screen covers it', async ({ page }) => {
+  await openApp(page, { ledger: loansDueIn(...Array(300).fill(5)) });
+  await openTab(page, 'People');
+  await button(page, /^Ana/).first().click();
+  await button(page, 'Edit').click();
+  await expect(amountField(page)).toBeVisible();
+  const rows = page.locator('[aria-label^="Ana,"]');
+  await expect(rows.first()).toBeHidden();
+  expect(await rows.count()).toBeLessThan(30);
 });
 
 test('with the eye closed, debts that differ only in amounts look and read the same', async ({ browser }) => {
