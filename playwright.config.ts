@@ -23,6 +23,7 @@ export default defineConfig({
   testDir: 'tests/browser',
   outputDir,
   timeout: 120_000,
+  workers: '75%',
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
