@@ -14,6 +14,7 @@ async function switchTo(page, code) {
 
 test('the owner fills the decoy, and tops it up from the nudge three weeks later', async ({ page }) => {
   await openApp(page, { decoy: {} });
+  await expect(button(page, 'Add everyday entries')).toBeVisible();
   await openTab(page, 'Settings');
   await button(page, /^Codes and recovery/).click();
   await typeCode(page, CODE);

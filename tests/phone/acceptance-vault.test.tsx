@@ -12,6 +12,7 @@ import {
   find,
   findText,
   launch,
+  newCode,
   openApp,
   plantVault,
   press,
@@ -25,12 +26,6 @@ import { phone } from './support/phone';
 const stash = aWallet({ name: 'Floorboard stash', openingBalance: '9000' });
 const ledger = aLedger({ wallets: [stash], transactions: [anEntry(stash, 'out', '125.50')] });
 const decoy = { ledger: aLedger({ wallets: [aWallet({ name: 'Purse' })] }) };
-
-async function newCode(code) {
-  await typeCode(code);
-  await findText('Enter the same six digits again.');
-  await typeCode(code);
-}
 
 test('1. Fresh install: setup ends on an empty Home with a total of 0', async () => {
   launch();

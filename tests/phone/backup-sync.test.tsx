@@ -15,6 +15,7 @@ import {
   find,
   findText,
   launch,
+  newCode,
   openApp,
   plantVault,
   press,
@@ -38,12 +39,6 @@ async function startOnBlankPhone(how, entropy) {
   await press(how);
   await type(/^Word \d+ of 24/, wordsOf(entropy).join(' '));
   await press('Continue');
-}
-
-async function newCode(code) {
-  await typeCode(code);
-  await findText('Enter the same six digits again.');
-  await typeCode(code);
 }
 
 async function finishSetup() {

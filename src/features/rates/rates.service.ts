@@ -10,11 +10,8 @@ const recordsFor = ({ rates, baseCurrency }: Catalog, { currency, month }: Omit<
   rates.filter((rate) => rate.base === baseCurrency && rate.currency === currency && rate.month === month);
 
 /** Each currency that a wallet holds or a rate names, with its rates newest first. */
-export function ratesByCurrency({
-  wallets,
-  rates,
-  baseCurrency,
-}: Catalog): { currency: string; rates: Rate[] }[] {
+export function ratesByCurrency(catalog: Catalog): { currency: string; rates: Rate[] }[] {
+  const { wallets, rates, baseCurrency } = catalog;
   const inForce = rates.filter(({ base }) => base === baseCurrency);
   return [...new Set([...wallets.values(), ...inForce].map(({ currency }) => currency))]
     .filter((currency) => currency !== baseCurrency)

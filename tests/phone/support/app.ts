@@ -26,6 +26,12 @@ export async function typeCode(code) {
   await act(async () => keys.forEach((key) => fireEvent.press(key)));
 }
 
+export async function newCode(code) {
+  await typeCode(code);
+  await findText('Enter the same six digits again.');
+  await typeCode(code);
+}
+
 export async function unlock(code = CODE) {
   await typeCode(code);
   await find('button', 'Lock');
