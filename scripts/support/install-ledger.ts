@@ -20,12 +20,10 @@ export type VaultSeed = { ledger?: LedgerFile; preferences?: Partial<Preferences
 export type InstallSeed = VaultSeed & { decoy?: VaultSeed; keepWords?: boolean; entropy?: Uint8Array };
 
 async function stage(device: Device, { ledger, preferences }: VaultSeed) {
-  const staged = await (ledger ? StagedVault.empty(device) : StagedVault.withStarters(device, 'USD'));
-  if (ledger)
-    await staged.add(
-      recordsOf(ledger).map((record) => ({ record })),
-      { local: true },
-    );
+  const arrivals = ledger && recordsOf(ledger).map((record) => ({ record }));
+  const staged = await (arrivals
+    ? StagedVault.filled(device, (empty) => empty.add(arrivals, { local: true }))
+    : StagedVault.withStarters(device, 'USD'));
   staged.preferences = { ...staged.preferences, ...preferences };
   return staged;
 }

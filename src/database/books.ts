@@ -5,6 +5,7 @@ import { type Catalog, catalogOf } from '@/ledger/catalog';
 import type { LedgerRecord } from '@/ledger/records';
 import type { SqlConnection, SqlEngine } from '@/platform/device.types';
 
+import { loadInBulk } from './bulk-load';
 import { type Change, EntityIndex } from './entity-index';
 import { migrate } from './migrations';
 import { INSERT_POSTINGS, rowsFor } from './posting-rows';
@@ -73,8 +74,7 @@ export class Books {
     }
   }
 
-  /** Packs the pages, which a bulk load leaves about a fifth empty. */
-  vacuum = () => this.connection.exec('VACUUM');
+  loadInBulk = (fill: () => Promise<void>) => loadInBulk(this.connection, fill);
 
   serialize = () => this.connection.serialize();
 

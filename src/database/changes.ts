@@ -5,16 +5,14 @@ import type { LedgerRecord } from '@/ledger/records';
 
 import type { Books } from './books';
 import type { Change } from './entity-index';
-import { changeFrom, POSTING_COLUMNS, type PostingRow } from './posting-rows';
+import { changeFrom, selectPostings } from './posting-rows';
 import { postings } from './schema';
 
 /** `localOnly` leaves out what sync brought, which the server already has, except up to the number `resendUpTo`. */
 export type ChangeFilter = { after: number; localOnly: boolean; resendUpTo?: number };
 
 async function transactionChanges(books: Books, condition: SQL) {
-  const rows = await books.db.values<PostingRow>(
-    sql`SELECT ${POSTING_COLUMNS} FROM ${postings} WHERE seq % 2 = 0 AND ${condition}`,
-  );
+  const rows = await selectPostings(books.db, sql`seq % 2 = 0 AND ${condition}`);
   return rows.map((row) => changeFrom(row, books.index));
 }
 

@@ -1,10 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import { type Flow, flowOf, FLOWS } from '@/ledger/flows';
 import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
 import type { Transaction } from '@/ledger/records';
 
 import { fromLimbs, packDate, toLimbs, unpackDate } from './columns';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { postings } from './schema';
 import type { Change, EntityIndex } from './entity-index';
 
 /** A transaction as one wallet sees it. `amount` is signed and in that wallet's currency. */
@@ -36,14 +38,25 @@ const NAMES =
     ' ',
   );
 
-export const POSTING_COLUMNS = sql.raw(
-  NAMES.map((name) => (name === 'id' ? 'lower(hex(id))' : name)).join(', '),
+// Rows travel as one JSON text, both ways: singly, each value would cross between JavaScript and SQLite.
+
+const AS_JSON = sql.raw(
+  `json_group_array(json_array(${NAMES.map((name) => (name === 'id' ? 'lower(hex(id))' : name)).join(', ')}))`,
 );
 
-/** Rows travel as one JSON parameter: a statement a row would cross to the native side 100,000 times. */
-export const INSERT_POSTINGS = `INSERT INTO postings (${NAMES.join(', ')})
+/** `clauses` is all that follows WHERE. SQLite keeps a subquery's order for such an aggregate. */
+export async function selectPostings(db: SqliteRemoteDatabase, clauses: SQL): Promise<PostingRow[]> {
+  const [json] = await db.get<[string]>(
+    sql`SELECT ${AS_JSON} FROM (SELECT * FROM ${postings} WHERE ${clauses})`,
+  );
+  return JSON.parse(json) as PostingRow[];
+}
+
+/** Each row is parsed once, into JSONB, rather than once for each column. */
+export const INSERT_POSTINGS = `WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+  INSERT INTO postings (${NAMES.join(', ')})
   SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> ${at}, '-')` : `value ->> ${at}`)).join(', ')}
-  FROM json_each(?)`;
+  FROM given`;
 
 export function rowsFor(
   { number, local, record }: Change,

@@ -6,9 +6,8 @@ import type { Transaction } from '@/ledger/records';
 import { findChanges } from './changes';
 import { packDate } from './columns';
 import { dateWithin, matching, type PostingFilter, visibleRange } from './posting-filter';
-import { type Posting, POSTING_COLUMNS, postingFrom, type PostingRow } from './posting-rows';
+import { type Posting, postingFrom, selectPostings } from './posting-rows';
 import { type Reader, wholeHistory } from './reader';
-import { postings } from './schema';
 
 export type PostingCursor = { date: Day; seq: number };
 
@@ -25,9 +24,9 @@ export async function listPostings(
 ): Promise<Posting[]> {
   const range = visibleRange(reader, filter.range);
   const older = after ? sql`AND (date < ${packDate(after.date)} OR seq < ${after.seq})` : sql``;
-  const rows = await reader.books.db.values<PostingRow>(
-    sql`SELECT ${POSTING_COLUMNS} FROM ${postings}
-        WHERE ${dateWithin({ from: range.from, to: after?.date ?? range.to })} ${older} AND ${matching(reader, filter)}
+  const rows = await selectPostings(
+    reader.books.db,
+    sql`${dateWithin({ from: range.from, to: after?.date ?? range.to })} ${older} AND ${matching(reader, filter)}
         ORDER BY date DESC, seq DESC LIMIT ${limit}`,
   );
   return rows.map((row) => postingFrom(row, reader.books.index));

@@ -24,18 +24,29 @@ export class StagedVault {
     readonly dataKey: Uint8Array,
   ) {}
 
-  /** With no records. A restored vault passes its own key. */
-  static async empty(device: Device, dataKey = device.crypto.random(KEY_BYTES)) {
-    return new StagedVault(device, await Books.open(device.sql), new Uint8Array(dataKey));
+  /** Holds what `fill` adds. A restored vault passes its own key. */
+  static async filled(
+    device: Device,
+    fill: (staged: StagedVault) => Promise<void>,
+    dataKey = device.crypto.random(KEY_BYTES),
+  ) {
+    const staged = new StagedVault(device, await Books.open(device.sql), new Uint8Array(dataKey));
+    try {
+      await staged.books.loadInBulk(() => fill(staged));
+      return staged;
+    } catch (error) {
+      await staged.close();
+      throw error;
+    }
   }
 
-  static async withStarters(device: Device, baseCurrency: string) {
-    const staged = await StagedVault.empty(device);
+  static withStarters(device: Device, baseCurrency: string) {
     // A random moment long ago: the true one would date a decoy, and tie two vaults together on the sync server.
     const longAgo = new DataView(device.crypto.random(4).buffer).getUint32(0);
     const drafts = starterRecords(baseCurrency, () => newId(device.crypto));
-    await staged.add(await stamp(staged.books, drafts, longAgo), { local: true });
-    return staged;
+    return StagedVault.filled(device, async (staged) =>
+      staged.add(await stamp(staged.books, drafts, longAgo), { local: true }),
+    );
   }
 
   /** Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
@@ -53,7 +64,6 @@ export class StagedVault {
     try {
       await files.photos.touch();
       await new PhotoPool(files.photos, slot, keys.photos).put([...this.images.values()]);
-      await this.books.vacuum();
       const image = await this.books.serialize();
       await new SealedSlot(this.device.crypto, files.blocks, slot, keys.blocks)
         .create({ header, preferences: this.preferences }, image, also)

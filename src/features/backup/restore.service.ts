@@ -21,16 +21,11 @@ export function stageArchive(
     await archive.eachFrame((_, fraction) =>
       report({ label: 'Checking the file', fraction: fraction * CHECKING }),
     );
-    const staged = await StagedVault.empty(device, archive.dataKey);
-    try {
-      await archive.eachFrame(async (frame, fraction) => {
+    const fill = (staged: StagedVault) =>
+      archive.eachFrame(async (frame, fraction) => {
         await staged.add(arrivalsIn(frame), { local: true });
         await report({ label: 'Restoring', fraction: CHECKING + fraction * (1 - CHECKING) });
       });
-      return staged;
-    } catch (error) {
-      await staged.close();
-      throw error;
-    }
+    return StagedVault.filled(device, fill, archive.dataKey);
   });
 }

@@ -51,12 +51,9 @@ export async function stageSynced(device: Device, keys: TravelKeys, options: Joi
   await options.report?.({ label: 'Looking for your vault' });
   const dataKey = await findListedKey(device.crypto, keys, address, options.signal);
   if (!dataKey) throw new Refusal(NOT_FOUND);
-  const staged = await StagedVault.empty(device, dataKey).finally(() => dataKey.fill(0));
-  try {
-    await fill(staged, device, { ...options, address });
-    return staged;
-  } catch (error) {
-    await staged.close();
-    throw error;
-  }
+  return StagedVault.filled(
+    device,
+    (staged) => fill(staged, device, { ...options, address }),
+    dataKey,
+  ).finally(() => dataKey.fill(0));
 }
