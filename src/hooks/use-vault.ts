@@ -17,6 +17,8 @@ export function useVault(): OpenVault {
 
 export const useCatalog = () => useStore(useVault().state, ({ catalog }) => catalog);
 
+export const useToday = () => useStore(useVault().state, ({ today }) => today);
+
 export const usePreference = <Name extends keyof Preferences>(name: Name) =>
   useStore(useVault().state, ({ preferences }) => preferences[name]);
 
@@ -25,7 +27,7 @@ export const ledgerQuery = <T>(
   key: readonly unknown[],
   read: (reader: Reader) => T | Promise<T>,
 ) => ({
-  queryKey: [LEDGER_KEY, vault.today(), ...key],
+  queryKey: [LEDGER_KEY, ...key],
   queryFn: () => vault.read(read),
 });
 

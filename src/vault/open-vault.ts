@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Books } from '@/database/books';
 import type { Change } from '@/database/entity-index';
 import { type Reader, readerOf } from '@/database/reader';
-import { dayAt } from '@/ledger/calendar';
+import { type Day, dayAt } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
 import type { Device } from '@/platform/device.types';
 
@@ -28,7 +28,7 @@ const LOG_LIMIT_BYTES = 256 * 1024;
 /** Queries whose key starts with this are refreshed after every change. */
 export const LEDGER_KEY = 'ledger';
 
-export type VaultState = { catalog: Catalog; preferences: Preferences; lastChange: number };
+export type VaultState = { catalog: Catalog; preferences: Preferences; lastChange: number; today: Day };
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */
 export class OpenVault {
@@ -62,6 +62,7 @@ export class OpenVault {
     this.state = createStore(() => ({
       catalog: books.catalog,
       lastChange: books.lastChange,
+      today: this.today(),
       preferences: { ...preferences, hideNumbers: preferences.hideNumbers || preferences.startHidden },
     }));
     this.unwatchPremium = device.entitlement.known.subscribe((now, before) => {
@@ -141,6 +142,11 @@ export class OpenVault {
       await this.sealed.update({ header: { ...this.header, ...change } });
     });
 
+  /** Once the date has changed, what is overdue, recent or at this month's rate is read again. */
+  followCalendar = () => {
+    if (this.today() !== this.state.getState().today) this.announce();
+  };
+
   /** Upkeep that loses nothing if it fails, and is tried again after the next save. */
   tidy = () =>
     this.disk(async () => {
@@ -208,7 +214,11 @@ export class OpenVault {
 
   private announce() {
     if (this.signal.aborted) return;
-    this.state.setState({ catalog: this.books.catalog, lastChange: this.books.lastChange });
+    this.state.setState({
+      catalog: this.books.catalog,
+      lastChange: this.books.lastChange,
+      today: this.today(),
+    });
     // A screen that is not showing must not come back with its old figures, even for a frame.
     this.queries.removeQueries({ queryKey: [LEDGER_KEY], type: 'inactive' });
     void this.queries.invalidateQueries({ queryKey: [LEDGER_KEY] });

@@ -10,7 +10,7 @@ import { readPostingPage } from './transactions.repository';
 export function usePostings(filter: PostingFilter) {
   const vault = useVault();
   return useInfiniteQuery({
-    queryKey: [LEDGER_KEY, vault.today(), 'postings', filter],
+    queryKey: [LEDGER_KEY, 'postings', filter],
     queryFn: ({ pageParam }) => vault.read((reader) => readPostingPage(reader, filter, pageParam)),
     initialPageParam: null as PostingCursor | null,
     getNextPageParam: ({ next }) => next,

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { space } from '@/constants/theme';
 import { iconForCategory } from '@/features/categories/category-icon';
 import { useFigures } from '@/hooks/use-figures';
-import { useVault } from '@/hooks/use-vault';
+import { useToday } from '@/hooks/use-vault';
 import type { Catalog } from '@/ledger/catalog';
 import { nearDayText } from '@/ledger/day-text';
 
@@ -25,7 +25,7 @@ type Props = {
 /** The plan's entries by day, newest first, as a wallet would list them. */
 export function PlannedEntries({ plan, categories, onEdit, header }: Props) {
   const figures = useFigures();
-  const today = useVault().today();
+  const today = useToday();
   const [editing, setEditing] = useState<PlannedEntry | null>(null);
   const nameOf = (id: string) => plan.wallets.find((wallet) => wallet.id === id)?.name;
 

@@ -8,10 +8,22 @@ import { watchAcceleration } from '@/platform/shake';
 
 import { shakeDetector } from '../shake';
 
+const CALENDAR_EVERY_MS = 5_000;
+
 function ShakeLock() {
   const vault = useVault();
   const on = usePreference('shakeLock');
   useEffect(() => (on ? watchAcceleration(shakeDetector(vault.lock)) : undefined), [on, vault]);
+  return null;
+}
+
+/** Asks, rather than waits for midnight, since sleep, travel or the owner may move the clock. */
+function CalendarWatch() {
+  const { followCalendar } = useVault();
+  useEffect(() => {
+    const timer = setInterval(followCalendar, CALENDAR_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [followCalendar]);
   return null;
 }
 
@@ -23,6 +35,7 @@ export function VaultScope({ children }: { children: ReactNode }) {
     <VaultContext key={state.visit} value={state.vault}>
       <QueryClientProvider client={state.vault.queries}>
         <ShakeLock />
+        <CalendarWatch />
         <OverlayHost>{children}</OverlayHost>
       </QueryClientProvider>
     </VaultContext>

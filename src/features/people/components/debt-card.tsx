@@ -7,7 +7,7 @@ import { ShareBar } from '@/components/masked';
 import { StatusPill } from '@/components/notice';
 import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
-import { useVault } from '@/hooks/use-vault';
+import { useToday } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { magnitude, ZERO } from '@/ledger/money';
 
@@ -16,7 +16,7 @@ import type { DebtStanding } from '../debts.repository';
 
 export function DebtCard({ standing }: { standing: DebtStanding }) {
   const { debt, status, repaid, remaining } = standing;
-  const today = useVault().today();
+  const today = useToday();
   const side = SIDES[debt.direction];
   const money = inCurrency(standing.currency);
   const dueTone = status === 'overdue' ? 'warning' : 'soft';

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/list-row';
 import { ShareBar } from '@/components/masked';
 import { StatusPill } from '@/components/notice';
 import { useFigures } from '@/hooks/use-figures';
-import { useCatalog, useVault } from '@/hooks/use-vault';
+import { useCatalog, useToday } from '@/hooks/use-vault';
 import type { Day } from '@/ledger/calendar';
 import { dayText } from '@/ledger/day-text';
 
@@ -23,7 +23,7 @@ export function DebtRow({ standing }: { standing: DebtStanding }) {
   const { debt, status, repaid, remaining } = standing;
   const figures = useFigures();
   const name = personOf(useCatalog(), debt);
-  const details = [timing(standing, useVault().today()), debt.note && figures.note(debt.note)];
+  const details = [timing(standing, useToday()), debt.note && figures.note(debt.note)];
   const subtitle = details.filter(Boolean).join(' · ') || 'No due date';
   const settled = status === 'settled';
   const value = settled ? debt.principal : remaining;

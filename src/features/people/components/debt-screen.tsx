@@ -16,7 +16,7 @@ import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { walletName } from '@/features/transactions/posting-looks';
 import { goBack } from '@/hooks/go-back';
 import { useFigures } from '@/hooks/use-figures';
-import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
 import type { Transaction } from '@/ledger/records';
@@ -34,7 +34,7 @@ function EntryRow({ view, posting, onPress }: { view: DebtView; posting: Posting
   const opens = posting === view.opening;
   const title = opens ? SIDES[view.debt.direction].opening : 'Repayment';
   const details = [
-    dayText(date, useVault().today()),
+    dayText(date, useToday()),
     walletName(useCatalog(), posting.walletId),
     !opens && note && figures.note(note),
   ].filter(Boolean);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { RowCard } from '@/components/card';
 import { SettingsRow } from '@/components/list-row';
-import { useVault } from '@/hooks/use-vault';
+import { useToday } from '@/hooks/use-vault';
 
 import { useDueDays } from '../use-reminders';
 
@@ -10,7 +10,7 @@ const debtsAre = (count: number) => (count === 1 ? 'A debt is' : 'Debts are');
 
 /** For Home. It gives no name, amount or count, and needs no permission. */
 export function DueNotice() {
-  const today = useVault().today();
+  const today = useToday();
   const dueDays = useDueDays() ?? [];
   const overdue = dueDays.filter((day) => day < today).length;
   const due = dueDays.filter((day) => day === today).length;

@@ -5,7 +5,7 @@ import { EmptyState, Loaded } from '@/components/states';
 import type { PostingFilter } from '@/database/posting-filter';
 import type { Posting } from '@/database/posting-rows';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
-import { useVault } from '@/hooks/use-vault';
+import { useToday } from '@/hooks/use-vault';
 import type { Day } from '@/ledger/calendar';
 import { nearDayText } from '@/ledger/day-text';
 
@@ -24,7 +24,7 @@ function byDay(postings: Posting[], today: Day) {
 
 /** Transactions under day headings, newest first, a page at a time. Use it in `<Screen scroll={false}>`. */
 export function PostingList({ filter, header }: { filter: PostingFilter; header?: ReactNode }) {
-  const today = useVault().today();
+  const today = useToday();
   const query = usePostings(filter);
   const pages = query.data?.pages ?? [];
   const postings = pages.flatMap((page) => page.postings);

@@ -128,7 +128,7 @@ export function TransactionForm({ transaction, walletId: firstWalletId, uses }: 
           label="Date"
           hint={
             outOfSight
-              ? 'It will count in the balance. Lists show the last 30 days without Premium.'
+              ? 'Over 30 days back. It will count in the balance, but only Premium can show or change it again.'
               : undefined
           }
         />

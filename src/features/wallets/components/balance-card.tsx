@@ -10,7 +10,7 @@ import { Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
 import { walletBalances } from '@/database/sums';
-import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { useCatalog, useLedgerQuery, useToday } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
 import { convert, ZERO } from '@/ledger/money';
@@ -21,7 +21,7 @@ import { WALLET_LOOKS } from '../wallet-looks';
 export function BalanceCard({ wallet }: { wallet: Wallet }) {
   const catalog = useCatalog();
   const query = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
-  const rate = rateIn(catalog, wallet.currency, monthOf(useVault().today()));
+  const rate = rateIn(catalog, wallet.currency, monthOf(useToday()));
   const balance = query.data?.get(wallet.id) ?? ZERO;
   const { label, icon } = WALLET_LOOKS[wallet.type];
 
