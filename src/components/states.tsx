@@ -48,11 +48,11 @@ export const NotHere = ({ icon, what }: { icon: IconName; what: string }) => (
 );
 
 /** A card of grey rows, while its content loads. */
-export function Skeleton({ rows = 3 }: { rows?: number }) {
+function Skeleton() {
   const grey = [usePaint().fill.raised, styles.grey];
   return (
     <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-      {Array.from({ length: rows }, (_, row) => (
+      {Array.from({ length: 3 }, (_, row) => (
         <View key={row} style={styles.row}>
           <View style={[grey, styles.well]} />
           <View style={styles.lines}>
@@ -64,6 +64,13 @@ export function Skeleton({ rows = 3 }: { rows?: number }) {
     </Card>
   );
 }
+
+/** In place of a list that brings its own gutters. */
+export const ListSkeleton = () => (
+  <View style={styles.gutters}>
+    <Skeleton />
+  </View>
+);
 
 export function ErrorState({
   message = 'This could not be read. Nothing is lost.',
@@ -92,6 +99,7 @@ export function Loaded<Data>({ query, skeleton = SKELETON, children }: LoadedPro
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', padding: space.lg, gap: 12 },
   action: { alignSelf: 'stretch', marginTop: space.xs },
+  gutters: { paddingHorizontal: space.md, paddingTop: space.sm },
   skeleton: { gap: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   well: { width: size.well, height: size.well },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { Screen } from '@/components/screen';
-import { Loaded, Skeleton } from '@/components/states';
+import { Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
 import { PostingList } from '@/features/transactions/components/posting-list';
@@ -66,7 +66,7 @@ export function FigurePage({ detail }: { detail: FigureDetail }) {
   }));
   return (
     <Screen title={title} leading="back" eye lock scroll={!query.data || query.isError}>
-      <Loaded query={query} skeleton={<Skeleton rows={5} />}>
+      <Loaded query={query}>
         {({ figure, bars }) => (
           <PostingList
             filter={figure.filter}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CardList } from '@/components/card-list';
-import { EmptyState, Loaded } from '@/components/states';
+import { EmptyState, ListSkeleton, Loaded } from '@/components/states';
 import type { PostingFilter } from '@/database/posting-filter';
 import type { Posting } from '@/database/posting-rows';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
@@ -38,6 +38,9 @@ export function PostingList({ filter, header }: { filter: PostingFilter; header?
       <EmptyState icon="receipt" title="No transactions" message="Those you add will be listed here." />
     )
   );
+
+  // The header waits for the rows, so that the list is laid out once.
+  if (query.isPending) return <ListSkeleton />;
 
   return (
     <CardList

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,18 +10,18 @@ import { StatusPill } from '@/components/notice';
 import { Loaded } from '@/components/states';
 import { Text } from '@/components/text';
 import { space } from '@/constants/theme';
-import { walletBalances } from '@/database/sums';
-import { useCatalog, useLedgerQuery, useToday } from '@/hooks/use-vault';
+import { useCatalog, useToday } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
-import { convert, ZERO } from '@/ledger/money';
+import { convert, type Money, ZERO } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
 import { WALLET_LOOKS } from '../wallet-looks';
 
-export function BalanceCard({ wallet }: { wallet: Wallet }) {
+type BalanceCardProps = { wallet: Wallet; query: UseQueryResult<Map<string, Money>> };
+
+export function BalanceCard({ wallet, query }: BalanceCardProps) {
   const catalog = useCatalog();
-  const query = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
   const rate = rateIn(catalog, wallet.currency, monthOf(useToday()));
   const balance = query.data?.get(wallet.id) ?? ZERO;
   const { label, icon } = WALLET_LOOKS[wallet.type];

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
+import { walletBalances } from '@/database/sums';
 import { PhotoView } from '@/features/photos/components/photo-view';
 import { PostingList } from '@/features/transactions/components/posting-list';
-import { useCatalog } from '@/hooks/use-vault';
+import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
 import { BalanceCard } from './balance-card';
 import { WalletActions } from './wallet-actions';
@@ -12,6 +13,8 @@ import { WalletGone } from './wallet-gone';
 
 export function WalletScreen({ id }: { id: string }) {
   const wallet = useCatalog().wallets.get(id);
+  // Asked here, so that it comes with the list's first rows.
+  const balances = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
   if (!wallet) return <WalletGone />;
   const add = () => router.navigate({ pathname: '/transaction-form', params: { walletId: id } });
   return (
@@ -27,7 +30,7 @@ export function WalletScreen({ id }: { id: string }) {
         filter={{ walletIds: [id] }}
         header={
           <>
-            <BalanceCard wallet={wallet} />
+            <BalanceCard wallet={wallet} query={balances} />
             <WalletActions wallet={wallet} />
             {wallet.locationPhotoId && (
               <PhotoView source={{ id: wallet.locationPhotoId }} label="Location photo" />
