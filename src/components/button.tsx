@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, type Tone } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped } from '@/hooks/use-room';
 import { usePaint, usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';

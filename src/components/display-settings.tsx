@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
-import { CrampedContext } from '@/hooks/use-cramped';
+import { RoomContext } from '@/hooks/use-room';
 import { SchemeContext } from '@/hooks/use-palette';
 
-const LEAST_WIDTH = 280;
+const roomIn = (width: number) => (width < 280 ? 'cramped' : width < 330 ? 'narrow' : 'ample');
 
 /** Listens to the system once for the whole app, in place of a listener in each text, icon and row. */
 export function DisplaySettings({ children }: { children: ReactNode }) {
@@ -12,7 +12,7 @@ export function DisplaySettings({ children }: { children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   return (
     <SchemeContext value={scheme}>
-      <CrampedContext value={width / fontScale < LEAST_WIDTH}>{children}</CrampedContext>
+      <RoomContext value={roomIn(width / fontScale)}>{children}</RoomContext>
     </SchemeContext>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { space, type Tone } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped } from '@/hooks/use-room';
 import type { Figure } from '@/hooks/use-figures';
 import { usePaint } from '@/hooks/use-palette';
 

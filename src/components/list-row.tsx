@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped, useNarrow } from '@/hooks/use-room';
 import { usePaint } from '@/hooks/use-palette';
 
 import { Icon, IconWell } from './icon';
@@ -41,10 +41,11 @@ export function ListRow({
   selected,
 }: ListRowProps) {
   const stacked = useCramped();
+  const narrow = useNarrow();
   const content = (
     <>
       <View style={styles.line}>
-        {icon && !stacked && <IconWell name={icon} tone={tone} />}
+        {icon && !narrow && <IconWell name={icon} tone={tone} />}
         <View style={styles.texts}>
           <Text variant="bodyBold" numberOfLines={1}>
             {title}
@@ -100,7 +101,7 @@ export function SettingsRow({
   onValueChange,
 }: SettingsRowProps) {
   const { fill, edge } = usePaint();
-  const cramped = useCramped();
+  const narrow = useNarrow();
   return (
     <Touchable
       label={[title, subtitle].filter(Boolean).join(', ')}
@@ -110,7 +111,7 @@ export function SettingsRow({
       onPress={onPress ?? (() => onValueChange(!value))}
       style={[styles.row, styles.line]}
     >
-      {!cramped && <IconWell name={icon} tone={tone} square />}
+      {!narrow && <IconWell name={icon} tone={tone} square />}
       <View style={styles.texts}>
         <Text variant="bodyBold">{title}</Text>
         {subtitle ? (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import type { IconName } from '@/constants/icons';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped } from '@/hooks/use-room';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
 import { currencySchema } from '@/ledger/records';
 

@@ -4,7 +4,7 @@ import { FittedText } from '@/components/fitted-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, space } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped } from '@/hooks/use-room';
 import { usePalette } from '@/hooks/use-palette';
 import { listedWord } from '@/vault/recovery-words';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { ShareBar } from '@/components/masked';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped, useNarrow } from '@/hooks/use-room';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog } from '@/hooks/use-vault';
 import type { Money } from '@/ledger/money';
@@ -36,7 +36,7 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
   const open = useOpenDetail();
-  const stacked = useCramped();
+  const narrow = useNarrow();
   const { name, icon, note, value, own, change, opens } = row;
   const tone = figures.hidden ? 'soft' : (SLICE_TONES[rank] ?? 'faint');
   const share = figures.share(row.share, WHOLE_SHARE);
@@ -64,7 +64,7 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
         </>
       }
     >
-      <View style={[styles.share, !stacked && styles.underName]}>
+      <View style={[styles.share, !narrow && styles.underName]}>
         <View style={styles.grow}>
           <ShareBar part={row.share} whole={WHOLE_SHARE} tone={tone} />
         </View>

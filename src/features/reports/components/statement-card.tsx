@@ -7,7 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, size, space } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-cramped';
+import { useCramped } from '@/hooks/use-room';
 import { useFigures } from '@/hooks/use-figures';
 import type { Money } from '@/ledger/money';
 

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+
+/** How much a line holds, given the screen's width and the system's text size. */
+export const RoomContext = createContext<'ample' | 'narrow' | 'cramped'>('ample');
+
+/** Whether a row needs the place of its icon for its words. */
+export const useNarrow = () => use(RoomContext) !== 'ample';
+
+/** Whether things side by side should stack. */
+export const useCramped = () => use(RoomContext) === 'cramped';
