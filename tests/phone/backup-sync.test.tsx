@@ -3,11 +3,14 @@ import { join } from 'node:path';
 
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
+import { syncRound } from '@/features/sync/sync-round';
+import { turnSyncOn } from '@/features/sync/sync.service';
 import { wordsOf } from '@/vault/recovery-words';
 
 import { installed, vaultOf } from '../support/devices';
 import { aLedger, anEntry, aWallet } from '../support/ledgers';
 import { emptyDatabase, startServer } from '../support/sync-server';
+import { startStandIn } from '../support/sync-stand-in';
 import { archiveOf } from '../support/travel';
 import {
   CODE,
@@ -30,6 +33,7 @@ import { nodeFetch } from './support/node-fetch';
 import { phone } from './support/phone';
 
 const ledger = aLedger({ wallets: [aWallet({ name: 'Tin ☕', openingBalance: '100' })] });
+const purse = aLedger({ wallets: [aWallet({ name: 'Purse', openingBalance: '7' })] });
 
 async function startOnBlankPhone(how, entropy) {
   await press('Lock');
@@ -45,6 +49,21 @@ async function finishSetup() {
   await newCode(CODE);
   await press(/^My unlock code/, 'radio');
   await press('Open my vault');
+}
+
+async function chooseDecoySource(source) {
+  await press('Settings', 'tab');
+  await press(/^Codes and recovery/);
+  await typeCode(CODE);
+  await press(/^Set a decoy code/);
+  await press(source);
+}
+
+async function openAsDecoy() {
+  await newCode(DECOY_CODE);
+  await findText('The decoy code is set.');
+  await press('Lock');
+  await unlock(DECOY_CODE);
 }
 
 test('a backup goes to the share sheet, and restores on a blank phone through the picker', async () => {
@@ -87,7 +106,6 @@ test('a damaged store asks for the words, and is replaced from a backup', async 
 });
 
 test('a decoy comes back from its own backup, and not from the real vault’s', async () => {
-  const purse = aLedger({ wallets: [aWallet({ name: 'Purse', openingBalance: '7' })] });
   const { gate, vault, entropy } = await installed({ ledger, decoy: { ledger: purse } });
   picker.choice = await archiveOf(vault);
   gate.lock();
@@ -95,20 +113,35 @@ test('a decoy comes back from its own backup, and not from the real vault’s', 
   const decoyBackup = await archiveOf(vaultOf(gate));
 
   await openApp({ ledger, entropy });
-  await press('Settings', 'tab');
-  await press(/^Codes and recovery/);
-  await typeCode(CODE);
-  await press(/^Set a decoy code/);
-  await press(/^Restore a decoy/);
+  await chooseDecoySource(/^Restore a decoy/);
   await press('Choose the backup file');
   await findText(/do not open this backup/);
   picker.choice = decoyBackup;
   await press('Choose the backup file');
-  await newCode(DECOY_CODE);
-  await findText('The decoy code is set.');
-  await press('Lock');
-  await unlock(DECOY_CODE);
+  await openAsDecoy();
   await find('button', 'Purse, Cash, $7.00');
+});
+
+test('a decoy that another phone has synced is joined from the Codes page', async () => {
+  const server = await startStandIn();
+  globalThis.fetch = nodeFetch;
+  try {
+    const other = await installed({ ledger, decoy: { ledger: purse }, premium: true });
+    const sync = (vault) => turnSyncOn(vault, server.url).then(() => syncRound(vault));
+    await other.gate.withOtherVault(other.vault, sync);
+    await sync(other.vault);
+
+    await openApp({ ledger, entropy: other.entropy, premium: true });
+    await chooseDecoySource(/^Join a synced decoy/);
+    await type('Server address', server.url);
+    await press('Join');
+    await openAsDecoy();
+    await find('button', 'Purse, Cash, $7.00');
+    expect(screen.queryByText('Tin ☕')).toBeNull();
+    await press('Lock');
+  } finally {
+    await server.stop();
+  }
 });
 
 test('a transaction that outlived its wallet is listed outside the total, and can be moved', async () => {
