@@ -15,6 +15,8 @@ async function openBlankPage(page) {
     route.fulfill({ contentType: 'text/html', body: '<input type="file" multiple>' }),
   );
   await page.goto(BLANK);
+  // While any route is set, Playwright turns off the cache that an owner's browser would use.
+  await page.unroute(`**${BLANK}`);
 }
 
 /**
