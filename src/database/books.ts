@@ -74,7 +74,7 @@ export class Books {
     }
   }
 
-  loadInBulk = (fill: () => Promise<void>) => loadInBulk(this.connection, fill);
+  loadInBulk = (fill: () => Promise<void>) => loadInBulk(this.db, fill);
 
   serialize = () => this.connection.serialize();
 

@@ -1,13 +1,13 @@
 import { type SQL, sql } from 'drizzle-orm';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Flow, flowOf, FLOWS } from '@/ledger/flows';
 import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
 import type { Transaction } from '@/ledger/records';
 
 import { fromLimbs, packDate, toLimbs, unpackDate } from './columns';
-import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { postings } from './schema';
 import type { Change, EntityIndex } from './entity-index';
+import { postings } from './schema';
 
 /** A transaction as one wallet sees it. `amount` is signed and in that wallet's currency. */
 export type Posting = { seq: number; walletId: string; flow: Flow; amount: Money; transaction: Transaction };
