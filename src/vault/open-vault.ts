@@ -188,7 +188,7 @@ export class OpenVault {
         await books.apply(changes, () => this.sealed.append(entry));
       else await this.applyAndRewrite(changes);
     });
-    this.announce();
+    this.announce({ catalog: this.books.catalog, lastChange: this.books.lastChange });
     // The records are saved by now; a cell that stays behind is still sealed, and is reused later.
     await this.pool.erase(records.flatMap(({ id }) => before.photos.get(id) ?? [])).catch(() => {});
   }
@@ -212,13 +212,10 @@ export class OpenVault {
 
   private saveImage = (image: Uint8Array) => this.sealed.rewrite(image).finally(() => image.fill(0));
 
-  private announce() {
+  /** Only a finished save passes the books' state: during one, the catalog may yet be rolled back. */
+  private announce(saved?: Pick<VaultState, 'catalog' | 'lastChange'>) {
     if (this.signal.aborted) return;
-    this.state.setState({
-      catalog: this.books.catalog,
-      lastChange: this.books.lastChange,
-      today: this.today(),
-    });
+    this.state.setState({ ...saved, today: this.today() });
     // A screen that is not showing must not come back with its old figures, even for a frame.
     this.queries.removeQueries({ queryKey: [LEDGER_KEY], type: 'inactive' });
     void this.queries.invalidateQueries({ queryKey: [LEDGER_KEY] });

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAction } from '@/hooks/use-action';
 import { useGate } from '@/hooks/use-gate';
-import { useVault } from '@/hooks/use-vault';
+import { useToday, useVault } from '@/hooks/use-vault';
 
 import { acceptPlan, readFreshness, type Survey, surveyDecoy } from './decoy.service';
 import type { Plan } from './plan';
@@ -13,7 +13,7 @@ const FRESHNESS_KEY = 'other-vault-age';
 export function useFreshness({ enabled = true } = {}) {
   const [gate, vault] = [useGate(), useVault()];
   return useQuery({
-    queryKey: [FRESHNESS_KEY, vault.today()],
+    queryKey: [FRESHNESS_KEY, useToday()],
     queryFn: () => readFreshness(gate, vault),
     staleTime: 0,
     refetchOnWindowFocus: false,
