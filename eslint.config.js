@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -14,11 +17,43 @@ const LAYERS = [
   'ledger',
   'platform',
 ];
+// The same holds for features. One that is missing here stands first, so that none may import it.
+const FEATURES = [
+  'shell',
+  'settings',
+  'home',
+  'recovery',
+  'onboarding',
+  'codes',
+  'decoy',
+  'sync',
+  'backup',
+  'disguise',
+  'exchange',
+  'lock',
+  'search',
+  'reminders',
+  'people',
+  'reports',
+  'transactions',
+  'wallets',
+  'history',
+  'rates',
+  'labels',
+  'photos',
+  'premium',
+  'crash',
+];
+const unlisted = readdirSync(join(__dirname, 'src/features')).filter((name) => !FEATURES.includes(name));
+
+const inOrder = (root, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(0, index + 1).map((above) => `${root}/${above}`),
+  }));
 const zones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
-  })),
+  ...inOrder('./src', LAYERS),
+  ...inOrder('./src/features', [...unlisted, ...FEATURES]),
   { target: './src', from: ['./server', './scripts', './tests'] },
   { target: './server', from: './src', except: ['./ledger/wire.ts'] },
 ];

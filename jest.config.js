@@ -30,9 +30,9 @@ module.exports = {
   testTimeout: 240_000,
   projects: [
     {
-      displayName: 'rules',
+      displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/rules/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/node/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
       moduleNameMapper,
       transformIgnorePatterns,

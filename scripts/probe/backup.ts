@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
 import { writeArchive } from '@/features/backup/export.service';
-import { wordsOf } from '@/vault/recovery-words';
+import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { withLedgerVault } from '../support/install-ledger';
 import { readLedgerFile } from '../support/ledger-file';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { dayAt } from '@/ledger/calendar';
 import { readReceipt } from '@/ledger/receipt/receipt-reader';
-import type { TextBox } from '@/platform/text-reader-shared';
+import type { TextBox } from '@/platform/camera/text-reader-shared';
 
 /** Prints the amount and date of each receipt in a file of JSON lines. */
 export function receipts(file: string): void {

@@ -1,11 +1,11 @@
+import { debtBalances } from '@/database/debts';
 import type { Reader } from '@/database/reader';
-import { debtStandings } from '@/features/people/debts.repository';
+import { walletBalances } from '@/database/sums';
 import { balanceLine, walletStatements } from '@/features/reports/balances.repository';
 import { breakdown, incomeAndSpending, type Sides } from '@/features/reports/flows.repository';
 import { loansIn, owedAtEnd } from '@/features/reports/loans.repository';
 import { customPeriod } from '@/features/reports/periods';
 import { inBase } from '@/features/reports/selection';
-import { walletBalances } from '@/database/sums';
 import { type DayRange, monthOf } from '@/ledger/calendar';
 import { FLOWS } from '@/ledger/flows';
 import { magnitude, type Money, sum, toDecimal } from '@/ledger/money';
@@ -36,7 +36,7 @@ async function figuresOf(reader: Reader, range: DayRange) {
     total: sum([...balances].map(([id, balance]) => inBase(catalog, balance, id, monthOf(today)))),
     notInTotal: statements.filter(({ converted }) => !converted).map(({ wallet }) => wallet.id),
     debts: Object.fromEntries(
-      (await debtStandings(reader)).map(({ debt, remaining, status }) => [debt.id, { remaining, status }]),
+      (await debtBalances(reader)).map(({ debt, remaining, status }) => [debt.id, { remaining, status }]),
     ),
     summary: rowOf(await incomeAndSpending(reader, { range })),
     byCategory: tableOf(await breakdown(reader, { range }, 'category')),
@@ -52,7 +52,7 @@ async function figuresOf(reader: Reader, range: DayRange) {
       ]),
     ),
     monthly: Object.fromEntries(
-      (await balanceLine(reader, { range }, 'month')).map(({ slot, value }) => [slot, value]),
+      (await balanceLine(reader, { range }, 'month')).map(({ bucket, value }) => [bucket, value]),
     ),
   };
 }

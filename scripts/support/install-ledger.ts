@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import type { Device } from '@/platform/device.types';
 import { Gate } from '@/vault/gate';
+import { ENTROPY_BYTES } from '@/vault/keys/recovery-words';
 import type { OpenVault } from '@/vault/open-vault';
 import type { Preferences } from '@/vault/preferences';
-import { ENTROPY_BYTES } from '@/vault/recovery-words';
 import { StagedVault } from '@/vault/staged-vault';
 
 import { type LedgerFile, noonOf, recordsOf } from './ledger-file';
@@ -20,9 +20,9 @@ export type VaultSeed = { ledger?: LedgerFile; preferences?: Partial<Preferences
 export type InstallSeed = VaultSeed & { decoy?: VaultSeed; keepWords?: boolean; entropy?: Uint8Array };
 
 async function stage(device: Device, { ledger, preferences }: VaultSeed) {
-  const arrivals = ledger && recordsOf(ledger).map((record) => ({ record }));
-  const staged = await (arrivals
-    ? StagedVault.filled(device, (empty) => empty.add(arrivals, { local: true }))
+  const incoming = ledger && recordsOf(ledger).map((record) => ({ record }));
+  const staged = await (incoming
+    ? StagedVault.filled(device, (empty) => empty.add(incoming, { local: true }))
     : StagedVault.withStarters(device, 'USD'));
   staged.preferences = { ...staged.preferences, ...preferences };
   return staged;
@@ -50,7 +50,7 @@ export async function install(device: Device, seed: InstallSeed = {}) {
       }),
   );
   await staged.close();
-  await vaultOf(gate).tidy();
+  await vaultOf(gate).compact();
   return { gate, vault: vaultOf(gate), entropy };
 }
 

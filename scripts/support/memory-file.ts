@@ -1,4 +1,4 @@
-import type { ReadableFile, WritableFile } from '@/platform/file.types';
+import type { ReadableFile, WritableFile } from '@/platform/files/file.types';
 
 export const fileOf = (bytes: Uint8Array): ReadableFile => ({
   size: bytes.length,

@@ -2,9 +2,9 @@ import * as nodeCrypto from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { nodeStyleCryptography } from '@/platform/crypto/node-style-cryptography';
 import type { Clock, Device, KeyValueStore } from '@/platform/device.types';
-import { LocalEntitlements } from '@/platform/local-entitlements';
-import { nodeStyleCryptography } from '@/platform/node-style-cryptography';
+import { LocalEntitlements } from '@/platform/purchases/local-entitlements';
 
 import { nodeSqlite } from './node-sqlite';
 

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { join } from 'node:path';
 
 import { copyOcrAssets } from '../ocr-assets.mjs';
+
 import './build-server.mjs';
 import { applyPatches, expo, root } from './shell.mjs';
 

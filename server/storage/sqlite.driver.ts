@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
+import pLimit from 'p-limit';
 
 import type { Driver, Query, SqlValue } from './driver';
 
@@ -25,12 +26,12 @@ export function openSqlite(folder: string): Driver {
   };
 
   // There is one connection, so transactions take turns.
-  let turn: Promise<unknown> = Promise.resolve();
+  const exclusive = pLimit(1);
 
   return {
     serialKey: 'INTEGER PRIMARY KEY',
-    transaction(access, work) {
-      const result = turn.then(async () => {
+    transaction: (access, work) =>
+      exclusive(async () => {
         db.exec(access === 'read' ? 'BEGIN' : 'BEGIN IMMEDIATE');
         try {
           const value = await work(query);
@@ -39,13 +40,7 @@ export function openSqlite(folder: string): Driver {
         } finally {
           if (db.inTransaction) db.exec('ROLLBACK');
         }
-      });
-      turn = result.catch(() => {});
-      return result;
-    },
-    async close() {
-      await turn;
-      db.close();
-    },
+      }),
+    close: () => exclusive(() => void db.close()),
   };
 }

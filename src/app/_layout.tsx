@@ -1,6 +1,6 @@
 import { watchForCrashes } from '@/features/crash/crash.service';
 
 export { CrashScreen as ErrorBoundary } from '@/features/crash/components/crash-screen';
-export { AppRoot as default } from '@/features/lock/components/app-root';
+export { AppRoot as default } from '@/features/shell/components/app-root';
 
 watchForCrashes();

@@ -1,1 +1,1 @@
-export { GateScreen as default } from '@/features/lock/components/gate-screen';
+export { GateScreen as default } from '@/features/shell/components/gate-screen';

@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { max } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Catalog, catalogOf } from '@/ledger/catalog';
+import { upgradeRecord } from '@/ledger/record-codec';
 import type { LedgerRecord } from '@/ledger/records';
 import type { SqlConnection, SqlEngine } from '@/platform/device.types';
 
@@ -9,7 +10,7 @@ import { loadInBulk } from './bulk-load';
 import { type Change, EntityIndex } from './entity-index';
 import { migrate } from './migrations';
 import { INSERT_POSTINGS, rowsFor } from './posting-rows';
-import { realignEras } from './rate-eras';
+import { realignRatePeriods } from './rate-periods';
 import { entities, postings } from './schema';
 
 const ROWS_PER_STATEMENT = 4000;
@@ -90,7 +91,7 @@ export class Books {
     });
     await this.connection.rows(PUT_ENTITIES, [JSON.stringify(rows)]);
     this.rebuildCatalog();
-    await realignEras(this.db, this.catalog, this.index);
+    await realignRatePeriods(this.db, this.catalog, this.index);
   }
 
   private async putTransactions(changes: readonly Change[]) {
@@ -106,14 +107,21 @@ export class Books {
   }
 
   private async loadIndex() {
-    const rows = await this.db.values<EntityRow>(sql`SELECT ref, id, change, local, body FROM ${entities}`);
-    const [last] = await this.db.values<[number | null]>(sql`SELECT max(seq) / 2 FROM ${postings}`);
+    const rows = (await this.db.select().from(entities).values()) as EntityRow[];
+    const last = await this.db
+      .select({ seq: max(postings.seq) })
+      .from(postings)
+      .get();
     this.index = new EntityIndex();
-    this.lastChange = last?.[0] ?? 0;
+    this.lastChange = Math.floor((last?.seq ?? 0) / 2);
     for (const [ref, id, number, local, body] of rows) {
       this.index.register(id, ref);
       if (number === null || body === null) continue;
-      this.index.changes.set(id, { number, local: local === 1, record: JSON.parse(body) as LedgerRecord });
+      this.index.changes.set(id, {
+        number,
+        local: local === 1,
+        record: upgradeRecord(JSON.parse(body) as LedgerRecord),
+      });
       this.lastChange = Math.max(this.lastChange, number);
     }
     this.rebuildCatalog();
@@ -121,7 +129,9 @@ export class Books {
 
   private rebuildCatalog() {
     this.catalog = catalogOf(
-      [...this.index.changes.values()].flatMap(({ record }) => (record.deleted ? [] : [record])),
+      [...this.index.changes.values()].flatMap(({ record }) =>
+        record.deleted || record.record === 'unknown' ? [] : [record],
+      ),
     );
   }
 }

@@ -1,6 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { shallow } from 'zustand/vanilla/shallow';
 
+import { encodeRecord } from '@/ledger/record-codec';
 import type { LedgerRecord } from '@/ledger/records';
 
 import type { Books } from './books';
@@ -34,10 +34,10 @@ export async function listChanges(books: Books, filter: ChangeFilter, limit: num
 }
 
 export async function countChanges(books: Books, filter: ChangeFilter): Promise<number> {
-  const [row] = await books.db.values<[number]>(
-    sql`SELECT count(*) FROM ${postings} WHERE seq % 2 = 0 AND ${since(filter)}`,
+  return (
+    entitiesSince(books, filter).length +
+    (await books.db.$count(postings, sql`seq % 2 = 0 AND ${since(filter)}`))
   );
-  return entitiesSince(books, filter).length + (row?.[0] ?? 0);
 }
 
 /** The latest change to each of these ids, where there is one. */
@@ -54,19 +54,19 @@ export async function findChanges(books: Books, ids: readonly string[]): Promise
  * Sorts records from elsewhere into those that win and the held changes that outrank one. The newest wins.
  * In a tie the arriving record does, since the server has already chosen between the two.
  */
-export async function weighArrivals(books: Books, arrivals: readonly LedgerRecord[]) {
+export async function weighIncoming(books: Books, incoming: readonly LedgerRecord[]) {
   const held = await findChanges(
     books,
-    arrivals.map(({ id }) => id),
+    incoming.map(({ id }) => id),
   );
   const winners = new Map<string, LedgerRecord>();
   const outranking: Change[] = [];
-  for (const record of arrivals) {
+  for (const record of incoming) {
     const change = held.get(record.id);
     const rival = winners.get(record.id) ?? change?.record;
     if (!rival || record.updatedAt > rival.updatedAt) winners.set(record.id, record);
     else if (record.updatedAt === rival.updatedAt) {
-      if (!shallow(portable(record), portable(rival))) winners.set(record.id, record);
+      if (!sameContent(record, rival)) winners.set(record.id, record);
     } else if (change) outranking.push(change);
   }
   return {
@@ -79,3 +79,8 @@ export async function weighArrivals(books: Books, arrivals: readonly LedgerRecor
 /** The record without what is true on this device only. */
 export const portable = (record: LedgerRecord): LedgerRecord =>
   record.record === 'photo' && !record.deleted ? { ...record, cipherFile: '' } : record;
+
+const contentOf = (record: LedgerRecord) => JSON.stringify(encodeRecord(portable(record)));
+
+/** Whether two versions of a record differ in nothing but their stamps. */
+export const sameContent = (one: LedgerRecord, other: LedgerRecord) => contentOf(one) === contentOf(other);

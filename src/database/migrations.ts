@@ -44,6 +44,7 @@ const MIGRATIONS = [
      DELETE FROM rollups
      WHERE (axis, wallet, flow, key, era, month) = (NEW.axis, NEW.wallet, NEW.flow, NEW.key, NEW.era, NEW.month);
    END;`,
+  'ALTER TABLE postings ADD COLUMN rest TEXT;',
 ];
 
 /** Stored data was written by a later release than this one. */

@@ -1,8 +1,9 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Flow, flowOf, FLOWS } from '@/ledger/flows';
 import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
+import { upgradeRecord } from '@/ledger/record-codec';
 import type { Transaction } from '@/ledger/records';
 
 import { fromLimbs, packDate, toLimbs, unpackDate } from './columns';
@@ -31,12 +32,10 @@ export type PostingRow = [
   otherWallet: number,
   otherAmount: string | null,
   note: string | null,
+  rest: string | null,
 ];
 
-const NAMES =
-  'seq id updated_at local flow date wallet l0 l1 l2 l3 category person debt photo other_wallet other_amount note'.split(
-    ' ',
-  );
+const NAMES = Object.values(getTableColumns(postings)).map(({ name }) => name);
 
 // Rows travel as one JSON text, both ways: singly, each value would cross between JavaScript and SQLite.
 
@@ -58,6 +57,17 @@ export const INSERT_POSTINGS = `WITH given AS MATERIALIZED (SELECT jsonb(value) 
   SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> ${at}, '-')` : `value ->> ${at}`)).join(', ')}
   FROM given`;
 
+/** The fields that `rest` holds. One that is neither here nor in `postingFrom` fails the type check. */
+const WITHOUT_COLUMN = {};
+const IN_REST = [...Object.keys(WITHOUT_COLUMN), 'unknownValues'] as (keyof Transaction)[];
+
+function restOf(transaction: Transaction): string | null {
+  const given = IN_REST.filter((name) => (transaction[name] ?? null) !== null);
+  return given.length === 0
+    ? null
+    : JSON.stringify(Object.fromEntries(given.map((name) => [name, transaction[name]])));
+}
+
 export function rowsFor(
   { number, local, record }: Change,
   refOf: (id: string | null) => number,
@@ -65,6 +75,7 @@ export function rowsFor(
   const stamp = [record.id, record.updatedAt, Number(local)];
   if (record.deleted || record.record !== 'transaction') return [[number * 2, ...stamp]];
   const { walletId, toWalletId, amount, toAmount } = record;
+  const rest = restOf(record);
   const row = (
     side: number,
     flow: Flow,
@@ -86,6 +97,7 @@ export function rowsFor(
     refOf(other),
     otherAmount,
     record.note,
+    rest,
   ];
   const signed = record.direction === 'in' ? toMoney(amount) : -toMoney(amount);
   const near = row(0, flowOf(record), walletId, signed, toWalletId, toAmount);
@@ -116,13 +128,14 @@ export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
     other,
     otherAmount,
     note,
+    rest,
   ] = row;
   const flow = FLOWS[flowAt as number] as Flow;
   const amount = fromLimbs(l0, l1, l2, l3);
   const here = toDecimal(magnitude(amount));
   const walletId = idOf(wallet) as string;
   const received = flow === 'transfersIn';
-  const transaction: Transaction = {
+  const inColumns = {
     record: 'transaction',
     id: dashed(id),
     updatedAt,
@@ -139,7 +152,11 @@ export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
     receiptPhotoId: idOf(photo),
     debtId: idOf(debt),
     adjustment: flow === 'adjustedIn' || flow === 'adjustedOut',
-  };
+  } as const;
+  const transaction: Transaction =
+    rest === null
+      ? { ...inColumns, ...WITHOUT_COLUMN }
+      : (upgradeRecord({ ...inColumns, ...JSON.parse(rest) }) as Transaction);
   return { seq, walletId, flow, amount, transaction };
 }
 

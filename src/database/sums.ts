@@ -97,7 +97,7 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
       sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${rollups}
           WHERE axis = ${axis} AND month BETWEEN ${packDate(monthOf(whole.from))} AND ${packDate(monthOf(whole.to))}
             AND ${matching(reader, filter, 'key')}
-          GROUP BY wallet, flow, key, era ${sql.raw(ROLLUP_SPANS[per])}`,
+          GROUP BY wallet, flow, key, ${rollups.ratePeriod} ${sql.raw(ROLLUP_SPANS[per])}`,
     );
   }
   if (queries.length === 0) return [];

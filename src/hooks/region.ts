@@ -1,6 +1,6 @@
 import { currencyOfRegion, isIsoCurrency } from '@/ledger/currency';
 import { numberStyleOf, type NumberStyle } from '@/ledger/number-style';
-import { deviceLocale } from '@/platform/locale';
+import { deviceLocale } from '@/platform/system/locale';
 
 let cached: NumberStyle | undefined;
 

@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Headway, OnHeadway } from '@/ledger/headway';
+import type { Progress, OnProgress } from '@/ledger/progress';
 
 import { useAction } from './use-action';
 
 const DRAW_EVERY_MS = 100;
 
-/** `useAction` for work that takes a while: it shows its headway, and stops when the screen goes. */
+/** `useAction` for work that takes a while: it shows its progress, and stops when the screen goes. */
 export function useLongJob<Arguments extends unknown[]>(
-  job: (report: OnHeadway, signal: AbortSignal, ...input: Arguments) => Promise<void>,
+  job: (report: OnProgress, signal: AbortSignal, ...input: Arguments) => Promise<void>,
 ) {
-  const [headway, setHeadway] = useState<Headway | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const current = useRef<AbortController>(null);
   useEffect(() => () => current.current?.abort(), []);
 
@@ -18,17 +18,17 @@ export function useLongJob<Arguments extends unknown[]>(
     current.current = new AbortController();
     const { signal } = current.current;
     let drawnAt = -Infinity;
-    async function report(next: Headway) {
+    async function report(next: Progress) {
       if (performance.now() - drawnAt >= DRAW_EVERY_MS) {
-        setHeadway(next);
+        setProgress(next);
         // A phone's cryptography and file calls never yield to the screen by themselves.
         await new Promise((resolve) => setTimeout(resolve));
         drawnAt = performance.now();
       }
       if (signal.aborted) throw new Error('The screen was left.');
     }
-    return job(report, signal, ...input).finally(() => setHeadway(null));
+    return job(report, signal, ...input).finally(() => setProgress(null));
   });
 
-  return { ...action, headway };
+  return { ...action, progress };
 }

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { Reader } from '@/database/reader';
-import { LEDGER_KEY, type OpenVault } from '@/vault/open-vault';
+import type { OpenVault } from '@/vault/open-vault';
 import type { Preferences } from '@/vault/preferences';
 
 /** Null before a vault is open. */
@@ -21,6 +21,9 @@ export const useToday = () => useStore(useVault().state, ({ today }) => today);
 
 export const usePreference = <Name extends keyof Preferences>(name: Name) =>
   useStore(useVault().state, ({ preferences }) => preferences[name]);
+
+/** Queries whose key starts with this are refreshed after every change. */
+export const LEDGER_KEY = 'ledger';
 
 export const ledgerQuery = <T>(
   vault: OpenVault,

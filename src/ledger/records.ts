@@ -39,8 +39,16 @@ export const daySchema = z.iso
 
 export const currencySchema = text(10).toUpperCase().min(1, 'Enter a currency or ticker.').max(10);
 
+/** Values that a newer release wrote and this one has no name for, by their place in the record. */
+const unknownValues = z.record(z.string(), z.unknown()).optional();
+const envelope = { id, updatedAt: moment, deleted: z.literal(false), unknownValues };
+
+/**
+ * The one definition of a kind of record. Backups and sync carry its fields by their place here, so a new one
+ * goes last, and has a default for the records that were written without it.
+ */
 const record = <Kind extends string, Shape extends z.ZodRawShape>(type: Kind, shape: Shape) =>
-  z.object({ record: z.literal(type), id, updatedAt: moment, deleted: z.literal(false), ...shape });
+  z.object({ record: z.literal(type), ...envelope, ...shape });
 
 export const walletSchema = record('wallet', {
   name: name(40),
@@ -117,6 +125,22 @@ const liveSchema = z.discriminatedUnion('record', [
   profileSchema,
 ]);
 
+/** The schema of each kind's own fields, in their stored order. */
+export const RECORD_FIELDS: ReadonlyMap<string, readonly [name: string, schema: z.ZodType][]> = new Map(
+  liveSchema.options.map(({ shape: { record: kind, ...shape } }) => [
+    kind.value,
+    Object.entries<z.ZodType>(shape).filter(([field]) => !(field in envelope)),
+  ]),
+);
+
+/** A kind from a newer release, or its tombstone. It is stored and passed on, and nothing else reads it. */
+export const unknownKindSchema = z.object({
+  ...envelope,
+  record: z.literal('unknown'),
+  deleted: z.boolean(),
+  kind: z.string().min(1).max(40),
+});
+
 /** A deleted record keeps none of its content. */
 const tombstoneSchema = z.object({
   record: z.enum(liveSchema.options.map((option) => option.shape.record.value)),
@@ -137,17 +161,18 @@ export type Photo = z.infer<typeof photoSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type LiveRecord = z.infer<typeof liveSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
-export type LedgerRecord = LiveRecord | Tombstone;
+export type KnownRecord = LiveRecord | Tombstone;
+export type LedgerRecord = KnownRecord | z.infer<typeof unknownKindSchema>;
 
-/** A change as a service asks for it. The write path stamps it. */
-export type Draft<Of extends LedgerRecord = LedgerRecord> = Of extends Tombstone
+/** A change as a service asks for it. The write path stamps it, and keeps whatever fields it leaves out. */
+export type Draft<Of extends KnownRecord = KnownRecord> = Of extends Tombstone
   ? Omit<Of, 'updatedAt'>
-  : Omit<Of, 'updatedAt' | 'deleted'>;
+  : Omit<Extract<z.input<typeof liveSchema>, Pick<Of, 'record'>>, 'updatedAt' | 'deleted'>;
 
 export const removal = ({
   record: type,
   id: target,
-}: Pick<LedgerRecord, 'record' | 'id'>): Draft<Tombstone> => ({
+}: Pick<KnownRecord, 'record' | 'id'>): Draft<Tombstone> => ({
   record: type,
   id: target,
   deleted: true,

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { cryptography } from './cryptography';
+import { cryptography } from './crypto/cryptography';
 import type { Device, KeyValueStore } from './device.types';
-import { keychain } from './keychain';
-import { LocalEntitlements } from './local-entitlements';
-import { sqlite } from './sqlite';
-import { uptime } from './uptime';
+import { LocalEntitlements } from './purchases/local-entitlements';
+import { keychain } from './storage/keychain';
+import { sqlite } from './storage/sqlite';
+import { uptime } from './system/uptime';
 
 export function thisDevice(): Device {
   const clock = { now: () => Date.now(), uptime };

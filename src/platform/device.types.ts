@@ -1,4 +1,4 @@
-import type { EntitlementService } from './entitlement';
+import type { EntitlementService } from './purchases/entitlement';
 
 export type ScryptCost = { n: number; r: number; p: number };
 

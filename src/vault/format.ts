@@ -16,5 +16,8 @@ export type Slot = 0 | 1;
 export const SLOTS = [0, 1] as const;
 export const otherSlot = (slot: Slot): Slot => (slot === 0 ? 1 : 0);
 
+/** Never changes, whatever the format's version: every stored key and seal depends on it. */
+const LABEL = 'alcove/1';
+
 /** Authenticated data and HKDF labels, so that nothing sealed for one use opens for another. */
-export const purpose = (...parts: (string | number)[]) => ['alcove', FORMAT_VERSION, ...parts].join('/');
+export const purpose = (...parts: (string | number)[]) => [LABEL, ...parts].join('/');

@@ -3,15 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import { NewerFormat } from '@/database/migrations';
 import { type Device, StorageInUse } from '@/platform/device.types';
 
-import { CodeSlots } from './code-slots';
 import { DamagedStore, ManifestClosed, VaultLocked } from './errors';
 import { BLOCK_FILE, otherSlot } from './format';
 import { installVault, type NewVault } from './install';
-import { Lockout } from './lockout';
+import { CodeSlots } from './keys/code-slots';
+import { Lockout } from './keys/lockout';
+import { type VaultKey, wrapsReadable } from './keys/recovery-wraps';
 import { OpenVault } from './open-vault';
 import { OwnerAccess } from './owner-access';
-import { type VaultKey, wrapsReadable } from './recovery-wraps';
-import { closeFiles, discardFiles, openFiles, type VaultFiles } from './vault-files';
+import { closeFiles, discardFiles, openFiles, type VaultFiles } from './storage/vault-files';
 
 /** The key in `device.storage` of the moment of setup, in milliseconds. */
 export const INSTALLED_AT = 'installedAt';
@@ -204,7 +204,7 @@ export class Gate {
     });
     this.leave({ phase: 'open', vault });
     if (before.phase === 'open') void before.vault.lock();
-    void vault.tidy();
+    void vault.compact();
   }
 
   private leave(next: GateState) {

@@ -1,11 +1,11 @@
 import { type Device, KEY_BYTES } from '@/platform/device.types';
 
-import { CodeSlots } from './code-slots';
 import { type Slot, SLOTS } from './format';
-import { masterKeyOf, travelKeysOf } from './keys';
-import { putUnusedWrap, putWrap, type VaultKey } from './recovery-wraps';
+import { CodeSlots } from './keys/code-slots';
+import { masterKeyOf, deriveRestoreKeys } from './keys/keys';
+import { putUnusedWrap, putWrap, type VaultKey } from './keys/recovery-wraps';
 import type { StagedVault } from './staged-vault';
-import type { VaultFiles } from './vault-files';
+import type { VaultFiles } from './storage/vault-files';
 
 export type NewVault = {
   entropy: Uint8Array;
@@ -28,7 +28,7 @@ export async function installVault(
     const header = {
       entropy: keepWords ? entropy : null,
       otherKey: crypto.random(KEY_BYTES),
-      ...(await travelKeysOf(crypto, master, 'real')),
+      ...(await deriveRestoreKeys(crypto, master, 'real')),
     };
     await staged.install(files, key.slot, header, async (writer) => {
       // Both rows exist before the real one is written, so their order in the file does not tell which it is.

@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -9,36 +8,27 @@ import { type Day, dayAt } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
 import type { Device } from '@/platform/device.types';
 
-import { keepNewer } from './arrivals';
-import { loadBooks, logEntryFor } from './change-log';
 import { VaultLocked } from './errors';
 import type { Slot } from './format';
-import { type Keyring, keyringOf } from './keys';
-import type { Header } from './manifest';
-import { type Arrival, PhotoPool } from './photo-pool';
+import { type Keyring, keyringOf } from './keys/keys';
+import type { VaultKey } from './keys/recovery-wraps';
 import type { Preferences } from './preferences';
-import type { VaultKey } from './recovery-wraps';
-import { SealedSlot } from './sealed-slot';
-import { newId, stamp, type WriteDraft } from './stamping';
-import type { VaultFiles } from './vault-files';
+import { keepNewer } from './records/incoming';
+import { newId, stamp, type WriteDraft } from './records/stamping';
+import { loadBooks, logEntryFor } from './storage/change-log';
+import type { Header } from './storage/manifest';
+import { type IncomingRecord, PhotoPool } from './storage/photo-pool';
+import { SealedSlot } from './storage/sealed-slot';
+import type { VaultFiles } from './storage/vault-files';
 
 /** About 600 saves. Past it the image is rewritten, so that unlocking has little to replay. */
 const LOG_LIMIT_BYTES = 256 * 1024;
-
-/** Queries whose key starts with this are refreshed after every change. */
-export const LEDGER_KEY = 'ledger';
 
 export type VaultState = { catalog: Catalog; preferences: Preferences; lastChange: number; today: Day };
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */
 export class OpenVault {
   readonly state: StoreApi<VaultState>;
-  readonly queries = new QueryClient({
-    defaultOptions: {
-      queries: { staleTime: Infinity, retry: false, networkMode: 'always', structuralSharing: false },
-      mutations: { networkMode: 'always' },
-    },
-  });
   private readonly locking = new AbortController();
   /** Aborted at lock. */
   readonly signal = this.locking.signal;
@@ -66,9 +56,7 @@ export class OpenVault {
       preferences: { ...preferences, hideNumbers: preferences.hideNumbers || preferences.startHidden },
     }));
     this.unwatchPremium = device.entitlement.known.subscribe((now, before) => {
-      if (now.premium === before.premium) return;
-      void this.queries.resetQueries({ queryKey: [LEDGER_KEY] });
-      void this.tidy();
+      if (now.premium !== before.premium) void this.compact();
     });
   }
 
@@ -106,18 +94,18 @@ export class OpenVault {
    */
   async write(plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>, { scrub = false } = {}) {
     await this.disk(async () => {
-      const arrivals = await this.read(async (reader) =>
+      const incoming = await this.read(async (reader) =>
         stamp(reader.books, await plan(reader), this.device.clock.now()),
       );
-      await this.commit(arrivals, { local: true, scrub });
+      await this.commit(incoming, { local: true, scrub });
     });
-    void this.tidy();
+    void this.compact();
   }
 
-  /** Takes validated records from the sync server. Returns the held changes that were newer. Call `tidy` after the last page. */
-  merge = (arrivals: readonly Arrival[]): Promise<Change[]> =>
+  /** Takes validated records from the sync server. Returns the held changes that were newer. Call `compact` after the last page. */
+  merge = (incoming: readonly IncomingRecord[]): Promise<Change[]> =>
     this.disk(async () => {
-      const { newer, outranking } = await this.read(({ books }) => keepNewer(books, arrivals));
+      const { newer, outranking } = await this.read(({ books }) => keepNewer(books, incoming));
       await this.commit(newer, { local: false, scrub: false });
       return outranking;
     });
@@ -148,7 +136,7 @@ export class OpenVault {
   };
 
   /** Upkeep that loses nothing if it fails, and is tried again after the next save. */
-  tidy = () =>
+  compact = () =>
     this.disk(async () => {
       this.assertOpen();
       if (this.sealed.manifest.logLength > LOG_LIMIT_BYTES)
@@ -169,7 +157,6 @@ export class OpenVault {
     ).catch(() => {});
     this.unwatchPremium();
     this.locking.abort();
-    this.queries.clear();
     return this.closing;
   };
 
@@ -177,10 +164,13 @@ export class OpenVault {
     if (this.signal.aborted) throw new VaultLocked();
   }
 
-  private async commit(arrivals: readonly Arrival[], { local, scrub }: { local: boolean; scrub: boolean }) {
-    if (arrivals.length === 0) return;
+  private async commit(
+    incoming: readonly IncomingRecord[],
+    { local, scrub }: { local: boolean; scrub: boolean },
+  ) {
+    if (incoming.length === 0) return;
     const before = this.books.catalog;
-    const records = await this.pool.admit(before, arrivals);
+    const records = await this.pool.admit(before, incoming);
     await this.read(async ({ books }) => {
       const changes = books.number(records, local);
       const entry = scrub ? null : logEntryFor(changes);
@@ -216,8 +206,5 @@ export class OpenVault {
   private announce(saved?: Pick<VaultState, 'catalog' | 'lastChange'>) {
     if (this.signal.aborted) return;
     this.state.setState({ ...saved, today: this.today() });
-    // A screen that is not showing must not come back with its old figures, even for a frame.
-    this.queries.removeQueries({ queryKey: [LEDGER_KEY], type: 'inactive' });
-    void this.queries.invalidateQueries({ queryKey: [LEDGER_KEY] });
   }
 }

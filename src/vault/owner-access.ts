@@ -1,19 +1,21 @@
+import pLimit from 'p-limit';
+
 import { Refusal } from '@/ledger/refusal';
 import { type Device, KEY_BYTES } from '@/platform/device.types';
 
-import { CodeSlots } from './code-slots';
 import { VaultLocked } from './errors';
 import { otherSlot } from './format';
-import { masterKeyOf, type Role, travelKeysOf } from './keys';
+import { CodeSlots } from './keys/code-slots';
+import { masterKeyOf, type Role, deriveRestoreKeys } from './keys/keys';
+import { openWraps, putUnusedWrap, putWrap, type VaultKey } from './keys/recovery-wraps';
 import type { OpenVault } from './open-vault';
-import { openWraps, putUnusedWrap, putWrap, type VaultKey } from './recovery-wraps';
 import type { StagedVault } from './staged-vault';
-import type { VaultFiles } from './vault-files';
+import type { VaultFiles } from './storage/vault-files';
 
 /** What the Recovery Code allows: changing either code, and making or removing the decoy. Close it after use. */
 export class OwnerAccess {
   private readonly slots: CodeSlots;
-  private working: Promise<unknown> = Promise.resolve();
+  private readonly exclusive = pLimit(1);
   private closed = false;
 
   private constructor(
@@ -36,7 +38,7 @@ export class OwnerAccess {
     return null;
   }
 
-  travelKeys = (role: Role) => this.step(() => travelKeysOf(this.device.crypto, this.master, role));
+  restoreKeys = (role: Role) => this.step(() => deriveRestoreKeys(this.device.crypto, this.master, role));
 
   /** Null if that vault does not exist or has no code on this device. */
   codeOf = (role: Role) => this.step(() => this.currentCode(role));
@@ -59,7 +61,7 @@ export class OwnerAccess {
       const header = {
         entropy: null,
         otherKey: crypto.random(KEY_BYTES),
-        ...(await travelKeysOf(crypto, this.master, 'decoy')),
+        ...(await deriveRestoreKeys(crypto, this.master, 'decoy')),
       };
       await vault.setHeader({ otherKey: new Uint8Array(key.dataKey) });
       await staged.install(this.files, key.slot, header, (writer) =>
@@ -89,19 +91,17 @@ export class OwnerAccess {
   /** Zeroes the keys once the step under way has finished with them. */
   close() {
     this.closed = true;
-    return this.working.then(() => {
+    return this.exclusive(() => {
       for (const secret of [this.entropy, this.master, this.real.dataKey, this.decoy?.dataKey])
         secret?.fill(0);
     });
   }
 
   private step<T>(job: () => Promise<T>): Promise<T> {
-    const done = this.working.then(() => {
+    return this.exclusive(() => {
       if (this.closed) throw new VaultLocked();
       return job();
     });
-    this.working = done.catch(() => {});
-    return done;
   }
 
   private async currentCode(role: Role) {

@@ -12,7 +12,7 @@ const syncLinkSchema = z.object({
   pushedUpTo: z.int(),
   /** Up to this number, the queue also holds the changes that sync brought. */
   resendUpTo: z.int(),
-  /** Whether the mailbox names this vault. */
+  /** Whether the key directory names this vault. */
   listed: z.boolean(),
 });
 

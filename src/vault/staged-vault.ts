@@ -2,16 +2,16 @@ import { Books } from '@/database/books';
 import { starterRecords } from '@/ledger/starter-records';
 import { type Device, KEY_BYTES } from '@/platform/device.types';
 
-import { keepNewer } from './arrivals';
-import type { CellWriter } from './cell-file';
 import type { Slot } from './format';
-import { keyringOf } from './keys';
-import type { Header } from './manifest';
-import { type Arrival, PhotoPool, type PlacedImage, placePhotos } from './photo-pool';
+import { keyringOf } from './keys/keys';
 import { type Preferences, preferencesSchema } from './preferences';
-import { SealedSlot } from './sealed-slot';
-import { newId, stamp } from './stamping';
-import type { VaultFiles } from './vault-files';
+import { keepNewer } from './records/incoming';
+import { newId, stamp } from './records/stamping';
+import type { CellWriter } from './storage/cell-file';
+import type { Header } from './storage/manifest';
+import { type IncomingRecord, PhotoPool, type PlacedImage, placePhotos } from './storage/photo-pool';
+import { SealedSlot } from './storage/sealed-slot';
+import type { VaultFiles } from './storage/vault-files';
 
 /** A vault put together in memory, so that a restore can verify everything before it writes anything. Close it after use. */
 export class StagedVault {
@@ -50,8 +50,8 @@ export class StagedVault {
   }
 
   /** Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
-  async add(arrivals: readonly Arrival[], { local }: { local: boolean }) {
-    const { newer } = await keepNewer(this.books, arrivals);
+  async add(incoming: readonly IncomingRecord[], { local }: { local: boolean }) {
+    const { newer } = await keepNewer(this.books, incoming);
     const { records, placed } = placePhotos(this.books.catalog, newer);
     await this.books.apply(this.books.number(records, local));
     for (const { id } of records) this.images.delete(id);

@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { recordsOf } from '../../scripts/support/ledger-file';
-import { install } from '../../scripts/support/install-ledger';
-import { nodeDevice } from '../../scripts/support/node-device';
 import { Gate } from '@/vault/gate';
 
+import { install } from '../../scripts/support/install-ledger';
+import { recordsOf } from '../../scripts/support/ledger-file';
+import { nodeDevice } from '../../scripts/support/node-device';
 import { aLedger } from './ledgers';
 
 export { CODE, DECOY_CODE, install, vaultOf } from '../../scripts/support/install-ledger';

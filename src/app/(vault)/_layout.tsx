@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 
-import { VaultScope } from '@/features/lock/components/vault-scope';
 import { EntitlementWatch } from '@/features/premium/components/entitlement-watch';
 import { ReminderScheduler } from '@/features/reminders/components/reminder-scheduler';
+import { VaultScope } from '@/features/shell/components/vault-scope';
 import { SyncRunner } from '@/features/sync/components/sync-runner';
-import { STACKING } from '@/platform/screen-stacking';
+import { STACKING } from '@/platform/ui/screen-stacking';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,1 +1,1 @@
-export { LabelsScreen as default } from '@/features/categories/components/labels-screen';
+export { LabelsScreen as default } from '@/features/labels/components/labels-screen';

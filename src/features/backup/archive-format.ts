@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { Refusal } from '@/ledger/refusal';
 import { type Cipher, type Cryptography, KEY_BYTES, SEAL_OVERHEAD } from '@/platform/device.types';
 import { purpose } from '@/vault/format';
-import { subkeyCipher } from '@/vault/keys';
+import { subkeyCipher } from '@/vault/keys/keys';
 
 // The bytes of a backup file. docs/backup-format.md gives the layout and its reasons.
 
@@ -23,7 +23,7 @@ export const FRAME_LENGTH_BYTES = SEAL_OVERHEAD + NUMBER_BYTES;
 export const ARCHIVE_LIMIT_MB = 500;
 export const ARCHIVE_LIMIT_BYTES = ARCHIVE_LIMIT_MB * 1_000_000;
 
-const FAULTS = {
+const MESSAGES = {
   foreign: 'This is not an Alcove backup. Choose the file that “Export a backup” made.',
   newer: 'A newer version of Alcove made this backup. Update the app, then try again.',
   large: `This file is larger than ${ARCHIVE_LIMIT_MB} MB, the most that a backup can be.`,
@@ -32,9 +32,9 @@ const FAULTS = {
   words: 'These 24 words do not open this backup. Check the words, or choose another file.',
 };
 
-export class ArchiveFault extends Refusal {
-  constructor(readonly fault: keyof typeof FAULTS) {
-    super(FAULTS[fault]);
+export class ArchiveError extends Refusal {
+  constructor(readonly reason: keyof typeof MESSAGES) {
+    super(MESSAGES[reason]);
   }
 }
 

@@ -1,13 +1,13 @@
 import { type Cipher, type Cryptography, KEY_BYTES } from '@/platform/device.types';
-import type { ReadableFile } from '@/platform/file.types';
-import { arrivalFrom, unpack } from '@/vault/parcels';
-import type { Arrival } from '@/vault/photo-pool';
+import type { ReadableFile } from '@/platform/files/file.types';
+import { incomingFrom, unpack } from '@/vault/records/packing';
+import type { IncomingRecord } from '@/vault/storage/photo-pool';
 
 import {
   ARCHIVE_LIMIT_BYTES,
   ARCHIVE_VERSION,
   archiveCipher,
-  ArchiveFault,
+  ArchiveError,
   CHECKSUM_AT,
   checksumOf,
   FRAME_LENGTH_BYTES,
@@ -31,13 +31,13 @@ const startsWith = (bytes: Uint8Array, start: Uint8Array) => start.every((byte, 
 
 /** Everything that can be said of a file without its key. */
 async function soundStart(crypto: Cryptography, file: ReadableFile) {
-  if (file.size > ARCHIVE_LIMIT_BYTES) throw new ArchiveFault('large');
+  if (file.size > ARCHIVE_LIMIT_BYTES) throw new ArchiveError('large');
   const start = file.size > 0 ? await file.read(0, Math.min(file.size, FRAMES_AT)) : new Uint8Array();
-  if (!startsWith(start, MARKER.subarray(0, start.length))) throw new ArchiveFault('foreign');
-  if ((start[MARKER.length] ?? 0) > ARCHIVE_VERSION) throw new ArchiveFault('newer');
-  if (start.length < FRAMES_AT) throw new ArchiveFault('truncated');
+  if (!startsWith(start, MARKER.subarray(0, start.length))) throw new ArchiveError('foreign');
+  if ((start[MARKER.length] ?? 0) > ARCHIVE_VERSION) throw new ArchiveError('newer');
+  if (start.length < FRAMES_AT) throw new ArchiveError('truncated');
   const checksum = await checksumOf(crypto, start.subarray(0, CHECKSUM_AT));
-  if (!startsWith(start.subarray(CHECKSUM_AT), checksum)) throw new ArchiveFault('altered');
+  if (!startsWith(start.subarray(CHECKSUM_AT), checksum)) throw new ArchiveError('altered');
   return start;
 }
 
@@ -45,7 +45,7 @@ async function eachFrame(file: ReadableFile, cipher: Cipher, take: Parameters<Ar
   let at = FRAMES_AT;
   async function next(length: number, use: string) {
     const plain = await cipher.open(await file.read(at, length), use);
-    if (!plain) throw new ArchiveFault('altered');
+    if (!plain) throw new ArchiveError('altered');
     at += length;
     return plain;
   }
@@ -55,7 +55,7 @@ async function eachFrame(file: ReadableFile, cipher: Cipher, take: Parameters<Ar
   }
 }
 
-/** Lends an opened backup. Whatever is wrong with the file is an `ArchiveFault`. */
+/** Lends an opened backup. Whatever is wrong with the file is an `ArchiveError`. */
 export async function withArchive<T>(
   crypto: Cryptography,
   backupKey: Uint8Array,
@@ -66,9 +66,9 @@ export async function withArchive<T>(
   const cipher = await archiveCipher(crypto, backupKey, start.subarray(SALT_AT, HEAD_AT));
   const head = await cipher.open(start.subarray(HEAD_AT, CHECKSUM_AT), HEAD_PURPOSE);
   try {
-    if (!head) throw new ArchiveFault('words');
+    if (!head) throw new ArchiveError('words');
     const size = numberAt(head, KEY_BYTES);
-    if (file.size !== size) throw new ArchiveFault(file.size < size ? 'truncated' : 'altered');
+    if (file.size !== size) throw new ArchiveError(file.size < size ? 'truncated' : 'altered');
     return await job({
       dataKey: head.subarray(0, KEY_BYTES),
       eachFrame: (take) => eachFrame(file, cipher, take),
@@ -79,12 +79,12 @@ export async function withArchive<T>(
   }
 }
 
-export function arrivalsIn(frame: Uint8Array): Arrival[] {
+export function recordsIn(frame: Uint8Array): IncomingRecord[] {
   try {
     const { value, images } = unpack(frame);
-    return (value as unknown[][]).map((row) => arrivalFrom(row[0], row[1], row.slice(2), images));
+    return (value as unknown[][]).map((row) => incomingFrom(row[0], row[1], row.slice(2), images));
   } catch {
     // It was sealed with the right key, so an app wrote it: one that knows records which this one does not.
-    throw new ArchiveFault('newer');
+    throw new ArchiveError('newer');
   }
 }

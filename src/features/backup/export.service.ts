@@ -1,12 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { countChanges, listChanges } from '@/database/changes';
-import type { OnHeadway } from '@/ledger/headway';
+import type { OnProgress } from '@/ledger/progress';
+import { encodeRecord } from '@/ledger/record-codec';
 import { Refusal } from '@/ledger/refusal';
 import type { Cipher } from '@/platform/device.types';
-import type { ReadableFile, WritableFile } from '@/platform/file.types';
+import type { ReadableFile, WritableFile } from '@/platform/files/file.types';
 import type { OpenVault } from '@/vault/open-vault';
-import { contentOf, inBatches, pack } from '@/vault/parcels';
+import { inBatches, pack } from '@/vault/records/packing';
 
 import {
   ARCHIVE_LIMIT_BYTES,
@@ -21,7 +22,7 @@ import {
   SALT_BYTES,
   sealFrame,
 } from './archive-format';
-import { arrivalsIn, withArchive } from './archive-reader';
+import { recordsIn, withArchive } from './archive-reader';
 
 const RECORDS_PER_FRAME = 4_000;
 /** So that a file's size does not count its records. */
@@ -32,7 +33,7 @@ const UNSOUND =
   'The backup did not read back as it was written, so it was not kept. Check the free space and try again.';
 
 /** A record that changes meanwhile is met again further on, so the file ends up as the vault stands at the end. */
-async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile, report: OnHeadway) {
+async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile, report: OnProgress) {
   const everything = { after: 0, localOnly: false };
   const expected = await vault.read(({ books }) => countChanges(books, everything));
   const written = { size: FRAMES_AT, records: 0, damagedPhotos: 0 };
@@ -41,7 +42,7 @@ async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile,
     const changes = await vault.read(({ books }) => listChanges(books, everything, RECORDS_PER_FRAME));
     if (changes.length === 0) return written;
     written.damagedPhotos += await inBatches(vault, changes, RECORDS_PER_FRAME, async (batch, upTo) => {
-      const rows = batch.map(({ record }) => [record.id, record.updatedAt, ...contentOf(record)]);
+      const rows = batch.map(({ record }) => [record.id, record.updatedAt, ...encodeRecord(record)]);
       const images = batch.flatMap(({ image }) => (image ? [image] : []));
       const sealed = await sealFrame(cipher, frame++, pack(rows, images, FRAME_PADDING));
       if (written.size + sealed.length > ARCHIVE_LIMIT_BYTES) throw new Refusal(TOO_LARGE);
@@ -55,11 +56,11 @@ async function writeFrames(vault: OpenVault, cipher: Cipher, file: WritableFile,
 }
 
 /** Reads the file as a restore would, and counts its records. */
-function readBack(vault: OpenVault, file: ReadableFile, report: OnHeadway) {
+function readBack(vault: OpenVault, file: ReadableFile, report: OnProgress) {
   return withArchive(vault.device.crypto, vault.header.backupKey, file, async (archive) => {
     let records = 0;
     await archive.eachFrame((frame, fraction) => {
-      records += arrivalsIn(frame).length;
+      records += recordsIn(frame).length;
       return report({ label: 'Reading it back', fraction: (1 + fraction) / 2 });
     });
     return records;
@@ -67,7 +68,7 @@ function readBack(vault: OpenVault, file: ReadableFile, report: OnHeadway) {
 }
 
 /** Writes the open vault, whatever the tier, and proves that the file can be restored. */
-export async function writeArchive(vault: OpenVault, file: WritableFile, report: OnHeadway = () => {}) {
+export async function writeArchive(vault: OpenVault, file: WritableFile, report: OnProgress = () => {}) {
   const { crypto } = vault.device;
   await report({ label: 'Encrypting', fraction: 0 });
   const salt = crypto.random(SALT_BYTES);

@@ -1,13 +1,13 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import type { OnHeadway } from '@/ledger/headway';
-import { outgoingFile } from '@/platform/sharing';
+import type { OnProgress } from '@/ledger/progress';
+import { outgoingFile } from '@/platform/files/sharing';
 import type { OpenVault } from '@/vault/open-vault';
 
 import { writeArchive } from './export.service';
 
 /** Writes, checks and hands over a backup, under a name that tells neither the app nor the day. */
-export async function shareArchive(vault: OpenVault, report: OnHeadway) {
+export async function shareArchive(vault: OpenVault, report: OnProgress) {
   const name = `archive-${bytesToHex(vault.device.crypto.random(3))}.bin`;
   const { lastBackupAt } = vault.state.getState().preferences;
   const file = outgoingFile(name);

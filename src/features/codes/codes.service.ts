@@ -1,7 +1,7 @@
 import type { Gate } from '@/vault/gate';
+import { nearbyOrders } from '@/vault/keys/recovery-words';
 import type { OpenVault } from '@/vault/open-vault';
 import type { OwnerAccess } from '@/vault/owner-access';
-import { nearbyOrders } from '@/vault/recovery-words';
 import { StagedVault } from '@/vault/staged-vault';
 
 /** Sets a decoy, at first run or later: a restored one, or else one that starts as every new vault does. */

@@ -1,4 +1,4 @@
-import { listedWord, splitWords, WORD_COUNT, wordsStartingWith } from '@/vault/recovery-words';
+import { listedWord, splitWords, WORD_COUNT, wordsStartingWith } from '@/vault/keys/recovery-words';
 
 const SUGGESTIONS = 4;
 
@@ -40,7 +40,7 @@ export function suggestionsFor(typed: string): string[] {
 }
 
 /** The first place that keeps these words from being a Recovery Code. */
-export function firstFault(words: readonly string[]): { at: number; message: string } | null {
+export function firstError(words: readonly string[]): { at: number; message: string } | null {
   const unknown = words.findIndex((word) => word && !listedWord(word));
   if (unknown >= 0)
     return { at: unknown, message: `Word ${unknown + 1}, “${words[unknown]}”, is not on the word list.` };

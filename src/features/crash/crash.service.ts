@@ -1,4 +1,4 @@
-import { startCrashReports } from '@/platform/crash-reports';
+import { startCrashReports } from '@/platform/system/crash-reports';
 import { VaultLocked } from '@/vault/errors';
 
 /** Work that a lock cuts short has not failed. */

@@ -2,9 +2,9 @@ import { listChanges } from '@/database/changes';
 import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
-import { FREE_WALLETS, walletsInUse } from '@/features/wallets/wallets.service';
 import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
 import { sum, toMoney } from '@/ledger/money';
+import { FREE_WALLETS, walletsInUse } from '@/ledger/wallet-rules';
 
 import type { Holdings } from './plan';
 

@@ -7,13 +7,13 @@ import { Refusal } from '@/ledger/refusal';
 import type { Device } from '@/platform/device.types';
 import { type Gate, INSTALLED_AT } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
-import type { WriteDraft } from '@/vault/stamping';
+import type { WriteDraft } from '@/vault/records/stamping';
 
 import { lastEntryDay, lastWriteTime, readHoldings } from './decoy.repository';
-import { chanceFrom, SEED_BYTES } from './drawing/chance';
-import { entryTimes } from './drawing/entry-times';
-import { drawFill } from './drawing/first-fill';
-import { drawTopUp } from './drawing/top-up';
+import { entryTimes } from './generator/entry-times';
+import { drawFill } from './generator/first-fill';
+import { seededRng, SEED_BYTES } from './generator/rng';
+import { drawTopUp } from './generator/top-up';
 import type { Holdings, Plan } from './plan';
 
 const STALE_DAYS = 14;
@@ -26,9 +26,9 @@ export type Freshness = { age: number | null };
 export const isStale = ({ age }: Freshness): boolean => age === null || age >= STALE_DAYS;
 
 /** What a plan is drawn from. `revision` tells whether the vault has changed since. */
-export type Survey = Holdings & { revision: number; installed: Day };
+export type Snapshot = Holdings & { revision: number; installed: Day };
 
-const freshChance = ({ crypto }: Device) => chanceFrom(crypto.random(SEED_BYTES));
+const freshRng = ({ crypto }: Device) => seededRng(crypto.random(SEED_BYTES));
 
 async function installTime({ storage, clock }: Device) {
   const now = clock.now();
@@ -47,7 +47,7 @@ export const readFreshness = (gate: Gate, vault: OpenVault): Promise<Freshness |
   });
 
 /** Null when there is no decoy, as in the decoy itself. */
-export const surveyDecoy = (gate: Gate, vault: OpenVault): Promise<Survey | null> =>
+export const snapshotDecoy = (gate: Gate, vault: OpenVault): Promise<Snapshot | null> =>
   gate.withOtherVault(vault, (other) =>
     other.read(async (reader) => ({
       ...(await readHoldings(reader)),
@@ -59,19 +59,19 @@ export const surveyDecoy = (gate: Gate, vault: OpenVault): Promise<Survey | null
 export type FillChoice = { currency: string; total: string };
 
 /** The open vault lends its clock and its randomness, and nothing of what it holds. */
-export const planFill = (vault: OpenVault, survey: Survey, { currency, total }: FillChoice): Plan =>
+export const planFill = (vault: OpenVault, snapshot: Snapshot, { currency, total }: FillChoice): Plan =>
   drawFill({
     currency,
     total: toMoney(total),
-    holdings: survey,
-    installed: survey.installed,
+    holdings: snapshot,
+    installed: snapshot.installed,
     through: lastDayToFill(vault),
-    chance: freshChance(vault.device),
+    rng: freshRng(vault.device),
     newId: vault.newId,
   });
 
-export const planTopUp = (vault: OpenVault, survey: Survey): Plan =>
-  drawTopUp(survey, lastDayToFill(vault), freshChance(vault.device));
+export const planTopUp = (vault: OpenVault, snapshot: Snapshot): Plan =>
+  drawTopUp(snapshot, lastDayToFill(vault), freshRng(vault.device));
 
 /** The least time in which an entry can be typed. */
 const TYPING_MS = 10_000;
@@ -127,7 +127,7 @@ async function draftsOf(plan: Plan, reader: Reader, { device, newId }: OpenVault
     steps.map(({ date }) => date),
     earliest,
     now,
-    freshChance(device),
+    freshRng(device),
   );
   return steps.map(({ draft }, index) => {
     const madeAt = times[index] as number;
@@ -136,14 +136,19 @@ async function draftsOf(plan: Plan, reader: Reader, { device, newId }: OpenVault
 }
 
 /** Writes an approved plan into the decoy, whole or not at all. */
-export async function acceptPlan(gate: Gate, vault: OpenVault, survey: Survey, plan: Plan): Promise<void> {
+export async function acceptPlan(
+  gate: Gate,
+  vault: OpenVault,
+  snapshot: Snapshot,
+  plan: Plan,
+): Promise<void> {
   const outdated = new Refusal(
     'That vault has changed since this was drawn. Close this screen and start again.',
   );
   const written = await gate.withOtherVault(vault, async (other) => {
     await other.write(
       (reader) => {
-        if (reader.books.lastChange !== survey.revision) throw outdated;
+        if (reader.books.lastChange !== snapshot.revision) throw outdated;
         return draftsOf(plan, reader, other);
       },
       // A log would show that the rows came in one batch.

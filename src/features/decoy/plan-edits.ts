@@ -2,7 +2,7 @@ import { type Money, proportion, toDecimal, toMoney } from '@/ledger/money';
 import { transactionSchema, walletSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 
-import { pricesIn, scaled, toStep } from './drawing/prices';
+import { pricesIn, scaled, toStep } from './generator/prices';
 import { currencyOf, lowestBalances, type Plan, type PlannedEntry, type PlannedWallet } from './plan';
 
 const entryChangeSchema = transactionSchema.pick({ amount: true, note: true });

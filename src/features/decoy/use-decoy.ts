@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAction } from '@/hooks/use-action';
 import { useGate } from '@/hooks/use-gate';
 import { useToday, useVault } from '@/hooks/use-vault';
 
-import { acceptPlan, readFreshness, type Survey, surveyDecoy } from './decoy.service';
+import { acceptPlan, readFreshness, type Snapshot, snapshotDecoy } from './decoy.service';
 import type { Plan } from './plan';
 
 const FRESHNESS_KEY = 'other-vault-age';
@@ -22,16 +22,21 @@ export function useFreshness({ enabled = true } = {}) {
 }
 
 /** Kept only while its screen shows. */
-export function useSurvey() {
+export function useSnapshot() {
   const [gate, vault] = [useGate(), useVault()];
-  return useQuery({ queryKey: ['other-vault-survey'], queryFn: () => surveyDecoy(gate, vault), gcTime: 0 });
+  return useQuery({
+    queryKey: ['other-vault-snapshot'],
+    queryFn: () => snapshotDecoy(gate, vault),
+    gcTime: 0,
+  });
 }
 
-export function useAcceptance(survey: Survey, onAccepted: (plan: Plan) => void) {
+export function useAcceptance(snapshot: Snapshot, onAccepted: (plan: Plan) => void) {
   const [gate, vault] = [useGate(), useVault()];
+  const queries = useQueryClient();
   return useAction(async (plan: Plan) => {
-    await acceptPlan(gate, vault, survey, plan);
-    await vault.queries.invalidateQueries({ queryKey: [FRESHNESS_KEY] });
+    await acceptPlan(gate, vault, snapshot, plan);
+    await queries.invalidateQueries({ queryKey: [FRESHNESS_KEY] });
     if (!vault.signal.aborted) onAccepted(plan);
   });
 }

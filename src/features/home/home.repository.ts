@@ -1,7 +1,7 @@
 import type { Reader } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
 import { incomeAndSpending } from '@/features/reports/flows.repository';
-import { hasStrays } from '@/features/wallets/wallets.repository';
+import { hasOrphans } from '@/features/wallets/wallets.repository';
 import { last30Days, monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
 import { convert, sum, type Money } from '@/ledger/money';
@@ -18,15 +18,15 @@ export type HomeFigures = {
   income: Money;
   spending: Money;
   /** Whether some transactions have outlived their wallet. */
-  strays: boolean;
+  orphans: boolean;
 };
 
 export async function readHome(reader: Reader): Promise<HomeFigures> {
   const { catalog, today } = reader;
-  const [balances, recent, strays] = await Promise.all([
+  const [balances, recent, orphans] = await Promise.all([
     walletBalances(reader),
     incomeAndSpending(reader, { range: last30Days(today) }),
-    hasStrays(reader),
+    hasOrphans(reader),
   ]);
   const holdings = [...catalog.wallets.values()].map((wallet) => {
     const balance = balances.get(wallet.id) ?? 0n;
@@ -40,6 +40,6 @@ export async function readHome(reader: Reader): Promise<HomeFigures> {
     holdings,
     income: recent.income.value,
     spending: recent.expense.value,
-    strays,
+    orphans,
   };
 }

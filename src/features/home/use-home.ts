@@ -7,6 +7,4 @@ const KEY = ['home'];
 
 export const useHome = () => useLedgerQuery(KEY, readHome);
 
-/** With its figures read beforehand, Home is drawn once, and without a skeleton. */
-export const prepareHome = (vault: OpenVault) =>
-  vault.queries.prefetchQuery(ledgerQuery(vault, KEY, readHome));
+export const homeQuery = (vault: OpenVault) => ledgerQuery(vault, KEY, readHome);

@@ -1,8 +1,8 @@
 import { createDecoy } from '@/features/codes/codes.service';
 import type { Cryptography } from '@/platform/device.types';
 import type { Gate } from '@/vault/gate';
-import { masterKeyOf, travelKeysOf } from '@/vault/keys';
-import { WORD_COUNT } from '@/vault/recovery-words';
+import { masterKeyOf, deriveRestoreKeys } from '@/vault/keys/keys';
+import { WORD_COUNT } from '@/vault/keys/recovery-words';
 import { StagedVault } from '@/vault/staged-vault';
 
 const WORDS_TO_CONFIRM = 3;
@@ -19,7 +19,7 @@ export function placesToConfirm(crypto: Cryptography): number[] {
 /** First run restores only a real vault, so only that role's keys are tried. */
 export async function restoreKeysOf(crypto: Cryptography, entropy: Uint8Array) {
   const master = await masterKeyOf(crypto, entropy);
-  return travelKeysOf(crypto, master, 'real').finally(() => master.fill(0));
+  return deriveRestoreKeys(crypto, master, 'real').finally(() => master.fill(0));
 }
 
 export function finishSetup(

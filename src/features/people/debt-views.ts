@@ -1,3 +1,4 @@
+import { type DebtHistory, debtHistory, type DebtBalance, debtBalances } from '@/database/debts';
 import type { Posting } from '@/database/posting-rows';
 import { type Reader } from '@/database/reader';
 import { type Day, LAST_DAY, monthOf } from '@/ledger/calendar';
@@ -5,17 +6,15 @@ import { rateIn } from '@/ledger/catalog';
 import { convert, type Money } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
-import { type DebtHistory, debtHistory, type DebtStanding, debtStandings } from './debts.repository';
-
 export type DebtOverview = {
   /** What remains on each side, in the base currency. */
   totals: Record<Debt['direction'], Money>;
   /** The currencies left out of the totals for want of a rate; null is one that is no longer known. */
   unrated: (string | null)[];
   /** By due date, and so overdue first. */
-  unsettled: DebtStanding[];
+  unsettled: DebtBalance[];
   /** Last repaid first. */
-  settled: DebtStanding[];
+  settled: DebtBalance[];
   /** Whether the free window keeps settled debts out. */
   hasOlder: boolean;
 };
@@ -26,7 +25,7 @@ const inWindow = ({ visibleFrom }: Reader, day: Day | null) => !visibleFrom || !
 
 /** No order here depends on an amount, so none gives one away while numbers are hidden. */
 export async function debtOverview(reader: Reader): Promise<DebtOverview> {
-  const newestFirst = (await debtStandings(reader)).reverse();
+  const newestFirst = (await debtBalances(reader)).reverse();
   const unsettled = newestFirst.filter(({ status }) => status !== 'settled');
   const settled = newestFirst.filter(
     ({ status, lastDay }) => status === 'settled' && inWindow(reader, lastDay),

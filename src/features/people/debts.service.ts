@@ -1,14 +1,13 @@
+import { type DebtHistory, debtHistory, owedFor } from '@/database/debts';
 import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
-import { requireFit, requireWalletInUse } from '@/features/wallets/wallets.service';
 import { type Day, dayAt } from '@/ledger/calendar';
 import { placesProblem } from '@/ledger/currency';
 import { type Money, toDecimal, toMoney } from '@/ledger/money';
 import { type Debt, type Draft, removal, type Transaction, transactionSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
+import { requireFit, requireWalletInUse } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
-
-import { type DebtHistory, debtHistory, owedFor } from './debts.repository';
 
 export type DebtInput = Pick<Debt, 'personId' | 'direction' | 'walletId' | 'dueDate' | 'note'> & {
   amount: string;

@@ -1,9 +1,9 @@
 import type { Day } from '@/ledger/calendar';
 import { readReceipt, type ReceiptReading } from '@/ledger/receipt/receipt-reader';
-import { deviceLocale } from '@/platform/locale';
-import { shrinkPicture } from '@/platform/pictures';
-import { readText } from '@/platform/text-reader';
-import { PHOTO_BYTE_LIMIT } from '@/vault/photo-pool';
+import { shrinkPicture } from '@/platform/camera/pictures';
+import { readText } from '@/platform/camera/text-reader';
+import { deviceLocale } from '@/platform/system/locale';
+import { PHOTO_BYTE_LIMIT } from '@/vault/storage/photo-pool';
 
 import { pictureOf, type Picture } from './photos.service';
 

@@ -1,9 +1,9 @@
 import type { Reader } from '@/database/reader';
 import { removal, type Photo } from '@/ledger/records';
 import { NeedsPremium } from '@/ledger/refusal';
-import { fromBase64, toBase64 } from '@/platform/base64';
+import { fromBase64, toBase64 } from '@/platform/crypto/base64';
 import type { OpenVault } from '@/vault/open-vault';
-import type { WriteDraft } from '@/vault/stamping';
+import type { WriteDraft } from '@/vault/records/stamping';
 
 const JPEG = 'data:image/jpeg;base64,';
 

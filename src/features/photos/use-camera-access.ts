@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { askForCamera, cameraAllowed } from '@/platform/camera';
+import { askForCamera, cameraAllowed } from '@/platform/camera/camera';
 
 export type CameraAccess = 'asking' | 'allowed' | 'denied' | 'broken';
 

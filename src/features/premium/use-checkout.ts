@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useGate } from '@/hooks/use-gate';
-import { type PurchaseResult, StoreUnreachable } from '@/platform/entitlement';
+import { type PurchaseResult, StoreUnreachable } from '@/platform/purchases/entitlement';
 
 type Request = 'purchase' | 'restore';
 

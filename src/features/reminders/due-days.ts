@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 
+import { debtBalances } from '@/database/debts';
 import type { Reader } from '@/database/reader';
-import { debtStandings } from '@/features/people/debts.repository';
 import type { Day } from '@/ledger/calendar';
 
 /** The due day of each debt that is still owed, earliest first. */
 export async function readDueDays(reader: Reader): Promise<Day[]> {
-  const standings = await debtStandings(reader);
-  return standings.flatMap(({ debt, remaining }) => (remaining > 0n && debt.dueDate) || []).sort();
+  const balances = await debtBalances(reader);
+  return balances.flatMap(({ debt, remaining }) => (remaining > 0n && debt.dueDate) || []).sort();
 }
 
 /** 09:00 by this device's clock, once for each day on which that is still to come. */

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useLedgerQuery, useVault } from '@/hooks/use-vault';
-import { askForNotifications, notificationAccess } from '@/platform/notifications';
+import { useLedgerQuery } from '@/hooks/use-vault';
+import { askForNotifications, notificationAccess } from '@/platform/system/notifications';
 
 import { readDueDays } from './due-days';
 
@@ -14,7 +14,7 @@ export const useDueDays = ({ enabled = true } = {}) =>
 
 /** The system's permission, which the owner may change while the app is away. */
 export function useNotificationAccess() {
-  const { queries } = useVault();
+  const queries = useQueryClient();
   const { data: access, refetch } = useQuery({ queryKey: ACCESS_KEY, queryFn: notificationAccess });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {

@@ -6,15 +6,15 @@ import { type Flow, FLOWS } from '@/ledger/flows';
 import { type Money, sum } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
+import { type Bucket, bucketsOf } from './buckets';
 import type { Tally } from './flows.repository';
 import { eveOf } from './periods';
 import { chosenWallets, hasRate, inBase, type Selection, valuationOf } from './selection';
-import { type Slot, slotsOf } from './slots';
 
 /** A balance belongs to wallets, so no category or person narrows it. */
 export type Holdings = Pick<Selection, 'range' | 'walletIds' | 'currency'>;
 
-export type BalancePoint = { slot: Slot; value: Money };
+export type BalancePoint = { bucket: Bucket; value: Money };
 
 /** The balance at the end of each day or month, at that month's rates. */
 export async function balanceLine(
@@ -25,15 +25,15 @@ export async function balanceLine(
   const range = visibleRange(reader, holdings.range);
   const { wallets, filter, worth } = valuationOf(reader.catalog, { range, walletIds, currency });
   const levels = await walletBalances(reader, eveOf(range));
-  const changes = new Map(slotsOf(range, grain).map((slot) => [slot, new Map<string, Money>()]));
+  const changes = new Map(bucketsOf(range, grain).map((bucket) => [bucket, new Map<string, Money>()]));
   for (const { when, walletId, amount } of await sumPostings(reader, filter, { by: 'net', per: grain })) {
     const moved = changes.get(when);
     moved?.set(walletId, (moved.get(walletId) ?? 0n) + amount);
   }
-  return [...changes].map(([slot, moved]) => {
+  return [...changes].map(([bucket, moved]) => {
     for (const [id, amount] of moved) levels.set(id, (levels.get(id) ?? 0n) + amount);
-    const month = monthOf(slot);
-    return { slot, value: sum(wallets.map(({ id }) => worth(levels.get(id) ?? 0n, id, month))) };
+    const month = monthOf(bucket);
+    return { bucket, value: sum(wallets.map(({ id }) => worth(levels.get(id) ?? 0n, id, month))) };
   });
 }
 

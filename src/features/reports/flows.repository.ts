@@ -4,8 +4,8 @@ import { monthOf } from '@/ledger/calendar';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
 import type { Money } from '@/ledger/money';
 
+import { type Grain, type Bucket, bucketOf, bucketsOf } from './buckets';
 import { type Selection, valuationOf } from './selection';
-import { type Grain, type Slot, slotOf, slotsOf } from './slots';
 
 export type Side = 'income' | 'expense';
 export type Tally = { value: Money; count: number };
@@ -46,12 +46,15 @@ export const breakdown = (reader: Reader, selection: Selection, axis: Axis) =>
     axis === 'wallet' ? part.walletId : part.key,
   );
 
-export type TrendPoint = Sides & { slot: Slot };
+export type TrendPoint = Sides & { bucket: Bucket };
 
 /** Income and spending in each day, month or year of the range, the empty ones included. */
 export async function trend(reader: Reader, selection: Selection, grain: Grain): Promise<TrendPoint[]> {
   const groups = await sidesBy(reader, selection, { by: 'flow', per: grain }, ({ when }) =>
-    slotOf(when, grain),
+    bucketOf(when, grain),
   );
-  return slotsOf(selection.range, grain).map((slot) => ({ slot, ...(groups.get(slot) ?? noSides()) }));
+  return bucketsOf(selection.range, grain).map((bucket) => ({
+    bucket,
+    ...(groups.get(bucket) ?? noSides()),
+  }));
 }

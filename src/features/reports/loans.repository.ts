@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { fromLimbs, LIMB_SUMS, type Limbs } from '@/database/columns';
+import { openingFlow } from '@/database/debts';
 import { dateWithin, matching, visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
-import { openingFlow } from '@/features/people/debts.repository';
 import { FIRST_DAY } from '@/ledger/calendar';
 import { FLOWS } from '@/ledger/flows';
 import { type Money, sum } from '@/ledger/money';

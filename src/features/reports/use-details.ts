@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useVault } from '@/hooks/use-vault';
@@ -10,9 +10,10 @@ const keyOf = (id: string) => ['report-detail', id];
 /** A page's subject waits in the vault's memory, so that its address, which a browser keeps, says nothing. */
 export function useOpenDetail() {
   const vault = useVault();
+  const queries = useQueryClient();
   return (detail: Detail) => {
     const id = vault.newId();
-    vault.queries.setQueryData(keyOf(id), detail);
+    queries.setQueryData(keyOf(id), detail);
     router.push({ pathname: '/report/[id]', params: { id } });
   };
 }

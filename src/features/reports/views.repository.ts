@@ -7,11 +7,11 @@ import { postings } from '@/database/schema';
 import type { Day, DayRange } from '@/ledger/calendar';
 
 import { balanceLine, combined, type Holdings, walletStatements } from './balances.repository';
+import { barGrain, lineGrain } from './buckets';
 import { type Axis, breakdown, incomeAndSpending, trend } from './flows.repository';
 import { loansIn } from './loans.repository';
 import type { Timeline } from './periods';
 import type { Filters, Selection } from './selection';
-import { barGrain, lineGrain } from './slots';
 
 /** What the controls above a report have chosen. */
 export type Scope = { range: DayRange; previous: DayRange | null; filters: Filters };

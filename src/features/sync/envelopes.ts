@@ -1,9 +1,10 @@
+import { encodeRecord } from '@/ledger/record-codec';
 import { type WireRecord, wireRecordSchema } from '@/ledger/wire';
-import { fromBase64, toBase64 } from '@/platform/base64';
+import { fromBase64, toBase64 } from '@/platform/crypto/base64';
 import type { Cipher } from '@/platform/device.types';
 import { purpose } from '@/vault/format';
-import { arrivalFrom, contentOf, pack, unpack } from '@/vault/parcels';
-import type { Arrival } from '@/vault/photo-pool';
+import { incomingFrom, pack, unpack } from '@/vault/records/packing';
+import type { IncomingRecord } from '@/vault/storage/photo-pool';
 
 /** Every kind of record, and a tombstone, comes to the same size, unless its text is long. */
 const RECORD_PADDING = 256;
@@ -38,13 +39,13 @@ export async function openEnvelopes<T>(
   return opened.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
 }
 
-export const sealRecords = (cipher: Cipher, batch: readonly Arrival[]) =>
+export const sealRecords = (cipher: Cipher, batch: readonly IncomingRecord[]) =>
   Promise.all(
     batch.map(({ record, image }) =>
       sealEnvelope(
         cipher,
         record,
-        pack(contentOf(record), image ? [image] : [], image ? PHOTO_PADDING : RECORD_PADDING),
+        pack(encodeRecord(record), image ? [image] : [], image ? PHOTO_PADDING : RECORD_PADDING),
       ),
     ),
   );
@@ -52,5 +53,5 @@ export const sealRecords = (cipher: Cipher, batch: readonly Arrival[]) =>
 export const openRecords = (cipher: Cipher, received: readonly unknown[]) =>
   openEnvelopes(cipher, received, ({ id, updatedAt }, plain) => {
     const { value, images } = unpack(plain);
-    return arrivalFrom(id, updatedAt, value, images);
+    return incomingFrom(id, updatedAt, value, images);
   });

@@ -1,12 +1,12 @@
-import type { OnHeadway } from '@/ledger/headway';
+import type { OnProgress } from '@/ledger/progress';
 import { Refusal } from '@/ledger/refusal';
 import type { Device } from '@/platform/device.types';
-import { keyringOf, type TravelKeys } from '@/vault/keys';
-import type { Arrival } from '@/vault/photo-pool';
+import { keyringOf, type RestoreKeys } from '@/vault/keys/keys';
 import { StagedVault } from '@/vault/staged-vault';
+import type { IncomingRecord } from '@/vault/storage/photo-pool';
 
 import { openRecords } from './envelopes';
-import { findListedKey } from './mailbox';
+import { findPublishedKey } from './key-directory';
 import { Remote } from './remote';
 import { readServerAddress } from './server-address';
 
@@ -15,19 +15,19 @@ const NOT_FOUND =
 const EMPTY =
   'The vault is listed here, but its records have not arrived. Let the other device finish syncing, then try again.';
 
-type JoinOptions = { address: string; signal: AbortSignal; report?: OnHeadway };
+type JoinOptions = { address: string; signal: AbortSignal; report?: OnProgress };
 
 async function fill(staged: StagedVault, device: Device, { address, signal, report }: JoinOptions) {
   const keyring = await keyringOf(device.crypto, staged.dataKey);
   let [received, syncSkipped] = [0, 0];
   async function read(records: unknown[]) {
-    const arrivals = await openRecords(keyring.sync, records);
-    syncSkipped += records.length - arrivals.length;
-    return arrivals;
+    const incoming = await openRecords(keyring.sync, records);
+    syncSkipped += records.length - incoming.length;
+    return incoming;
   }
-  async function take(arrivals: Arrival[]) {
-    await staged.add(arrivals, { local: false });
-    received += arrivals.length;
+  async function take(incoming: IncomingRecord[]) {
+    await staged.add(incoming, { local: false });
+    received += incoming.length;
     await report?.({ label: `Records received: ${received}` });
   }
   const remote = new Remote(address, keyring.vaultId, signal);
@@ -44,12 +44,12 @@ async function fill(staged: StagedVault, device: Device, { address, signal, repo
 }
 
 /** Finds the vault that these keys listed last, and builds it in memory with sync on. The caller closes it. */
-export async function stageSynced(device: Device, keys: TravelKeys, options: JoinOptions) {
+export async function stageSynced(device: Device, keys: RestoreKeys, options: JoinOptions) {
   const address = readServerAddress(options.address);
   if (!(await device.entitlement.isPremium()).premium)
     throw new Refusal('Sync needs Premium. Restore your purchase or buy it first.');
   await options.report?.({ label: 'Looking for your vault' });
-  const dataKey = await findListedKey(device.crypto, keys, address, options.signal);
+  const dataKey = await findPublishedKey(device.crypto, keys, address, options.signal);
   if (!dataKey) throw new Refusal(NOT_FOUND);
   return StagedVault.filled(
     device,

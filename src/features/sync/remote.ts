@@ -16,7 +16,7 @@ const TIMEOUT_MS = 90_000;
 /** Twice what the largest vault needs. It ends a round that a server would keep going for ever. */
 const CALL_LIMIT = 5_000;
 
-const TROUBLES = {
+const MESSAGES = {
   unreachable: 'The server could not be reached. Check the connection and the address.',
   busy: 'The server is busy or out of order.',
   refused: 'The server refused access.',
@@ -24,24 +24,24 @@ const TROUBLES = {
   strange: 'That address does not answer as a sync server should.',
 };
 
-export class SyncTrouble extends Refusal {
+export class SyncError extends Refusal {
   constructor(
-    readonly trouble: keyof typeof TROUBLES,
+    readonly reason: keyof typeof MESSAGES,
     /** How long the server asked to be left alone. */
     readonly waitMs = 0,
   ) {
-    super(TROUBLES[trouble]);
+    super(MESSAGES[reason]);
   }
 }
 
-export const isRefused = (error: unknown) => error instanceof SyncTrouble && error.trouble === 'refused';
+export const isRefused = (error: unknown) => error instanceof SyncError && error.reason === 'refused';
 
-function troubleOf({ status, headers }: Response) {
-  if (status === 401 || status === 403) return new SyncTrouble('refused');
-  if (status === SYNC_FAILURE_STATUS['over-quota']) return new SyncTrouble('full');
+function errorOf({ status, headers }: Response) {
+  if (status === 401 || status === 403) return new SyncError('refused');
+  if (status === SYNC_FAILURE_STATUS['over-quota']) return new SyncError('full');
   if (status === SYNC_FAILURE_STATUS['rate-limited'] || status >= 500)
-    return new SyncTrouble('busy', (Number(headers.get('retry-after')) || 0) * 1000);
-  return new SyncTrouble('strange');
+    return new SyncError('busy', (Number(headers.get('retry-after')) || 0) * 1000);
+  return new SyncError('strange');
 }
 
 // Records are judged one by one, so that a bad one does not block its page.
@@ -49,7 +49,7 @@ const pageSchema = pullReplySchema.extend({ records: z.array(z.unknown()).max(MA
 
 export type Page = z.infer<typeof pageSchema>;
 
-/** One vault, or one mailbox, on a server, for one round of calls. Every failure is a `SyncTrouble`. */
+/** One vault, or one key directory, on a server, for one round of calls. Every failure is a `SyncError`. */
 export class Remote {
   private calls = 0;
 
@@ -63,7 +63,7 @@ export class Remote {
 
   async pull(since: number): Promise<Page> {
     const page = await this.call(`${PULL_PATH}?since=${since}`, pageSchema);
-    if (page.more && (page.version === since || page.records.length === 0)) throw new SyncTrouble('strange');
+    if (page.more && (page.version === since || page.records.length === 0)) throw new SyncError('strange');
     return page;
   }
 
@@ -75,7 +75,7 @@ export class Remote {
     const fetchAfter = async (before?: PushReply) => {
       const { records, ...page } = await this.pull(before?.version ?? 0);
       if (before && (page.epoch !== before.epoch || page.version < before.version))
-        throw new SyncTrouble('busy');
+        throw new SyncError('busy');
       return { ...page, content: await read(records) };
     };
     for (let page = await fetchAfter(); ;) {
@@ -92,7 +92,7 @@ export class Remote {
   }
 
   private async call<Reply>(path: string, schema: z.ZodType<Reply>, body?: string): Promise<Reply> {
-    if (++this.calls > CALL_LIMIT) throw new SyncTrouble('strange');
+    if (++this.calls > CALL_LIMIT) throw new SyncError('strange');
     const request = new AbortController();
     const abort = () => request.abort();
     const timer = setTimeout(abort, TIMEOUT_MS);
@@ -112,11 +112,11 @@ export class Remote {
         signal: request.signal,
       });
       const text = await response.text();
-      if (!response.ok) throw troubleOf(response);
+      if (!response.ok) throw errorOf(response);
       return schema.parse(JSON.parse(text));
     } catch (error) {
-      if (error instanceof SyncTrouble) throw error;
-      throw new SyncTrouble(
+      if (error instanceof SyncError) throw error;
+      throw new SyncError(
         error instanceof SyntaxError || error instanceof z.ZodError ? 'strange' : 'unreachable',
       );
     } finally {

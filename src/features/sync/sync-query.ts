@@ -1,10 +1,11 @@
-import { queryOptions } from '@tanstack/react-query';
+import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { OpenVault } from '@/vault/open-vault';
 
-import { isRefused, SyncTrouble } from './remote';
+import { isRefused, SyncError } from './remote';
 import { syncRound } from './sync-round';
 
+const KEY = ['sync'];
 const POLL_MS = 10_000;
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 5 * 60_000;
@@ -12,13 +13,13 @@ const LONGEST_WAIT_MS = 5 * 60_000;
 const backoff = (failures: number, error: Error) =>
   Math.min(
     LONGEST_WAIT_MS,
-    Math.max(FIRST_WAIT_MS * 2 ** failures, error instanceof SyncTrouble ? error.waitMs : 0),
+    Math.max(FIRST_WAIT_MS * 2 ** failures, error instanceof SyncError ? error.waitMs : 0),
   );
 
 /** One round of sync, whose result is when it ended. A failure is retried for ever; a refusal pauses it. */
 export const syncQuery = (vault: OpenVault) =>
   queryOptions({
-    queryKey: ['sync'],
+    queryKey: KEY,
     queryFn: ({ signal }) => syncRound(vault, signal).then(() => vault.device.clock.now()),
     staleTime: 0,
     gcTime: 0,
@@ -30,5 +31,4 @@ export const syncQuery = (vault: OpenVault) =>
   });
 
 /** Drops the round under way, with its wait or its pause, and starts another if sync is running. */
-export const syncAfresh = (vault: OpenVault) =>
-  vault.queries.resetQueries({ queryKey: syncQuery(vault).queryKey });
+export const syncAfresh = (queries: QueryClient) => queries.resetQueries({ queryKey: KEY });

@@ -4,12 +4,12 @@ import { listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
 import { MAX_PUSH_RECORDS, type PushReply, type WireRecord } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
-import { inBatches } from '@/vault/parcels';
 import type { SyncLink } from '@/vault/preferences';
+import { inBatches } from '@/vault/records/packing';
 
 import { openRecords, sealRecords } from './envelopes';
-import { listVault } from './mailbox';
-import { isRefused, Remote, SyncTrouble } from './remote';
+import { publishVaultKey } from './key-directory';
+import { isRefused, Remote, SyncError } from './remote';
 import { freshLink, queueOf } from './sync.service';
 
 const CHANGES_BETWEEN_PULLS = 5 * MAX_PUSH_RECORDS;
@@ -35,14 +35,14 @@ class Round {
     try {
       await this.pull();
       if (!this.link.listed) {
-        await listVault(this.vault, this.link.address, this.signal);
+        await publishVaultKey(this.vault, this.link.address, this.signal);
         await this.save({ listed: true });
       }
       while (await this.push()) await this.pull();
     } catch (error) {
       if (!(error instanceof ServerForgot)) throw error;
       await this.save(freshLink(this.vault, this.link.address));
-      if (startedOver) throw new SyncTrouble('strange');
+      if (startedOver) throw new SyncError('strange');
       return this.run(true);
     }
   }
@@ -50,15 +50,15 @@ class Round {
   private async pull() {
     for (let more = true; more;) {
       const page = await this.remote.pull(this.link.pulledVersion);
-      const seen = this.heed(page, page.more ? this.link.pulledVersion : this.link.seenVersion);
-      const arrivals = await openRecords(this.vault.keys.sync, page.records);
+      const seen = this.checkHistory(page, page.more ? this.link.pulledVersion : this.link.seenVersion);
+      const incoming = await openRecords(this.vault.keys.sync, page.records);
       this.assertWanted();
-      const outranking = arrivals.length > 0 ? await this.vault.merge(arrivals) : [];
+      const outranking = incoming.length > 0 ? await this.vault.merge(incoming) : [];
       // The server has had these already, so the older versions that it sent are replays.
       const replayed = outranking.filter((change) => !passes(change, queueOf(this.link)));
       await this.save(
         { ...seen, pulledVersion: page.version },
-        page.records.length - arrivals.length + replayed.length,
+        page.records.length - incoming.length + replayed.length,
       );
       await this.send([...new Set(replayed)], { queued: false });
       more = page.more;
@@ -92,13 +92,13 @@ class Round {
   private async deliver(records: WireRecord[], progress: Partial<SyncLink>) {
     this.assertWanted();
     const reply = await this.remote.push(records);
-    const seen = this.heed(reply, this.link.seenVersion);
+    const seen = this.checkHistory(reply, this.link.seenVersion);
     // If nothing came between the last pull and these records, the next pull need not fetch them back.
     const adjoins = reply.stored === reply.version - this.link.pulledVersion;
     await this.save({ ...seen, ...progress, ...(adjoins && { pulledVersion: reply.version }) });
   }
 
-  private heed({ epoch, version }: PushReply, lowest: number) {
+  private checkHistory({ epoch, version }: PushReply, lowest: number) {
     if (version < lowest || (this.link.epoch !== null && epoch !== this.link.epoch)) throw new ServerForgot();
     return { epoch, seenVersion: Math.max(version, this.link.seenVersion) };
   }
@@ -130,6 +130,6 @@ export async function syncRound(vault: OpenVault, signal: AbortSignal = vault.si
     if (isRefused(error)) await vault.device.entitlement.isPremium();
     if (!(error instanceof Overtaken)) throw error;
   } finally {
-    await vault.tidy();
+    await vault.compact();
   }
 }

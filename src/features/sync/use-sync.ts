@@ -23,7 +23,7 @@ function usePending(): number {
 }
 
 /** Where sync stands. It only watches; `<SyncRunner>` does the work. */
-export function useSyncStanding() {
+export function useSyncStatus() {
   const on = usePreference('syncOn');
   const premium = usePremium();
   const pending = usePending();

@@ -1,23 +1,9 @@
-import type { PostingFilter } from '@/database/posting-filter';
-import { cursorAfter, hasOlderPostings, listPostings, type PostingCursor } from '@/database/postings';
+import { listPostings } from '@/database/postings';
 import type { Reader } from '@/database/reader';
 import { sumPostings } from '@/database/sums';
-import { walletsInUse } from '@/features/wallets/wallets.service';
 import { last30Days } from '@/ledger/calendar';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
-
-const PAGE_SIZE = 60;
-
-/** `withheld` is true on the last page when the free window keeps older rows out. */
-export async function readPostingPage(reader: Reader, filter: PostingFilter, after: PostingCursor | null) {
-  const postings = await listPostings(reader, filter, { after, limit: PAGE_SIZE });
-  const last = postings[PAGE_SIZE - 1];
-  return {
-    postings,
-    next: last && cursorAfter(last),
-    withheld: !last && (await hasOlderPostings(reader, filter)),
-  };
-}
+import { walletsInUse } from '@/ledger/wallet-rules';
 
 /** How often each category was used in the last 30 days. */
 export async function categoryUses(reader: Reader): Promise<Map<string | null, number>> {

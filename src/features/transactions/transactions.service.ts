@@ -1,9 +1,9 @@
 import { findTransaction } from '@/database/postings';
 import { wholeHistory, type Reader } from '@/database/reader';
 import { photoRemoval, planPhoto, type PhotoChange } from '@/features/photos/photos.service';
-import { requireFit, requireWallet, requireWalletInUse } from '@/features/wallets/wallets.service';
 import { removal, type Draft, type Transaction } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
+import { requireFit, requireWallet, requireWalletInUse } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
 
 /** Fields that do not apply to the direction are ignored, so a form may keep them while it changes. */

@@ -3,9 +3,8 @@ import { wholeHistory, type Reader } from '@/database/reader';
 import { photoRemoval } from '@/features/photos/photos.service';
 import { magnitude, sum, toDecimal, toMoney } from '@/ledger/money';
 import { removal, type Debt, type Draft, type Transaction } from '@/ledger/records';
+import { requireWallet } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
-
-import { requireWallet } from './wallets.service';
 
 /** The wallet's own debts go with it. Other debts shrink by the repayments that it holds. */
 export async function debtsAffected(

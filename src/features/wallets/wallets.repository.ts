@@ -7,7 +7,7 @@ export const hasTransactions = async (reader: Reader, walletId: string): Promise
   (await listPostings(wholeHistory(reader), { walletIds: [walletId] }, { limit: 1 })).length > 0;
 
 /** Transactions that sync brought after their wallet was deleted. */
-export const STRAYS: PostingFilter = { walletIds: [null] };
+export const ORPHANS: PostingFilter = { walletIds: [null] };
 
-export const hasStrays = async (reader: Reader): Promise<boolean> =>
-  (await sumPostings(wholeHistory(reader), STRAYS, { by: 'net', per: 'rate' })).length > 0;
+export const hasOrphans = async (reader: Reader): Promise<boolean> =>
+  (await sumPostings(wholeHistory(reader), ORPHANS, { by: 'net', per: 'rate' })).length > 0;

@@ -1,49 +1,27 @@
 import type { Reader } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
 import { planPhoto, type PhotoChange } from '@/features/photos/photos.service';
-import type { Catalog } from '@/ledger/catalog';
-import { isIsoCurrency, placesProblem } from '@/ledger/currency';
+import { isIsoCurrency } from '@/ledger/currency';
 import { magnitude, MAX_WHOLE_DIGITS, ONE, toDecimal, toMoney } from '@/ledger/money';
-import type { Wallet, WalletType } from '@/ledger/records';
+import type { Wallet } from '@/ledger/records';
 import { NeedsPremium, Refusal } from '@/ledger/refusal';
+import {
+  hasRoomForWallet,
+  requireFit,
+  requireWallet,
+  requireWalletInUse,
+  takesTicker,
+} from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
 
 import { hasTransactions } from './wallets.repository';
-
-export const FREE_WALLETS = 8;
 
 export type WalletInput = Pick<Wallet, 'name' | 'type' | 'currency' | 'openingBalance' | 'unitNote'> & {
   photo?: PhotoChange;
 };
 
-export const takesTicker = (type: WalletType): boolean => type === 'crypto' || type === 'gold';
-
-export const walletsInUse = ({ wallets }: Catalog): Wallet[] =>
-  [...wallets.values()].filter(({ archived }) => !archived);
-
-export const hasRoomForWallet = (catalog: Catalog, premium: boolean): boolean =>
-  premium || walletsInUse(catalog).length < FREE_WALLETS;
-
 function requireRoom({ catalog, premium }: Reader) {
   if (!hasRoomForWallet(catalog, premium)) throw new NeedsPremium('More wallets come with Premium.');
-}
-
-export function requireWallet({ wallets }: Catalog, id: string | null, field?: string): Wallet {
-  const wallet = wallets.get(id ?? '');
-  if (!wallet) throw new Refusal(field ? 'Choose a wallet.' : 'This wallet has been deleted.', field);
-  return wallet;
-}
-
-/** A wallet that may take a new transaction. */
-export function requireWalletInUse(catalog: Catalog, id: string | null, field?: string): Wallet {
-  const wallet = requireWallet(catalog, id, field);
-  if (wallet.archived) throw new Refusal('This wallet is archived and takes no new transactions.', field);
-  return wallet;
-}
-
-export function requireFit(amount: string, currency: string, field: string): void {
-  const problem = placesProblem(amount, currency);
-  if (problem) throw new Refusal(problem, field);
 }
 
 /** Adds a wallet, or with `id` changes one. Returns its id. */

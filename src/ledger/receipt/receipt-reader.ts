@@ -1,4 +1,4 @@
-import type { TextBox } from '@/platform/text-reader-shared';
+import type { TextBox } from '@/platform/camera/text-reader-shared';
 
 import type { Day } from '../calendar';
 import { toDecimal } from '../money';

@@ -1,4 +1,4 @@
-import type { TextBox } from '@/platform/text-reader-shared';
+import type { TextBox } from '@/platform/camera/text-reader-shared';
 
 // A hand-held picture is rarely level. These are the slopes tried, up to about seven degrees each way.
 const SLOPES = Array.from({ length: 25 }, (_, step) => (step % 2 ? -1 : 1) * Math.ceil(step / 2) * 0.01);

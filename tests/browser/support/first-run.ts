@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { wordsOf } from '@/vault/recovery-words';
+import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { button, CODE, typeCode } from './app';
 

@@ -3,73 +3,23 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
-const control = (role) => (name) => (page) => page.getByRole(role, { name, exact: true }).last().click();
-const [tap, tab, pick] = ['button', 'tab', 'radio'].map(control);
-const first = (name) => (page) => page.getByRole('button', { name }).first().click();
-const type = (name, text) => (page) => page.getByRole('textbox', { name }).fill(text);
-const dismiss = async (page) => {
-  await page
-    .getByRole('button', { name: /^(Close|Cancel)$/ })
-    .last()
-    .click();
-};
-const back = tap('Back');
+import { BACKUP_STOPS } from '../tours/stops/backup';
+import { BOOKS_STOPS } from '../tours/stops/books';
+import { PEOPLE_STOPS } from '../tours/stops/people';
+import { PRIVACY_STOPS } from '../tours/stops/privacy';
+import { REPORTS_STOPS } from '../tours/stops/reports';
+import { SETTINGS_STOPS } from '../tours/stops/settings';
+import { SYNC_STOPS } from '../tours/stops/sync';
 
-/** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. */
+/** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. Each part starts and ends on Home. */
 export const STOPS = {
-  home: [],
-  wallet: [first(/^Cash at home/)],
-  'set-balance': [tap('Set balance')],
-  'set-balance-error': [tap('Save')],
-  'delete-wallet': [dismiss, tap('Delete')],
-  'edit-wallet': [dismiss, tap('Edit')],
-  'edit-wallet-error': [type('Name', ''), tap('Save')],
-  discard: [tap('Close')],
-  'edit-transaction': [tap('Discard'), first(/^Groceries/)],
-  'delete-transaction': [tap('Delete transaction')],
-  'crypto-wallet': [dismiss, tap('Close'), back, first(/^Cold storage/)],
-  'edit-transfer': [first(/^From Everyday/)],
-  'deleted-wallet': [tap('Close'), back, first(/^Deleted wallet/)],
-  'new-wallet': [back, tap('Add wallet')],
-  'currency-picker': [first(/^Currency/)],
-  'new-transaction': [dismiss, tap('Close'), tap('Add transaction')],
-  'wallet-picker': [first(/^Wallet,/)],
-  'person-picker': [dismiss, first(/^Person,/)],
-  'transaction-error': [dismiss, type('Amount', '1.2.3'), tap('Save')],
-  people: [tap('Close'), tap('Discard'), tab('People')],
-  debt: [first(/^Ana/)],
-  'edit-debt': [tap('Edit')],
-  'delete-debt': [tap('Close'), tap('Delete')],
-  'edit-repayment': [dismiss, first(/^Repayment/)],
-  'repayment-error': [dismiss, tap('Record repayment'), type('Amount', '500'), tap('Save')],
-  'repay-in-full': [pick('Repay in full')],
-  settled: [tap('Save')],
-  'settled-debts': [back, pick('Settled')],
-  'new-debt': [tap('Add debt')],
-  overview: [tap('Close'), tab('Reports')],
-  'drill-down': [first(/^Net,/)],
-  filters: [back, tap('Filters')],
-  'custom-period': [dismiss, pick('Custom')],
-  'by-category': [dismiss, pick('Category')],
-  category: [first(/^Groceries/)],
-  'by-person': [back, pick('Person')],
-  person: [first(/^Ana/)],
-  'by-wallet': [back, pick('Wallet')],
-  statement: [first(/^Cash at home/)],
-  'statement-line': [first(/^Transfers/)],
-  daily: [back, back, pick('Overview'), pick('Last 30 days')],
-  settings: [tab('Settings')],
-  rates: [first(/^Currency and rates/)],
-  'edit-rate': [first(/^From /)],
-  'rate-error': [dismiss, tap('Add GOLD-G rate'), tap('Save')],
-  labels: [dismiss, back, first(/^Categories and people/)],
-  'edit-label': [tap('Groceries')],
-  'app-icon': [dismiss, back, first(/^App icon/)],
-  backup: [back, first(/^Backup/)],
-  sync: [back, first(/^Sync/)],
-  premium: [back, first(/^Premium/)],
-  codes: [tap('Close'), first(/^Codes and recovery/)],
-  'home-again': [back, tab('Home')],
+  ...BOOKS_STOPS,
+  ...PEOPLE_STOPS,
+  ...REPORTS_STOPS,
+  ...SETTINGS_STOPS,
+  ...BACKUP_STOPS,
+  ...SYNC_STOPS,
+  ...PRIVACY_STOPS,
 };
 
 /** Reached only from the Home of a vault whose decoy is stale. */

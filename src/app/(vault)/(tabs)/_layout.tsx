@@ -1,1 +1,1 @@
-export { HomeTabs as default } from '@/features/home/components/home-tabs';
+export { VaultTabs as default } from '@/features/shell/components/vault-tabs';

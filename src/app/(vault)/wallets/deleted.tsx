@@ -1,1 +1,1 @@
-export { StraysScreen as default } from '@/features/wallets/components/strays-screen';
+export { OrphansScreen as default } from '@/features/wallets/components/orphans-screen';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { SettingsRow } from '@/components/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 import { usePreference } from '@/hooks/use-vault';
 import { dayAt } from '@/ledger/calendar';
 import { dayText } from '@/ledger/day-text';

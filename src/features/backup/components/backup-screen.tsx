@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/button';
-import { Explainer } from '@/components/explainer';
-import { HeadwayCard } from '@/components/headway-card';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Explainer } from '@/components/feedback/explainer';
+import { Notice } from '@/components/feedback/notice';
+import { ProgressCard } from '@/components/feedback/progress-card';
+import { Screen } from '@/components/layout/screen';
 import { useLongJob } from '@/hooks/use-long-job';
 import { useVault } from '@/hooks/use-vault';
 
@@ -32,7 +32,7 @@ export function BackupScreen() {
         title={useLastExportText()}
         message={`A backup is one encrypted file of up to ${ARCHIVE_LIMIT_MB}\u00a0MB, with all your records and photos. Only your 24 words open it; your unlock code does not.`}
       />
-      {job.headway && <HeadwayCard {...job.headway} />}
+      {job.progress && <ProgressCard {...job.progress} />}
       {job.failure ? <Notice kind="error" title="No backup was made" message={job.failure} /> : null}
       {made && (
         <Notice

@@ -1,20 +1,20 @@
-import { Button } from '@/components/button';
-import { Explainer } from '@/components/explainer';
-import { HeadwayCard } from '@/components/headway-card';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Explainer } from '@/components/feedback/explainer';
+import { Notice } from '@/components/feedback/notice';
+import { ProgressCard } from '@/components/feedback/progress-card';
+import { Screen } from '@/components/layout/screen';
 import { useGate } from '@/hooks/use-gate';
 import { useLongJob } from '@/hooks/use-long-job';
 import { Refusal } from '@/ledger/refusal';
-import { pickFile } from '@/platform/file-picker';
-import type { TravelKeys } from '@/vault/keys';
+import { pickFile } from '@/platform/files/file-picker';
+import type { RestoreKeys } from '@/vault/keys/keys';
 import type { StagedVault } from '@/vault/staged-vault';
 
 import { ARCHIVE_LIMIT_MB } from '../archive-format';
 import { stageArchive } from '../restore.service';
 
 /** Whoever is handed the staged vault closes it. */
-export type SourceProps = { keys: TravelKeys; onStaged: (staged: StagedVault) => void; onBack: () => void };
+export type SourceProps = { keys: RestoreKeys; onStaged: (staged: StagedVault) => void; onBack: () => void };
 
 function unreadable(error: unknown): never {
   throw error instanceof Refusal ? error : new Refusal('This file could not be read. Choose it again.');
@@ -45,7 +45,7 @@ export function BackupSource({ keys, onStaged, onBack }: SourceProps) {
         title="Find your backup"
         message={`Its name starts with “archive-”, unless you renamed it, and it is at most ${ARCHIVE_LIMIT_MB}\u00a0MB. The whole file is checked before anything is saved on this device.`}
       />
-      {restore.headway && <HeadwayCard {...restore.headway} />}
+      {restore.progress && <ProgressCard {...restore.progress} />}
       {restore.failure ? (
         <Notice kind="error" title="Nothing was restored" message={restore.failure} />
       ) : null}

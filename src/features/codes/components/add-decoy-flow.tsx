@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { RowCard } from '@/components/card';
-import { SettingsRow } from '@/components/list-row';
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Step } from '@/components/layout/step';
 import { useVault } from '@/hooks/use-vault';
-import type { TravelKeys } from '@/vault/keys';
+import type { RestoreKeys } from '@/vault/keys/keys';
 import type { OwnerAccess } from '@/vault/owner-access';
 
 import { createDecoy } from '../codes.service';
 import { NewCodeStep } from './new-code-step';
 import { type Source, SourceStep, useStagedVault } from './source-step';
-import { Step } from './step';
 
 export const DECOY_CODE_STEP = {
   title: 'Decoy code',
@@ -25,10 +25,10 @@ type AddDecoyFlowProps = {
 
 export function AddDecoyFlow({ access, realCode, onBack, onAdded }: AddDecoyFlowProps) {
   const vault = useVault();
-  const [step, setStep] = useState<'choose' | 'code' | { source: Source; keys: TravelKeys }>('choose');
+  const [step, setStep] = useState<'choose' | 'code' | { source: Source; keys: RestoreKeys }>('choose');
   const [restored, setRestored] = useStagedVault();
   const fetchFrom = (source: Source) => async () =>
-    setStep({ source, keys: await access.travelKeys('decoy') });
+    setStep({ source, keys: await access.restoreKeys('decoy') });
 
   function chooseAgain() {
     setRestored(undefined);

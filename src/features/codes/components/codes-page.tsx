@@ -1,22 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { RowCard, Section } from '@/components/card';
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { Loaded } from '@/components/states';
+import { RowCard, Section } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Notice } from '@/components/feedback/notice';
+import { Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
+import { Step } from '@/components/layout/step';
 import { DecoyFillScreen } from '@/features/decoy/components/decoy-fill-screen';
 import { useVault } from '@/hooks/use-vault';
-import type { Role } from '@/vault/keys';
+import type { Role } from '@/vault/keys/keys';
+import { wordsOf } from '@/vault/keys/recovery-words';
 import type { OwnerAccess } from '@/vault/owner-access';
-import { wordsOf } from '@/vault/recovery-words';
 
 import { AddDecoyFlow, DECOY_CODE_STEP } from './add-decoy-flow';
 import { DecoySection } from './decoy-section';
 import { GuardSection } from './guard-section';
 import { NewCodeStep } from './new-code-step';
-import { Step } from './step';
 import { WordGrid } from './word-grid';
 
 export const CODES_TITLE = 'Codes and recovery';
@@ -29,6 +29,7 @@ const CODE_STEPS = {
 /** What the owner can do once the Codes page has let them in. */
 export function CodesPage({ access }: { access: OwnerAccess }) {
   const vault = useVault();
+  const queries = useQueryClient();
   const [task, setTask] = useState<Role | 'words' | 'add-decoy' | 'fill' | null>(null);
   const [done, setDone] = useState<string | null>(null);
   const codes = useQuery({
@@ -47,7 +48,7 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
   };
   async function finish(message: string | null, next: typeof task = null) {
     // Whatever was known about the decoy is out of date now.
-    await vault.queries.invalidateQueries();
+    await queries.invalidateQueries();
     setDone(message);
     setTask(next);
   }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { Step } from '@/components/layout/step';
 import { GuardedPad } from '@/features/lock/components/guarded-pad';
 import { goBack } from '@/hooks/go-back';
 import { useGate } from '@/hooks/use-gate';
@@ -9,7 +10,6 @@ import type { OwnerAccess } from '@/vault/owner-access';
 
 import { AccessByWords } from './access-by-words';
 import { CODES_TITLE, CodesPage } from './codes-page';
-import { Step } from './step';
 
 /** Asks for the unlock code in a vault that keeps its words, and for the words in any other. */
 export function CodesScreen() {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { RowCard, Section } from '@/components/card';
-import { DeleteDialog } from '@/components/delete-dialog';
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { RowCard, Section } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Notice } from '@/components/feedback/notice';
+import { DeleteDialog } from '@/components/overlays/delete-dialog';
 import { DecoyUpkeepRow } from '@/features/decoy/components/decoy-upkeep-row';
 
 type DecoySectionProps = {

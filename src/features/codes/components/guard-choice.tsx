@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Section } from '@/components/card';
-import { Notice } from '@/components/notice';
-import { ConfirmDialog } from '@/components/sheet';
+import { Section } from '@/components/cards/card';
+import { Notice } from '@/components/feedback/notice';
+import { ConfirmDialog } from '@/components/overlays/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useVault } from '@/hooks/use-vault';
 import type { OwnerAccess } from '@/vault/owner-access';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/sheet';
-import { CodePad } from '@/features/lock/components/code-pad';
+import { CodePad } from '@/components/controls/code-pad';
+import { Step, type StepProps } from '@/components/layout/step';
+import { ConfirmDialog } from '@/components/overlays/sheet';
 import { useAction } from '@/hooks/use-action';
 import { SAME_CODE } from '@/vault/owner-access';
 
 import { adviceOn } from '../code-advice';
-import { Step, type StepProps } from './step';
 
 type NewCodeStepProps = StepProps & {
   /** The other vault's code, which this one must differ from. */

@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { BackupSource } from '@/features/backup/components/backup-source';
 import { SyncSource } from '@/features/sync/components/sync-source';
-import type { TravelKeys } from '@/vault/keys';
+import type { RestoreKeys } from '@/vault/keys/keys';
 import type { StagedVault } from '@/vault/staged-vault';
 
 export type Source = 'backup' | 'sync';
 
 type SourceStepProps = {
   source: Source;
-  keys: TravelKeys;
+  keys: RestoreKeys;
   onStaged: (staged: StagedVault) => void;
   onBack: () => void;
 };

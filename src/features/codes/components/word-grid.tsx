@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FittedText } from '@/components/fitted-text';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { FittedText } from '@/components/text/fitted-text';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-room';
 import { usePalette } from '@/hooks/use-palette';
-import { listedWord } from '@/vault/recovery-words';
+import { useCramped } from '@/hooks/use-room';
+import { listedWord } from '@/vault/keys/recovery-words';
 
 type WordGridProps = { words: readonly string[]; current?: number; onPick?: (at: number) => void };
 

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
-import { Field, Input } from '@/components/field';
+import { Button } from '@/components/controls/button';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { Field, Input } from '@/components/forms/field';
+import { Step, type StepProps } from '@/components/layout/step';
 import { size, space } from '@/constants/theme';
-import { entropyOf, splitWords, WORD_COUNT } from '@/vault/recovery-words';
+import { entropyOf, splitWords, WORD_COUNT } from '@/vault/keys/recovery-words';
 
-import { firstFault, place, slotsOf, suggestionsFor, typeInto, type WordSlots } from '../word-slots';
-import { Step, type StepProps } from './step';
+import { firstError, place, slotsOf, suggestionsFor, typeInto, type WordSlots } from '../word-slots';
 import { WordGrid } from './word-grid';
 
 export type WordsProblem = { at?: number; message: string };
@@ -46,15 +46,15 @@ export function WordsStep({ initial, onWords, ...step }: WordsStepProps) {
     const { words, at } = settled();
     update({ words, at, typed: '' });
     setBusy(true);
-    const fault: WordsProblem | null =
-      firstFault(words) ??
+    const error: WordsProblem | null =
+      firstError(words) ??
       (await onWords(words, entropyOf(words)).catch(() => ({
         message: 'That could not be checked. Try again.',
       })));
     setBusy(false);
-    if (!fault) return;
-    setSlots({ words, at: fault.at ?? at, typed: '' });
-    setProblem(fault.message);
+    if (!error) return;
+    setSlots({ words, at: error.at ?? at, typed: '' });
+    setProblem(error.message);
     input.current?.focus();
   }
 

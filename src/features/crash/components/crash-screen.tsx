@@ -2,11 +2,11 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppFrame } from '@/components/app-frame';
-import { DisplaySettings } from '@/components/display-settings';
-import { Screen } from '@/components/screen';
-import { EmptyState } from '@/components/states';
-import { reportCrash } from '@/platform/crash-reports';
+import { EmptyState } from '@/components/feedback/states';
+import { AppFrame } from '@/components/layout/app-frame';
+import { DisplaySettings } from '@/components/layout/display-settings';
+import { Screen } from '@/components/layout/screen';
+import { reportCrash } from '@/platform/system/crash-reports';
 
 /**
  * Takes the place of the whole app, whose unmounting locks the vault. Anyone may be looking, so it shows

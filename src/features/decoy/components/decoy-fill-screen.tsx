@@ -1,51 +1,56 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Screen } from '@/components/screen';
-import { EmptyState, ErrorState } from '@/components/states';
+import { EmptyState, ErrorState } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import { usePreference, useVault } from '@/hooks/use-vault';
 import { daysFrom } from '@/ledger/calendar';
 
-import { type FillChoice, planFill, planTopUp, type Survey } from '../decoy.service';
+import { type FillChoice, planFill, planTopUp, type Snapshot } from '../decoy.service';
 import type { Plan } from '../plan';
-import { useSurvey } from '../use-decoy';
+import { useSnapshot } from '../use-decoy';
 import { FillChoiceForm } from './fill-choice-form';
 import { PlanPreview } from './plan-preview';
 
-type FlowProps = { survey: Survey; onClose: () => void };
+type FlowProps = { snapshot: Snapshot; onClose: () => void };
 
-function FirstFill({ survey, onClose }: FlowProps) {
+function FirstFill({ snapshot, onClose }: FlowProps) {
   const vault = useVault();
-  const [choice, setChoice] = useState<FillChoice>({ currency: survey.catalog.baseCurrency, total: '' });
+  const [choice, setChoice] = useState<FillChoice>({ currency: snapshot.catalog.baseCurrency, total: '' });
   const [plan, setPlan] = useState<Plan | null>(null);
   if (!plan) {
     const draw = (chosen: FillChoice) => {
-      setPlan(planFill(vault, survey, chosen));
+      setPlan(planFill(vault, snapshot, chosen));
       setChoice(chosen);
     };
     return (
-      <FillChoiceForm choice={choice} hasWallets={survey.unused.length > 0} onDraw={draw} onClose={onClose} />
+      <FillChoiceForm
+        choice={choice}
+        hasWallets={snapshot.unused.length > 0}
+        onDraw={draw}
+        onClose={onClose}
+      />
     );
   }
   return (
     <PlanPreview
       title="Preview"
       leading="back"
-      survey={survey}
+      snapshot={snapshot}
       drawn={plan}
-      onRedraw={() => setPlan(planFill(vault, survey, choice))}
+      onRedraw={() => setPlan(planFill(vault, snapshot, choice))}
       onLeave={() => setPlan(null)}
       onAccepted={onClose}
     />
   );
 }
 
-function TopUp({ survey, onClose }: FlowProps) {
+function TopUp({ snapshot, onClose }: FlowProps) {
   const vault = useVault();
-  const [plan, setPlan] = useState(() => planTopUp(vault, survey));
+  const [plan, setPlan] = useState(() => planTopUp(vault, snapshot));
   const [isEmpty] = useState(plan.entries.length === 0);
   const hidden = usePreference('hideNumbers');
   if (isEmpty && !hidden) {
-    const isCurrent = daysFrom(survey.lastDay ?? vault.today(), vault.today()) <= 3;
+    const isCurrent = daysFrom(snapshot.lastDay ?? vault.today(), vault.today()) <= 3;
     return (
       <Screen title="Missing days" leading="close" onLeave={onClose} lock>
         <EmptyState
@@ -65,9 +70,9 @@ function TopUp({ survey, onClose }: FlowProps) {
     <PlanPreview
       title="Missing days"
       leading="close"
-      survey={survey}
+      snapshot={snapshot}
       drawn={plan}
-      onRedraw={() => setPlan(planTopUp(vault, survey))}
+      onRedraw={() => setPlan(planTopUp(vault, snapshot))}
       onLeave={onClose}
       onAccepted={onClose}
     />
@@ -79,11 +84,11 @@ function TopUp({ survey, onClose }: FlowProps) {
  * code alone can reach it, so it never uses the word.
  */
 export function DecoyFillScreen({ onClose }: { onClose: () => void }) {
-  const { data: survey, isError, refetch } = useSurvey();
+  const { data: snapshot, isError, refetch } = useSnapshot();
   const close = useEffectEvent(onClose);
   useEffect(() => {
-    if (survey === null) close();
-  }, [survey]);
+    if (snapshot === null) close();
+  }, [snapshot]);
 
   if (isError) {
     return (
@@ -92,10 +97,10 @@ export function DecoyFillScreen({ onClose }: { onClose: () => void }) {
       </Screen>
     );
   }
-  if (!survey) return <Screen />;
-  return survey.lastDay ? (
-    <TopUp survey={survey} onClose={onClose} />
+  if (!snapshot) return <Screen />;
+  return snapshot.lastDay ? (
+    <TopUp snapshot={snapshot} onClose={onClose} />
   ) : (
-    <FirstFill survey={survey} onClose={onClose} />
+    <FirstFill snapshot={snapshot} onClose={onClose} />
   );
 }

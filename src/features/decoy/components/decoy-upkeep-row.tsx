@@ -1,4 +1,4 @@
-import { SettingsRow } from '@/components/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 
 import { isStale } from '../decoy.service';
 import { useFreshness } from '../use-decoy';

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountCard } from '@/components/amount-field';
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { CurrencyField } from '@/components/picker-field';
-import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { AmountCard } from '@/components/forms/amount-field';
+import { CurrencyField } from '@/components/forms/picker-field';
+import { Screen } from '@/components/layout/screen';
+import { Text } from '@/components/text/text';
 import { suggestedCurrency } from '@/hooks/region';
 import { useEntryForm } from '@/hooks/use-entry-form';
 

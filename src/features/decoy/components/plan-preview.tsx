@@ -2,16 +2,16 @@ import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { DiscardDialog } from '@/components/form';
-import { Veil } from '@/components/masked';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { DiscardDialog } from '@/components/forms/form';
+import { Screen } from '@/components/layout/screen';
+import { Veil } from '@/components/text/masked';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { usePreference } from '@/hooks/use-vault';
 
-import type { Survey } from '../decoy.service';
+import type { Snapshot } from '../decoy.service';
 import type { Plan } from '../plan';
 import { useAcceptance } from '../use-decoy';
 import { PlannedEntries } from './planned-entries';
@@ -20,7 +20,7 @@ import { PlannedWallets } from './planned-wallets';
 type Props = {
   title: string;
   leading: 'back' | 'close';
-  survey: Survey;
+  snapshot: Snapshot;
   drawn: Plan;
   onRedraw: () => void;
   onLeave: () => void;
@@ -28,14 +28,14 @@ type Props = {
 };
 
 /** A drawn plan, to read, edit, redraw or accept. */
-export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, onAccepted }: Props) {
+export function PlanPreview({ title, leading, snapshot, drawn, onRedraw, onLeave, onAccepted }: Props) {
   const [edits, setEdits] = useState<{ of: Plan; plan: Plan } | null>(null);
   const [held, setHeld] = useState<{ resume: () => void } | null>(null);
   const navigation = useNavigation();
   const hidden = usePreference('hideNumbers');
   // The plan whose edits have been saved or given up, so that leaving it asks nothing more.
   const settled = useRef<Plan | null>(null);
-  const acceptance = useAcceptance(survey, (accepted) => {
+  const acceptance = useAcceptance(snapshot, (accepted) => {
     settled.current = accepted;
     onAccepted();
   });
@@ -91,7 +91,7 @@ export function PlanPreview({ title, leading, survey, drawn, onRedraw, onLeave, 
       <Veil what="Preview" style={[styles.fill, hidden && styles.inset]}>
         <PlannedEntries
           plan={plan}
-          categories={survey.catalog.categories}
+          categories={snapshot.catalog.categories}
           onEdit={edit}
           header={<PlannedWallets plan={plan} onEdit={edit} />}
         />

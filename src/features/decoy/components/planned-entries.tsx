@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/components/amount';
-import { Section } from '@/components/card';
-import { CardList } from '@/components/card-list';
-import { ListRow } from '@/components/list-row';
+import { Section } from '@/components/cards/card';
+import { CardList } from '@/components/cards/card-list';
+import { ListRow } from '@/components/cards/list-row';
+import { Amount } from '@/components/text/amount';
 import { space } from '@/constants/theme';
-import { iconForCategory } from '@/features/categories/category-icon';
+import { iconForCategory } from '@/features/labels/category-icon';
 import { useFigures } from '@/hooks/use-figures';
 import { useToday } from '@/hooks/use-vault';
 import type { Catalog } from '@/ledger/catalog';

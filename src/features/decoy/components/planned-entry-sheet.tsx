@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 
-import { AmountField } from '@/components/amount-field';
-import { Button } from '@/components/button';
-import { FormSheet } from '@/components/form';
-import { Notice } from '@/components/notice';
-import { PickerField } from '@/components/picker-field';
-import { Segment } from '@/components/segment';
-import { NoteField } from '@/components/text-field';
+import { Button } from '@/components/controls/button';
+import { Segment } from '@/components/controls/segment';
+import { Notice } from '@/components/feedback/notice';
+import { AmountField } from '@/components/forms/amount-field';
+import { FormSheet } from '@/components/forms/form';
+import { PickerField } from '@/components/forms/picker-field';
+import { NoteField } from '@/components/forms/text-field';
 import { useAction } from '@/hooks/use-action';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import type { Catalog } from '@/ledger/catalog';

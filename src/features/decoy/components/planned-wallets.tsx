@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { Amount } from '@/components/amount';
-import { Button } from '@/components/button';
-import { Card, RowCard, Section } from '@/components/card';
-import { FormSheet } from '@/components/form';
-import { ListRow } from '@/components/list-row';
-import { Text } from '@/components/text';
-import { TextField } from '@/components/text-field';
-import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
+import { Card, RowCard, Section } from '@/components/cards/card';
+import { ListRow } from '@/components/cards/list-row';
+import { Button } from '@/components/controls/button';
+import { FormSheet } from '@/components/forms/form';
+import { TextField } from '@/components/forms/text-field';
+import { Amount } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
+import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFigures } from '@/hooks/use-figures';
 import { rangeText } from '@/ledger/day-text';
@@ -81,8 +81,8 @@ export function PlannedWallets({ plan, onEdit }: Props) {
           {plan.wallets.map((wallet) => (
             <ListRow
               key={wallet.id}
-              icon={WALLET_LOOKS[wallet.type].icon}
-              subtitle={WALLET_LOOKS[wallet.type].label}
+              icon={WALLET_DISPLAY[wallet.type].icon}
+              subtitle={WALLET_DISPLAY[wallet.type].label}
               title={wallet.name}
               label={figures.spoken(
                 `Wallet ${wallet.name}, ${figures.amount(balanceOf(wallet), wallet.currency)}`,

@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { Notice } from '@/components/notice';
+import { Notice } from '@/components/feedback/notice';
 
 import { isStale } from '../decoy.service';
 import { useFreshness } from '../use-decoy';

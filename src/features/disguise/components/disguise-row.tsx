@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { SettingsRow } from '@/components/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 
 export function DisguiseRow() {
   return (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { RowCard } from '@/components/card';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { RowCard } from '@/components/cards/card';
+import { Notice } from '@/components/feedback/notice';
+import { Screen } from '@/components/layout/screen';
 import { useAction } from '@/hooks/use-action';
-import { canSwitchAppIcon, currentAppIcon, DISGUISE_REACH, switchAppIcon } from '@/platform/app-icon';
-import { APP_ICONS, type AppIcon } from '@/platform/app-icon-names';
+import { canSwitchAppIcon, currentAppIcon, DISGUISE_REACH, switchAppIcon } from '@/platform/privacy/app-icon';
+import { APP_ICONS, type AppIcon } from '@/platform/privacy/app-icon-names';
 
 import { IconChoice } from './icon-choice';
 

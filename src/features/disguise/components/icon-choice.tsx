@@ -1,11 +1,11 @@
 import { Image, StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { APP_ICON_NAMES, type AppIcon } from '@/platform/app-icon-names';
+import { APP_ICON_NAMES, type AppIcon } from '@/platform/privacy/app-icon-names';
 
 const PICTURES: Record<AppIcon, number> = {
   default: require('../../../../assets/icons/default.png'),

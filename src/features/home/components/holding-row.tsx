@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { Amount } from '@/components/amount';
-import { ListRow } from '@/components/list-row';
-import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
+import { ListRow } from '@/components/cards/list-row';
+import { Amount } from '@/components/text/amount';
+import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useFigures } from '@/hooks/use-figures';
 import { ZERO } from '@/ledger/money';
 
@@ -16,7 +16,7 @@ export function HoldingRow({
   baseCurrency: string;
 }) {
   const figures = useFigures();
-  const { label, icon } = WALLET_LOOKS[wallet.type];
+  const { label, icon } = WALLET_DISPLAY[wallet.type];
   const foreign = wallet.currency !== baseCurrency;
   return (
     <ListRow

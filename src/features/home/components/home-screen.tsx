@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 
-import { RowCard } from '@/components/card';
-import { CardList } from '@/components/card-list';
-import { SettingsRow } from '@/components/list-row';
-import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
-import { AddTile } from '@/components/tile';
+import { RowCard } from '@/components/cards/card';
+import { CardList } from '@/components/cards/card-list';
+import { SettingsRow } from '@/components/cards/list-row';
+import { AddTile } from '@/components/controls/tile';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
 import { DueNotice } from '@/features/reminders/components/due-notice';
 import { SyncBadge } from '@/features/sync/components/sync-badge';
-import { DELETED_WALLET } from '@/features/wallets/wallet-looks';
-import { hasRoomForWallet } from '@/features/wallets/wallets.service';
 import { useVault } from '@/hooks/use-vault';
+import { DELETED_WALLET, hasRoomForWallet } from '@/ledger/wallet-rules';
 
 import type { HomeFigures } from '../home.repository';
 import { useHome } from '../use-home';
@@ -27,7 +26,7 @@ export function HomeScreen() {
   );
 }
 
-const StraysRow = () => (
+const OrphansRow = () => (
   <RowCard>
     <SettingsRow
       icon="wallet"
@@ -63,7 +62,7 @@ function Holdings({ home }: { home: HomeFigures }) {
           <SyncBadge />
           {holdings.length > 0 && <RecentFlows home={home} />}
           <DueNotice />
-          {home.strays && <StraysRow />}
+          {home.orphans && <OrphansRow />}
           <TopUpNudge />
         </>
       }

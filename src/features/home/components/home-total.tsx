@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/components/amount';
-import { FigureCard } from '@/components/figure-card';
-import { Text } from '@/components/text';
+import { FigureCard } from '@/components/cards/figure-card';
+import { Amount } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
 

@@ -1,8 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { CodePad } from '@/components/controls/code-pad';
 import { useGate } from '@/hooks/use-gate';
-
-import { CodePad } from './code-pad';
 
 const clockText = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { Section } from '@/components/card';
-import { Notice } from '@/components/notice';
-import { EmptyState } from '@/components/states';
+import { Section } from '@/components/cards/card';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { EmptyState } from '@/components/feedback/states';
+import { Step } from '@/components/layout/step';
 import { DECOY_CODE_STEP } from '@/features/codes/components/add-decoy-flow';
 import { GuardChoice } from '@/features/codes/components/guard-choice';
 import { NewCodeStep } from '@/features/codes/components/new-code-step';
-import { Step } from '@/features/codes/components/step';
 import { useAction } from '@/hooks/use-action';
 
 import type { Choices } from '../onboarding.service';

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { TextField } from '@/components/text-field';
-import { Step } from '@/features/codes/components/step';
-import { listedWord, splitWords } from '@/vault/recovery-words';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { TextField } from '@/components/forms/text-field';
+import { Step } from '@/components/layout/step';
+import { listedWord, splitWords } from '@/vault/keys/recovery-words';
 
 type ConfirmWordsStepProps = {
   words: string[];

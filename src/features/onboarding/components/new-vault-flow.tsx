@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { CurrencyField } from '@/components/picker-field';
-import { Step } from '@/features/codes/components/step';
+import { Button } from '@/components/controls/button';
+import { CurrencyField } from '@/components/forms/picker-field';
+import { Step } from '@/components/layout/step';
 import { WordGrid } from '@/features/codes/components/word-grid';
 import { suggestedCurrency } from '@/hooks/region';
 import { useGate } from '@/hooks/use-gate';
-import { ENTROPY_BYTES, wordsOf } from '@/vault/recovery-words';
+import { ENTROPY_BYTES, wordsOf } from '@/vault/keys/recovery-words';
 
 import { finishNewSetup, placesToConfirm } from '../onboarding.service';
 import { ChoicesFlow } from './choices-flow';

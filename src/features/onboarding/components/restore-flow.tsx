@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { type Source, SourceStep, useStagedVault } from '@/features/codes/components/source-step';
 import { NOT_A_CODE, WordsStep } from '@/features/codes/components/words-step';
 import { useGate } from '@/hooks/use-gate';
-import type { TravelKeys } from '@/vault/keys';
-import { wordsOf } from '@/vault/recovery-words';
+import type { RestoreKeys } from '@/vault/keys/keys';
+import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { finishSetup, restoreKeysOf } from '../onboarding.service';
 import { ChoicesFlow } from './choices-flow';
 
-export type Proof = { entropy: Uint8Array; keys: TravelKeys };
+export type Proof = { entropy: Uint8Array; keys: RestoreKeys };
 
 type RestoreFlowProps = { source: Source; onBack: () => void };
 

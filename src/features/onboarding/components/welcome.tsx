@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Screen } from '@/components/screen';
-import { SellingPoint } from '@/components/selling-point';
-import { Text } from '@/components/text';
+import { Button } from '@/components/controls/button';
+import { SellingPoint } from '@/components/feedback/selling-point';
+import { Screen } from '@/components/layout/screen';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import type { Source } from '@/features/codes/components/source-step';
 

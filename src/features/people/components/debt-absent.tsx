@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, NotHere } from '@/components/states';
+import { EmptyState, NotHere } from '@/components/feedback/states';
 
 export function DebtAbsent({ why }: { why: 'missing' | 'beforeWindow' }) {
   return why === 'missing' ? (

@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, NoteText } from '@/components/amount';
-import { Card, Divider } from '@/components/card';
-import { Icon, IconWell } from '@/components/icon';
-import { ShareBar } from '@/components/masked';
-import { StatusPill } from '@/components/notice';
-import { Text } from '@/components/text';
+import { Card, Divider } from '@/components/cards/card';
+import { StatusPill } from '@/components/feedback/notice';
+import { Icon, IconWell } from '@/components/icons/icon';
+import { Amount, NoteText } from '@/components/text/amount';
+import { ShareBar } from '@/components/text/masked';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
+import type { DebtBalance } from '@/database/debts';
 import { useToday } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { magnitude, ZERO } from '@/ledger/money';
 
-import { inCurrency, SIDES, statusLooks } from '../debt-looks';
-import type { DebtStanding } from '../debts.repository';
+import { inCurrency, SIDES, statusDisplay } from '../debt-display';
 
-export function DebtCard({ standing }: { standing: DebtStanding }) {
-  const { debt, status, repaid, remaining } = standing;
+export function DebtCard({ balance }: { balance: DebtBalance }) {
+  const { debt, status, repaid, remaining } = balance;
   const today = useToday();
   const side = SIDES[debt.direction];
-  const money = inCurrency(standing.currency);
+  const money = inCurrency(balance.currency);
   const dueTone = status === 'overdue' ? 'warning' : 'soft';
   const heading = remaining < ZERO ? 'Overpaid by' : status === 'settled' ? 'Remaining' : side.owing;
   return (
@@ -28,7 +28,7 @@ export function DebtCard({ standing }: { standing: DebtStanding }) {
         <Text variant="captionBold" tone="soft" style={styles.grow}>
           {heading}
         </Text>
-        <StatusPill {...statusLooks(standing)} />
+        <StatusPill {...statusDisplay(balance)} />
       </View>
       <Amount variant="hero" value={magnitude(remaining)} {...money} />
       <ShareBar part={repaid} whole={repaid + remaining} tone={side.tone} />

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import type { Reader } from '@/database/reader';
 import { usualWalletId } from '@/features/transactions/transactions.repository';
 import { useLedgerQuery } from '@/hooks/use-vault';

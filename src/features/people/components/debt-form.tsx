@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountCard } from '@/components/amount-field';
-import { DateField } from '@/components/date-field';
-import { FormScreen } from '@/components/form';
-import { Segment } from '@/components/segment';
-import { NoteField } from '@/components/text-field';
-import { PersonField } from '@/features/categories/components/person-field';
+import { Segment } from '@/components/controls/segment';
+import { AmountCard } from '@/components/forms/amount-field';
+import { DateField } from '@/components/forms/date-field';
+import { FormScreen } from '@/components/forms/form';
+import { NoteField } from '@/components/forms/text-field';
+import { PersonField } from '@/features/labels/components/person-field';
 import { WalletField } from '@/features/wallets/components/wallet-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';

@@ -2,26 +2,26 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/components/amount';
-import { Button } from '@/components/button';
-import { CardList } from '@/components/card-list';
-import { DeleteButton } from '@/components/delete-dialog';
-import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { Loaded } from '@/components/states';
+import { CardList } from '@/components/cards/card-list';
+import { ListRow } from '@/components/cards/list-row';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
+import { DeleteButton } from '@/components/overlays/delete-dialog';
+import { Amount } from '@/components/text/amount';
 import { space } from '@/constants/theme';
 import type { Posting } from '@/database/posting-rows';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
-import { walletName } from '@/features/transactions/posting-looks';
 import { goBack } from '@/hooks/go-back';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
 import type { Transaction } from '@/ledger/records';
+import { walletName } from '@/ledger/wallet-rules';
 
-import { inCurrency, personOf, SIDES } from '../debt-looks';
+import { inCurrency, personOf, SIDES } from '../debt-display';
 import { type DebtView, debtView } from '../debt-views';
 import { deleteDebt } from '../debts.service';
 import { DebtAbsent } from './debt-absent';
@@ -81,7 +81,7 @@ function DebtDetail({ view }: { view: DebtView }) {
         )}
         header={
           <>
-            <DebtCard standing={view} />
+            <DebtCard balance={view} />
             {remaining < ZERO && (
               <Notice
                 kind="warning"

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { IconButton } from '@/components/button';
-import { CardList } from '@/components/card-list';
-import { FigureCard } from '@/components/figure-card';
-import { Screen } from '@/components/screen';
-import { Segment } from '@/components/segment';
-import { EmptyState, Loaded } from '@/components/states';
-import { Text } from '@/components/text';
-import { AddTile } from '@/components/tile';
+import { CardList } from '@/components/cards/card-list';
+import { FigureCard } from '@/components/cards/figure-card';
+import { IconButton } from '@/components/controls/button';
+import { Segment } from '@/components/controls/segment';
+import { AddTile } from '@/components/controls/tile';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
+import { Text } from '@/components/text/text';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
-import { SIDES } from '../debt-looks';
+import { SIDES } from '../debt-display';
 import { type DebtOverview, debtOverview } from '../debt-views';
 import { DebtRow } from './debt-row';
 
@@ -75,7 +75,7 @@ function Debts({ overview, chosen, onChoose }: DebtsProps) {
     <CardList
       groups={groups}
       keyOf={({ debt }) => debt.id}
-      renderRow={(standing) => <DebtRow standing={standing} />}
+      renderRow={(balance) => <DebtRow balance={balance} />}
       header={
         <>
           <Totals overview={overview} />

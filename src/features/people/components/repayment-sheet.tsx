@@ -1,23 +1,23 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
-import { Amount } from '@/components/amount';
-import { AmountField } from '@/components/amount-field';
-import { Card } from '@/components/card';
-import { DateField } from '@/components/date-field';
-import { DeleteButton } from '@/components/delete-dialog';
-import { FormSheet } from '@/components/form';
-import { Notice } from '@/components/notice';
-import { Segment } from '@/components/segment';
-import { Text } from '@/components/text';
-import { NoteField } from '@/components/text-field';
+import { Card } from '@/components/cards/card';
+import { Segment } from '@/components/controls/segment';
+import { Notice } from '@/components/feedback/notice';
+import { AmountField } from '@/components/forms/amount-field';
+import { DateField } from '@/components/forms/date-field';
+import { FormSheet } from '@/components/forms/form';
+import { NoteField } from '@/components/forms/text-field';
+import { DeleteButton } from '@/components/overlays/delete-dialog';
+import { Amount } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
+import type { DebtHistory } from '@/database/debts';
 import { WalletField } from '@/features/wallets/components/wallet-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import type { Transaction } from '@/ledger/records';
 
-import { inCurrency, SIDES } from '../debt-looks';
-import type { DebtHistory } from '../debts.repository';
+import { inCurrency, SIDES } from '../debt-display';
 import { deleteRepayment, repayable, saveRepayment } from '../debts.service';
 
 const EXTENTS = [

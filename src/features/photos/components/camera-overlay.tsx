@@ -1,19 +1,19 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { Text } from '@/components/text';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { Text } from '@/components/text/text';
 import { radius } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { usePalette } from '@/hooks/use-palette';
 import { Refusal } from '@/ledger/refusal';
-import { Viewfinder } from '@/platform/camera';
-import type { Shutter } from '@/platform/camera-shared';
-import { discardPicture } from '@/platform/pictures';
+import { Viewfinder } from '@/platform/camera/camera';
+import type { Shutter } from '@/platform/camera/camera-shared';
+import { discardPicture } from '@/platform/camera/pictures';
 
 import { useCameraAccess } from '../use-camera-access';
-import { CameraTrouble } from './camera-trouble';
+import { CameraError } from './camera-error';
 import { FullOverlay } from './full-overlay';
 
 type Props<Result> = {
@@ -51,7 +51,7 @@ export function CameraOverlay<Result>({ title, advice, develop, onTaken, onClose
   if (access === 'denied' || access === 'broken') {
     return (
       <FullOverlay title={title} onLeave={onClose}>
-        <CameraTrouble denied={access === 'denied'} onRetry={retry} />
+        <CameraError denied={access === 'denied'} onRetry={retry} />
       </FullOverlay>
     );
   }

@@ -1,8 +1,8 @@
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Overlay } from '@/components/overlay';
-import { Screen, type ScreenProps } from '@/components/screen';
+import { Screen, type ScreenProps } from '@/components/layout/screen';
+import { Overlay } from '@/components/overlays/overlay';
 import { releaseFocus, useModalKeys } from '@/hooks/use-modal-keys';
 
 type Props = ScreenProps & { title: string; onLeave: () => void };

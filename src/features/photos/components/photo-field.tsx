@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Field } from '@/components/field';
-import type { Bound } from '@/components/text-field';
+import { Button } from '@/components/controls/button';
+import { Field } from '@/components/forms/field';
+import type { Bound } from '@/components/forms/text-field';
 import { space } from '@/constants/theme';
 
 import { keepableCopy } from '../capture.service';

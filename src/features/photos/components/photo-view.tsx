@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/icon';
-import { Veil } from '@/components/masked';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Veil } from '@/components/text/masked';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog, useVault } from '@/hooks/use-vault';

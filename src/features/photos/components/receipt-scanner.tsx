@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
 import { space } from '@/constants/theme';
 import { useVault } from '@/hooks/use-vault';
 import type { Day } from '@/ledger/calendar';

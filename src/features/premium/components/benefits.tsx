@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/card';
-import { SellingPoint } from '@/components/selling-point';
+import { Card } from '@/components/cards/card';
+import { SellingPoint } from '@/components/feedback/selling-point';
 import { space } from '@/constants/theme';
 
 const BENEFITS = [

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Notice } from '@/components/notice';
+import { Notice } from '@/components/feedback/notice';
 
 /** Ends a list that the free window has cut short. */
 export function OlderWithheld({ what }: { what: string }) {

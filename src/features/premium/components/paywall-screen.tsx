@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { IconWell } from '@/components/icon';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { IconWell } from '@/components/icons/icon';
+import { Screen } from '@/components/layout/screen';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { goBack } from '@/hooks/go-back';
 import { useGate, usePremium } from '@/hooks/use-gate';
-import { LocalEntitlements } from '@/platform/local-entitlements';
+import { LocalEntitlements } from '@/platform/purchases/local-entitlements';
 
 import { useCheckout } from '../use-checkout';
 import { Benefits } from './benefits';

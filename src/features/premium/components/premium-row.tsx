@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { SettingsRow } from '@/components/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 import { usePremium } from '@/hooks/use-gate';
 
 export function PremiumRow() {

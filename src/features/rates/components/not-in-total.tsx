@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import type { Wallet } from '@/ledger/records';
 

@@ -1,7 +1,7 @@
-import { AmountField } from '@/components/amount-field';
-import { DeleteButton } from '@/components/delete-dialog';
-import { FormSheet } from '@/components/form';
-import { PickerField } from '@/components/picker-field';
+import { AmountField } from '@/components/forms/amount-field';
+import { FormSheet } from '@/components/forms/form';
+import { PickerField } from '@/components/forms/picker-field';
+import { DeleteButton } from '@/components/overlays/delete-dialog';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import { monthOf, shiftDay } from '@/ledger/calendar';

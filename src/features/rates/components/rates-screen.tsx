@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import { FigureText } from '@/components/amount';
-import { Button } from '@/components/button';
-import { Section } from '@/components/card';
-import { Field, SelectBox } from '@/components/field';
-import { GrowingCard } from '@/components/growing-card';
-import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { currencyOptions, currencyText } from '@/components/picker-field';
-import { PickerSheet } from '@/components/picker-sheet';
-import { Screen } from '@/components/screen';
-import { EmptyState } from '@/components/states';
+import { Section } from '@/components/cards/card';
+import { GrowingCard } from '@/components/cards/growing-card';
+import { ListRow } from '@/components/cards/list-row';
+import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
+import { EmptyState } from '@/components/feedback/states';
+import { Field, SelectBox } from '@/components/forms/field';
+import { currencyOptions, currencyText } from '@/components/forms/picker-field';
+import { PickerSheet } from '@/components/forms/picker-sheet';
+import { Screen } from '@/components/layout/screen';
+import { FigureText } from '@/components/text/amount';
 import { useAction } from '@/hooks/use-action';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useVault } from '@/hooks/use-vault';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { RowCard } from '@/components/card';
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Notice } from '@/components/feedback/notice';
+import { Step } from '@/components/layout/step';
 import type { Source } from '@/features/codes/components/source-step';
-import { Step } from '@/features/codes/components/step';
 import { type Proof, RestoreSteps } from '@/features/onboarding/components/restore-flow';
 
 export function RepairFlow({ proof, onBack }: { proof: Proof; onBack: () => void }) {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { RowCard } from '@/components/card';
-import { SettingsRow } from '@/components/list-row';
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
 import { useToday } from '@/hooks/use-vault';
 
 import { useDueDays } from '../use-reminders';

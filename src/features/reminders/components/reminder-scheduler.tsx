@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { usePreference, useVault } from '@/hooks/use-vault';
-import { reportCrash } from '@/platform/crash-reports';
-import { replaceReminders } from '@/platform/notifications';
+import { reportCrash } from '@/platform/system/crash-reports';
+import { replaceReminders } from '@/platform/system/notifications';
 
 import { reminderMoments } from '../due-days';
 import { useDueDays, useNotificationAccess } from '../use-reminders';

@@ -1,8 +1,8 @@
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Notice } from '@/components/feedback/notice';
 import { useAction } from '@/hooks/use-action';
 import { usePreference, useVault } from '@/hooks/use-vault';
-import { REMINDER_SCOPE } from '@/platform/notifications';
+import { REMINDER_SCOPE } from '@/platform/system/notifications';
 
 import { useNotificationAccess } from '../use-reminders';
 

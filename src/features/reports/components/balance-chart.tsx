@@ -1,6 +1,6 @@
 import { Circle, Line, Path } from 'react-native-svg';
 
-import { Card } from '@/components/card';
+import { Card } from '@/components/cards/card';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
@@ -8,9 +8,9 @@ import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
 
 import type { BalancePoint, Holdings } from '../balances.repository';
+import { daysOf } from '../buckets';
 import { balanceDetail } from '../details';
 import { periodText } from '../periods';
-import { daysOf } from '../slots';
 import { FigureButton } from './figure-button';
 import { Plot, useChosenColumn } from './plot';
 
@@ -21,15 +21,15 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
   const palette = usePalette();
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
-  const slots = points.map(({ slot }) => slot);
-  const [chosen, choose] = useChosenColumn(slots, slots.length - 1);
+  const buckets = points.map(({ bucket }) => bucket);
+  const [chosen, choose] = useChosenColumn(buckets, buckets.length - 1);
   const [first, last, point] = [points[0], points.at(-1), points[chosen]];
   if (!first || !last || !point) return null;
 
   const currency = holdings.currency ?? baseCurrency;
-  const days = daysOf(point.slot, holdings.range);
-  const said = ({ slot, value }: BalancePoint) =>
-    `${figures.amount(value, currency)}, ${periodText(daysOf(slot, holdings.range))}`;
+  const days = daysOf(point.bucket, holdings.range);
+  const said = ({ bucket, value }: BalancePoint) =>
+    `${figures.amount(value, currency)}, ${periodText(daysOf(bucket, holdings.range))}`;
   const lowest = points.reduce((low, next) => (next.value < low.value ? next : low));
   const highest = points.reduce((high, next) => (next.value > high.value ? next : high));
 
@@ -43,7 +43,7 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
         opens={balanceDetail('Balance', holdings, days.to)}
       />
       <Plot
-        slots={slots}
+        buckets={buckets}
         values={[lowest.value, highest.value]}
         summary={`Balance chart. Starts at ${said(first)}. Ends at ${said(last)}. Lowest ${said(lowest)}. Highest ${said(highest)}.`}
         reading={said(point)}
@@ -74,9 +74,9 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
                 strokeLinecap="round"
               />
               {points.length <= MOST_DOTS &&
-                points.map(({ slot, value }, at) => (
+                points.map(({ bucket, value }, at) => (
                   <Circle
-                    key={slot}
+                    key={bucket}
                     cx={x(at)}
                     cy={y(value)}
                     r={3.5}

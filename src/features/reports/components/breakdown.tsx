@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/chip';
-import { EmptyState } from '@/components/states';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { EmptyState } from '@/components/feedback/states';
 import type { IconName } from '@/constants/icons';
-import { iconForCategory } from '@/features/categories/category-icon';
-import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
+import { iconForCategory } from '@/features/labels/category-icon';
+import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useCatalog } from '@/hooks/use-vault';
 import type { Catalog } from '@/ledger/catalog';
 import { sum, ZERO } from '@/ledger/money';
@@ -14,7 +14,7 @@ import { SIDE_NAMES, sideDetail } from '../details';
 import type { Axis, Side, Sides } from '../flows.repository';
 import { periodText } from '../periods';
 import type { Ranking } from '../views.repository';
-import { AXIS_LOOKS, countText, nameOf } from '../wording';
+import { AXIS_DISPLAY, countText, nameOf } from '../wording';
 import { FigureButton } from './figure-button';
 import { type RankedRow, RankedRows } from './ranked-rows';
 import { SIDE_TONES } from './trend-chart';
@@ -23,7 +23,7 @@ const PERSON_SIDES = { expense: 'Spent with', income: 'Received from' };
 
 function iconOf(catalog: Catalog, axis: Axis, id: string | null): IconName {
   if (axis === 'category') return iconForCategory(nameOf(catalog, axis, id));
-  return axis === 'person' ? 'person' : WALLET_LOOKS[catalog.wallets.get(id ?? '')?.type ?? 'other'].icon;
+  return axis === 'person' ? 'person' : WALLET_DISPLAY[catalog.wallets.get(id ?? '')?.type ?? 'other'].icon;
 }
 
 export type SideChoice = { side: Side; onSide: (side: Side) => void };
@@ -32,7 +32,7 @@ export type SideChoice = { side: Side; onSide: (side: Side) => void };
 export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & SideChoice) {
   const catalog = useCatalog();
   const { axis, now, before, scope } = ranking;
-  const { filter } = AXIS_LOOKS[axis];
+  const { filter } = AXIS_DISPLAY[axis];
   const names = axis === 'person' ? PERSON_SIDES : SIDE_NAMES;
   const lessIsBetter = side === 'expense';
   // Most transactions name no person, and that row would dwarf the people.

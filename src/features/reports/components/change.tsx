@@ -1,4 +1,4 @@
-import { FigureText } from '@/components/amount';
+import { FigureText } from '@/components/text/amount';
 import { useFigures } from '@/hooks/use-figures';
 import { type Money, ZERO } from '@/ledger/money';
 

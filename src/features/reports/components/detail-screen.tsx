@@ -1,9 +1,9 @@
 import { Redirect, router } from 'expo-router';
 
-import { Button } from '@/components/button';
-import { Section } from '@/components/card';
-import { Screen } from '@/components/screen';
-import { EmptyState, Loaded } from '@/components/states';
+import { Section } from '@/components/cards/card';
+import { Button } from '@/components/controls/button';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
 import { WalletGone } from '@/features/wallets/components/wallet-gone';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { FigureText } from '@/components/amount';
-import { Veil } from '@/components/masked';
-import { Text } from '@/components/text';
+import { FigureText } from '@/components/text/amount';
+import { Veil } from '@/components/text/masked';
+import { Text } from '@/components/text/text';
 import { type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';

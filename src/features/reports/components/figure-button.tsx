@@ -1,9 +1,9 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Amount, type AmountProps } from '@/components/amount';
-import { FittedText } from '@/components/fitted-text';
-import { Icon } from '@/components/icon';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Amount, type AmountProps } from '@/components/text/amount';
+import { FittedText } from '@/components/text/fitted-text';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/components/amount';
-import { Screen } from '@/components/screen';
-import { Loaded } from '@/components/states';
-import { Text } from '@/components/text';
+import { Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
+import { Amount } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
-import { PostingList } from '@/features/transactions/components/posting-list';
+import { PostingList } from '@/features/history/components/posting-list';
 import { usePremium } from '@/hooks/use-gate';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
-import { Icon } from '@/components/icon';
-import { Segment } from '@/components/segment';
-import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Button } from '@/components/controls/button';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { Segment } from '@/components/controls/segment';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Sheet } from '@/components/overlays/sheet';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
@@ -15,7 +15,7 @@ import { useCatalog } from '@/hooks/use-vault';
 import { SIDE_NAMES } from '../details';
 import type { Axis } from '../flows.repository';
 import type { Filters } from '../selection';
-import { AXES, AXIS_LOOKS, filterText, nameOf } from '../wording';
+import { AXES, AXIS_DISPLAY, filterText, nameOf } from '../wording';
 
 type FilterProps = { filters: Filters; onChange: (filters: Filters) => void };
 
@@ -24,7 +24,7 @@ export function FilterChips({ filters, onChange }: FilterProps) {
   const catalog = useCatalog();
   const chips = AXES.flatMap((axis) => {
     const label = filterText(catalog, filters, axis);
-    const remove = () => onChange({ ...filters, [AXIS_LOOKS[axis].filter]: undefined });
+    const remove = () => onChange({ ...filters, [AXIS_DISPLAY[axis].filter]: undefined });
     return label ? (
       <Chip
         key={axis}
@@ -76,7 +76,7 @@ function Option({ name, note, checked, onPress }: OptionProps) {
 export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onClose: () => void }) {
   const catalog = useCatalog();
   const [axis, setAxis] = useState<Axis>('wallet');
-  const { filter, records } = AXIS_LOOKS[axis];
+  const { filter, records } = AXIS_DISPLAY[axis];
   const ticked = filters[filter] ?? [];
 
   function toggle(id: string | null) {
@@ -90,7 +90,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   }
 
   const tabs = AXES.map((value) => {
-    const { plural, filter: own } = AXIS_LOOKS[value];
+    const { plural, filter: own } = AXIS_DISPLAY[value];
     return { value, label: filters[own] ? `${plural} (${filters[own].length})` : plural };
   });
   const footer = (

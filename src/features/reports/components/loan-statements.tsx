@@ -1,4 +1,5 @@
 import { ZERO } from '@/ledger/money';
+
 import { LOAN_LINES, loanDetail } from '../details';
 import { type Loan, loanStatement } from '../loans.repository';
 import type { Selection } from '../selection';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Amount } from '@/components/amount';
-import { Section } from '@/components/card';
-import { Chip, ChipRow } from '@/components/chip';
-import { GrowingCard } from '@/components/growing-card';
-import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { Section } from '@/components/cards/card';
+import { GrowingCard } from '@/components/cards/growing-card';
+import { ListRow } from '@/components/cards/list-row';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { Notice } from '@/components/feedback/notice';
+import { Amount } from '@/components/text/amount';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog } from '@/hooks/use-vault';
 

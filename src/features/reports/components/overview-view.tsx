@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { BelowFold } from '@/components/below-fold';
-import { Card, Divider, Section } from '@/components/card';
-import { Pair } from '@/components/figure-card';
-import { EmptyState, Loaded } from '@/components/states';
+import { Card, Divider, Section } from '@/components/cards/card';
+import { Pair } from '@/components/cards/figure-card';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { BelowFold } from '@/components/layout/below-fold';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
 import { netDetail, SIDE_NAMES, sideDetail } from '../details';

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/button';
-import { Chip, ChipRow } from '@/components/chip';
-import { DateField } from '@/components/date-field';
-import { FittedText } from '@/components/fitted-text';
-import { FormSheet } from '@/components/form';
-import { Text } from '@/components/text';
+import { IconButton } from '@/components/controls/button';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { DateField } from '@/components/forms/date-field';
+import { FormSheet } from '@/components/forms/form';
+import { FittedText } from '@/components/text/fitted-text';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { usePremium } from '@/hooks/use-gate';

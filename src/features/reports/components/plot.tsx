@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Veil } from '@/components/masked';
-import { Text } from '@/components/text';
+import { Veil } from '@/components/text/masked';
+import { Text } from '@/components/text/text';
 import { radius } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { type Money, proportion, ZERO } from '@/ledger/money';
 
 import { axisTicks, labelledColumns } from '../axis';
-import { type Slot, slotLabel } from '../slots';
+import { type Bucket, bucketLabel } from '../buckets';
 
 const HEIGHT = 196;
 const INSET = { top: 20, bottom: 34, left: 12, right: 52 };
@@ -25,7 +25,7 @@ type Scales = {
 };
 
 type PlotProps = {
-  slots: readonly Slot[];
+  buckets: readonly Bucket[];
   /** Everything that the vertical axis must reach. */
   values: readonly Money[];
   /** What a screen reader says of the whole chart, and of the chosen column. */
@@ -36,7 +36,7 @@ type PlotProps = {
   children: (scales: Scales) => ReactNode;
 };
 
-function Panel({ slots, values, summary, reading, chosen, onChoose, children }: PlotProps) {
+function Panel({ buckets, values, summary, reading, chosen, onChoose, children }: PlotProps) {
   const palette = usePalette();
   const figures = useFigures();
   const [width, setWidth] = useState(0);
@@ -44,16 +44,16 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
   const [low = ZERO, high = ZERO] = [ticks[0], ticks.at(-1)];
   const floor = HEIGHT - INSET.bottom;
   const across = Math.max(0, width - INSET.left - INSET.right);
-  const column = across / slots.length;
+  const column = across / buckets.length;
   const x = (at: number) => INSET.left + (at + 0.5) * column;
   const y = (value: Money) => floor - proportion(value - low, high - low) * (floor - INSET.top);
 
-  const choose = (at: number) => onChoose(Math.min(slots.length - 1, Math.max(0, at)));
+  const choose = (at: number) => onChoose(Math.min(buckets.length - 1, Math.max(0, at)));
   const follow = ({ nativeEvent }: GestureResponderEvent) =>
     choose(Math.floor((nativeEvent.locationX - INSET.left) / (column || 1)));
   const step = (name: string) => choose(chosen + (STEPS[name] ?? 0));
   const keys = Platform.select<object>({ web: { onKeyDown: ({ key }: KeyboardEvent) => step(key) } });
-  const labelRoom = Math.floor(across / (slots[0]?.length === 10 || slots.length > 12 ? 60 : 40));
+  const labelRoom = Math.floor(across / (buckets[0]?.length === 10 || buckets.length > 12 ? 60 : 40));
 
   return (
     <View
@@ -62,7 +62,7 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
       role="slider"
       aria-label={figures.spoken(summary)}
       aria-valuemin={0}
-      aria-valuemax={slots.length - 1}
+      aria-valuemax={buckets.length - 1}
       aria-valuenow={chosen}
       aria-valuetext={figures.spoken(reading)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
@@ -95,16 +95,16 @@ function Panel({ slots, values, summary, reading, chosen, onChoose, children }: 
               {figures.compact(tick)}
             </AxisLabel>
           ))}
-          {labelledColumns(slots.length, labelRoom).map((at) => (
+          {labelledColumns(buckets.length, labelRoom).map((at) => (
             <AxisLabel
               key={at}
               place={{
-                left: Math.max(slots.length > 12 ? 4 : -LABEL_WIDTH, x(at) - LABEL_WIDTH / 2),
+                left: Math.max(buckets.length > 12 ? 4 : -LABEL_WIDTH, x(at) - LABEL_WIDTH / 2),
                 top: floor + 9,
                 width: LABEL_WIDTH,
               }}
             >
-              {slotLabel(slots[at] ?? '', slots.length)}
+              {bucketLabel(buckets[at] ?? '', buckets.length)}
             </AxisLabel>
           ))}
         </View>
@@ -127,8 +127,8 @@ export const Plot = (props: PlotProps) => (
 );
 
 /** The column under the finger. Until one is touched, and again in another period, it is `usual`. */
-export function useChosenColumn(slots: readonly Slot[], usual: number) {
-  const period = `${slots[0]} ${slots.length}`;
+export function useChosenColumn(buckets: readonly Bucket[], usual: number) {
+  const period = `${buckets[0]} ${buckets.length}`;
   const [touched, setTouched] = useState<{ period: string; column: number } | null>(null);
   const choose = (column: number) => setTouched({ period, column });
   return [touched?.period === period ? touched.column : usual, choose] as const;

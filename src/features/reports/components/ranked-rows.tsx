@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, FigureText } from '@/components/amount';
-import { Card } from '@/components/card';
-import { GrowingCard } from '@/components/growing-card';
-import { ListRow } from '@/components/list-row';
-import { ShareBar } from '@/components/masked';
+import { Card } from '@/components/cards/card';
+import { GrowingCard } from '@/components/cards/growing-card';
+import { ListRow } from '@/components/cards/list-row';
+import { Amount, FigureText } from '@/components/text/amount';
+import { ShareBar } from '@/components/text/masked';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
-import { useCramped, useNarrow } from '@/hooks/use-room';
 import { useFigures } from '@/hooks/use-figures';
+import { useCramped, useNarrow } from '@/hooks/use-room';
 import { useCatalog } from '@/hooks/use-vault';
 import type { Money } from '@/ledger/money';
 

@@ -1,6 +1,6 @@
-import { BelowFold } from '@/components/below-fold';
-import { Section } from '@/components/card';
-import { Loaded } from '@/components/states';
+import { Section } from '@/components/cards/card';
+import { Loaded } from '@/components/feedback/states';
+import { BelowFold } from '@/components/layout/below-fold';
 import { useLedgerQuery } from '@/hooks/use-vault';
 
 import { readPeople, readRanking, readWallets, type Scope } from '../views.repository';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/button';
-import { Screen } from '@/components/screen';
-import { Segment } from '@/components/segment';
-import { EmptyState, Loaded } from '@/components/states';
+import { IconButton } from '@/components/controls/button';
+import { Segment } from '@/components/controls/segment';
+import { EmptyState, Loaded } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import { space } from '@/constants/theme';
 import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { NotInTotal } from '@/features/rates/components/not-in-total';

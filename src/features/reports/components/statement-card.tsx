@@ -1,14 +1,14 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, type AmountProps } from '@/components/amount';
-import { Card, Divider } from '@/components/card';
-import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Card, Divider } from '@/components/cards/card';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
+import { Amount, type AmountProps } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
 import { radius, size, space } from '@/constants/theme';
-import { useCramped } from '@/hooks/use-room';
 import { useFigures } from '@/hooks/use-figures';
+import { useCramped } from '@/hooks/use-room';
 import type { Money } from '@/ledger/money';
 
 import type { Detail } from '../details';

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
-import { Card } from '@/components/card';
-import { Text } from '@/components/text';
+import { Card } from '@/components/cards/card';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
 import { ZERO } from '@/ledger/money';
 
+import { daysOf } from '../buckets';
 import { SIDE_NAMES, sideDetail } from '../details';
 import type { Side, TrendPoint } from '../flows.repository';
 import { periodText } from '../periods';
 import type { Selection } from '../selection';
-import { daysOf } from '../slots';
 import { FigureButton } from './figure-button';
 import { Plot, useChosenColumn } from './plot';
 
@@ -40,26 +40,26 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
   const palette = usePalette();
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
-  const slots = points.map(({ slot }) => slot);
+  const buckets = points.map(({ bucket }) => bucket);
   const latest = points.findLastIndex((point) => sides.some((side) => point[side].count > 0));
-  const [chosen, choose] = useChosenColumn(slots, Math.max(0, latest));
+  const [chosen, choose] = useChosenColumn(buckets, Math.max(0, latest));
   const point = points[chosen];
   if (!point) return null;
 
   const currency = selection.currency ?? baseCurrency;
   const paired = sides.length > 1;
-  const range = daysOf(point.slot, selection.range);
+  const range = daysOf(point.bucket, selection.range);
   const said = (at: TrendPoint, side: Side) =>
     `${SIDE_NAMES[side].toLowerCase()} ${figures.amount(at[side].value, currency)}`;
   const peaks = sides.map((side) => {
     const peak = points.reduce((high, next) => (next[side].value > high[side].value ? next : high));
-    return `Highest ${said(peak, side)}, ${periodText(daysOf(peak.slot, selection.range))}.`;
+    return `Highest ${said(peak, side)}, ${periodText(daysOf(peak.bucket, selection.range))}.`;
   });
 
   return (
     <Card hero style={styles.card}>
       <Plot
-        slots={slots}
+        buckets={buckets}
         values={[ZERO, ...points.flatMap((at) => sides.map((side) => at[side].value))]}
         summary={`${sides.map((side) => SIDE_NAMES[side]).join(' and ')} chart. ${peaks.join(' ')}`}
         reading={[periodText(range), ...sides.map((side) => said(point, side))].join(', ')}

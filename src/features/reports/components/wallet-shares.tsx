@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/components/amount';
-import { RowCard } from '@/components/card';
-import { ListRow } from '@/components/list-row';
-import { WALLET_LOOKS } from '@/features/wallets/wallet-looks';
+import { RowCard } from '@/components/cards/card';
+import { ListRow } from '@/components/cards/list-row';
+import { Amount } from '@/components/text/amount';
+import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog } from '@/hooks/use-vault';
 
@@ -37,8 +37,8 @@ export function WalletShares({
             {
               id,
               name,
-              icon: WALLET_LOOKS[type].icon,
-              note: archived ? 'Archived' : WALLET_LOOKS[type].label,
+              icon: WALLET_DISPLAY[type].icon,
+              note: archived ? 'Archived' : WALLET_DISPLAY[type].label,
               value: converted.closing,
               own: currency === baseCurrency ? undefined : { value: own.closing, currency },
               opens: { kind: 'wallet', walletId: id, range },
@@ -75,7 +75,7 @@ export function WalletShares({
           {unrated.map(({ wallet: { id, name, type, currency }, own }) => (
             <ListRow
               key={id}
-              icon={WALLET_LOOKS[type].icon}
+              icon={WALLET_DISPLAY[type].icon}
               tone="warning"
               title={name}
               subtitle="Not in total"

@@ -1,5 +1,5 @@
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Notice } from '@/components/feedback/notice';
 import type { IconName } from '@/constants/icons';
 import { useAction } from '@/hooks/use-action';
 import { usePreference, useVault } from '@/hooks/use-vault';

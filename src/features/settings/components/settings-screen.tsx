@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { RowCard, Section } from '@/components/card';
-import { SettingsRow } from '@/components/list-row';
-import { Screen } from '@/components/screen';
+import { RowCard, Section } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Screen } from '@/components/layout/screen';
 import { BackupRow } from '@/features/backup/components/backup-row';
 import { DisguiseRow } from '@/features/disguise/components/disguise-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';

@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 
-import { TextField } from '@/components/text-field';
+import { TextField } from '@/components/forms/text-field';
 
 export type AddressValues = { address: string };
 

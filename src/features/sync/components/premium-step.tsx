@@ -1,9 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button } from '@/components/button';
-import { Explainer } from '@/components/explainer';
-import { FieldMessage } from '@/components/field';
+import { Button } from '@/components/controls/button';
+import { Explainer } from '@/components/feedback/explainer';
+import { FieldMessage } from '@/components/forms/field';
 import { useCheckout } from '@/features/premium/use-checkout';
 
 function Checkout() {

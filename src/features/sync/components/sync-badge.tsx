@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StatusPill } from '@/components/notice';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
+import { StatusPill } from '@/components/feedback/notice';
 import { radius } from '@/constants/theme';
 import { usePreference } from '@/hooks/use-vault';
 
-import { pendingText, useSyncStanding } from '../use-sync';
+import { pendingText, useSyncStatus } from '../use-sync';
 
 /** A save that syncs at once should not make Home jump. */
 const GRACE_MS = 800;
@@ -28,7 +28,7 @@ function Badge({ label, atOnce }: { label: string; atOnce: boolean }) {
 
 /** Shown while changes wait for the server, or sync has something to report. */
 export function SyncBadge() {
-  const { phase, pending } = useSyncStanding();
+  const { phase, pending } = useSyncStatus();
   const skipped = usePreference('syncSkipped') > 0 && phase !== 'off';
   if (pending > 0) return <Badge label={pendingText(pending)} atOnce={phase !== 'working'} />;
   return skipped || phase === 'refused' ? <Badge label="Sync needs a look" atOnce /> : null;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { SettingsRow } from '@/components/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 
-import { pendingText, type SyncPhase, useSyncStanding } from '../use-sync';
+import { pendingText, type SyncPhase, useSyncStatus } from '../use-sync';
 
 export const PHASE_TITLES: Record<SyncPhase, string> = {
   off: 'Off',
@@ -14,7 +14,7 @@ export const PHASE_TITLES: Record<SyncPhase, string> = {
 };
 
 export function SyncRow() {
-  const { phase, pending } = useSyncStanding();
+  const { phase, pending } = useSyncStatus();
   return (
     <SettingsRow
       icon="sync"

@@ -1,16 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { usePremium } from '@/hooks/use-gate';
 import { usePreference, useVault } from '@/hooks/use-vault';
-import { watchReconnects } from '@/platform/network';
+import { watchReconnects } from '@/platform/system/network';
 
 import { isRefused } from '../remote';
 import { syncAfresh, syncQuery } from '../sync-query';
 
 function Rounds() {
   const vault = useVault();
+  const queries = useQueryClient();
   const { isFetching, failureReason, refetch } = useQuery(syncQuery(vault));
   const behind = useStore(
     vault.state,
@@ -25,11 +26,11 @@ function Rounds() {
     if (isRefused(failureReason)) return;
     // A network that comes back cuts a wait short, but leaves a sound round alone.
     return watchReconnects(
-      () => void (failureReason ? syncAfresh(vault) : refetch({ cancelRefetch: false })),
+      () => void (failureReason ? syncAfresh(queries) : refetch({ cancelRefetch: false })),
     );
-  }, [vault, failureReason, refetch]);
+  }, [queries, failureReason, refetch]);
   // Whatever was under way, waiting or paused ends with the reason for running.
-  useEffect(() => () => void syncAfresh(vault), [vault]);
+  useEffect(() => () => void syncAfresh(queries), [queries]);
   return null;
 }
 

@@ -1,22 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button } from '@/components/button';
-import { RowCard } from '@/components/card';
-import { Explainer } from '@/components/explainer';
-import { FormSheet } from '@/components/form';
-import { SettingsRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Button } from '@/components/controls/button';
+import { Explainer } from '@/components/feedback/explainer';
+import { Notice } from '@/components/feedback/notice';
+import { FormSheet } from '@/components/forms/form';
+import { Screen } from '@/components/layout/screen';
 import { useAction } from '@/hooks/use-action';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { usePremium } from '@/hooks/use-gate';
 import { usePreference, useVault } from '@/hooks/use-vault';
-import { defaultSyncAddress } from '@/platform/network';
+import { defaultSyncAddress } from '@/platform/system/network';
 
 import { syncAfresh } from '../sync-query';
 import { startSyncOver, turnSyncOff, turnSyncOn } from '../sync.service';
 import { AddressField, type AddressValues } from './address-field';
-import { SyncStanding } from './sync-standing';
+import { SyncStatus } from './sync-status';
 
 const FRAME = { title: 'Sync', leading: 'back', lock: true } as const;
 
@@ -53,9 +54,9 @@ function SyncIsOff() {
 }
 
 function AddressSheet({ onClose }: { onClose: () => void }) {
-  const vault = useVault();
+  const queries = useQueryClient();
   const form = useAddressForm(() => {
-    void syncAfresh(vault);
+    void syncAfresh(queries);
     onClose();
   });
   return (
@@ -72,13 +73,14 @@ function AddressSheet({ onClose }: { onClose: () => void }) {
 function SyncIsOn() {
   const vault = useVault();
   const skipped = usePreference('syncSkipped');
+  const queries = useQueryClient();
   const address = usePreference('syncLink')?.address;
   const [moving, setMoving] = useState(false);
   const change = useAction((how: () => Promise<void>) => how());
-  const startOver = () => change.run(() => startSyncOver(vault).finally(() => void syncAfresh(vault)));
+  const startOver = () => change.run(() => startSyncOver(vault).finally(() => void syncAfresh(queries)));
   return (
     <Screen {...FRAME}>
-      <SyncStanding />
+      <SyncStatus />
       {skipped > 0 && (
         <Notice
           kind="warning"

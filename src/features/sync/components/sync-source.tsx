@@ -1,13 +1,13 @@
-import { Button } from '@/components/button';
-import { Explainer } from '@/components/explainer';
-import { HeadwayCard } from '@/components/headway-card';
-import { Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Explainer } from '@/components/feedback/explainer';
+import { Notice } from '@/components/feedback/notice';
+import { ProgressCard } from '@/components/feedback/progress-card';
+import { Screen } from '@/components/layout/screen';
 import type { SourceProps } from '@/features/backup/components/backup-source';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useGate, usePremium } from '@/hooks/use-gate';
 import { useLongJob } from '@/hooks/use-long-job';
-import { defaultSyncAddress } from '@/platform/network';
+import { defaultSyncAddress } from '@/platform/system/network';
 
 import { stageSynced } from '../join.service';
 import { readServerAddress } from '../server-address';
@@ -52,7 +52,7 @@ export function SyncSource({ keys, onStaged, onBack }: SourceProps) {
         hint="As in Settings, Sync, on your other device."
         onSubmit={form.submit}
       />
-      {join.headway && <HeadwayCard {...join.headway} />}
+      {join.progress && <ProgressCard {...join.progress} />}
       {join.failure ? <Notice kind="error" title="Could not join" message={join.failure} /> : null}
     </Screen>
   );

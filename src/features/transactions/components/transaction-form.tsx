@@ -1,15 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountCard, AmountField } from '@/components/amount-field';
-import { BelowFold } from '@/components/below-fold';
-import { DateField } from '@/components/date-field';
-import { DeleteButton } from '@/components/delete-dialog';
-import { FormScreen } from '@/components/form';
-import { Segment } from '@/components/segment';
-import { NoteField } from '@/components/text-field';
-import { CategoryTiles } from '@/features/categories/components/category-tiles';
-import { PersonField } from '@/features/categories/components/person-field';
+import { Segment } from '@/components/controls/segment';
+import { AmountCard, AmountField } from '@/components/forms/amount-field';
+import { DateField } from '@/components/forms/date-field';
+import { FormScreen } from '@/components/forms/form';
+import { NoteField } from '@/components/forms/text-field';
+import { BelowFold } from '@/components/layout/below-fold';
+import { DeleteButton } from '@/components/overlays/delete-dialog';
+import { CategoryTiles } from '@/features/labels/components/category-tiles';
+import { PersonField } from '@/features/labels/components/person-field';
 import { PhotoField } from '@/features/photos/components/photo-field';
 import { ReceiptScanner, type Scan } from '@/features/photos/components/receipt-scanner';
 import { WalletField } from '@/features/wallets/components/wallet-field';

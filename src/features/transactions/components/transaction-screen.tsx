@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Screen } from '@/components/screen';
-import { EmptyState, Loaded, NotHere } from '@/components/states';
+import { EmptyState, Loaded, NotHere } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 import { findTransaction } from '@/database/postings';
 import { useLedgerQuery } from '@/hooks/use-vault';
 

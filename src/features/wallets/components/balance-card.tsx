@@ -2,13 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, NoteText } from '@/components/amount';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { IconWell } from '@/components/icon';
-import { StatusPill } from '@/components/notice';
-import { Loaded } from '@/components/states';
-import { Text } from '@/components/text';
+import { Card } from '@/components/cards/card';
+import { Button } from '@/components/controls/button';
+import { StatusPill } from '@/components/feedback/notice';
+import { Loaded } from '@/components/feedback/states';
+import { IconWell } from '@/components/icons/icon';
+import { Amount, NoteText } from '@/components/text/amount';
+import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { useCatalog, useToday } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
@@ -16,7 +16,7 @@ import { rateIn } from '@/ledger/catalog';
 import { convert, type Money, ZERO } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
-import { WALLET_LOOKS } from '../wallet-looks';
+import { WALLET_DISPLAY } from '../wallet-display';
 
 type BalanceCardProps = { wallet: Wallet; query: UseQueryResult<Map<string, Money>> };
 
@@ -24,7 +24,7 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
   const catalog = useCatalog();
   const rate = rateIn(catalog, wallet.currency, monthOf(useToday()));
   const balance = query.data?.get(wallet.id) ?? ZERO;
-  const { label, icon } = WALLET_LOOKS[wallet.type];
+  const { label, icon } = WALLET_DISPLAY[wallet.type];
 
   return (
     <Card hero role="group" aria-label="Balance">

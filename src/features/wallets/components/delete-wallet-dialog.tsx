@@ -1,5 +1,5 @@
-import type { ButtonProps } from '@/components/button';
-import { ConfirmDialog } from '@/components/sheet';
+import type { ButtonProps } from '@/components/controls/button';
+import { ConfirmDialog } from '@/components/overlays/sheet';
 import { goBack } from '@/hooks/go-back';
 import { useAction } from '@/hooks/use-action';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';

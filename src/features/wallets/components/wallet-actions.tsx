@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { AmountField } from '@/components/amount-field';
-import { FormSheet } from '@/components/form';
-import { Notice } from '@/components/notice';
-import { Text } from '@/components/text';
-import { Tile, TileGrid } from '@/components/tile';
+import { Tile, TileGrid } from '@/components/controls/tile';
+import { Notice } from '@/components/feedback/notice';
+import { AmountField } from '@/components/forms/amount-field';
+import { FormSheet } from '@/components/forms/form';
+import { Text } from '@/components/text/text';
 import { useAction } from '@/hooks/use-action';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useVault } from '@/hooks/use-vault';

@@ -1,10 +1,11 @@
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { PickerField } from '@/components/picker-field';
-import type { Bound } from '@/components/text-field';
+import { PickerField } from '@/components/forms/picker-field';
+import type { Bound } from '@/components/forms/text-field';
 import { useCatalog } from '@/hooks/use-vault';
+import { DELETED_WALLET } from '@/ledger/wallet-rules';
 
-import { DELETED_WALLET, WALLET_LOOKS } from '../wallet-looks';
+import { WALLET_DISPLAY } from '../wallet-display';
 
 type WalletFieldProps<Values extends FieldValues> = Bound<Values> & {
   /** Offers only the wallets in this currency. */
@@ -31,8 +32,8 @@ export function WalletField<Values extends FieldValues>({
     .map(({ id, name, type, currency: own }) => ({
       value: id,
       title: name,
-      subtitle: `${WALLET_LOOKS[type].label} · ${own}`,
-      icon: WALLET_LOOKS[type].icon,
+      subtitle: `${WALLET_DISPLAY[type].label} · ${own}`,
+      icon: WALLET_DISPLAY[type].icon,
     }));
   return (
     <PickerField

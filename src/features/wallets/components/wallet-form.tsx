@@ -1,19 +1,20 @@
 import { useWatch } from 'react-hook-form';
 
-import { AmountField } from '@/components/amount-field';
-import { Chip, ChipRow } from '@/components/chip';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form';
-import { CurrencyField } from '@/components/picker-field';
-import { NoteField, TextField } from '@/components/text-field';
+import { Chip, ChipRow } from '@/components/controls/chip';
+import { AmountField } from '@/components/forms/amount-field';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form';
+import { CurrencyField } from '@/components/forms/picker-field';
+import { NoteField, TextField } from '@/components/forms/text-field';
 import { PhotoField } from '@/features/photos/components/photo-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { WALLET_TYPES, type Wallet, type WalletType } from '@/ledger/records';
+import { takesTicker } from '@/ledger/wallet-rules';
 
-import { WALLET_LOOKS } from '../wallet-looks';
+import { WALLET_DISPLAY } from '../wallet-display';
 import { hasTransactions } from '../wallets.repository';
-import { saveWallet, takesTicker, type WalletInput } from '../wallets.service';
+import { saveWallet, type WalletInput } from '../wallets.service';
 import { WalletGone } from './wallet-gone';
 
 const TICKERS: Partial<Record<WalletType, { usual: string[]; hint: string }>> = {
@@ -63,7 +64,7 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
           {WALLET_TYPES.map((option) => (
             <Chip
               key={option}
-              label={WALLET_LOOKS[option].label}
+              label={WALLET_DISPLAY[option].label}
               selected={option === type}
               onPress={() => chooseType(option)}
             />

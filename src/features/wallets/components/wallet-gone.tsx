@@ -1,5 +1,5 @@
-import { Screen } from '@/components/screen';
-import { NotHere } from '@/components/states';
+import { NotHere } from '@/components/feedback/states';
+import { Screen } from '@/components/layout/screen';
 
 export function WalletGone() {
   return (

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/button';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Screen } from '@/components/layout/screen';
 import { walletBalances } from '@/database/sums';
+import { PostingList } from '@/features/history/components/posting-list';
 import { PhotoView } from '@/features/photos/components/photo-view';
-import { PostingList } from '@/features/transactions/components/posting-list';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
 import { BalanceCard } from './balance-card';

@@ -1,0 +1,140 @@
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { radius, space, typeface } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { watchDigitKeys } from '@/platform/ui/digit-keys';
+import { CODE_LENGTH } from '@/vault/keys/code-slots';
+
+import { Icon } from '../icons/icon';
+import { Text } from '../text/text';
+import { Touchable } from './touchable';
+
+const ROWS = ['123', '456', '789'];
+const SHAKE_OFFSETS = [-14, 12, -9, 6, -3, 0];
+const SHORT_SCREEN = 700;
+
+type CodePadProps = {
+  /** Resolves to false to shake the pad. The digits are cleared either way. */
+  onCode: (code: string) => boolean | Promise<boolean>;
+  message?: string | null;
+  alarming?: boolean;
+  disabled?: boolean;
+  /** Goes in the bottom left corner. */
+  corner?: ReactNode;
+};
+
+/** Six dots over a round numeric pad. */
+export function CodePad({ onCode, message, alarming, disabled, corner }: CodePadProps) {
+  const palette = usePalette();
+  const side = useWindowDimensions().height < SHORT_SCREEN ? 60 : 76;
+  // Kept out of state, so that fast typing cannot outrun a render and no digit sits in the component tree.
+  const digits = useRef('');
+  const [count, setCount] = useState(0);
+  const offset = useSharedValue(0);
+  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const checking = count === CODE_LENGTH;
+
+  function show(next: string) {
+    digits.current = next;
+    setCount(next.length);
+  }
+
+  async function press(key: string) {
+    if (disabled || digits.current.length === CODE_LENGTH) return;
+    show(key === 'Backspace' ? digits.current.slice(0, -1) : digits.current + key);
+    if (digits.current.length < CODE_LENGTH) return;
+    const accepted = await onCode(digits.current);
+    show('');
+    if (!accepted) offset.set(withSequence(...SHAKE_OFFSETS.map((to) => withTiming(to, { duration: 55 }))));
+  }
+
+  const onKey = useEffectEvent((key: string) => void press(key));
+  useLayoutEffect(() => watchDigitKeys((key) => onKey(key)), []);
+
+  const cell = { width: side, height: side };
+  const digitKey = (digit: string) => (
+    <Touchable
+      key={digit}
+      label={digit}
+      disabled={disabled}
+      onPress={() => void press(digit)}
+      style={[styles.cell, styles.key, cell, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <Text maxFontSizeMultiplier={1.2} style={styles.digit}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Animated.View testID="code-pad" style={[styles.pad, shaken]}>
+      <View
+        accessible
+        role="img"
+        aria-label={checking ? 'Checking' : `${count} of ${CODE_LENGTH} digits entered`}
+        aria-live="polite"
+        style={[styles.dots, checking && styles.checking]}
+      >
+        {Array.from({ length: CODE_LENGTH }, (_, at) => (
+          <View
+            key={at}
+            style={[
+              styles.dot,
+              at < count
+                ? { backgroundColor: palette.accent, borderColor: palette.accent }
+                : { borderColor: palette.faint },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.message}>
+        {message ? (
+          <Text
+            role={alarming ? 'alert' : 'timer'}
+            variant="caption"
+            tone={alarming ? 'danger' : 'soft'}
+            centered
+          >
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {ROWS.map((row) => (
+        <View key={row} style={styles.row}>
+          {[...row].map(digitKey)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <View style={[styles.cell, cell]}>{corner}</View>
+        {digitKey('0')}
+        <Touchable
+          label="Delete last digit"
+          disabled={disabled}
+          onPress={() => void press('Backspace')}
+          style={[styles.cell, cell]}
+        >
+          <Icon name="backspace" size={26} />
+        </Touchable>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  dots: { flexDirection: 'row', gap: space.md },
+  checking: { opacity: 0.5 },
+  dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 2 },
+  message: { minHeight: 40, justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: space.lg },
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  key: { borderWidth: 1 },
+  digit: { fontFamily: typeface.semibold, fontSize: 28, lineHeight: 34 },
+});

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { size, space, typeface, type Tone } from '@/constants/theme';
+import { useAmountEntry, type AmountEntry } from '@/hooks/use-amount-entry';
+import { MASK } from '@/hooks/use-figures';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Card } from '../cards/card';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icons/icon';
+import { FittedText } from '../text/fitted-text';
+import { Text } from '../text/text';
+import { Field, FieldMessage, Input, PRIVATE_TYPING } from './field';
+
+type AmountFieldProps<Values extends FieldValues> = AmountEntry<Values> & {
+  label: string;
+  /** Never holds an amount. */
+  hint?: string;
+  autoFocus?: boolean;
+  onSubmitEditing?: () => void;
+};
+
+function useAmountInput<Values extends FieldValues>(props: AmountFieldProps<Values>) {
+  const palette = usePalette();
+  const { ref, masked, text, error, understood, onBlur, onChangeText, flipSign } = useAmountEntry(props);
+  const input = {
+    ref,
+    value: text,
+    onBlur,
+    onChangeText,
+    autoFocus: props.autoFocus,
+    onSubmitEditing: props.onSubmitEditing,
+    keyboardType: 'decimal-pad',
+    'aria-label': masked ? `${props.label}, hidden` : props.label,
+    'aria-invalid': Boolean(error),
+    placeholder: masked ? MASK : '0',
+    placeholderTextColor: masked ? palette.soft : palette.faint,
+  } as const;
+  return { input, error, understood, flipSign };
+}
+
+/**
+ * An amount in a form, whose value is plain decimal text, or '' for none. It reads what people type, checks
+ * it, and keeps a stored amount masked while hidden.
+ */
+export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>) {
+  const { input, error, understood, flipSign } = useAmountInput(props);
+  const { label, hint, currency, balance } = props;
+  return (
+    <Field label={label} hint={understood ?? hint ?? ' '} error={error}>
+      <Input
+        {...input}
+        label={label}
+        invalid={Boolean(error)}
+        trailing={
+          <>
+            <Text variant="caption" tone="faint">
+              {currency}
+            </Text>
+            {balance && (
+              <Touchable label="Change sign" onPress={flipSign} style={styles.sign}>
+                <Text variant="bodyBold" tone="accent">
+                  +/−
+                </Text>
+              </Touchable>
+            )}
+          </>
+        }
+      />
+    </Field>
+  );
+}
+
+const FIGURE_SIZE = 38;
+const DIGIT_WIDTH = 0.66;
+const ROOM_BESIDE_FIGURE = 170;
+
+/** The same field as the large card that opens a form, with an icon in the direction's colour. */
+export function AmountCard<Values extends FieldValues>(
+  props: AmountFieldProps<Values> & { tone?: Tone; icon?: IconName },
+) {
+  const { input, error, understood } = useAmountInput(props);
+  const { label, hint, currency, tone = 'accent', icon } = props;
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const room = Math.min(useWindowDimensions().width, size.column) - ROOM_BESIDE_FIGURE;
+  const fontSize = Math.min(FIGURE_SIZE, room / (DIGIT_WIDTH * input.value.length));
+  return (
+    <Card hero border={error ? 'danger' : focused ? tone : 'line'} style={styles.card}>
+      <Text variant="caption" tone="soft" centered>
+        {label}
+      </Text>
+      <View style={styles.line}>
+        <View style={styles.side}>{icon && <Icon name={icon} tone={tone} size={28} />}</View>
+        <TextInput
+          {...PRIVATE_TYPING}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            input.onBlur();
+          }}
+          allowFontScaling={false}
+          selectionColor={palette[tone]}
+          style={[styles.figure, { color: palette.strong, fontSize }]}
+        />
+        <View style={styles.side}>
+          <FittedText variant="caption" tone="faint">
+            {currency}
+          </FittedText>
+        </View>
+      </View>
+      <FieldMessage hint={understood ?? hint ?? ' '} error={error} centered />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { alignItems: 'center', justifyContent: 'center', marginLeft: -space.sm, marginRight: -12 },
+  card: { gap: 0, paddingVertical: 12 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  side: { width: size.target, alignItems: 'center' },
+  figure: {
+    flex: 1,
+    minWidth: 0,
+    height: size.field,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: typeface.bold,
+    fontVariant: ['tabular-nums'],
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,187 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { radius, size, space, typeface } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icons/icon';
+import { Text } from '../text/text';
+
+export type FieldProps = {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** The control shows the label itself, to save height. */
+  inline?: boolean;
+};
+
+/** The line under a control: its error, or else its hint. */
+export function FieldMessage({
+  hint,
+  error,
+  centered,
+}: Pick<FieldProps, 'hint' | 'error'> & { centered?: boolean }) {
+  if (!error && !hint) return null;
+  return (
+    <Text
+      key={error ? 'error' : 'hint'}
+      role={error ? 'alert' : undefined}
+      variant="caption"
+      tone={error ? 'danger' : 'faint'}
+      centered={centered}
+    >
+      {error || hint}
+    </Text>
+  );
+}
+
+const Label = ({ children }: { children: string }) => (
+  <Text variant="captionBold" tone="soft">
+    {children}
+  </Text>
+);
+
+/** A label above any control, and its error or hint below. */
+export function Field({ label, hint, error, inline, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      {!inline && <Label>{label}</Label>}
+      {children}
+      <FieldMessage hint={hint} error={error} />
+    </View>
+  );
+}
+
+/** Keeps typed text from the keyboard's dictionary, spell checkers and autofill. Every input spreads it. */
+export const PRIVATE_TYPING = {
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+  textContentType: 'none',
+  // Android keyboards stop learning only in a password field.
+  keyboardType: Platform.OS === 'android' ? 'visible-password' : undefined,
+  maxFontSizeMultiplier: 2,
+} as const satisfies TextInputProps;
+
+export type InputProps = TextInputProps & {
+  label: string;
+  invalid?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+/** The bare text box, for text outside a form. Put it in a `<Field>` to show its label. */
+export function Input({ label, invalid, icon, trailing, style, onFocus, onBlur, ...rest }: InputProps) {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const borderColor = invalid ? palette.danger : focused ? palette.accent : palette.line;
+  return (
+    <View
+      style={[
+        styles.box,
+        focused && styles.focused,
+        { backgroundColor: palette.card, borderColor, outlineColor: borderColor },
+      ]}
+    >
+      {icon && <Icon name={icon} tone="faint" />}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={palette.faint}
+        selectionColor={palette.accent}
+        {...PRIVATE_TYPING}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, rest.multiline && styles.multiline, { color: palette.strong }, style]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+type SelectBoxProps = FieldProps & {
+  text?: string;
+  placeholder?: string;
+  icon?: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+  ref?: Ref<View>;
+};
+
+/** Looks like an input and opens a picker. */
+export function SelectBox({
+  label,
+  error,
+  text,
+  placeholder = 'Choose',
+  icon,
+  disabled,
+  inline,
+  onPress,
+  ref,
+}: SelectBoxProps) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      label={`${label}, ${text ?? placeholder}`}
+      ref={ref}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.box,
+        { backgroundColor: palette.card, borderColor: error ? palette.danger : palette.line },
+        // A fixed value must stay readable.
+        disabled && { backgroundColor: palette.raised, opacity: 1 },
+      ]}
+    >
+      {inline && (
+        <View style={styles.inlineLabel}>
+          <Label>{label}</Label>
+        </View>
+      )}
+      {icon && <Icon name={icon} />}
+      <Text tone={text ? 'strong' : 'faint'} numberOfLines={1} style={styles.value}>
+        {text ?? placeholder}
+      </Text>
+      {!disabled && <Icon name="expand" tone="faint" size={20} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  box: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  focused: { outlineWidth: 1, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    fontFamily: typeface.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
+  value: { flex: 1 },
+  inlineLabel: { minWidth: 44 },
+});

@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import type { PostingFilter } from '@/database/posting-filter';
+import type { PostingCursor } from '@/database/postings';
+import { LEDGER_KEY, useVault } from '@/hooks/use-vault';
+
+import { readPostingPage } from './history.repository';
+
+export function usePostings(filter: PostingFilter) {
+  const vault = useVault();
+  return useInfiniteQuery({
+    queryKey: [LEDGER_KEY, 'postings', filter],
+    queryFn: ({ pageParam }) => vault.read((reader) => readPostingPage(reader, filter, pageParam)),
+    initialPageParam: null as PostingCursor | null,
+    getNextPageParam: ({ next }) => next,
+  });
+}

@@ -1,0 +1,70 @@
+import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router/react-navigation';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { AppFrame } from '@/components/layout/app-frame';
+import { DisplaySettings } from '@/components/layout/display-settings';
+import { homeQuery } from '@/features/home/use-home';
+import { Cover } from '@/features/lock/components/cover';
+import { GateContext } from '@/hooks/use-gate';
+import { usePalette, useScheme } from '@/hooks/use-palette';
+import { thisDevice } from '@/platform/device';
+import { sweepScratchFiles } from '@/platform/files/scratch-files';
+import { blockScreenCapture } from '@/platform/privacy/screen-privacy';
+import { Gate } from '@/vault/gate';
+import type { OpenVault } from '@/vault/open-vault';
+
+import { useAppFonts } from '../use-app-fonts';
+import { queriesOf } from '../vault-queries';
+
+/** With its figures read beforehand, Home is drawn once, and without a skeleton. */
+const prepareHome = (vault: OpenVault) => queriesOf(vault).prefetchQuery(homeQuery(vault));
+
+function GatedApp() {
+  const [gate] = useState(() => new Gate(thisDevice(), prepareHome));
+  const { phase, visit } = useStore(gate.state);
+  const fontsReady = useAppFonts();
+  const { page } = usePalette();
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    void blockScreenCapture();
+    void gate.start();
+    return () => void gate.stop();
+  }, [gate]);
+  useEffect(sweepScratchFiles, [visit]);
+
+  return (
+    <GateContext value={gate}>
+      <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
+        <GestureHandlerRootView style={styles.fill}>
+          <AppFrame>
+            {/* A guarded route leaves the history when its guard falls, and a link to one is dropped. */}
+            <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
+              <Stack.Protected guard={phase === 'open'}>
+                <Stack.Screen name="(vault)" />
+              </Stack.Protected>
+              <Stack.Protected guard={phase !== 'open'}>
+                <Stack.Screen name="start" />
+              </Stack.Protected>
+            </Stack>
+          </AppFrame>
+          <Cover starting={!fontsReady || phase === 'starting'} />
+          <StatusBar style="auto" />
+        </GestureHandlerRootView>
+      </ThemeProvider>
+    </GateContext>
+  );
+}
+
+export const AppRoot = () => (
+  <DisplaySettings>
+    <GatedApp />
+  </DisplaySettings>
+);
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

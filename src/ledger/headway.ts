@@ -1,5 +1,0 @@
-/** `fraction` runs from 0 to 1, and is absent when the end is not known. The label never holds an amount. */
-export type Headway = { label: string; fraction?: number };
-
-/** Long work awaits this between steps. It lets the screen draw, and throws once the work is no longer wanted. */
-export type OnHeadway = (headway: Headway) => void | Promise<void>;

@@ -1,0 +1,34 @@
+import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqlConnection, SqlEngine, SqlValue } from '../device.types';
+import { databaseExists, discardDatabase } from './database-files';
+
+// Without this, opening ":memory:" hands back the vault that is already open.
+const OWN_CONNECTION = { useNewConnection: true };
+
+const connectionTo = (database: SQLiteDatabase): SqlConnection => ({
+  exec: (script) => database.execAsync(script),
+  async rows<Row extends SqlValue[]>(source: string, parameters: SqlValue[] = []) {
+    const statement = await database.prepareAsync(source);
+    try {
+      const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
+      return (await result.getAllAsync()) as unknown as Row[];
+    } finally {
+      await statement.finalizeAsync();
+    }
+  },
+  serialize: () => database.serializeAsync(),
+  close: () => database.closeAsync(),
+});
+
+export const sqlite: SqlEngine = {
+  openMemory: async (image) =>
+    connectionTo(
+      await (image
+        ? deserializeDatabaseAsync(image, OWN_CONNECTION)
+        : openDatabaseAsync(':memory:', OWN_CONNECTION)),
+    ),
+  openFile: async (name) => connectionTo(await openDatabaseAsync(name, OWN_CONNECTION)),
+  exists: databaseExists,
+  discard: discardDatabase,
+};

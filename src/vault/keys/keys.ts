@@ -1,0 +1,77 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import type { Cipher, Cryptography } from '@/platform/device.types';
+
+import { MASTER_COST, purpose } from '../format';
+
+export type Role = 'real' | 'decoy';
+
+/** What one vault's data key opens. */
+export type Keyring = {
+  dataKey: Uint8Array;
+  blocks: Cipher;
+  photos: Cipher;
+  /** Seals records for the sync server. */
+  sync: Cipher;
+  /** The bearer token on the sync server: 64 hex digits. */
+  vaultId: string;
+  destroy(): void;
+};
+
+/** Runs one job with a key, then forgets the cipher's copy of it. */
+export async function withCipher<T>(
+  crypto: Cryptography,
+  key: Uint8Array,
+  job: (cipher: Cipher) => Promise<T>,
+) {
+  const cipher = await crypto.cipher(key);
+  try {
+    return await job(cipher);
+  } finally {
+    cipher.destroy();
+  }
+}
+
+export async function subkeyCipher(crypto: Cryptography, key: Uint8Array, use: string, salt?: Uint8Array) {
+  const subkey = await crypto.hkdf(key, purpose(use), salt);
+  const cipher = await crypto.cipher(subkey);
+  subkey.fill(0);
+  return cipher;
+}
+
+export async function keyringOf(crypto: Cryptography, key: Uint8Array): Promise<Keyring> {
+  const dataKey = new Uint8Array(key);
+  const [blocks, photos, sync, id] = await Promise.all([
+    subkeyCipher(crypto, dataKey, 'blocks'),
+    subkeyCipher(crypto, dataKey, 'photos'),
+    subkeyCipher(crypto, dataKey, 'sync'),
+    crypto.hkdf(dataKey, purpose('vault-id')),
+  ]);
+  return {
+    dataKey,
+    blocks,
+    photos,
+    sync,
+    vaultId: bytesToHex(id),
+    destroy() {
+      dataKey.fill(0);
+      for (const cipher of [blocks, photos, sync]) cipher.destroy();
+    },
+  };
+}
+
+/** `entropy` is the 32 bytes that the 24 words spell. */
+export const masterKeyOf = (crypto: Cryptography, entropy: Uint8Array) =>
+  crypto.scrypt(entropy, new TextEncoder().encode(purpose('master')), MASTER_COST, 32);
+
+/** What the words alone must be able to find again: a backup, and the key directory that names a synced vault. */
+export type RestoreKeys = { backupKey: Uint8Array; directoryToken: Uint8Array };
+
+export const deriveRestoreKeys = async (
+  crypto: Cryptography,
+  master: Uint8Array,
+  role: Role,
+): Promise<RestoreKeys> => ({
+  backupKey: await crypto.hkdf(master, purpose('backup', role)),
+  directoryToken: await crypto.hkdf(master, purpose('mailbox', role)),
+});

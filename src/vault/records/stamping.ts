@@ -1,0 +1,44 @@
+import { v4 } from 'uuid';
+
+import type { Books } from '@/database/books';
+import { findChanges } from '@/database/changes';
+import { type Draft, recordSchema } from '@/ledger/records';
+import { Refusal } from '@/ledger/refusal';
+import type { Cryptography } from '@/platform/device.types';
+
+import type { IncomingRecord } from '../storage/photo-pool';
+import { assertRoomFor } from './incoming';
+
+/** A new photo brings its `image`. `madeAt` stands in for the clock, for a record that is to seem older. */
+export type WriteDraft = Draft & { image?: Uint8Array; madeAt?: number };
+
+export const newId = (crypto: Cryptography) => v4({ random: crypto.random(16) });
+
+/** Validates drafts and stamps each later than the version it replaces, however wrong any device's clock is. */
+export async function stamp(
+  books: Books,
+  drafts: readonly WriteDraft[],
+  now: number,
+): Promise<IncomingRecord[]> {
+  const previous = await findChanges(
+    books,
+    drafts.map(({ id }) => id),
+  );
+  await assertRoomFor(books, drafts.filter(({ id }) => !previous.has(id)).length);
+  return drafts.map(({ image, madeAt = now, ...draft }) => {
+    const before = previous.get(draft.id)?.record;
+    const updatedAt = Math.max(madeAt, (before?.updatedAt ?? 0) + 1);
+    const { data: record, error } = recordSchema.safeParse({
+      ...before,
+      deleted: false,
+      ...draft,
+      updatedAt,
+    });
+    if (!record)
+      throw new Refusal(
+        error.issues[0]?.message ?? error.message,
+        error.issues[0]?.path.join('.') || undefined,
+      );
+    return { record, image };
+  });
+}

@@ -1,0 +1,7 @@
+import { back, first, tab, toHome } from './steps';
+
+export const PRIVACY_STOPS = {
+  'app-icon': [tab('Settings'), first(/^App icon/)],
+  codes: [back, first(/^Codes and recovery/)],
+  'home-again': [back, toHome],
+};

@@ -1,0 +1,6 @@
+import { back, first, tab, toHome } from './steps';
+
+export const SYNC_STOPS = {
+  sync: [tab('Settings'), first(/^Sync/)],
+  'after-sync': [back, toHome],
+};

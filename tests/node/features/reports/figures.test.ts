@@ -1,0 +1,213 @@
+import { listPostings } from '@/database/postings';
+import { axisTicks, labelledColumns } from '@/features/reports/axis';
+import { balanceDetail, sideDetail } from '@/features/reports/details';
+import { readFigure } from '@/features/reports/figure.repository';
+import { loanStatement } from '@/features/reports/loans.repository';
+import { customPeriod, periodText, rangeOf, stepped } from '@/features/reports/periods';
+import { withShares } from '@/features/reports/shares';
+import {
+  readOverview,
+  readPeople,
+  readRanking,
+  readTimeline,
+  readWallets,
+} from '@/features/reports/views.repository';
+import { monthEnd } from '@/ledger/calendar';
+import { sum, toDecimal, toMoney } from '@/ledger/money';
+
+import { noonOf } from '../../../../scripts/support/ledger-file';
+import { installed } from '../../../support/devices';
+import { aCategory, aLedger, aLoan, anEntry, aPerson, aWallet } from '../../../support/ledgers';
+
+const today = '2026-06-20';
+const month = (name) => ({ from: `${name}-01`, to: monthEnd(name) });
+const scopeOf = (range, more = {}) => ({ range, previous: null, filters: {}, ...more });
+const JUNE = scopeOf(month('2026-06'));
+const entry = (wallet, direction, amount, more = {}) =>
+  anEntry(wallet, direction, amount, { date: today, ...more });
+const plain = (figures) =>
+  JSON.parse(
+    JSON.stringify(figures, function (key, value) {
+      return typeof this[key] === 'bigint' ? toDecimal(this[key]) : value;
+    }),
+  );
+
+async function books(rows, premium = true) {
+  const { vault } = await installed({ ledger: aLedger({ today, ...rows }), premium, now: noonOf(today) });
+  return (read, ...input) => vault.read((reader) => read(reader, ...input));
+}
+
+test('transfers, loans and adjustments are neither income nor spending, and deleted wallets count nowhere', async () => {
+  const [cash, bank, ana] = [aWallet({ openingBalance: '1000' }), aWallet(), aPerson('Ana')];
+  const first = aLoan(cash, ana, 'lent', '250', { date: '2026-05-03', dueDate: '2026-06-19' });
+  const second = aLoan(cash, ana, 'lent', '50', { date: today, dueDate: today });
+  const read = await books({
+    wallets: [cash, bank],
+    people: [ana],
+    debts: [first.debt, second.debt],
+    transactions: [
+      first.entry,
+      second.entry,
+      entry(cash, 'in', '100', { debtId: first.debt.id, personId: ana.id }),
+      entry(bank, 'in', '900'),
+      entry(bank, 'out', '40'),
+      entry(bank, 'out', '5', { adjustment: true }),
+      entry(bank, 'transfer', '300', { toWalletId: cash.id }),
+      entry(aWallet(), 'out', '77'),
+    ],
+  });
+  expect(plain(await read(readOverview, JUNE))).toMatchObject({
+    now: { income: { value: '900', count: 1 }, expense: { value: '40', count: 1 } },
+    statement: { opening: '750', rates: '0', closing: '1655' },
+  });
+  const people = await read(readPeople, JUNE);
+  expect(people.now.has(ana.id)).toBe(false);
+  expect(plain(loanStatement(people.loans))).toEqual({
+    opening: '250',
+    added: '50',
+    repaid: '100',
+    closing: '200',
+    overdue: '150',
+  });
+  const may = await read(readPeople, scopeOf(month('2026-05')));
+  expect(plain(loanStatement(may.loans))).toMatchObject({ closing: '250', overdue: '0' });
+});
+
+test('a wallet without a rate is named and left out', async () => {
+  const wallets = [
+    ['EUR', '200'],
+    ['TRY', '3000'],
+    ['XAU-G', '10'],
+  ].map(([currency, openingBalance]) => aWallet({ currency, openingBalance }));
+  const read = await books({ baseCurrency: 'EUR', wallets, rates: { TRY: { '2026-06': '0.025' } } });
+  expect(plain((await read(readOverview, JUNE)).statement.closing)).toBe('275');
+  const { statements } = await read(readWallets, JUNE);
+  expect(statements.filter(({ converted }) => !converted).map(({ wallet }) => wallet.currency)).toEqual([
+    'XAU-G',
+  ]);
+});
+
+test('a new rate leaves the past alone, and what it changes is a line of its own', async () => {
+  const read = await books({
+    wallets: [aWallet({ currency: 'BTC', openingBalance: '0.1' })],
+    rates: { BTC: { '2026-01': '40000', '2026-06': '60000' } },
+  });
+  const half = plain(await read(readOverview, scopeOf({ from: '2026-01-01', to: '2026-06-30' })));
+  expect(half.line.map(({ value }) => value)).toEqual(['4000', '4000', '4000', '4000', '4000', '6000']);
+  expect(plain(await read(readOverview, JUNE))).toMatchObject({
+    now: { income: { value: '0' } },
+    statement: { opening: '4000', rates: '2000', closing: '6000' },
+  });
+});
+
+test('no free report, comparison or drill-down reaches before the window, while balances do', async () => {
+  const [cash, old] = [aWallet({ openingBalance: '500' }), aCategory('Old')];
+  const transactions = [
+    entry(cash, 'out', '70', { date: '2026-05-21', categoryId: old.id }),
+    entry(cash, 'out', '4', { date: '2026-05-22' }),
+  ];
+  const read = await books({ wallets: [cash], categories: [old], transactions }, false);
+  const greedy = scopeOf({ from: '2026-05-01', to: today }, { previous: month('2026-04') });
+
+  const overview = plain(await read(readOverview, greedy));
+  expect(overview).toMatchObject({
+    before: null,
+    now: { expense: { value: '4' } },
+    statement: { opening: '430', closing: '426' },
+  });
+  expect([overview.line.length, overview.line[0].bucket, overview.bars[0].bucket]).toEqual([
+    30,
+    '2026-05-22',
+    '2026-05-22',
+  ]);
+  expect([...(await read(readRanking, greedy, 'category')).now.keys()]).toEqual([null]);
+  expect((await read(readTimeline)).from).toBe('2026-05-22');
+
+  const spent = await read(readFigure, sideDetail('expense', { range: greedy.range, categoryIds: [old.id] }));
+  expect([spent.value, await read(listPostings, spent.filter)]).toEqual([0n, []]);
+  const balance = await read(readFigure, balanceDetail('Balance', greedy, today));
+  expect(plain(balance)).toMatchObject({ carried: '430', listed: { value: '-4', count: 1 }, value: '426' });
+});
+
+describe('periods', () => {
+  const timeline = { today: '2026-03-31', from: '2023-08-09', to: '2026-03-31' };
+  const text = (period) => periodText(rangeOf(period, timeline));
+
+  test.each([
+    ['last30', '2 Mar – 31 Mar 2026', '31 Jan – 1 Mar 2026'],
+    ['thisMonth', 'March 2026', 'February 2026'],
+    ['lastMonth', 'February 2026', 'January 2026'],
+    ['threeMonths', 'Jan – Mar 2026', 'Oct – Dec 2025'],
+    ['sixMonths', 'Oct 2025 – Mar 2026', 'Apr – Sep 2025'],
+    ['thisYear', '2026', '2025'],
+  ])('%s is %s, after %s', (kind, now, before) => {
+    expect([text({ kind, steps: 0 }), text(stepped({ kind, steps: 0 }, -1, timeline))]).toEqual([
+      now,
+      before,
+    ]);
+  });
+
+  test('the arrows stop at the present, and all time has no neighbour', () => {
+    expect(stepped({ kind: 'thisMonth', steps: 0 }, 1, timeline)).toBeNull();
+    expect(text(stepped({ kind: 'lastMonth', steps: 0 }, 1, timeline))).toBe('March 2026');
+    expect(text({ kind: 'allTime', steps: 0 })).toBe('Aug 2023 – Mar 2026');
+    expect(stepped({ kind: 'allTime', steps: 0 }, -1, timeline)).toBeNull();
+  });
+
+  test('a custom range steps by its own length, and a reversed one is refused', () => {
+    const week = customPeriod({ from: '2024-03-01', to: '2024-03-07' });
+    expect(text(stepped(week, -1, timeline))).toBe('23 Feb – 29 Feb 2024');
+    expect(() => customPeriod({ from: '2024-03-02', to: '2024-03-01' })).toThrow('before the first day');
+  });
+
+  test('a transaction on the first of a month is in that month alone', async () => {
+    const cash = aWallet();
+    const read = await books({
+      wallets: [cash],
+      transactions: [entry(cash, 'out', '9', { date: '2026-03-01' })],
+    });
+    const march = await read(readOverview, scopeOf(month('2026-03'), { previous: month('2026-02') }));
+    expect([march.now.expense.count, march.before.expense.count, march.bars[0].expense.count]).toEqual([
+      1, 0, 1,
+    ]);
+  });
+});
+
+test('shares add up to exactly 100%', () => {
+  const shares = (values) =>
+    withShares(
+      values.map((value) => ({ value })),
+      ({ value }) => value,
+    ).map(({ share }) => share);
+  expect(shares([1n, 1n, 1n])).toEqual([334n, 333n, 333n]);
+  expect(shares([3n, -5n, 1n])).toEqual([750n, 0n, 250n]);
+  expect(shares([0n, -1n])).toEqual([0n, 0n]);
+  expect(sum(shares(Array.from({ length: 200 }, (_, at) => BigInt(at * at + 1))))).toBe(1000n);
+});
+
+test.each([
+  [['0'], ['0', '0.5']],
+  [['120'], ['100', '150']],
+  [
+    ['-130', '260'],
+    ['-200', '-100', '0', '100', '200', '300'],
+  ],
+  [
+    ['1000010', '1000090'],
+    ['1000000', '1010000'],
+  ],
+  [
+    ['0.00000001', '0.00000003'],
+    ['0.00000001', '0.000000015', '0.00000002', '0.000000025', '0.00000003'],
+  ],
+])('the axis for %j is %j', (values, ticks) => {
+  expect(axisTicks(values.map(toMoney)).map(toDecimal)).toEqual(ticks);
+});
+
+test('one point and ten years both get readable labels', () => {
+  expect([labelledColumns(1, 6), labelledColumns(12, 6), labelledColumns(120, 4)]).toEqual([
+    [0],
+    [1, 3, 5, 7, 9, 11],
+    [0, 40, 79, 119],
+  ]);
+});
