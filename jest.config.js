@@ -2,6 +2,8 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const untranspiled = [
   '@scure',
   '@noble',
+  '@exodus',
+  'saxen',
   'uuid',
   '(jest-)?react-native',
   '@react-native',

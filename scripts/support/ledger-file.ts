@@ -40,6 +40,7 @@ export function recordsOf(ledger: LedgerFile): LedgerRecord[] {
     ...make('person', ledger.people),
     ...make('debt', ledger.debts, { dueDate: null, note: null }),
     ...make('transaction', ledger.transactions, {
+      createdAt: null,
       toWalletId: null,
       toAmount: null,
       categoryId: null,

@@ -8,6 +8,8 @@ export function encodeRecord(record: LedgerRecord): unknown[] {
   const content: unknown[] = [kind];
   if (record.deleted) return content;
   for (const [name] of RECORD_FIELDS.get(kind) ?? []) content.push((record as Fields)[name]);
+  // Later fields are null by default, so those at the end need not travel.
+  while (content.at(-1) === null && !record.unknownValues) content.pop();
   for (const [place, value] of Object.entries(record.unknownValues ?? {})) content[Number(place)] = value;
   return content;
 }

@@ -45,10 +45,12 @@ const envelope = { id, updatedAt: moment, deleted: z.literal(false), unknownValu
 
 /**
  * The one definition of a kind of record. Backups and sync carry its fields by their place here, so a new one
- * goes last, and has a default for the records that were written without it.
+ * goes last, inside `later`, which makes it null in the records that were written without it.
  */
 const record = <Kind extends string, Shape extends z.ZodRawShape>(type: Kind, shape: Shape) =>
   z.object({ record: z.literal(type), ...envelope, ...shape });
+
+const later = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
 export const walletSchema = record('wallet', {
   name: name(40),
@@ -59,6 +61,8 @@ export const walletSchema = record('wallet', {
   locationPhotoId: id.nullable(),
   archived: z.boolean(),
   createdAt: moment,
+  /** The opening balance counts from this day, or from an earlier first transaction. Null is always. */
+  heldSince: later(daySchema),
 });
 
 export const transactionSchema = record('transaction', {
@@ -75,9 +79,20 @@ export const transactionSchema = record('transaction', {
   receiptPhotoId: id.nullable(),
   debtId: id.nullable(),
   adjustment: z.boolean(),
+  /** When it was first saved, which is its place within its day. Null until it is changed. */
+  createdAt: later(moment),
+  /** What a repayment counts as in its debt's currency, where its wallet has another. */
+  debtAmount: later(positive),
+  /** What made an adjustment, unless the owner set a balance. */
+  origin: later(z.enum(['deletedWallet'])),
 });
 
-const categorySchema = record('category', { name: name(30), kind: z.enum(['income', 'expense']) });
+const categorySchema = record('category', {
+  name: name(30),
+  kind: z.enum(['income', 'expense']),
+  /** Null lets the name choose. */
+  icon: later(z.string().max(30)),
+});
 
 export const personSchema = record('person', { name: name(40) });
 
@@ -90,6 +105,10 @@ const debtSchema = record('debt', {
   walletId: id,
   note,
   createdAt: moment,
+  /** Set for an earlier debt, which is owed from that day and has no first payment. */
+  owedSince: later(daySchema),
+  /** Nothing remains from this day. */
+  forgivenOn: later(daySchema),
 });
 
 /** From `month` on, one unit of `currency` is worth `rate` units of `base`. */

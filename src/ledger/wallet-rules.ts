@@ -1,3 +1,4 @@
+import type { Day } from './calendar';
 import type { Catalog } from './catalog';
 import { placesProblem } from './currency';
 import type { Wallet, WalletType } from './records';
@@ -24,6 +25,11 @@ export function requireWalletInUse(catalog: Catalog, id: string | null, field?: 
   const wallet = requireWallet(catalog, id, field);
   if (wallet.archived) throw new Refusal('This wallet is archived and takes no new transactions.', field);
   return wallet;
+}
+
+/** Nothing is dated after today, due dates aside. A later day that is already `stored` may stay. */
+export function requireNotAhead(day: Day, today: Day, field: string, stored?: Day | null): void {
+  if (day > today && day !== stored) throw new Refusal('Choose today or an earlier day.', field);
 }
 
 export function requireFit(amount: string, currency: string, field: string): void {

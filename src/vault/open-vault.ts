@@ -6,6 +6,7 @@ import type { Change } from '@/database/entity-index';
 import { type Reader, readerOf } from '@/database/reader';
 import { type Day, dayAt } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
+import type { Photo } from '@/ledger/records';
 import type { Device } from '@/platform/device.types';
 
 import { VaultLocked } from './errors';
@@ -15,6 +16,7 @@ import type { VaultKey } from './keys/recovery-wraps';
 import type { Preferences } from './preferences';
 import { keepNewer } from './records/incoming';
 import { newId, stamp, type WriteDraft } from './records/stamping';
+import { type Inverse, inverseOf } from './records/undo';
 import { loadBooks, logEntryFor } from './storage/change-log';
 import type { Header } from './storage/manifest';
 import { type IncomingRecord, PhotoPool } from './storage/photo-pool';
@@ -24,7 +26,16 @@ import type { VaultFiles } from './storage/vault-files';
 /** About 600 saves. Past it the image is rewritten, so that unlocking has little to replay. */
 const LOG_LIMIT_BYTES = 256 * 1024;
 
-export type VaultState = { catalog: Catalog; preferences: Preferences; lastChange: number; today: Day };
+export type VaultState = {
+  catalog: Catalog;
+  preferences: Preferences;
+  lastChange: number;
+  today: Day;
+  undoable: { label: string; inverse: Inverse } | null;
+};
+
+/** `undo` offers to take the write back, under a label such as "Saved" that holds no name or amount. */
+type WriteOptions = { scrub?: boolean; undo?: string };
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */
 export class OpenVault {
@@ -49,7 +60,8 @@ export class OpenVault {
   ) {
     const { preferences } = sealed.manifest;
     this.pool = new PhotoPool(files.photos, slot, keys.photos);
-    this.state = createStore(() => ({
+    this.state = createStore<VaultState>(() => ({
+      undoable: null,
       catalog: books.catalog,
       lastChange: books.lastChange,
       today: this.today(),
@@ -92,15 +104,36 @@ export class OpenVault {
    * The one write path. `plan` checks the rules against the current books, throws a `Refusal` or returns the changes,
    * and they are saved together or not at all. `scrub` rewrites the image, so that nothing they replace stays on disk.
    */
-  async write(plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>, { scrub = false } = {}) {
+  async write(
+    plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>,
+    { scrub = false, undo }: WriteOptions = {},
+  ) {
     await this.disk(async () => {
-      const incoming = await this.read(async (reader) =>
-        stamp(reader.books, await plan(reader), this.device.clock.now()),
-      );
+      const { incoming, undoable } = await this.read(async (reader) => {
+        const stamped = await stamp(reader.books, await plan(reader), this.device.clock.now());
+        if (!undo) return { incoming: stamped, undoable: null };
+        // A damaged picture must not keep its entry from being deleted.
+        const imageOf = (photo: Photo) => this.pool.get(photo).catch(() => null);
+        const inverse = await inverseOf(
+          reader.books,
+          stamped.map(({ record }) => record),
+          imageOf,
+        );
+        return { incoming: stamped, undoable: { label: undo, inverse } };
+      });
       await this.commit(incoming, { local: true, scrub });
+      if (incoming.length > 0 && !this.signal.aborted) this.state.setState({ undoable });
     });
     void this.compact();
   }
+
+  /** Takes back the last write, if that offered it. */
+  async undo() {
+    const { undoable } = this.state.getState();
+    if (undoable) await this.write(({ books }) => undoable.inverse(books));
+  }
+
+  forgetUndo = () => this.state.setState({ undoable: null });
 
   /** Takes validated records from the sync server. Returns the held changes that were newer. Call `compact` after the last page. */
   merge = (incoming: readonly IncomingRecord[]): Promise<Change[]> =>
@@ -157,6 +190,7 @@ export class OpenVault {
     ).catch(() => {});
     this.unwatchPremium();
     this.locking.abort();
+    this.forgetUndo();
     return this.closing;
   };
 

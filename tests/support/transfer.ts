@@ -5,6 +5,7 @@ import { stageArchive } from '@/features/backup/restore.service';
 import { stageSynced } from '@/features/sync/join.service';
 import { countPending } from '@/features/sync/sync.service';
 import { toDecimal } from '@/ledger/money';
+import { RECORD_FIELDS } from '@/ledger/records';
 import { Gate } from '@/vault/gate';
 import { masterKeyOf, deriveRestoreKeys } from '@/vault/keys/keys';
 
@@ -16,6 +17,12 @@ export async function recordsIn(vault) {
   const changes = await vault.read(({ books }) => listChanges(books, { after: 0, localOnly: false }, 1e6));
   return changes.map(({ record }) => portable(record)).sort((a, b) => a.id.localeCompare(b.id));
 }
+
+/** A fixture's record, with null in each field that came after its release. */
+export const withLaterFields = (record) =>
+  record.deleted
+    ? record
+    : { ...Object.fromEntries(RECORD_FIELDS.get(record.record).map(([name]) => [name, null])), ...record };
 
 export const balanceOf = async (vault, wallet) =>
   toDecimal((await vault.read(walletBalances)).get(wallet.id));

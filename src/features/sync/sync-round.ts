@@ -4,8 +4,8 @@ import { listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
 import { MAX_PUSH_RECORDS, type PushReply, type WireRecord } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
-import type { SyncLink } from '@/vault/preferences';
 import { inBatches } from '@/vault/records/packing';
+import type { SyncLink } from '@/vault/sync-link';
 
 import { openRecords, sealRecords } from './envelopes';
 import { publishVaultKey } from './key-directory';

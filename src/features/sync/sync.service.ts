@@ -2,7 +2,7 @@ import { type ChangeFilter, countChanges } from '@/database/changes';
 import type { Reader } from '@/database/reader';
 import { NeedsPremium } from '@/ledger/refusal';
 import type { OpenVault } from '@/vault/open-vault';
-import type { SyncLink } from '@/vault/preferences';
+import type { SyncLink } from '@/vault/sync-link';
 
 import { readServerAddress } from './server-address';
 

@@ -6,7 +6,6 @@ import { type Draft, recordSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 import type { Cryptography } from '@/platform/device.types';
 
-import type { IncomingRecord } from '../storage/photo-pool';
 import { assertRoomFor } from './incoming';
 
 /** A new photo brings its `image`. `madeAt` stands in for the clock, for a record that is to seem older. */
@@ -15,11 +14,7 @@ export type WriteDraft = Draft & { image?: Uint8Array; madeAt?: number };
 export const newId = (crypto: Cryptography) => v4({ random: crypto.random(16) });
 
 /** Validates drafts and stamps each later than the version it replaces, however wrong any device's clock is. */
-export async function stamp(
-  books: Books,
-  drafts: readonly WriteDraft[],
-  now: number,
-): Promise<IncomingRecord[]> {
+export async function stamp(books: Books, drafts: readonly WriteDraft[], now: number) {
   const previous = await findChanges(
     books,
     drafts.map(({ id }) => id),
@@ -39,6 +34,8 @@ export async function stamp(
         error.issues[0]?.message ?? error.message,
         error.issues[0]?.path.join('.') || undefined,
       );
+    if (record.record === 'transaction' && !record.deleted && before?.deleted === false)
+      record.createdAt ??= before.updatedAt;
     return { record, image };
   });
 }

@@ -3,30 +3,6 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { BACKUP_STOPS } from '../tours/stops/backup';
-import { BOOKS_STOPS } from '../tours/stops/books';
-import { PEOPLE_STOPS } from '../tours/stops/people';
-import { PRIVACY_STOPS } from '../tours/stops/privacy';
-import { REPORTS_STOPS } from '../tours/stops/reports';
-import { SETTINGS_STOPS } from '../tours/stops/settings';
-import { SYNC_STOPS } from '../tours/stops/sync';
-
-/** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. Each part starts and ends on Home. */
-export const STOPS = {
-  ...BOOKS_STOPS,
-  ...PEOPLE_STOPS,
-  ...REPORTS_STOPS,
-  ...SETTINGS_STOPS,
-  ...BACKUP_STOPS,
-  ...SYNC_STOPS,
-  ...PRIVACY_STOPS,
-};
-
-/** Reached only from the Home of a vault whose decoy is stale. */
-export const TOP_UP_STOP = { 'top-up': [first(/missing days|top up/i)] };
-
-export const LOCK_STOPS = { locked: [tap('Lock')], recovery: [tap('Forgot')] };
-
 /** Waits until the page has stood still for a moment and nothing is loading. */
 async function settle(page) {
   await page.evaluate(

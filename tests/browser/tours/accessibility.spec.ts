@@ -2,8 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { openApp } from '../support/app';
-import { LOCK_STOPS, STOPS, TOP_UP_STOP, tour } from '../support/tour';
+import { tour } from '../support/tour';
 import { MODEST, staleDecoy, tourLedger, withPhoto } from '../support/tour-ledger';
+import { STOPS } from './stops/all';
+import { TOP_UP_STOP } from './stops/decoy';
+import { LOCK_STOPS } from './stops/privacy';
 
 test('axe finds no serious violation on any route, and the page reaches no other origin', async ({
   page,

@@ -1,8 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { openApp } from '../support/app';
-import { LOCK_STOPS, STOPS, TOP_UP_STOP, tour, treeOf } from '../support/tour';
+import { tour, treeOf } from '../support/tour';
 import { MODEST, staleDecoy, tourLedger, WILD, withPhoto } from '../support/tour-ledger';
+import { STOPS } from './stops/all';
+import { TOP_UP_STOP } from './stops/decoy';
+import { LOCK_STOPS } from './stops/privacy';
 
 // Tall, so that the pictures hold what a phone would scroll to.
 test.use({ viewport: { width: 390, height: 1500 } });

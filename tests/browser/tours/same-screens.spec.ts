@@ -2,8 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { aLedger, aPerson, aWallet } from '../../support/ledgers';
 import { DECOY_CODE, openApp } from '../support/app';
-import { LOCK_STOPS, STOPS, tour, treeOf } from '../support/tour';
+import { tour, treeOf } from '../support/tour';
 import { MODEST, tourLedger } from '../support/tour-ledger';
+import { STOPS } from './stops/all';
+import { LOCK_STOPS } from './stops/privacy';
 
 test('a decoy reads the same on every route as an ordinary vault that asks for the Recovery Code', async ({
   browser,

@@ -9,6 +9,7 @@ import { Gate } from '@/vault/gate';
 import { entropyOf } from '@/vault/keys/recovery-words';
 
 import { blankDevice, vaultOf } from '../../support/devices';
+import { withLaterFields } from '../../support/transfer';
 
 // An install made by release 1.0, never to be made again. Its unused cells are zeroed so that it compresses.
 const fixture = (ending) => readFileSync(join(__dirname, `../../fixtures/vault-1.0.${ending}`));
@@ -29,7 +30,7 @@ test('an install of release 1.0 opens whole with either code and with the words'
 
   for (const role of ['real', 'decoy']) {
     await gate.unlock(codes[role]);
-    expect(await recordsIn(vaultOf(gate))).toEqual(records[role]);
+    expect(await recordsIn(vaultOf(gate))).toEqual(records[role].map(withLaterFields));
     gate.lock();
   }
   await gate.openReal(await gate.access(entropyOf(words.split(' '))));

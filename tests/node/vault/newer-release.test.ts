@@ -5,6 +5,7 @@ import { turnSyncOn } from '@/features/sync/sync.service';
 import { saveTransaction } from '@/features/transactions/transactions.service';
 import { saveWallet } from '@/features/wallets/wallets.service';
 import { decodeRecord, encodeRecord } from '@/ledger/record-codec';
+import { RECORD_FIELDS } from '@/ledger/records';
 
 import { CODE, installed, relaunch, vaultOf } from '../../support/devices';
 import { aLedger, anEntry, aWallet } from '../../support/ledgers';
@@ -23,7 +24,13 @@ test('an unknown field and an unknown kind survive an edit, a relaunch, a backup
   });
   const extended = (await recordsIn(vault))
     .filter(({ id }) => id === wallet.id || id === entry.id)
-    .map((record) => decodeRecord(record.id, record.updatedAt + 1, [...encodeRecord(record), ...NEW_VALUES]));
+    .map((record) =>
+      decodeRecord(record.id, record.updatedAt + 1, [
+        record.record,
+        ...RECORD_FIELDS.get(record.record).map(([name]) => record[name]),
+        ...NEW_VALUES,
+      ]),
+    );
   const unknown = [decodeRecord(budget, 7, ['budget', '120', null]), decodeRecord(gone, 8, ['budget'])];
   await vault.merge([...extended, ...unknown].map((record) => ({ record })));
 

@@ -22,7 +22,15 @@ import {
   TODAY,
 } from '../../../support/ledgers';
 import { readBackup } from '../../../support/read-backup';
-import { addPhoto, archiveOf, balanceOf, keysOf, recordsIn, restored } from '../../../support/transfer';
+import {
+  addPhoto,
+  archiveOf,
+  balanceOf,
+  keysOf,
+  recordsIn,
+  restored,
+  withLaterFields,
+} from '../../../support/transfer';
 
 const cash = aWallet({ name: 'Tin ☕', openingBalance: '100', unitNote: 'under the "stairs"' });
 const ether = aWallet({ type: 'crypto', currency: 'ETH', openingBalance: '12.000000000000000001' });
@@ -185,7 +193,7 @@ test('a backup made by release 1.0 still restores', async () => {
   const fixture = (name) => readFileSync(join(__dirname, '../../../fixtures', name));
   const { words, records, photos } = JSON.parse(fixture('backup-1.0.json'));
   const { vault } = await restored(entropyOf(words.split(' ')), fixture('backup-1.0.bin'));
-  expect(await recordsIn(vault)).toEqual(records);
+  expect(await recordsIn(vault)).toEqual(records.map(withLaterFields));
   for (const [id, hex] of Object.entries(photos))
     expect(Buffer.from(await vault.readPhoto(id)).toString('hex')).toBe(hex);
 });
