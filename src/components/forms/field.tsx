@@ -54,28 +54,44 @@ export function Field({ label, hint, error, inline, children }: FieldProps & { c
   );
 }
 
-/** Keeps typed text from the keyboard's dictionary, spell checkers and autofill. Every input spreads it. */
+/**
+ * Keeps typed text from the keyboard's dictionary, spell checkers and autofill. Every input spreads it. On
+ * Android, modules/private-keyboard also asks the keyboard not to learn.
+ */
 export const PRIVATE_TYPING = {
   autoCorrect: false,
   spellCheck: false,
   autoComplete: 'off',
   importantForAutofill: 'no',
   textContentType: 'none',
-  // Android keyboards stop learning only in a password field.
-  keyboardType: Platform.OS === 'android' ? 'visible-password' : undefined,
   maxFontSizeMultiplier: 2,
 } as const satisfies TextInputProps;
+
+// An Android keyboard may ignore that request, but hardly in a password field, where it cannot compose either.
+const SECRET_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export type InputProps = TextInputProps & {
   label: string;
   invalid?: boolean;
+  /** For the Recovery Code: a keyboard of Latin letters only, which keeps nothing. */
+  secret?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 };
 
 /** The bare text box, for text outside a form. Put it in a `<Field>` to show its label. */
-export function Input({ label, invalid, icon, trailing, style, onFocus, onBlur, ...rest }: InputProps) {
+export function Input({
+  label,
+  invalid,
+  secret,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? palette.danger : focused ? palette.accent : palette.line;
@@ -93,6 +109,7 @@ export function Input({ label, invalid, icon, trailing, style, onFocus, onBlur, 
         aria-invalid={invalid}
         placeholderTextColor={palette.faint}
         selectionColor={palette.accent}
+        keyboardType={secret ? SECRET_KEYBOARD : undefined}
         {...PRIVATE_TYPING}
         {...rest}
         onFocus={(event) => {
@@ -159,6 +176,9 @@ export function SelectBox({
   );
 }
 
+const LINE_HEIGHT = 22;
+const MOST_LINES = 8;
+
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   box: {
@@ -181,7 +201,14 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    maxHeight: MOST_LINES * LINE_HEIGHT + 2 * space.md,
+    paddingVertical: space.md,
+    lineHeight: LINE_HEIGHT,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   value: { flex: 1 },
   inlineLabel: { minWidth: 44 },
 });

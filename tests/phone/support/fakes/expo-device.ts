@@ -1,3 +1,0 @@
-import { phone } from '../phone';
-
-export const getUptimeAsync = async () => performance.now() + phone.uptimeAhead;
