@@ -1,4 +1,4 @@
-import type { IconName } from '@/constants/icons';
+import { type IconName, ICONS } from '@/constants/icons';
 
 const ICONS_BY_WORD: [RegExp, IconName][] = [
   [/grocer|market/i, 'groceries'],
@@ -17,6 +17,10 @@ const ICONS_BY_WORD: [RegExp, IconName][] = [
   [/refund/i, 'history'],
 ];
 
-/** A category stores no icon; a familiar word in its name picks one. */
-export const iconForCategory = (name: string): IconName =>
-  ICONS_BY_WORD.find(([word]) => word.test(name))?.[1] ?? 'category';
+const isIcon = (name: string): name is IconName => Object.hasOwn(ICONS, name);
+
+/** The icon that the owner chose, if this release has it. Otherwise a familiar word in the name picks one. */
+export const categoryIcon = ({ name, icon }: { name: string; icon?: string | null }): IconName =>
+  icon && isIcon(icon) ? icon : (ICONS_BY_WORD.find(([word]) => word.test(name))?.[1] ?? 'category');
+
+export const iconForCategory = (name: string): IconName => categoryIcon({ name });

@@ -1,53 +1,100 @@
-import { debtBalances } from '@/database/debts';
+import { debtsWith } from '@/database/debts';
+import { listPostings } from '@/database/postings';
+import { type Reader, wholeHistory } from '@/database/reader';
 import type { Catalog } from '@/ledger/catalog';
-import { personSchema, removal, type Category, type Person } from '@/ledger/records';
+import { type Category, type Draft, type Person, removal } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
+import { nameKey } from '@/ledger/text-match';
 import type { OpenVault } from '@/vault/open-vault';
+
+import { hasRefunds } from './labels.repository';
 
 /** What a transaction can be labelled with. */
 export type Label = Category | Person;
 export type LabelKind = Category['kind'] | 'person';
+
+export const kindOf = (label: Label): LabelKind => (label.record === 'person' ? 'person' : label.kind);
 
 export const labelsOf = ({ people, categories }: Catalog, kind: LabelKind): Label[] =>
   kind === 'person'
     ? [...people.values()]
     : [...categories.values()].filter((category) => category.kind === kind);
 
-function namesake(catalog: Catalog, kind: LabelKind, name: string): Label | undefined {
-  const wanted = personSchema.shape.name.safeParse(name).data?.toLowerCase();
-  return labelsOf(catalog, kind).find((label) => label.name.toLowerCase() === wanted);
+export function findNamesake(catalog: Catalog, kind: LabelKind, name: string): Label | undefined {
+  const wanted = nameKey(name);
+  return labelsOf(catalog, kind).find((label) => nameKey(label.name) === wanted);
 }
 
-/** Returns the new label's id, or that of the one that already has this name. */
-export async function addLabel(vault: OpenVault, kind: LabelKind, name: string): Promise<string> {
-  let id = vault.newId();
+function requireLabel({ people, categories }: Catalog, id: string): Label {
+  const label = people.get(id) ?? categories.get(id);
+  if (!label) throw new Refusal('This name has been deleted.');
+  return label;
+}
+
+function requireFreeName(catalog: Catalog, kind: LabelKind, name: string, ownId?: string) {
+  if (!nameKey(name)) throw new Refusal('Enter a name.', 'name');
+  const other = findNamesake(catalog, kind, name);
+  if (other && other.id !== ownId) throw new Refusal('This name is already in use.', 'name');
+}
+
+/** Returns the new label's id. */
+export async function addLabel(vault: OpenVault, kind: LabelKind, name: string, icon: string | null = null) {
+  const id = vault.newId();
   await vault.write(({ catalog }) => {
-    const existing = namesake(catalog, kind, name);
-    id = existing?.id ?? id;
-    if (existing) return [];
-    return [kind === 'person' ? { record: 'person', id, name } : { record: 'category', id, name, kind }];
+    requireFreeName(catalog, kind, name);
+    return [
+      kind === 'person' ? { record: 'person', id, name } : { record: 'category', id, name, kind, icon },
+    ];
   });
   return id;
 }
 
-export const renameLabel = (vault: OpenVault, id: string, name: string) =>
-  vault.write(({ catalog }) => {
-    const label = catalog.people.get(id) ?? catalog.categories.get(id);
-    if (!label) throw new Refusal('This name has been deleted.');
-    const other = namesake(catalog, label.record === 'person' ? 'person' : label.kind, name);
-    if (other && other.id !== id) throw new Refusal('This name is already in use.', 'name');
-    return [{ ...label, name }];
-  });
+/** Changes the given fields. A person has no icon. */
+export const editLabel = (vault: OpenVault, id: string, change: Partial<Pick<Category, 'name' | 'icon'>>) =>
+  vault.write(
+    ({ catalog }) => {
+      const label = requireLabel(catalog, id);
+      if (change.name !== undefined) requireFreeName(catalog, kindOf(label), change.name, id);
+      return [{ ...label, ...change }];
+    },
+    { undo: 'Saved' },
+  );
+
+export const renameLabel = (vault: OpenVault, id: string, name: string) => editLabel(vault, id, { name });
 
 /** Its transactions stay, and read as having no category or person. */
 export const deleteLabel = (vault: OpenVault, label: Label) =>
   vault.write(
     async (reader) => {
-      const balances = await debtBalances(reader);
-      if (balances.some(({ debt, status }) => debt.personId === label.id && status !== 'settled')) {
-        throw new Refusal('This person has an open debt. Settle or delete it first.');
-      }
+      if (debtsWith(reader.catalog, label.id).length > 0)
+        throw new Refusal(
+          'This person has debts, open or settled. Delete those first, or rename or merge the person.',
+        );
+      if (kindOf(label) === 'expense' && (await hasRefunds(reader, label.id)))
+        throw new Refusal('Its refunds would become income. Merge it into another category instead.');
       return [removal(label)];
     },
-    { scrub: true },
+    { scrub: true, undo: 'Deleted' },
+  );
+
+/** Moves every transaction and debt of `from` to `into`, whatever the free window, and deletes `from`. */
+export async function planMerge(reader: Reader, from: Label, into: Label): Promise<Draft[]> {
+  // Across kinds, refunds would become income and income refunds.
+  if (from.id === into.id || kindOf(from) !== kindOf(into))
+    throw new Refusal('Choose another of the same kind.');
+  const [filter, change] =
+    from.record === 'person'
+      ? [{ personIds: [from.id] }, { personId: into.id }]
+      : [{ categoryIds: [from.id] }, { categoryId: into.id }];
+  const transactions = (await listPostings(wholeHistory(reader), filter))
+    .filter(({ flow }) => flow !== 'transfersIn')
+    .map(({ transaction }) => transaction);
+  const moved = [...debtsWith(reader.catalog, from.id), ...transactions.reverse()];
+  return [...moved.map((record) => ({ ...record, ...change })), removal(from)];
+}
+
+export const mergeLabels = (vault: OpenVault, fromId: string, intoId: string) =>
+  vault.write(
+    (reader) => planMerge(reader, requireLabel(reader.catalog, fromId), requireLabel(reader.catalog, intoId)),
+    { scrub: true, undo: 'Merged' },
   );
