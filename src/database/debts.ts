@@ -1,91 +1,173 @@
 import { sql } from 'drizzle-orm';
 
-import type { Day } from '@/ledger/calendar';
+import { type Day, type DayRange, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
+import type { Catalog } from '@/ledger/catalog';
 import { type Flow, FLOWS } from '@/ledger/flows';
-import type { Money } from '@/ledger/money';
+import { magnitude, type Money, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
 import { fromLimbs, LIMB_SUMS, type Limbs, unpackDate } from './columns';
+import { dateWithin, matching } from './posting-filter';
 import type { Posting } from './posting-rows';
 import { listPostings } from './postings';
 import { type Reader, wholeHistory } from './reader';
 import { postings } from './schema';
 
-type DebtStatus = 'open' | 'overdue' | 'settled';
-
-export type DebtBalance = {
-  debt: Debt;
-  /** Null once every wallet that it touched has been deleted on another device. */
-  currency: string | null;
-  repaid: Money;
-  /** Below zero when two devices each recorded the same repayment while offline. */
-  remaining: Money;
-  status: DebtStatus;
-  /** The date of its latest transaction; null if it has none. */
-  lastDay: Day | null;
-};
-
-type SumRow = [debt: number, flow: number, wallet: number, lastDate: number, ...Limbs];
-
 /** The flow of the transaction that starts a debt. Its repayments run the other way. */
 export const openingFlow = ({ direction }: Pick<Debt, 'direction'>): Flow =>
   direction === 'lent' ? 'debtOut' : 'debtIn';
 
-/** What a signed change to a wallet adds to the debt. */
-export const owedFor = ({ direction }: Debt, change: Money): Money =>
-  direction === 'lent' ? -change : change;
+/** What a posting adds to its debt, in the debt's currency. A repayment is below zero. */
+export function owedBy(debt: Debt, { flow, transaction }: Posting): Money {
+  const counted = toMoney(transaction.debtAmount ?? transaction.amount);
+  return flow === openingFlow(debt) ? counted : -counted;
+}
 
-function balanceFrom({ books, catalog, today }: Reader, debt: Debt, rows: readonly SumRow[]): DebtBalance {
-  let currency = catalog.wallets.get(debt.walletId)?.currency;
-  let remaining = 0n;
-  let repaid = 0n;
-  let lastDate = 0;
-  for (const [, flow, wallet, date, ...limbs] of rows) {
-    const owed = owedFor(debt, fromLimbs(...limbs));
-    remaining += owed;
-    if (FLOWS[flow] !== openingFlow(debt)) repaid -= owed;
-    lastDate = Math.max(lastDate, date);
-    currency ??= catalog.wallets.get(books.index.idOf(wallet) as string)?.currency;
+/** A debt's transactions, added up in its own currency. */
+export type DebtSum = {
+  advanced: Money;
+  repaid: Money;
+  firstDay: Day;
+  lastDay: Day;
+  /** That of a live wallet which they moved without converting. */
+  currency: string | undefined;
+};
+
+type SumRow = [
+  debt: number,
+  flow: number,
+  wallet: number,
+  debtAmount: string | null,
+  count: number,
+  firstDate: number,
+  lastDate: number,
+  ...Limbs,
+];
+
+/** By the id of each live debt with a transaction in the range. It ignores the free window. */
+export async function debtSums(
+  reader: Reader,
+  { range = { from: FIRST_DAY, to: LAST_DAY }, only }: { range?: DayRange; only?: readonly Debt[] } = {},
+): Promise<Map<string, DebtSum>> {
+  const { books, catalog } = reader;
+  const rows = await books.db.values<SumRow>(
+    sql`SELECT debt, flow, wallet, rest ->> 'debtAmount', count(*), min(date), max(date), ${LIMB_SUMS}
+        FROM ${postings} INDEXED BY postings_by_debt
+        WHERE debt > 0 AND ${dateWithin(range)} AND ${matching(reader, { debtIds: only?.map(({ id }) => id) })}
+        GROUP BY 1, 2, 3, 4`,
+  );
+  const sums = new Map<string, DebtSum>();
+  for (const [ref, flow, wallet, debtAmount, count, firstDate, lastDate, ...limbs] of rows) {
+    const debt = catalog.debts.get(books.index.idOf(ref) ?? '');
+    if (!debt) continue;
+    const [firstDay, lastDay] = [unpackDate(firstDate), unpackDate(lastDate)];
+    const total = sums.get(debt.id) ?? { advanced: 0n, repaid: 0n, firstDay, lastDay, currency: undefined };
+    sums.set(debt.id, total);
+    const counted = debtAmount ? toMoney(debtAmount) * BigInt(count) : magnitude(fromLimbs(...limbs));
+    total[FLOWS[flow] === openingFlow(debt) ? 'advanced' : 'repaid'] += counted;
+    if (firstDay < total.firstDay) total.firstDay = firstDay;
+    if (lastDay > total.lastDay) total.lastDay = lastDay;
+    if (!debtAmount) total.currency ??= catalog.wallets.get(books.index.idOf(wallet) ?? '')?.currency;
   }
+  return sums;
+}
+
+/** `principal` − `repaid` − `forgiven` = `remaining`, all in the debt's currency. */
+export type DebtBalance = {
+  debt: Debt;
+  /** Null once every wallet in that currency that it touched has been deleted on another device. */
+  currency: string | null;
+  principal: Money;
+  repaid: Money;
+  forgiven: Money;
+  /** Below zero when two devices each recorded the same repayment while offline. */
+  remaining: Money;
+  status: 'open' | 'overdue' | 'settled';
+  /** The days of its first and latest events; null if it has none. */
+  firstDay: Day | null;
+  lastDay: Day | null;
+};
+
+function balanceFrom({ catalog, today }: Reader, debt: Debt, moved?: DebtSum): DebtBalance {
+  const principal = (debt.owedSince ? toMoney(debt.principal) : 0n) + (moved?.advanced ?? 0n);
+  const repaid = moved?.repaid ?? 0n;
+  const forgiven = debt.forgivenOn ? principal - repaid : 0n;
+  const remaining = principal - repaid - forgiven;
   const late = debt.dueDate !== null && debt.dueDate < today;
+  const days = [debt.owedSince, moved?.firstDay, moved?.lastDay, debt.forgivenOn].filter(Boolean).sort();
   return {
     debt,
-    currency: currency ?? null,
+    currency: catalog.wallets.get(debt.walletId)?.currency ?? moved?.currency ?? null,
+    principal,
     repaid,
+    forgiven,
     remaining,
     status: remaining === 0n ? 'settled' : late ? 'overdue' : 'open',
-    lastDay: lastDate ? unpackDate(lastDate) : null,
+    firstDay: days[0] ?? null,
+    lastDay: days.at(-1) ?? null,
   };
 }
 
-/** Every live debt, oldest first, or only the one asked for. It ignores the free window. */
-export async function debtBalances(reader: Reader, only?: Debt): Promise<DebtBalance[]> {
-  const { db, index } = reader.books;
-  // Grouped in the order of postings_by_debt, which then answers alone and without sorting.
-  const rows = await db.values<SumRow>(
-    sql`SELECT debt, flow, wallet, max(date), ${LIMB_SUMS} FROM ${postings}
-        WHERE debt > 0 ${only ? sql`AND debt = ${index.refOf(only.id)}` : sql``} GROUP BY debt, flow, wallet`,
-  );
-  const byDebt = new Map<number, SumRow[]>();
-  for (const row of rows) byDebt.set(row[0], [...(byDebt.get(row[0]) ?? []), row]);
-  return (only ? [only] : [...reader.catalog.debts.values()]).map((debt) =>
-    balanceFrom(reader, debt, byDebt.get(index.refOf(debt.id)) ?? []),
+/** Every live debt, oldest first, or only those asked for. It ignores the free window. */
+export async function debtBalances(reader: Reader, only?: readonly Debt[]): Promise<DebtBalance[]> {
+  const sums = await debtSums(reader, { only });
+  return (only ?? [...reader.catalog.debts.values()]).map((debt) =>
+    balanceFrom(reader, debt, sums.get(debt.id)),
   );
 }
 
+/** Open or settled, oldest first. */
+export const debtsWith = ({ debts }: Catalog, personId: string): Debt[] =>
+  [...debts.values()].filter((debt) => debt.personId === personId);
+
 export type DebtHistory = DebtBalance & {
-  /** Missing only if another device deleted it. */
+  /** Missing for an earlier debt, or if another device deleted it. */
   opening: Posting | undefined;
   /** Newest first. */
   repayments: Posting[];
 };
 
-/** A debt with all of its transactions, whatever the free window; null if it is deleted or unknown. */
+/** Debts with all of their transactions, whatever the free window. */
+export async function debtHistories(reader: Reader, debts: readonly Debt[]): Promise<DebtHistory[]> {
+  const byDebt = new Map(debts.map(({ id }): [string | null, Posting[]] => [id, []]));
+  for (const posting of await listPostings(wholeHistory(reader), { debtIds: debts.map(({ id }) => id) }))
+    byDebt.get(posting.transaction.debtId)?.push(posting);
+  return (await debtBalances(reader, debts)).map((balance) => {
+    const all = byDebt.get(balance.debt.id) ?? [];
+    const opening = all.findLast(({ flow }) => flow === openingFlow(balance.debt));
+    return { ...balance, opening, repayments: all.filter((posting) => posting !== opening) };
+  });
+}
+
+/** Null if the debt is deleted or unknown. */
 export async function debtHistory(reader: Reader, id: string): Promise<DebtHistory | null> {
   const debt = reader.catalog.debts.get(id);
-  if (!debt) return null;
-  const [balance] = (await debtBalances(reader, debt)) as [DebtBalance];
-  const all = await listPostings(wholeHistory(reader), { debtIds: [id] });
-  const opening = all.findLast(({ flow }) => flow === openingFlow(debt));
-  return { ...balance, opening, repayments: all.filter((posting) => posting !== opening) };
+  return (debt && (await debtHistories(reader, [debt]))[0]) ?? null;
+}
+
+/** One line of a debt's statement. An earlier debt and a forgiving move no wallet, and so have no posting. */
+export type DebtEvent = {
+  debt: Debt;
+  kind: 'loan' | 'earlier' | 'repayment' | 'forgiven';
+  day: Day;
+  /** What it adds to the debt. */
+  owed: Money;
+  posting?: Posting;
+};
+
+/** Newest first. They add up to what remains. */
+export function debtEvents({ debt, opening, repayments, forgiven }: DebtHistory): DebtEvent[] {
+  const moved = (kind: DebtEvent['kind'], posting: Posting): DebtEvent => ({
+    debt,
+    kind,
+    day: posting.transaction.date,
+    owed: owedBy(debt, posting),
+    posting,
+  });
+  const events = repayments.map((posting) => moved('repayment', posting));
+  if (opening) events.push(moved('loan', opening));
+  if (debt.owedSince)
+    events.push({ debt, kind: 'earlier', day: debt.owedSince, owed: toMoney(debt.principal) });
+  if (debt.forgivenOn) events.unshift({ debt, kind: 'forgiven', day: debt.forgivenOn, owed: -forgiven });
+  return events;
 }

@@ -10,8 +10,9 @@ import { WalletField } from '@/features/wallets/components/wallet-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 
+import { blankDebt, debtAsInput, type DebtInput } from '../debt-plan';
 import type { DebtView } from '../debt-views';
-import { type DebtInput, saveDebt } from '../debts.service';
+import { saveDebt } from '../debts.service';
 
 const DIRECTIONS = [
   { value: 'lent', label: 'I lent', tone: 'out' },
@@ -26,16 +27,8 @@ export function DebtForm({ view, walletId: firstWalletId }: DebtFormStart) {
   const debt = view?.debt;
   const dateWithheld = view?.hasOlder && !view.opening;
   const form = useEntryForm<DebtInput>({
-    defaults: {
-      direction: debt?.direction ?? 'lent',
-      amount: debt?.principal ?? '',
-      personId: debt?.personId ?? '',
-      walletId: firstWalletId,
-      date: dateWithheld ? null : (view?.opening?.transaction.date ?? vault.today()),
-      dueDate: debt?.dueDate ?? null,
-      note: debt?.note ?? '',
-    },
-    save: (input) => saveDebt(vault, input, debt?.id),
+    defaults: view ? debtAsInput(view) : { ...blankDebt(vault.today()), walletId: firstWalletId },
+    save: ({ date, ...rest }) => saveDebt(vault, dateWithheld ? rest : { ...rest, date }, debt?.id),
   });
   const { control } = form;
   const [direction, walletId] = useWatch({ control, name: ['direction', 'walletId'] });

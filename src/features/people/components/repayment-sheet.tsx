@@ -18,7 +18,8 @@ import { useCatalog, useVault } from '@/hooks/use-vault';
 import type { Transaction } from '@/ledger/records';
 
 import { inCurrency, SIDES } from '../debt-display';
-import { deleteRepayment, repayable, saveRepayment } from '../debts.service';
+import { deleteRepayment, saveRepayment } from '../debts.service';
+import { repayable } from '../repayment-plan';
 
 const EXTENTS = [
   { value: 'typed', label: 'An amount' },
