@@ -15,10 +15,11 @@ export type LabelKind = Category['kind'] | 'person';
 
 export const kindOf = (label: Label): LabelKind => (label.record === 'person' ? 'person' : label.kind);
 
-export const labelsOf = ({ people, categories }: Catalog, kind: LabelKind): Label[] =>
-  kind === 'person'
-    ? [...people.values()]
-    : [...categories.values()].filter((category) => category.kind === kind);
+export const categoriesOf = ({ categories }: Catalog, kind: Category['kind']): Category[] =>
+  [...categories.values()].filter((category) => category.kind === kind);
+
+export const labelsOf = (catalog: Catalog, kind: LabelKind): Label[] =>
+  kind === 'person' ? [...catalog.people.values()] : categoriesOf(catalog, kind);
 
 export function findNamesake(catalog: Catalog, kind: LabelKind, name: string): Label | undefined {
   const wanted = nameKey(name);
@@ -37,15 +38,23 @@ function requireFreeName(catalog: Catalog, kind: LabelKind, name: string, ownId?
   if (other && other.id !== ownId) throw new Refusal('This name is already in use.', 'name');
 }
 
-/** Returns the new label's id. */
-export async function addLabel(vault: OpenVault, kind: LabelKind, name: string, icon: string | null = null) {
+/** Returns the new label's id. A picker offers no `undo`, since its form goes on to use the label. */
+export async function addLabel(
+  vault: OpenVault,
+  kind: LabelKind,
+  name: string,
+  { icon, undo }: { icon?: string | null; undo?: string } = {},
+) {
   const id = vault.newId();
-  await vault.write(({ catalog }) => {
-    requireFreeName(catalog, kind, name);
-    return [
-      kind === 'person' ? { record: 'person', id, name } : { record: 'category', id, name, kind, icon },
-    ];
-  });
+  await vault.write(
+    ({ catalog }) => {
+      requireFreeName(catalog, kind, name);
+      return [
+        kind === 'person' ? { record: 'person', id, name } : { record: 'category', id, name, kind, icon },
+      ];
+    },
+    { undo },
+  );
   return id;
 }
 
@@ -77,20 +86,26 @@ export const deleteLabel = (vault: OpenVault, label: Label) =>
     { scrub: true, undo: 'Deleted' },
   );
 
-/** Moves every transaction and debt of `from` to `into`, whatever the free window, and deletes `from`. */
+/** Moves every transaction and debt from one label, which may be gone, to another, whatever the free window. */
+export async function planRelabel(reader: Reader, fromId: string, into: Label): Promise<Draft[]> {
+  const [filter, change] =
+    into.record === 'person'
+      ? [{ personIds: [fromId] }, { personId: into.id }]
+      : [{ categoryIds: [fromId] }, { categoryId: into.id }];
+  const transactions = (await listPostings(wholeHistory(reader), filter))
+    .filter(({ flow }) => flow !== 'transfersIn')
+    .map(({ transaction }) => transaction);
+  return [...debtsWith(reader.catalog, fromId), ...transactions.reverse()].map((record) => ({
+    ...record,
+    ...change,
+  }));
+}
+
 export async function planMerge(reader: Reader, from: Label, into: Label): Promise<Draft[]> {
   // Across kinds, refunds would become income and income refunds.
   if (from.id === into.id || kindOf(from) !== kindOf(into))
     throw new Refusal('Choose another of the same kind.');
-  const [filter, change] =
-    from.record === 'person'
-      ? [{ personIds: [from.id] }, { personId: into.id }]
-      : [{ categoryIds: [from.id] }, { categoryId: into.id }];
-  const transactions = (await listPostings(wholeHistory(reader), filter))
-    .filter(({ flow }) => flow !== 'transfersIn')
-    .map(({ transaction }) => transaction);
-  const moved = [...debtsWith(reader.catalog, from.id), ...transactions.reverse()];
-  return [...moved.map((record) => ({ ...record, ...change })), removal(from)];
+  return [...(await planRelabel(reader, from.id, into)), removal(from)];
 }
 
 export const mergeLabels = (vault: OpenVault, fromId: string, intoId: string) =>
