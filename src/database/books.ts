@@ -3,7 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Catalog, catalogOf } from '@/ledger/catalog';
 import { upgradeRecord } from '@/ledger/record-codec';
-import type { LedgerRecord } from '@/ledger/records';
+import type { LedgerRecord, LiveRecord } from '@/ledger/records';
 import type { SqlConnection, SqlEngine } from '@/platform/device.types';
 
 import { loadInBulk } from './bulk-load';
@@ -14,6 +14,9 @@ import { realignRatePeriods } from './rate-periods';
 import { entities, postings } from './schema';
 
 const ROWS_PER_STATEMENT = 4000;
+/** Where SQLite's file header counts commits and schema changes. */
+const HEADER_COUNTERS = [24, 40, 92];
+const DECIDES_RATES = new Set<LedgerRecord['record']>(['wallet', 'rate', 'profile']);
 // Sorting must never spill plaintext into a temporary file, and a deleted row must leave no trace in the image.
 const SETTINGS = 'PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON; PRAGMA cache_size = -24000;';
 const DELETE_POSTINGS = `DELETE FROM postings WHERE id IN (SELECT unhex(value, '-') FROM json_each(?))`;
@@ -22,12 +25,22 @@ const PUT_ENTITIES = `REPLACE INTO entities
 
 type EntityRow = [ref: number, id: string, change: number | null, local: number | null, body: string | null];
 
+/** If either throws, nothing is applied. */
+export type ApplyOptions = {
+  onProgress?: (fraction: number) => void | Promise<void>;
+  beforeCommit?: () => Promise<void>;
+};
+
+const isLive = (record: LedgerRecord): record is LiveRecord => !record.deleted && record.record !== 'unknown';
+
 /** One ledger in an in-memory database. The caller keeps reads and writes from overlapping. */
 export class Books {
   readonly db: SqliteRemoteDatabase;
   index = new EntityIndex();
-  catalog: Catalog = catalogOf([]);
   lastChange = 0;
+  /** False once the database differs from the snapshot that it was opened from, or that was last taken. */
+  pristine = true;
+  private cachedCatalog: Catalog | null = null;
 
   private constructor(private readonly connection: SqlConnection) {
     this.db = drizzle(async (statement, parameters, method) => {
@@ -40,7 +53,9 @@ export class Books {
     const books = new Books(await engine.openMemory(image));
     try {
       await books.connection.exec(SETTINGS);
+      const schema = await books.schemaVersion();
       await migrate(books.connection);
+      books.pristine = schema === (await books.schemaVersion());
       await books.loadIndex();
       return books;
     } catch (error) {
@@ -49,21 +64,33 @@ export class Books {
     }
   }
 
+  /** Built when first read, so that a run of changes pays for it once. */
+  get catalog(): Catalog {
+    return (this.cachedCatalog ??= catalogOf(
+      [...this.index.changes.values()].map(({ record }) => record).filter(isLive),
+    ));
+  }
+
   /** Gives records the next change numbers. Of several with one id, the last is kept. */
   number(records: readonly LedgerRecord[], local: boolean): Change[] {
     const latest = new Map(records.map((record) => [record.id, record]));
     return [...latest.values()].map((record, at) => ({ number: this.lastChange + 1 + at, local, record }));
   }
 
-  /** The only way that rows change. All of it is undone if `beforeCommit` fails. No id may appear twice. */
-  async apply(changes: readonly Change[], beforeCommit?: () => Promise<void>) {
+  /** The only way that rows change. No id may appear twice. */
+  async apply(changes: readonly Change[], { onProgress, beforeCommit }: ApplyOptions = {}) {
+    this.pristine = false;
     await this.connection.exec('BEGIN');
     try {
       await this.putEntities(changes.filter(({ record }) => record.record !== 'transaction'));
       const transactions = changes.filter(({ record }) => record.record === 'transaction');
-      for (let at = 0; at < transactions.length; at += ROWS_PER_STATEMENT) {
-        await this.putTransactions(transactions.slice(at, at + ROWS_PER_STATEMENT));
-      }
+      const putAll = async () => {
+        for (let at = 0; at < transactions.length; at += ROWS_PER_STATEMENT) {
+          await this.putTransactions(transactions.slice(at, at + ROWS_PER_STATEMENT));
+          await onProgress?.(Math.min(1, (at + ROWS_PER_STATEMENT) / transactions.length));
+        }
+      };
+      await putAll();
       await beforeCommit?.();
       await this.connection.exec('COMMIT');
       for (const { number } of changes) this.lastChange = Math.max(this.lastChange, number);
@@ -75,9 +102,18 @@ export class Books {
     }
   }
 
-  loadInBulk = (fill: () => Promise<void>) => loadInBulk(this.db, fill);
+  loadInBulk(fill: () => Promise<void>) {
+    return loadInBulk(this.db, fill);
+  }
 
-  serialize = () => this.connection.serialize();
+  /** An image that depends on the rows alone: not on what they replaced, nor on how many writes brought them. */
+  async snapshot() {
+    if (!this.pristine) await this.connection.exec('VACUUM');
+    this.pristine = true;
+    const image = await this.connection.serialize();
+    for (const offset of HEADER_COUNTERS) image.set([0, 0, 0, 1], offset);
+    return image;
+  }
 
   close = () => this.connection.close();
 
@@ -90,8 +126,9 @@ export class Books {
       return [ref, id, change.number, Number(change.local), JSON.stringify(change.record)];
     });
     await this.connection.rows(PUT_ENTITIES, [JSON.stringify(rows)]);
-    this.rebuildCatalog();
-    await realignRatePeriods(this.db, this.catalog, this.index);
+    this.cachedCatalog = null;
+    if (changes.some(({ record }) => DECIDES_RATES.has(record.record)))
+      await realignRatePeriods(this.db, this.catalog, this.index);
   }
 
   private async putTransactions(changes: readonly Change[]) {
@@ -124,14 +161,8 @@ export class Books {
       });
       this.lastChange = Math.max(this.lastChange, number);
     }
-    this.rebuildCatalog();
+    this.cachedCatalog = null;
   }
 
-  private rebuildCatalog() {
-    this.catalog = catalogOf(
-      [...this.index.changes.values()].flatMap(({ record }) =>
-        record.deleted || record.record === 'unknown' ? [] : [record],
-      ),
-    );
-  }
+  private schemaVersion = async () => (await this.connection.rows<[number]>('PRAGMA user_version'))[0]?.[0];
 }

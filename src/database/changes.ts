@@ -11,6 +11,8 @@ import { postings } from './schema';
 /** `localOnly` leaves out what sync brought, which the server already has, except up to the number `resendUpTo`. */
 export type ChangeFilter = { after: number; localOnly: boolean; resendUpTo?: number };
 
+export const ALL_CHANGES: ChangeFilter = { after: 0, localOnly: false };
+
 async function transactionChanges(books: Books, condition: SQL) {
   const rows = await selectPostings(books.db, sql`seq % 2 = 0 AND ${condition}`);
   return rows.map((row) => changeFrom(row, books.index));
@@ -38,6 +40,11 @@ export async function countChanges(books: Books, filter: ChangeFilter): Promise<
     entitiesSince(books, filter).length +
     (await books.db.$count(postings, sql`seq % 2 = 0 AND ${since(filter)}`))
   );
+}
+
+export async function countLiveRecords(books: Books): Promise<number> {
+  const entities = [...books.index.changes.values()].filter(({ record }) => !record.deleted);
+  return entities.length + (await books.db.$count(postings, sql`seq % 2 = 0 AND flow IS NOT NULL`));
 }
 
 /** The latest change to each of these ids, where there is one. */

@@ -7,6 +7,7 @@ import { DamagedStore, ManifestClosed, VaultLocked } from './errors';
 import { BLOCK_FILE, otherSlot } from './format';
 import { installVault, type NewVault } from './install';
 import { CodeSlots } from './keys/code-slots';
+import { sameKey } from './keys/keys';
 import { Lockout } from './keys/lockout';
 import { type VaultKey, wrapsReadable } from './keys/recovery-wraps';
 import { OpenVault } from './open-vault';
@@ -21,7 +22,7 @@ type Failure = 'unreadable' | 'in-use' | 'newer-format';
 export type GateState =
   | { phase: 'starting' | 'first-run' | 'locked' | 'needs-words' }
   | { phase: 'failed'; failure: Failure }
-  | { phase: 'open'; vault: OpenVault };
+  | { phase: 'open'; vault: OpenVault; suspended?: boolean };
 
 const failureOf = (error: unknown): Failure =>
   error instanceof StorageInUse ? 'in-use' : error instanceof NewerFormat ? 'newer-format' : 'unreadable';
@@ -36,6 +37,8 @@ export class Gate {
   /** Closings still under way. Nothing opens until they end, so a slot never has two writers. */
   private settling: Promise<unknown> = Promise.resolve();
   private readonly held = new Set<() => Promise<void>>();
+  /** Set while a vault is being written, which a lock must not cut short. */
+  private installing: { lockAfter: boolean } | null = null;
 
   /** `prepare` runs between a right code and showing its vault, and must not fail. */
   constructor(
@@ -60,52 +63,68 @@ export class Gate {
   /** False for a wrong code or during a wait. */
   async unlock(code: string): Promise<boolean> {
     const { visit } = this.state.getState();
+    const waiting = this.openVault();
     try {
       const vault = await this.readyFiles().blocks.readingAhead(
         this.lockout.attempt(() => this.slots.open(code)),
-        async (key) => key && this.load(key).finally(() => key.dataKey.fill(0)),
+        async (key) => {
+          try {
+            return key && (key.slot === waiting?.slot ? waiting : await this.load(key));
+          } finally {
+            key?.dataKey.fill(0);
+          }
+        },
       );
       if (!vault) return false;
-      await this.prepare?.(vault);
-      this.admit(vault, visit);
+      if (vault !== waiting) {
+        await this.prepare?.(vault);
+        this.admit(vault, visit);
+      } else if (this.openVault() === vault) this.enter({ phase: 'open', vault });
     } catch (error) {
-      if (!(error instanceof VaultLocked)) this.enter({ phase: 'failed', failure: failureOf(error) });
+      if (error instanceof VaultLocked) return true;
+      void waiting?.lock();
+      this.enter({ phase: 'failed', failure: failureOf(error) });
     }
     return true;
   }
 
-  /** Before a vault is open this only forgets what was typed. First run is left alone: it has nothing to guard yet. */
+  /** Before a vault is open this only forgets what was typed. */
   lock() {
     const state = this.state.getState();
-    if (state.phase === 'open') void state.vault.lock();
-    else if (state.phase !== 'starting' && state.phase !== 'first-run') this.leave(state);
+    if (this.installing) this.installing.lockAfter = true;
+    else if (state.phase === 'open') void state.vault.lock();
+    else if (state.phase !== 'starting') this.leave(state);
+  }
+
+  /** Asks for a code without closing the open vault. Its own code goes on where it was, and the other replaces it. */
+  suspend() {
+    const vault = this.openVault();
+    if (vault) this.enter({ phase: 'open', vault, suspended: true });
   }
 
   /** Makes the real vault and opens it. `beforeOpening` may add a decoy. A damaged install is set aside first. */
-  async setUp(fresh: NewVault, beforeOpening?: (vault: OpenVault, access: OwnerAccess) => Promise<void>) {
-    const { phase, visit } = this.state.getState();
-    if (phase === 'open') throw new Error('A vault is open.');
-    // The iOS keychain outlives an uninstall.
-    await this.slots.erase();
-    await this.lockout.clear();
-    await this.release();
-    await discardFiles(this.device, { keep: phase !== 'first-run' });
-    await this.device.storage.set(INSTALLED_AT, String(this.device.clock.now()));
-    this.files = await openFiles(this.device);
-    const vault = await this.load(await installVault(this.device, this.files, fresh));
-    if (beforeOpening) {
+  setUp = (fresh: NewVault, beforeOpening?: (vault: OpenVault, access: OwnerAccess) => Promise<void>) =>
+    this.install(async () => {
+      // The iOS keychain outlives an uninstall.
+      await this.slots.erase();
+      await this.lockout.clear();
+      await this.release();
+      await discardFiles(this.device, { keep: this.state.getState().phase !== 'first-run' });
+      await this.device.storage.set(INSTALLED_AT, String(this.device.clock.now()));
+      this.files = await openFiles(this.device);
+      const vault = await this.load(await installVault(this.device, this.files, fresh));
+      if (!beforeOpening) return vault;
       const access = (await this.access(fresh.entropy)) as OwnerAccess;
       try {
         await beforeOpening(vault, access);
+        return vault;
       } catch (error) {
         await vault.lock();
         throw error;
       } finally {
         await access.close();
       }
-    }
-    this.admit(vault, visit);
-  }
+    });
 
   /** Whether the files still hold wraps to try the words against. */
   canCheckWords = async () => this.files !== null && wrapsReadable(this.files.blocks);
@@ -121,15 +140,20 @@ export class Gate {
     throw new VaultLocked();
   }
 
-  /** For a vault that keeps its words: its own code, counted like any other attempt, stands in for them. */
-  async accessByCode(vault: OpenVault, code: string): Promise<OwnerAccess | null> {
-    const entropy = await this.lockout.attempt(async () => {
-      const key = await this.slots.open(code);
-      key?.dataKey.fill(0);
-      return key?.slot === vault.slot ? vault.header.entropy : null;
-    });
+  /** Whose code this is: the open vault's, or that of the vault it looks after. The real code is wrong in a decoy. */
+  whoseCode = (vault: OpenVault, code: string) => this.lockout.attempt(() => this.ownerOf(code, vault));
+
+  /** Whether this is the vault's own code. It counts like any other attempt. */
+  async confirmCode(vault: OpenVault, code: string): Promise<boolean> {
+    const own = await this.lockout.attempt(async () => (await this.ownerOf(code, vault)) === 'own' || null);
     if (vault.signal.aborted) throw new VaultLocked();
-    return entropy && this.access(entropy);
+    return own === true;
+  }
+
+  /** For a vault that keeps its words: its own code stands in for them. */
+  async accessByCode(vault: OpenVault, code: string): Promise<OwnerAccess | null> {
+    const { entropy } = vault.header;
+    return entropy && (await this.confirmCode(vault, code)) ? this.access(entropy) : null;
   }
 
   async realVaultOpens(access: OwnerAccess) {
@@ -183,6 +207,35 @@ export class Gate {
     // A full disk must not keep the owner from reading.
     await Promise.allSettled([this.files.blocks.touch(), this.files.photos.touch()]);
     return 'locked';
+  }
+
+  private openVault() {
+    const state = this.state.getState();
+    return state.phase === 'open' ? state.vault : null;
+  }
+
+  private async ownerOf(code: string, vault: OpenVault): Promise<'own' | 'other' | null> {
+    const key = await this.slots.open(code);
+    if (!key) return null;
+    const lookedAfter = sameKey(key.dataKey, vault.header.otherKey);
+    key.dataKey.fill(0);
+    return key.slot === vault.slot ? 'own' : lookedAfter ? 'other' : null;
+  }
+
+  /** Opens the vault that `write` makes. A lock meanwhile would close what it is reading from, so it waits. */
+  private async install(write: () => Promise<OpenVault>) {
+    const { phase, visit } = this.state.getState();
+    if (phase === 'open' || this.installing) throw new Error('A vault is open.');
+    const installing = (this.installing = { lockAfter: false });
+    try {
+      const vault = await write();
+      if (!installing.lockAfter) return this.admit(vault, visit);
+      this.waitFor(vault.lock());
+      this.enter({ phase: 'locked' });
+    } finally {
+      this.installing = null;
+      if (installing.lockAfter) this.lock();
+    }
   }
 
   private async load({ slot, dataKey }: VaultKey) {

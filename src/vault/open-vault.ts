@@ -1,30 +1,28 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Books } from '@/database/books';
+import type { ApplyOptions } from '@/database/books';
 import type { Change } from '@/database/entity-index';
 import { type Reader, readerOf } from '@/database/reader';
 import { type Day, dayAt } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
-import type { Photo } from '@/ledger/records';
+import type { LedgerRecord, Photo } from '@/ledger/records';
 import type { Device } from '@/platform/device.types';
 
-import { VaultLocked } from './errors';
+import { DamagedStore, VaultLocked } from './errors';
 import type { Slot } from './format';
 import { type Keyring, keyringOf } from './keys/keys';
 import type { VaultKey } from './keys/recovery-wraps';
 import type { Preferences } from './preferences';
-import { keepNewer } from './records/incoming';
+import { asHistory } from './records/history';
+import { keepNewer, type Weigh } from './records/incoming';
 import { newId, stamp, type WriteDraft } from './records/stamping';
 import { type Inverse, inverseOf } from './records/undo';
-import { loadBooks, logEntryFor } from './storage/change-log';
 import type { Header } from './storage/manifest';
 import { type IncomingRecord, PhotoPool } from './storage/photo-pool';
 import { SealedSlot } from './storage/sealed-slot';
+import { StoredBooks } from './storage/stored-books';
 import type { VaultFiles } from './storage/vault-files';
-
-/** About 600 saves. Past it the image is rewritten, so that unlocking has little to replay. */
-const LOG_LIMIT_BYTES = 256 * 1024;
 
 export type VaultState = {
   catalog: Catalog;
@@ -32,10 +30,12 @@ export type VaultState = {
   lastChange: number;
   today: Day;
   undoable: { label: string; inverse: Inverse } | null;
+  /** The ids of photos whose pictures would not open. */
+  damagedPhotos: readonly string[];
 };
 
 /** `undo` offers to take the write back, under a label such as "Saved" that holds no name or amount. */
-type WriteOptions = { scrub?: boolean; undo?: string };
+type WriteOptions = Pick<ApplyOptions, 'onProgress'> & { scrub?: boolean; undo?: string };
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */
 export class OpenVault {
@@ -56,12 +56,14 @@ export class OpenVault {
     readonly slot: Slot,
     readonly keys: Keyring,
     private readonly sealed: SealedSlot,
-    private books: Books,
+    private readonly stored: StoredBooks,
   ) {
+    const { books } = stored;
     const { preferences } = sealed.manifest;
     this.pool = new PhotoPool(files.photos, slot, keys.photos);
     this.state = createStore<VaultState>(() => ({
       undoable: null,
+      damagedPhotos: [],
       catalog: books.catalog,
       lastChange: books.lastChange,
       today: this.today(),
@@ -76,7 +78,7 @@ export class OpenVault {
     const keys = await keyringOf(device.crypto, dataKey);
     try {
       const sealed = new SealedSlot(device.crypto, files.blocks, slot, keys.blocks);
-      return new OpenVault(device, files, slot, keys, sealed, await loadBooks(device.sql, sealed));
+      return new OpenVault(device, files, slot, keys, sealed, await StoredBooks.load(device.sql, sealed));
     } catch (error) {
       keys.destroy();
       throw error;
@@ -91,38 +93,45 @@ export class OpenVault {
 
   newId = () => newId(this.device.crypto);
 
+  /** The same parts give the same id on every device of this vault, so the same act on two of them counts once. */
+  derivedId = (...parts: (string | number)[]) => this.keys.idFor(JSON.stringify(parts));
+
   isPremium = () => this.device.entitlement.known.getState().premium;
 
   /** No change lands while `job` runs. It must not call `read` or `write` itself. */
   read = <T>(job: (reader: Reader) => T | Promise<T>): Promise<T> =>
     this.memory(() => {
       this.assertOpen();
-      return job(readerOf(this.books, this.today(), this.isPremium()));
+      return job(readerOf(this.stored.books, this.today(), this.isPremium()));
     });
 
   /**
    * The one write path. `plan` checks the rules against the current books, throws a `Refusal` or returns the changes,
-   * and they are saved together or not at all. `scrub` rewrites the image, so that nothing they replace stays on disk.
+   * and they are saved together or not at all.
    */
   async write(
     plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>,
-    { scrub = false, undo }: WriteOptions = {},
+    { undo, onProgress }: WriteOptions = {},
   ) {
     await this.disk(async () => {
-      const { incoming, undoable } = await this.read(async (reader) => {
-        const stamped = await stamp(reader.books, await plan(reader), this.device.clock.now());
-        if (!undo) return { incoming: stamped, undoable: null };
-        // A damaged picture must not keep its entry from being deleted.
-        const imageOf = (photo: Photo) => this.pool.get(photo).catch(() => null);
-        const inverse = await inverseOf(
-          reader.books,
-          stamped.map(({ record }) => record),
-          imageOf,
-        );
-        return { incoming: stamped, undoable: { label: undo, inverse } };
+      const { stamped, backDated, undoable } = await this.read(async (reader) => {
+        const drafts = await plan(reader);
+        const valid = await stamp(reader.books, drafts, this.device.clock.now());
+        const records = valid.map(({ record }) => record);
+        return {
+          stamped: valid,
+          backDated: drafts.some(({ madeAt }) => madeAt !== undefined),
+          undoable: undo
+            ? { label: undo, inverse: await inverseOf(reader.books, records, this.imageOf) }
+            : null,
+        };
       });
-      await this.commit(incoming, { local: true, scrub });
-      if (incoming.length > 0 && !this.signal.aborted) this.state.setState({ undoable });
+      await this.commit(stamped, async (records) => {
+        if (!backDated) return this.stored.save(records, true, onProgress);
+        const synced = this.sealed.manifest.preferences.syncLink !== null;
+        return this.stored.rebuild(await asHistory(this.stored.books, records, { synced }));
+      });
+      if (stamped.length > 0 && !this.signal.aborted) this.state.setState({ undoable });
     });
     void this.compact();
   }
@@ -136,11 +145,12 @@ export class OpenVault {
   forgetUndo = () => this.state.setState({ undoable: null });
 
   /** Takes validated records from the sync server. Returns the held changes that were newer. Call `compact` after the last page. */
-  merge = (incoming: readonly IncomingRecord[]): Promise<Change[]> =>
+  merge = (incoming: readonly IncomingRecord[], weigh: Weigh = keepNewer): Promise<Change[]> =>
     this.disk(async () => {
-      const { newer, outranking } = await this.read(({ books }) => keepNewer(books, incoming));
-      await this.commit(newer, { local: false, scrub: false });
-      return outranking;
+      const weighed = await this.read(({ books }) => weigh(books, incoming, this.imageOf));
+      await this.commit(weighed.overruling ?? [], (records) => this.stored.save(records, true));
+      await this.commit(weighed.newer, (records) => this.stored.save(records, false));
+      return weighed.outranking;
     });
 
   /** Null if there is no such photo, as when sync has not brought it yet. */
@@ -148,6 +158,11 @@ export class OpenVault {
     this.read(({ catalog }) => {
       const photo = catalog.photos.get(id);
       return photo ? this.pool.get(photo) : null;
+    }).catch((error: unknown) => {
+      const { damagedPhotos } = this.state.getState();
+      if (error instanceof DamagedStore && !damagedPhotos.includes(id))
+        this.announce({ damagedPhotos: [...damagedPhotos, id] });
+      throw error;
     });
 
   /** Shows at once and saves afterwards, even if the vault locks meanwhile. It makes no database query. */
@@ -168,24 +183,34 @@ export class OpenVault {
     if (this.today() !== this.state.getState().today) this.announce();
   };
 
-  /** Upkeep that loses nothing if it fails, and is tried again after the next save. */
-  compact = () =>
+  /**
+   * Upkeep that loses nothing if it fails, and is tried again after the next save. With `always`, it leaves the files
+   * as a lock does, for when the app may be killed before one.
+   */
+  compact = ({ always = false } = {}) =>
     this.disk(async () => {
       this.assertOpen();
-      if (this.sealed.manifest.logLength > LOG_LIMIT_BYTES)
-        await this.saveImage(await this.read(({ books }) => books.serialize()));
+      if (always ? this.stored.outdated : this.stored.rewriteDue)
+        await this.stored.rewrite(await this.read(({ books }) => books.snapshot()));
     })
       .then(() => (this.isPremium() ? this.pool.growForPremium() : undefined))
       .catch(() => {});
 
-  /** Takes effect at once. The keys are zeroed as soon as a save under way has finished with them. */
+  /**
+   * Takes effect at once. Behind the code screen, a save under way ends and the image is rewritten, so that the files
+   * keep nothing that was deleted or replaced. Then the keys are zeroed.
+   */
   lock = (): Promise<void> => {
     if (this.closing) return this.closing;
     this.closing = this.disk(() =>
       this.memory(async () => {
-        this.keys.destroy();
-        for (const secret of Object.values(this.header)) secret?.fill(0);
-        await this.books.close();
+        try {
+          if (this.stored.outdated) await this.stored.rewrite(await this.stored.books.snapshot());
+        } finally {
+          this.keys.destroy();
+          for (const secret of Object.values(this.header)) secret?.fill(0);
+          await this.stored.books.close();
+        }
       }),
     ).catch(() => {});
     this.unwatchPremium();
@@ -198,46 +223,34 @@ export class OpenVault {
     if (this.signal.aborted) throw new VaultLocked();
   }
 
+  /** Null if the picture is damaged, which must not keep its entry from being changed. */
+  private imageOf = (photo: Photo) => this.pool.get(photo).catch(() => null);
+
+  /** The pictures first, then the records that name their cells, and last the cells that are freed. */
   private async commit(
     incoming: readonly IncomingRecord[],
-    { local, scrub }: { local: boolean; scrub: boolean },
+    save: (records: LedgerRecord[]) => Promise<void>,
   ) {
     if (incoming.length === 0) return;
-    const before = this.books.catalog;
-    const records = await this.pool.admit(before, incoming);
-    await this.read(async ({ books }) => {
-      const changes = books.number(records, local);
-      const entry = scrub ? null : logEntryFor(changes);
-      if (entry && this.sealed.hasRoomFor(entry.length))
-        await books.apply(changes, () => this.sealed.append(entry));
-      else await this.applyAndRewrite(changes);
-    });
-    this.announce({ catalog: this.books.catalog, lastChange: this.books.lastChange });
-    // The records are saved by now; a cell that stays behind is still sealed, and is reused later.
-    await this.pool.erase(records.flatMap(({ id }) => before.photos.get(id) ?? [])).catch(() => {});
-  }
-
-  /** An image can be taken only after the commit in memory, so a failed write is undone by loading the last saved one. */
-  private async applyAndRewrite(changes: readonly Change[]) {
-    await this.books.apply(changes);
+    const before = this.stored.books.catalog.photos;
+    const records = await this.pool.admit(before.values(), incoming);
+    const photos = records.filter(({ record }) => record === 'photo');
     try {
-      await this.saveImage(await this.books.serialize());
+      await this.read(() => save(records));
     } catch (error) {
-      const unsaved = this.books;
-      try {
-        this.books = await loadBooks(this.device.sql, this.sealed);
-        await unsaved.close();
-      } catch {
-        void this.lock();
-      }
+      if (this.stored.closed) void this.lock();
       throw error;
     }
+    const { catalog, lastChange } = this.stored.books;
+    const { damagedPhotos } = this.state.getState();
+    const unmended = damagedPhotos.filter((damaged) => !photos.some(({ id }) => id === damaged));
+    this.announce({ catalog, lastChange, damagedPhotos: photos.length > 0 ? unmended : damagedPhotos });
+    // The records are saved by now; a cell that stays behind is still sealed, and is reused later.
+    await this.pool.erase(photos.flatMap(({ id }) => before.get(id) ?? [])).catch(() => {});
   }
 
-  private saveImage = (image: Uint8Array) => this.sealed.rewrite(image).finally(() => image.fill(0));
-
   /** Only a finished save passes the books' state: during one, the catalog may yet be rolled back. */
-  private announce(saved?: Pick<VaultState, 'catalog' | 'lastChange'>) {
+  private announce(saved?: Partial<VaultState>) {
     if (this.signal.aborted) return;
     this.state.setState({ ...saved, today: this.today() });
   }

@@ -52,7 +52,10 @@ export class StagedVault {
   /** Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
   async add(incoming: readonly IncomingRecord[], { local }: { local: boolean }) {
     const { newer } = await keepNewer(this.books, incoming);
-    const { records, placed } = placePhotos(this.books.catalog, newer);
+    const { records, placed } = placePhotos(
+      [...this.images.values()].map(({ photo }) => photo),
+      newer,
+    );
     await this.books.apply(this.books.number(records, local));
     for (const { id } of records) this.images.delete(id);
     for (const image of placed) this.images.set(image.photo.id, image);
@@ -64,7 +67,7 @@ export class StagedVault {
     try {
       await files.photos.touch();
       await new PhotoPool(files.photos, slot, keys.photos).put([...this.images.values()]);
-      const image = await this.books.serialize();
+      const image = await this.books.snapshot();
       await new SealedSlot(this.device.crypto, files.blocks, slot, keys.blocks)
         .create({ header, preferences: this.preferences }, image, also)
         .finally(() => image.fill(0));

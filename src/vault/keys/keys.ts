@@ -1,4 +1,7 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { v4 } from 'uuid';
 
 import type { Cipher, Cryptography } from '@/platform/device.types';
 
@@ -15,8 +18,14 @@ export type Keyring = {
   sync: Cipher;
   /** The bearer token on the sync server: 64 hex digits. */
   vaultId: string;
+  /** A record id that is the same on every device of this vault, and looks random to anyone else. */
+  idFor(text: string): string;
   destroy(): void;
 };
+
+const utf8 = new TextEncoder();
+
+export const sameKey = (one: Uint8Array, other: Uint8Array) => one.every((byte, at) => byte === other[at]);
 
 /** Runs one job with a key, then forgets the cipher's copy of it. */
 export async function withCipher<T>(
@@ -41,21 +50,25 @@ export async function subkeyCipher(crypto: Cryptography, key: Uint8Array, use: s
 
 export async function keyringOf(crypto: Cryptography, key: Uint8Array): Promise<Keyring> {
   const dataKey = new Uint8Array(key);
-  const [blocks, photos, sync, id] = await Promise.all([
+  const [blocks, photos, sync, id, idKey] = await Promise.all([
     subkeyCipher(crypto, dataKey, 'blocks'),
     subkeyCipher(crypto, dataKey, 'photos'),
     subkeyCipher(crypto, dataKey, 'sync'),
     crypto.hkdf(dataKey, purpose('vault-id')),
+    crypto.hkdf(dataKey, purpose('record-ids')),
   ]);
+  const ids = hmac.create(sha256, idKey);
+  idKey.fill(0);
   return {
     dataKey,
     blocks,
     photos,
     sync,
     vaultId: bytesToHex(id),
+    idFor: (text) => v4({ random: ids.clone().update(utf8.encode(text)).digest() }),
     destroy() {
       dataKey.fill(0);
-      for (const cipher of [blocks, photos, sync]) cipher.destroy();
+      for (const keyed of [blocks, photos, sync, ids]) keyed.destroy();
     },
   };
 }

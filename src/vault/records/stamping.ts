@@ -8,7 +8,7 @@ import type { Cryptography } from '@/platform/device.types';
 
 import { assertRoomFor } from './incoming';
 
-/** A new photo brings its `image`. `madeAt` stands in for the clock, for a record that is to seem older. */
+/** A new photo brings its `image`. With `madeAt`, the vault is left as if the record had been saved at that moment. */
 export type WriteDraft = Draft & { image?: Uint8Array; madeAt?: number };
 
 export const newId = (crypto: Cryptography) => v4({ random: crypto.random(16) });
@@ -19,7 +19,9 @@ export async function stamp(books: Books, drafts: readonly WriteDraft[], now: nu
     books,
     drafts.map(({ id }) => id),
   );
-  await assertRoomFor(books, drafts.filter(({ id }) => !previous.has(id)).length);
+  const liveBefore = [...previous.values()].filter(({ record }) => !record.deleted).length;
+  const liveAfter = drafts.filter((draft) => !('deleted' in draft && draft.deleted)).length;
+  await assertRoomFor(books, liveAfter - liveBefore);
   return drafts.map(({ image, madeAt = now, ...draft }) => {
     const before = previous.get(draft.id)?.record;
     const updatedAt = Math.max(madeAt, (before?.updatedAt ?? 0) + 1);

@@ -1,4 +1,3 @@
-import type { Catalog } from '@/ledger/catalog';
 import type { LedgerRecord, Photo } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 import { type Cipher, SEAL_OVERHEAD } from '@/platform/device.types';
@@ -20,7 +19,7 @@ const cellOf = (photo: Photo) => Number(photo.cipherFile.split('#')[1]);
 
 /** Gives each arriving photo a cell that no live photo holds, and that is not `ruined`. */
 export function placePhotos(
-  catalog: Catalog,
+  held: readonly Photo[],
   incoming: readonly IncomingRecord[],
   ruined: readonly number[] = [],
 ) {
@@ -30,7 +29,7 @@ export function placePhotos(
   const records = incoming.map(({ record, image }) => {
     if (record.record !== 'photo' || record.deleted) return record;
     if (!image || image.length > PHOTO_BYTE_LIMIT) throw new Refusal('This picture is too large to keep.');
-    taken ??= new Set([...ruined, ...[...catalog.photos.values()].map(cellOf)]);
+    taken ??= new Set([...ruined, ...held.map(cellOf)]);
     while (taken.has(cell)) cell++;
     const photo = { ...record, cipherFile: `${PHOTO_FILE.name}#${cell++}` };
     placed.push({ photo, image });
@@ -49,14 +48,15 @@ export class PhotoPool {
 
   /** Stores the arriving pictures, passing over cells on a damaged page. Returns the records, placed. */
   async admit(
-    catalog: Catalog,
+    photos: Iterable<Photo>,
     incoming: readonly IncomingRecord[],
     ruined: number[] = [],
   ): Promise<LedgerRecord[]> {
-    const { records, placed } = placePhotos(catalog, incoming, ruined);
+    const held = [...photos];
+    const { records, placed } = placePhotos(held, incoming, ruined);
     for (const cell of placed.map(({ photo }) => cellOf(photo))) {
       if (cell < this.file.count && !(await this.sealedIn(cell)))
-        return this.admit(catalog, incoming, [...ruined, cell]);
+        return this.admit(held, incoming, [...ruined, cell]);
     }
     await this.put(placed);
     return records;
