@@ -60,7 +60,7 @@ const zones = [
 
 const DEVICE_MODULES = {
   regex:
-    '^(expo-(alternate-app-icons|camera|device|document-picker|file-system|haptics|image-manipulator|localization|network|notifications|screen-capture|secure-store|sensors|sharing|sqlite)|react-native-quick-crypto|@react-native-(async-storage|community|ml-kit)/|@sentry/)',
+    '^(expo-(alternate-app-icons|camera|document-picker|file-system|haptics|image-manipulator|keep-awake|localization|network|notifications|screen-capture|secure-store|sensors|sharing|sqlite)|react-native-quick-crypto|@react-native-(async-storage|community|ml-kit)/|@sentry/)',
   message: 'Device modules are reached through src/platform.',
 };
 const MONEY_FORMATTER = {
@@ -84,9 +84,22 @@ const RAW_MONEY = [
     `${parent} > Identifier[name=${MONEY_FIELD}]`,
   ]),
 ];
+const HERMES = 'Hermes, the engine on phones, lacks this.';
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Iterator' },
+].map((use) => ({ ...use, message: HERMES }));
+const ITERATOR_HELPERS = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
+  message: HERMES,
+};
 const forbidSyntax = (selectors) => ({
   'no-restricted-syntax': [
     'error',
+    ITERATOR_HELPERS,
     ...selectors.map((selector) => ({ selector, message: MONEY_FORMATTER.message })),
   ],
 });
@@ -104,6 +117,10 @@ module.exports = defineConfig([
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   { files: ['src/**'], rules: { 'no-console': 'error', ...forbid(DEVICE_MODULES, MONEY_FORMATTER) } },
+  {
+    files: ['src/**'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES], ...forbidSyntax([]) },
+  },
   { files: ['src/{app,features,components,hooks}/**'], rules: forbidSyntax(HAND_FORMATTING) },
   { files: ['src/**/*.tsx'], rules: forbidSyntax([...HAND_FORMATTING, ...RAW_MONEY]) },
   // The React Compiler silently leaves a component that it cannot handle without memoising.

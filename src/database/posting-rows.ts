@@ -58,7 +58,7 @@ export const INSERT_POSTINGS = `WITH given AS MATERIALIZED (SELECT jsonb(value) 
   FROM given`;
 
 /** The fields that `rest` holds. One that is neither here nor in `postingFrom` fails the type check. */
-const WITHOUT_COLUMN = { createdAt: null, debtAmount: null, origin: null };
+const WITHOUT_COLUMN = { createdAt: null, debtAmount: null, origin: null, importedAt: null };
 const IN_REST = [...Object.keys(WITHOUT_COLUMN), 'unknownValues'] as (keyof Transaction)[];
 
 function restOf(transaction: Transaction): string | null {
@@ -135,7 +135,7 @@ export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
   const here = toDecimal(magnitude(amount));
   const walletId = idOf(wallet) as string;
   const received = flow === 'transfersIn';
-  const inColumns = {
+  const transaction: Transaction = {
     record: 'transaction',
     id: dashed(id),
     updatedAt,
@@ -152,12 +152,16 @@ export function postingFrom(row: PostingRow, { idOf }: EntityIndex): Posting {
     receiptPhotoId: idOf(photo),
     debtId: idOf(debt),
     adjustment: flow === 'adjustedIn' || flow === 'adjustedOut',
-  } as const;
-  const transaction: Transaction =
-    rest === null
-      ? { ...inColumns, ...WITHOUT_COLUMN }
-      : (upgradeRecord({ ...inColumns, ...JSON.parse(rest) }) as Transaction);
-  return { seq, walletId, flow, amount, transaction };
+    ...WITHOUT_COLUMN,
+  };
+  if (rest !== null) Object.assign(transaction, JSON.parse(rest));
+  return {
+    seq,
+    walletId,
+    flow,
+    amount,
+    transaction: transaction.unknownValues ? (upgradeRecord(transaction) as Transaction) : transaction,
+  };
 }
 
 export function changeFrom(row: PostingRow, index: EntityIndex): Change {

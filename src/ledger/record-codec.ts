@@ -29,6 +29,7 @@ export function decodeRecord(id: unknown, updatedAt: unknown, content: readonly 
 
 /** A record that an older release stored: new fields get their defaults, or the values that it kept unread. */
 export function upgradeRecord(stored: LedgerRecord): LedgerRecord {
-  if (RECORD_FIELDS.get(stored.record)?.every(([name]) => stored.deleted || name in stored)) return stored;
+  const complete = RECORD_FIELDS.get(stored.record)?.every(([name]) => stored.deleted || name in stored);
+  if (complete && !('unknownValues' in stored)) return stored;
   return decodeRecord(stored.id, stored.updatedAt, encodeRecord(stored));
 }

@@ -85,9 +85,11 @@ export const transactionSchema = record('transaction', {
   debtAmount: later(positive),
   /** What made an adjustment, unless the owner set a balance. */
   origin: later(z.enum(['deletedWallet'])),
+  /** The `createdAt` of the import that brought it. */
+  importedAt: later(moment),
 });
 
-const categorySchema = record('category', {
+export const categorySchema = record('category', {
   name: name(30),
   kind: z.enum(['income', 'expense']),
   /** Null lets the name choose. */
@@ -97,7 +99,7 @@ const categorySchema = record('category', {
 export const personSchema = record('person', { name: name(40) });
 
 /** Its status and what remains are derived from the transactions that carry its id. */
-const debtSchema = record('debt', {
+export const debtSchema = record('debt', {
   personId: id,
   direction: z.enum(['lent', 'borrowed']),
   principal: positive,
@@ -112,7 +114,7 @@ const debtSchema = record('debt', {
 });
 
 /** From `month` on, one unit of `currency` is worth `rate` units of `base`. */
-const rateSchema = record('rate', {
+export const rateSchema = record('rate', {
   base: currencySchema,
   currency: currencySchema,
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
@@ -129,6 +131,17 @@ const photoSchema = record('photo', {
 /** The settings that belong to the books, and so travel with them. */
 const profileSchema = record('profile', { baseCurrency: currencySchema });
 
+/** What undoing an import takes, besides the transactions that carry its `createdAt`. */
+const importSchema = record('import', {
+  source: name(40),
+  createdAt: moment,
+  /** The wallets, categories, people, debts and rates that it added. */
+  added: z.array(id),
+  /** What it replaced: opening balances by wallet, and the base currency. */
+  formerOpenings: z.record(id, decimal),
+  formerCurrency: currencySchema.nullable(),
+});
+
 const liveSchema = z.discriminatedUnion('record', [
   walletSchema,
   transactionSchema.refine(
@@ -142,6 +155,7 @@ const liveSchema = z.discriminatedUnion('record', [
   rateSchema,
   photoSchema,
   profileSchema,
+  importSchema,
 ]);
 
 /** The schema of each kind's own fields, in their stored order. */
@@ -178,6 +192,7 @@ export type Debt = z.infer<typeof debtSchema>;
 export type Rate = z.infer<typeof rateSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type Profile = z.infer<typeof profileSchema>;
+export type Import = z.infer<typeof importSchema>;
 export type LiveRecord = z.infer<typeof liveSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type KnownRecord = LiveRecord | Tombstone;
