@@ -12,15 +12,14 @@ const FEED_ROLLUPS = sql`INSERT INTO rollup_feed
   FROM postings WHERE flow IS NOT NULL GROUP BY wallet, flow, category, person, date / 100`;
 
 /**
- * Lets `fill` add to books that have no postings yet, then indexes and sums them all at once, which takes half
- * the time of doing so row by row. No sum may be read meanwhile, and after a failure the books are of no use.
+ * Lets `fill` change the postings, then indexes and sums them all at once, which takes half the time of doing so
+ * row by row. No sum may be read meanwhile, and a failure leaves the books of no use unless it is rolled back.
  */
 export async function loadInBulk(db: SqliteRemoteDatabase, fill: () => Promise<void>) {
   const upkeep = await db.values<[type: string, name: string, source: string]>(UPKEEP);
   for (const [type, name] of upkeep) await db.run(sql.raw(`DROP ${type} ${name}`));
   await fill();
   for (const [, , source] of upkeep) await db.run(sql.raw(source));
+  await db.run(sql`DELETE FROM rollups`);
   await db.run(FEED_ROLLUPS);
-  // Loading leaves the pages about a fifth empty.
-  await db.run(sql`VACUUM`);
 }
