@@ -3,10 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { Progress, OnProgress } from '@/ledger/progress';
 
 import { useAction } from './use-action';
+import { useKeepUnlocked } from './user-activity';
 
 const DRAW_EVERY_MS = 100;
 
-/** `useAction` for work that takes a while: it shows its progress, and stops when the screen goes. */
+/** `useAction` for work that takes a while: it shows its progress, and stops at `cancel` or when the screen goes. */
 export function useLongJob<Arguments extends unknown[]>(
   job: (report: OnProgress, signal: AbortSignal, ...input: Arguments) => Promise<void>,
 ) {
@@ -25,10 +26,20 @@ export function useLongJob<Arguments extends unknown[]>(
         await new Promise((resolve) => setTimeout(resolve));
         drawnAt = performance.now();
       }
-      if (signal.aborted) throw new Error('The screen was left.');
+      if (signal.aborted) throw new Error('The job was cancelled.');
     }
-    return job(report, signal, ...input).finally(() => setProgress(null));
+    return job(report, signal, ...input)
+      .catch((error: unknown) => {
+        if (!signal.aborted) throw error;
+      })
+      .finally(() => setProgress(null));
   });
+  useKeepUnlocked(action.busy);
 
-  return { ...action, progress };
+  return {
+    ...action,
+    progress,
+    run: async (...input: Arguments) => (await action.run(...input)) && !current.current?.signal.aborted,
+    cancel: () => current.current?.abort(),
+  };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +9,7 @@ import Animated, {
 
 import { radius, space, typeface } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { watchDigitKeys } from '@/platform/ui/digit-keys';
+import { useKeyboard } from '@/platform/ui/keyboard';
 import { CODE_LENGTH } from '@/vault/keys/code-slots';
 
 import { Icon } from '../icons/icon';
@@ -17,6 +17,7 @@ import { Text } from '../text/text';
 import { Touchable } from './touchable';
 
 const ROWS = ['123', '456', '789'];
+const TYPED_KEYS = [...'0123456789', 'Backspace'];
 const SHAKE_OFFSETS = [-14, 12, -9, 6, -3, 0];
 const SHORT_SCREEN = 700;
 
@@ -24,6 +25,7 @@ type CodePadProps = {
   /** Resolves to false to shake the pad. The digits are cleared either way. */
   onCode: (code: string) => boolean | Promise<boolean>;
   message?: string | null;
+  detail?: string | null;
   alarming?: boolean;
   disabled?: boolean;
   /** Goes in the bottom left corner. */
@@ -31,7 +33,7 @@ type CodePadProps = {
 };
 
 /** Six dots over a round numeric pad. */
-export function CodePad({ onCode, message, alarming, disabled, corner }: CodePadProps) {
+export function CodePad({ onCode, message, detail, alarming, disabled, corner }: CodePadProps) {
   const palette = usePalette();
   const side = useWindowDimensions().height < SHORT_SCREEN ? 60 : 76;
   // Kept out of state, so that fast typing cannot outrun a render and no digit sits in the component tree.
@@ -55,8 +57,9 @@ export function CodePad({ onCode, message, alarming, disabled, corner }: CodePad
     if (!accepted) offset.set(withSequence(...SHAKE_OFFSETS.map((to) => withTiming(to, { duration: 55 }))));
   }
 
-  const onKey = useEffectEvent((key: string) => void press(key));
-  useLayoutEffect(() => watchDigitKeys((key) => onKey(key)), []);
+  useKeyboard(TYPED_KEYS, (key, held) => {
+    if (!held || key === 'Backspace') void press(key);
+  });
 
   const cell = { width: side, height: side };
   const digitKey = (digit: string) => (
@@ -105,6 +108,11 @@ export function CodePad({ onCode, message, alarming, disabled, corner }: CodePad
             {message}
           </Text>
         ) : null}
+        {detail ? (
+          <Text variant="caption" tone="faint" centered>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {ROWS.map((row) => (
         <View key={row} style={styles.row}>
@@ -132,7 +140,7 @@ const styles = StyleSheet.create({
   dots: { flexDirection: 'row', gap: space.md },
   checking: { opacity: 0.5 },
   dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 2 },
-  message: { minHeight: 40, justifyContent: 'center' },
+  message: { minHeight: 40, maxWidth: 300, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: space.lg },
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   key: { borderWidth: 1 },

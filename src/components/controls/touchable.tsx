@@ -11,6 +11,7 @@ import {
 
 import { size } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
+import { noteActivity } from '@/hooks/user-activity';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** What a screen reader says. */
@@ -25,13 +26,18 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
 export function Touchable({ label, role = 'button', onPress, disabled, style, ...rest }: TouchableProps) {
   const { ring } = usePaint();
   const [focused, setFocused] = useState(false);
+  function press() {
+    // A screen reader presses without touching.
+    noteActivity();
+    onPress();
+  }
   // A browser draws its own ring, and only for the keyboard. It presses only buttons with the space bar.
   const platformProps = Platform.select<object>({
     web: {
       onKeyDown(event: KeyboardEvent) {
         if (event.key !== ' ' || role === 'button' || disabled) return;
         event.preventDefault();
-        onPress();
+        press();
       },
     },
     default: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
@@ -41,7 +47,7 @@ export function Touchable({ label, role = 'button', onPress, disabled, style, ..
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       {...platformProps}
       {...rest}
       style={({ pressed }) => [

@@ -1,12 +1,18 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { radius, size, space } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-palette';
 import { usePreference, useVault } from '@/hooks/use-vault';
 import { tick } from '@/platform/ui/haptics';
 
 import { IconButton } from './button';
 
-/** Hides or shows every number in the app. */
-export function EyeButton() {
+/** What a header leaves free at its right. */
+export const VAULT_CONTROLS_WIDTH = 2 * size.target;
+
+function EyeButton() {
   const vault = useVault();
   const hidden = usePreference('hideNumbers');
   const [unsaved, setUnsaved] = useState(false);
@@ -25,7 +31,25 @@ export function EyeButton() {
   );
 }
 
-export function LockButton() {
+/** The eye and the padlock. A vault has one pair, above its screens and overlays, so nothing can cover them. */
+export function VaultControls() {
   const vault = useVault();
-  return <IconButton icon="lock" label="Lock" onPress={() => void vault.lock()} />;
+  const { fill } = usePaint();
+  const { top, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.pair, fill.page, { top, right }]}>
+      <EyeButton />
+      <IconButton icon="lock" label="Lock" onPress={() => void vault.lock()} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  pair: {
+    position: 'absolute',
+    zIndex: 1,
+    flexDirection: 'row',
+    margin: space.xs,
+    borderRadius: radius.round,
+  },
+});

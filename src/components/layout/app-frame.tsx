@@ -5,17 +5,18 @@ import { size } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { OverlayHost } from '../overlays/overlay';
+import { TouchSurface } from '../overlays/touch-surface';
 
 /** Wraps the whole app: a centred phone-width column in a wide window, and a place for sheets. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const palette = usePalette();
   const wide = useWindowDimensions().width > size.column;
   return (
-    <View style={[styles.window, { backgroundColor: palette.page }]}>
+    <TouchSurface style={[styles.window, { backgroundColor: palette.page }]}>
       <View role="main" style={[styles.column, wide && styles.edged, { borderColor: palette.line }]}>
         <OverlayHost>{children}</OverlayHost>
       </View>
-    </View>
+    </TouchSurface>
   );
 }
 

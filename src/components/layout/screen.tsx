@@ -4,11 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
 import { goBack } from '@/hooks/go-back';
+import { useModalKeys } from '@/hooks/use-modal-keys';
 import { usePalette } from '@/hooks/use-palette';
+import { VaultContext } from '@/hooks/use-vault';
 import { SCREEN_MARK } from '@/platform/ui/screen-stacking';
 
 import { IconButton } from '../controls/button';
-import { EyeButton, LockButton } from '../controls/vault-controls';
+import { VAULT_CONTROLS_WIDTH } from '../controls/vault-controls';
+import { useDoubleTapGuard } from '../overlays/touch-surface';
 import { Text } from '../text/text';
 
 /** True under the tab bar, which already keeps clear of the home bar. */
@@ -18,10 +21,11 @@ export type ScreenProps = {
   title?: string;
   /** The control at the left of the header. It goes back, unless `onLeave` is given. */
   leading?: 'back' | 'close';
+  /** Android's back button calls it too. */
   onLeave?: () => void;
-  /** Icon buttons. They stand at the left of a header that has no leading control. */
+  /** An icon button. It stands at the left of a header that has no leading control. */
   actions?: ReactNode;
-  /** Show the eye and the lock. Both need an open vault. */
+  /** These have no effect. */
   eye?: boolean;
   lock?: boolean;
   /** False for content that scrolls itself, which then gets no padding. */
@@ -31,12 +35,24 @@ export type ScreenProps = {
   children?: ReactNode;
 };
 
-function Header({ title, leading, onLeave = goBack, actions, eye, lock }: ScreenProps) {
+function BackKey({ onBack }: { onBack: () => void }) {
+  useModalKeys(onBack);
+  return null;
+}
+
+function Header({ title, leading, onLeave, actions, inVault }: ScreenProps & { inVault: boolean }) {
+  const trailing = leading && actions;
+  const minWidth = inVault ? VAULT_CONTROLS_WIDTH + (trailing ? size.target : 0) : size.target;
   return (
     <View style={styles.header}>
+      {onLeave && <BackKey onBack={onLeave} />}
       <View style={styles.side}>
         {leading ? (
-          <IconButton icon={leading} label={leading === 'back' ? 'Back' : 'Close'} onPress={onLeave} />
+          <IconButton
+            icon={leading}
+            label={leading === 'back' ? 'Back' : 'Close'}
+            onPress={onLeave ?? goBack}
+          />
         ) : (
           actions
         )}
@@ -45,23 +61,17 @@ function Header({ title, leading, onLeave = goBack, actions, eye, lock }: Screen
         <Text
           role="heading"
           variant="section"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
           style={styles.title}
         >
           {title}
         </Text>
       ) : null}
-      <View
-        style={[
-          styles.side,
-          styles.end,
-          { minWidth: size.target * [leading && actions, eye, lock].filter(Boolean).length },
-        ]}
-      >
-        {leading && actions}
-        {eye && <EyeButton />}
-        {lock && <LockButton />}
+      <View style={[styles.side, styles.end, { minWidth }]}>
+        {trailing}
+        {inVault && <View style={styles.underControls} />}
       </View>
     </View>
   );
@@ -69,10 +79,12 @@ function Header({ title, leading, onLeave = goBack, actions, eye, lock }: Screen
 
 /** The frame of every screen. Its children stand 24 apart inside the gutters. */
 export function Screen(props: ScreenProps) {
-  const { title, leading, eye, lock, scroll = true, footer, children } = props;
+  const { title, leading, scroll = true, footer, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(AboveTabBar);
+  const inVault = use(VaultContext) !== null;
+  useDoubleTapGuard();
   const frame = {
     backgroundColor: palette.page,
     paddingTop: insets.top,
@@ -83,7 +95,7 @@ export function Screen(props: ScreenProps) {
   return (
     <View {...SCREEN_MARK} style={[styles.fill, frame]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {title || leading || eye || lock ? <Header {...props} /> : null}
+        {title || leading || inVault ? <Header {...props} inVault={inVault} /> : null}
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -108,6 +120,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', margin: space.xs, minHeight: size.target },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: size.target },
   end: { justifyContent: 'flex-end' },
+  underControls: { width: VAULT_CONTROLS_WIDTH },
   title: { flexShrink: 1 },
   content: { flexGrow: 1, padding: space.md, paddingTop: space.sm, gap: space.lg },
   clearOfPlus: { paddingBottom: space.xxl },

@@ -1,8 +1,3 @@
-import { use } from 'react';
-
-import { useModalKeys } from '@/hooks/use-modal-keys';
-import { VaultContext } from '@/hooks/use-vault';
-
 import { Text } from '../text/text';
 import { Screen, type ScreenProps } from './screen';
 
@@ -15,9 +10,8 @@ export function Step({
   children,
   ...screen
 }: StepProps & Pick<ScreenProps, 'footer' | 'children'>) {
-  useModalKeys(onBack);
   return (
-    <Screen {...screen} leading="back" lock={use(VaultContext) !== null} onLeave={onBack}>
+    <Screen key={screen.title} {...screen} leading="back" onLeave={onBack}>
       {intro ? (
         <Text tone="soft" centered>
           {intro}

@@ -10,6 +10,11 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VaultContext } from '@/hooks/use-vault';
+
+import { VaultControls } from '../controls/vault-controls';
+import { useDoubleTapGuard } from './touch-surface';
+
 type Layer = { id: string; content: ReactNode };
 
 const SetLayers = createContext<((change: (layers: Layer[]) => Layer[]) => void) | null>(null);
@@ -23,8 +28,10 @@ const coveredIf = (covered: boolean) => (covered ? { 'aria-hidden': true, inert:
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [layers, setLayers] = useState<Layer[]>([]);
+  const inVault = use(VaultContext) !== null;
   return (
     <SetLayers value={setLayers}>
+      {inVault && <VaultControls />}
       <View collapsable={false} style={styles.fill} {...coveredIf(layers.length > 0)}>
         {children}
       </View>
@@ -56,6 +63,7 @@ export function Overlay({ children }: { children: ReactNode }) {
     () => navigation?.isFocused() ?? true,
   );
 
+  useDoubleTapGuard();
   useLayoutEffect(() => {
     if (!inFront) return;
     setLayers((layers) => [...layers, { id, content: null }]);

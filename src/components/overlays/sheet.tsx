@@ -10,15 +10,16 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { releaseFocus, useModalKeys } from '@/hooks/use-modal-keys';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Button, IconButton, type ButtonProps } from '../controls/button';
-import { EyeButton, LockButton } from '../controls/vault-controls';
 import { Notice } from '../feedback/notice';
 import { Text } from '../text/text';
 import { Overlay } from './overlay';
+
+const CLEAR_OF_HEADER = size.target + space.sm;
 
 type PanelProps = {
   title: string;
@@ -28,6 +29,7 @@ type PanelProps = {
   children: ReactNode;
 };
 
+/** Not `aria-modal`, which would take the padlock from screen readers. Its host hides what lies under it. */
 function Panel({ title, onClose, centred, tall, children }: PanelProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -43,13 +45,12 @@ function Panel({ title, onClose, centred, tall, children }: PanelProps) {
         style={[
           styles.stage,
           centred && styles.centred,
-          { marginTop: insets.top + (centred ? 0 : space.xxl + space.sm), transform: [{ translateY: rise }] },
+          { marginTop: insets.top + CLEAR_OF_HEADER, transform: [{ translateY: rise }] },
         ]}
       >
         <View
           {...keys}
           role={centred ? 'alertdialog' : 'dialog'}
-          aria-modal
           aria-label={title}
           style={[
             styles.panel,
@@ -77,7 +78,7 @@ function Raised(props: PanelProps) {
 export type SheetProps = {
   title: string;
   onClose: () => void;
-  /** Set it when the sheet shows an amount. It then has the lock too. */
+  /** Has no effect. */
   eye?: boolean;
   /** Fills the screen, and leaves scrolling and padding to its content. */
   tall?: boolean;
@@ -86,7 +87,7 @@ export type SheetProps = {
 };
 
 /** A bottom sheet; mount it while it is wanted. It goes when its owner unmounts, and so at every lock. */
-export function Sheet({ title, onClose, eye, tall, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, tall, footer, children }: SheetProps) {
   return (
     <Raised title={title} onClose={onClose} tall={tall}>
       <View style={styles.header}>
@@ -100,8 +101,6 @@ export function Sheet({ title, onClose, eye, tall, footer, children }: SheetProp
         >
           {title}
         </Text>
-        {eye && <EyeButton />}
-        {eye && <LockButton />}
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {tall ? (
@@ -126,6 +125,8 @@ type ConfirmDialogProps = {
   onCancel: () => void;
   /** Why the action failed, from `useAction`. */
   failure?: string | null;
+  /** Under the message. */
+  children?: ReactNode;
 };
 
 /** A question in the middle of the screen. Mount it while it is wanted. */
@@ -136,6 +137,7 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   onCancel,
   failure,
+  children,
 }: ConfirmDialogProps) {
   return (
     <Raised title={title} onClose={onCancel} centred>
@@ -146,6 +148,7 @@ export function ConfirmDialog({
         <Text tone="soft" style={styles.message}>
           {message}
         </Text>
+        {children}
         {failure ? <Notice kind="error" message={failure} /> : null}
         {actions.map((action) => (
           <Button key={action.label} {...action} />
@@ -160,7 +163,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   title: { flex: 1, minWidth: 0 },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centred: { justifyContent: 'center', padding: space.lg },
+  centred: { justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: CLEAR_OF_HEADER },
   panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, borderTopWidth: 1 },
   dialog: { borderRadius: radius.hero, borderWidth: 1 },

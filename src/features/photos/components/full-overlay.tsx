@@ -13,8 +13,8 @@ export function FullOverlay(props: Props) {
   useLayoutEffect(() => releaseFocus(), []);
   return (
     <Overlay>
-      <View {...keys} role="dialog" aria-modal aria-label={props.title} style={styles.panel}>
-        <Screen leading="close" lock {...props} />
+      <View {...keys} role="dialog" aria-label={props.title} style={styles.panel}>
+        <Screen leading="close" {...props} />
       </View>
     </Overlay>
   );
