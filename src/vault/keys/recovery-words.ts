@@ -1,9 +1,12 @@
-import { entropyToMnemonic, mnemonicToEntropy } from '@scure/bip39';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { hexToBytes } from '@noble/hashes/utils.js';
+import { entropyToMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
 
 export const WORD_COUNT = 24;
 export const ENTROPY_BYTES = 32;
 const SIGNIFICANT_LETTERS = 4;
+const BITS_A_WORD = 11n;
 
 export const wordsOf = (entropy: Uint8Array): string[] => entropyToMnemonic(entropy, wordlist).split(' ');
 
@@ -29,12 +32,24 @@ export function listedWord(typed: string): string | null {
   return typed.length >= SIGNIFICANT_LETTERS ? (wordsStartingWith(typed)[0] ?? null) : null;
 }
 
+/** Each word's place in the list. Empty unless these are 24 listed words. */
+function indicesOf(words: readonly string[]): number[] {
+  const indices = words.map((word) => wordlist.indexOf(word));
+  return indices.length === WORD_COUNT && !indices.includes(-1) ? indices : [];
+}
+
+/** BIP-39's decoding. The library's indexes the whole list at each call, too slow for the 782 orders below. */
+function decode(indices: readonly number[]): Uint8Array | null {
+  const bits = indices.reduce((packed, index) => (packed << BITS_A_WORD) | BigInt(index), 0n);
+  const bytes = hexToBytes(bits.toString(16).padStart(2 * (ENTROPY_BYTES + 1), '0'));
+  const entropy = bytes.slice(0, ENTROPY_BYTES);
+  return sha256(entropy)[0] === bytes[ENTROPY_BYTES] ? entropy : null;
+}
+
+/** Null unless the words are listed and their checksum holds. */
 export function entropyOf(words: readonly string[]): Uint8Array | null {
-  try {
-    return mnemonicToEntropy(words.join(' '), wordlist);
-  } catch {
-    return null;
-  }
+  const indices = indicesOf(words);
+  return indices.length > 0 ? decode(indices) : null;
 }
 
 /**
@@ -42,9 +57,10 @@ export function entropyOf(words: readonly string[]): Uint8Array | null {
  * byte, so several pass it by chance, and only the vault can say which is right.
  */
 export function* nearbyOrders(words: readonly string[]) {
-  for (let first = 0; first < words.length; first++) {
-    for (let second = first + 1; second < words.length; second++) {
-      const span = words.slice(first, second + 1);
+  const indices = indicesOf(words);
+  for (let first = 0; first < indices.length; first++) {
+    for (let second = first + 1; second < indices.length; second++) {
+      const span = indices.slice(first, second + 1);
       const [head, inner, tail] = [span.slice(0, 1), span.slice(1, -1), span.slice(-1)];
       const fixes = [
         { slip: 'swapped', places: [first, second], order: [...tail, ...inner, ...head] },
@@ -52,7 +68,7 @@ export function* nearbyOrders(words: readonly string[]) {
         { slip: 'misplaced', places: [second], order: [...tail, ...head, ...inner] },
       ] as const;
       for (const { slip, places, order } of fixes.slice(0, inner.length === 0 ? 1 : undefined)) {
-        const entropy = entropyOf([...words.slice(0, first), ...order, ...words.slice(second + 1)]);
+        const entropy = decode([...indices.slice(0, first), ...order, ...indices.slice(second + 1)]);
         if (entropy) yield { slip, places, entropy };
       }
     }

@@ -1,3 +1,6 @@
+import { validateMnemonic } from '@scure/bip39';
+import { wordlist } from '@scure/bip39/wordlists/english.js';
+
 import { adviceOn } from '@/features/codes/code-advice';
 import { findSlip } from '@/features/codes/codes.service';
 import { firstError, slotsOf, suggestionsFor, typeInto } from '@/features/codes/word-slots';
@@ -34,6 +37,18 @@ test('an unknown, missing or extra word is pointed out', () => {
   expect(firstError(slotsOf(words.slice(0, 23)).words).message).toContain('Word 24 is missing');
   expect(typeInto(slotsOf(), `${words.join(' ')} zoo`)).toBeNull();
   expect(firstError(words)).toBeNull();
+});
+
+test('the words decode as BIP-39 says, also where the entropy starts with zeros', () => {
+  for (const bytes of [entropy, new Uint8Array(32), entropy.with(0, 0), new Uint8Array(32).fill(255)])
+    expect(entropyOf(wordsOf(bytes))).toEqual(bytes);
+  const endings = wordlist.slice(0, 512).map((last) => words.with(23, last));
+  const valid = endings.filter((ending) => validateMnemonic(ending.join(' '), wordlist));
+  expect(valid).toHaveLength(2);
+  expect(endings.filter(entropyOf)).toEqual(valid);
+  expect([words.slice(1), [...words, 'zoo'], words.with(0, 'zzz'), []].map(entropyOf)).toEqual(
+    Array(4).fill(null),
+  );
 });
 
 test('a swapped or misplaced word is found, and a wrong one is not guessed at', async () => {
