@@ -2,8 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { readableBlob } from './blob-pieces';
 import type { PickedFile } from './file.types';
+import { handOver } from './hand-over';
 
 export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  return asset?.file ? { ...readableBlob(asset.file), release: () => URL.revokeObjectURL(asset.uri) } : null;
+  const asset = await handOver(getDocumentAsync({ base64: false }).then(({ assets }) => assets?.[0]));
+  if (!asset?.file) return null;
+  return { ...readableBlob(asset.file), name: asset.name, release: () => URL.revokeObjectURL(asset.uri) };
 }

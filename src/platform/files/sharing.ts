@@ -3,7 +3,11 @@ import { shareAsync } from 'expo-sharing';
 
 import { readable, removeFile, withHandleAt } from './file-pieces';
 import type { OutgoingFile } from './file.types';
+import { handOver } from './hand-over';
 import { scratchDirectory } from './scratch-files';
+
+const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+const OPAQUE = { mimeType: 'application/octet-stream', UTI: 'public.data' };
 
 /** A shared file stays until the next lock: the app that was chosen may read it after the sheet has closed. */
 export function outgoingFile(name: string): OutgoingFile {
@@ -13,7 +17,7 @@ export function outgoingFile(name: string): OutgoingFile {
     write: (offset, bytes) =>
       withHandleAt(file, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes)),
     finish: () => readable(file),
-    share: () => shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'public.data' }),
+    share: () => handOver(shareAsync(file.uri, name.endsWith('.csv') ? CSV : OPAQUE)),
     discard: () => removeFile(file),
   };
 }

@@ -8,7 +8,8 @@ const FREE_ATTEMPTS = 4;
 const MAX_COUNT = 10;
 const FIRST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
-const FORGIVE_EVERY_MS = 15 * 60_000;
+export const FORGIVE_EVERY_MINUTES = 15;
+const FORGIVE_EVERY_MS = FORGIVE_EVERY_MINUTES * 60_000;
 
 const tallySchema = z.object({
   count: z.int(),

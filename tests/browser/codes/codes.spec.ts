@@ -14,12 +14,16 @@ async function openCodes(page) {
   await button(page, /^Codes and recovery/).click();
 }
 
-test('first run points out a wrong word, an easy code and a mismatch, and preselects no guard', async ({
+test('first run keeps its words through Back, points out a wrong word, an easy code and a mismatch, and preselects no guard', async ({
   page,
 }) => {
   await page.goto('/');
   await button(page, 'Create a vault').click();
   const words = await shownWords(page);
+  await expect(page.getByText(/^Whoever finds the paper/)).toBeInViewport();
+  await button(page, 'Back').click();
+  await button(page, 'Create a vault').click();
+  expect(await shownWords(page)).toEqual(words);
   await confirmWords(
     page,
     words.map(() => 'zzz'),
@@ -47,6 +51,9 @@ test('first run points out a wrong word, an easy code and a mismatch, and presel
   await button(page, 'Choose another').click();
   await newCode(page, DECOY_CODE);
   await expect(page.getByRole('radio', { checked: false })).toHaveCount(2);
+  await expect(page.getByRole('radio', { name: /Recommended/ })).toHaveAccessibleName(
+    /^My Recovery Code.*look alike/,
+  );
   await expect(button(page, 'Open my vault')).toBeDisabled();
 });
 
@@ -60,15 +67,21 @@ test('the Codes page changes the code, shows the words, and sets, changes and re
   expect(await shownWords(page)).toEqual(wordsOf(entropy));
   await button(page, 'Back').click();
   await button(page, /^Change the code/).click();
+  await typeCode(page, CODE);
+  await expect(page.getByText('That is the code already')).toBeVisible();
   await newCode(page, '360581');
+  await expect(page.getByRole('radio', { name: /^My Recovery Code/ })).not.toContainText('Recommended');
   await button(page, /^Set a decoy code/).click();
   await button(page, /^Start a new decoy/).click();
   await newCode(page, '918274');
   await expect(page.getByRole('heading', { name: 'Everyday entries' })).toBeVisible();
   await button(page, /^(Back|Close)$/).click();
   await button(page, /^Change the decoy code/).click();
+  await typeCode(page, '918274');
+  await expect(page.getByText('That is the code already')).toBeVisible();
   await newCode(page, DECOY_CODE);
   await expect(page.getByText('The decoy code is set.')).toBeVisible();
+  await expect(page.getByText(/^Recommended: /)).toBeInViewport();
 
   await page.reload();
   await unlock(page, DECOY_CODE);

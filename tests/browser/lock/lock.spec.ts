@@ -128,3 +128,30 @@ test('a second tab is told so, and gets in once the first is closed', async ({ p
   await button(second, 'Retry').click();
   await unlock(second);
 });
+
+test('a minute untouched locks, once chosen, and a touch or a typed letter starts it again', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { ledger });
+  await openTab(page, 'Settings');
+  await button(page, 'Auto-lock, 30 s away, or 5 min untouched').click();
+  await page.getByRole('radio', { name: '1 min' }).click();
+  await button(page, 'Done').click();
+  await openTab(page, 'Home');
+  await button(page, 'Add wallet').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+  const signsOfLife = [
+    () => page.getByText('New wallet').click(),
+    () => name.press('T'),
+    () => name.fill('Tin'),
+  ];
+  for (const sign of signsOfLife) {
+    await page.clock.fastForward(35_000);
+    await sign();
+  }
+  await page.clock.fastForward(35_000);
+  await expect(name).toHaveValue('Tin');
+  await page.clock.fastForward(25_000);
+  await expect(emptyPad(page)).toBeVisible();
+});

@@ -1,7 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { DECOY_CODE, find, findText, openApp, press, unlock } from '../support/app';
+import { CODE, DECOY_CODE, find, findText, launch, openApp, press, unlock } from '../support/app';
 import { launcher, setAlternateAppIcon } from '../support/fakes/expo-alternate-app-icons';
 
 async function openPicker() {
@@ -31,4 +31,46 @@ test('the icon is the platform’s, is the same in both vaults, and changes only
   // A second switch in one launch would leave Android with two icons.
   await press('Alcove', 'radio');
   expect(launcher.icon).toBe(Platform.OS === 'android' ? 'Calculator' : null);
+});
+
+test('the calculator turns on after a practice with this vault’s code, is the device’s, and goes with its icon', async () => {
+  Object.assign(launcher, { icon: 'Calculator', openedThrough: 'Calculator' });
+  const FRONT = /^Open as a calculator/;
+  async function calculate(...keys) {
+    for (const key of [...keys, 'Equals']) await press(key);
+  }
+  async function holdEquals() {
+    const equals = await find('button', 'Equals');
+    await act(async () => fireEvent(equals, 'longPress'));
+  }
+  await openApp({ decoy: {}, code: DECOY_CODE });
+  await openPicker();
+  await press(FRONT, 'switch');
+  await holdEquals();
+  await calculate(...CODE);
+  await findText(/^That is not your code/);
+  await press('Back');
+  expect(await find('switch', FRONT)).not.toBeChecked();
+  await press(FRONT, 'switch');
+  await calculate(...DECOY_CODE);
+  await findText(/^2 of 2/);
+  await holdEquals();
+  expect(await find('switch', FRONT)).toBeChecked();
+
+  await act(async () => screen.unmount());
+  launch();
+  await calculate('1', 'Divide', '8');
+  expect(screen.getByRole('status')).toHaveTextContent('0.125');
+  await holdEquals();
+  await find('button', 'Forgot');
+  await press('Back');
+  await calculate(...'135792');
+  expect(screen.getByRole('status')).toHaveTextContent('135,792');
+  await calculate(...CODE);
+
+  await openPicker();
+  expect(await find('switch', FRONT)).toBeChecked();
+  await press('Notes', 'radio');
+  await press('Lock');
+  await unlock();
 });

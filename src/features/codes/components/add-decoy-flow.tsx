@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { RowCard } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
 import { Step } from '@/components/layout/step';
+import { PromptNotice } from '@/features/decoy/components/prompt-notice';
 import { useVault } from '@/hooks/use-vault';
 import type { RestoreKeys } from '@/vault/keys/keys';
 import type { OwnerAccess } from '@/vault/owner-access';
@@ -62,6 +63,7 @@ export function AddDecoyFlow({ access, realCode, onBack, onAdded }: AddDecoyFlow
             onPress={fetchFrom('sync')}
           />
         </RowCard>
+        <PromptNotice />
       </Step>
     );
   }

@@ -15,8 +15,10 @@ import type { OwnerAccess } from '@/vault/owner-access';
 
 import { AddDecoyFlow, DECOY_CODE_STEP } from './add-decoy-flow';
 import { DecoySection } from './decoy-section';
-import { GuardSection } from './guard-section';
+import { GuardAdvice, GuardSection, useGuard } from './guard-section';
 import { NewCodeStep } from './new-code-step';
+import { PaperAdvice } from './paper-advice';
+import { StayingSafe } from './staying-safe';
 import { WordGrid } from './word-grid';
 
 export const CODES_TITLE = 'Codes and recovery';
@@ -30,8 +32,9 @@ const CODE_STEPS = {
 export function CodesPage({ access }: { access: OwnerAccess }) {
   const vault = useVault();
   const queries = useQueryClient();
-  const [task, setTask] = useState<Role | 'words' | 'add-decoy' | 'fill' | null>(null);
+  const [task, setTask] = useState<Role | 'words' | 'safety' | 'add-decoy' | 'fill' | null>(null);
   const [done, setDone] = useState<string | null>(null);
+  const guard = useGuard(access);
   const codes = useQuery({
     queryKey: ['codes'],
     gcTime: 0,
@@ -59,6 +62,7 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
       <NewCodeStep
         {...CODE_STEPS[task]}
         otherCode={codes.data?.[task === 'real' ? 'decoy' : 'real'] ?? null}
+        currentCode={codes.data?.[task]}
         onBack={back}
         onCode={async (code) => {
           await access.setCode(task, code);
@@ -75,9 +79,11 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
         onBack={back}
       >
         <WordGrid words={wordsOf(access.entropy)} />
+        <PaperAdvice />
       </Step>
     );
   }
+  if (task === 'safety') return <StayingSafe onBack={back} />;
   if (task === 'add-decoy') {
     const added = (empty: boolean) => finish('The decoy code is set.', empty ? 'fill' : null);
     return <AddDecoyFlow access={access} realCode={codes.data?.real ?? null} onBack={back} onAdded={added} />;
@@ -85,11 +91,12 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
   if (task === 'fill') return <DecoyFillScreen onClose={back} />;
 
   return (
-    <Screen title={CODES_TITLE} leading="back" lock>
+    <Screen title={CODES_TITLE} leading="back">
       {done ? <Notice kind="success" message={done} /> : null}
       <Loaded query={codes}>
         {({ decoy, hasDecoy }) => (
           <>
+            {hasDecoy && <GuardAdvice guard={guard} />}
             <Section title="This vault">
               <RowCard>
                 <SettingsRow
@@ -104,6 +111,12 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
                   subtitle="Make sure that nobody is watching"
                   onPress={start('words')}
                 />
+                <SettingsRow
+                  icon="shield"
+                  title="Staying safe"
+                  subtitle="What the app can hide, and what it cannot"
+                  onPress={start('safety')}
+                />
               </RowCard>
             </Section>
             <DecoySection
@@ -116,7 +129,7 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
                 await finish('The decoy is removed.');
               }}
             />
-            <GuardSection access={access} />
+            <GuardSection guard={guard} hasDecoy={hasDecoy} />
           </>
         )}
       </Loaded>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/controls/touchable';
+import { StatusPill } from '@/components/feedback/notice';
 import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
@@ -23,21 +24,29 @@ const CHOICES = [
   },
 ] as const;
 
-type GuardChoiceProps = { keepWords: boolean | null; onChange: (keepWords: boolean) => void };
+export const WHY_THE_WORDS =
+  'In the decoy, Codes and recovery always asks for the words, so only this makes your two vaults look alike.';
+
+type GuardChoiceProps = {
+  hasDecoy: boolean;
+  keepWords: boolean | null;
+  onChange: (keepWords: boolean) => void;
+};
 
 /** What the Codes page asks for. */
-export function GuardChoice({ keepWords, onChange }: GuardChoiceProps) {
+export function GuardChoice({ hasDecoy, keepWords, onChange }: GuardChoiceProps) {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label="Codes and recovery asks for" style={styles.choices}>
       {CHOICES.map(({ icon, title, detail, ...choice }) => {
         const chosen = choice.keepWords === keepWords;
+        const recommended = hasDecoy && !choice.keepWords;
         return (
           <Touchable
             key={title}
             role="radio"
             aria-checked={chosen}
-            label={`${title}. ${detail}`}
+            label={`${title}. ${recommended ? `Recommended. ${WHY_THE_WORDS} ` : ''}${detail}`}
             onPress={() => onChange(choice.keepWords)}
             style={[
               styles.choice,
@@ -57,6 +66,12 @@ export function GuardChoice({ keepWords, onChange }: GuardChoiceProps) {
                 ]}
               />
             </View>
+            {recommended && (
+              <View style={styles.advice}>
+                <StatusPill label="Recommended" tone="in" icon="check" />
+                <Text variant="caption">{WHY_THE_WORDS}</Text>
+              </View>
+            )}
             <Text variant="caption" tone="soft">
               {detail}
             </Text>
@@ -72,6 +87,7 @@ const styles = StyleSheet.create({
   choice: { padding: space.md, gap: space.sm, borderWidth: 1, borderRadius: radius.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
+  advice: { alignItems: 'flex-start', gap: space.sm },
   ring: { width: 22, height: 22, borderRadius: radius.round, borderWidth: 2 },
   filled: { borderWidth: 7 },
 });

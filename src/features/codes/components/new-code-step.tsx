@@ -11,11 +11,13 @@ import { adviceOn } from '../code-advice';
 type NewCodeStepProps = StepProps & {
   /** The other vault's code, which this one must differ from. */
   otherCode: string | null;
+  /** The code that is being replaced. */
+  currentCode?: string | null;
   onCode: (code: string) => unknown;
 };
 
 /** A new six-digit code, typed twice. */
-export function NewCodeStep({ otherCode, onCode, intro, onBack, title }: NewCodeStepProps) {
+export function NewCodeStep({ otherCode, currentCode, onCode, intro, onBack, title }: NewCodeStepProps) {
   const [first, setFirst] = useState<string | null>(null);
   const [advice, setAdvice] = useState<ReturnType<typeof adviceOn>>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -31,6 +33,7 @@ export function NewCodeStep({ otherCode, onCode, intro, onBack, title }: NewCode
   async function take(code: string) {
     setProblem(null);
     if (code === otherCode) return startOver(SAME_CODE);
+    if (code === currentCode) return startOver('That is the code already. Choose a different one.');
     if (first === null) {
       setFirst(code);
       setAdvice(adviceOn(code, otherCode));

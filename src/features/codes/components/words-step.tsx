@@ -65,6 +65,7 @@ export function WordsStep({ initial, onWords, ...step }: WordsStepProps) {
           <Input
             ref={input}
             label={label}
+            secret
             autoFocus
             autoCapitalize="none"
             returnKeyType="next"

@@ -1,13 +1,18 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useGate } from '@/hooks/use-gate';
 import { usePalette } from '@/hooks/use-palette';
 
-import { useAway } from '../use-away';
+import { watchAbsence, watchIdleness } from '../auto-lock';
 
-/** A blank sheet over everything, which is all that the app switcher sees. */
+/** Runs Auto-lock, and while the app is away lays a blank sheet over it, which is all that the app switcher sees. */
 export function Cover({ starting }: { starting: boolean }) {
-  const away = useAway();
+  const gate = useGate();
+  const [away, setAway] = useState(false);
   const { page } = usePalette();
+  useEffect(() => watchAbsence(gate, setAway), [gate]);
+  useEffect(() => watchIdleness(gate), [gate]);
   if (!starting && !away) return null;
   return (
     <View

@@ -2,6 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { CodePad } from '@/components/controls/code-pad';
 import { useGate } from '@/hooks/use-gate';
+import { FORGIVE_EVERY_MINUTES } from '@/vault/keys/lockout';
+
+const WHY_THE_WAIT = `Wrong codes add up, even after a right one. One is forgiven every ${FORGIVE_EVERY_MINUTES} minutes.`;
 
 const clockText = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
@@ -48,6 +51,7 @@ export function GuardedPad({ check, corner }: GuardedPadProps) {
       onCode={submit}
       disabled={waiting}
       message={waiting ? `Try again in ${clockText(Math.ceil(wait / 1000))}` : problem}
+      detail={waiting ? WHY_THE_WAIT : null}
       alarming={!waiting}
       corner={corner}
     />

@@ -8,6 +8,7 @@ import { Step } from '@/components/layout/step';
 import { DECOY_CODE_STEP } from '@/features/codes/components/add-decoy-flow';
 import { GuardChoice } from '@/features/codes/components/guard-choice';
 import { NewCodeStep } from '@/features/codes/components/new-code-step';
+import { PromptNotice } from '@/features/decoy/components/prompt-notice';
 import { useAction } from '@/hooks/use-action';
 
 import type { Choices } from '../onboarding.service';
@@ -99,8 +100,9 @@ export function ChoicesFlow({ lastQuestion, restored, onBack, onChosen }: Choice
             title="Before a code is changed, ask for"
             caption="This guards the page where codes are changed and the words are shown."
           >
-            <GuardChoice keepWords={keepWords} onChange={setKeepWords} />
+            <GuardChoice hasDecoy={decoyCode !== null} keepWords={keepWords} onChange={setKeepWords} />
           </Section>
+          {decoyCode !== null && <PromptNotice />}
           {restored && (
             <Notice
               icon="decoy"

@@ -38,6 +38,7 @@ export function ConfirmWordsStep({ words, places, onBack, onConfirmed }: Confirm
             control={control}
             name={`typed.${at}`}
             label={`Word ${at + 1}`}
+            secret
             autoCapitalize="none"
             returnKeyType={next === undefined ? 'done' : 'next'}
             onSubmitEditing={() => (next === undefined ? void submit() : setFocus(`typed.${next}`))}

@@ -4,19 +4,19 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/controls/button';
 import { CurrencyField } from '@/components/forms/picker-field';
 import { Step } from '@/components/layout/step';
+import { PaperAdvice } from '@/features/codes/components/paper-advice';
 import { WordGrid } from '@/features/codes/components/word-grid';
 import { suggestedCurrency } from '@/hooks/region';
 import { useGate } from '@/hooks/use-gate';
-import { ENTROPY_BYTES, wordsOf } from '@/vault/keys/recovery-words';
+import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { finishNewSetup, placesToConfirm } from '../onboarding.service';
 import { ChoicesFlow } from './choices-flow';
 import { ConfirmWordsStep } from './confirm-words-step';
 
-export function NewVaultFlow({ onBack }: { onBack: () => void }) {
+export function NewVaultFlow({ entropy, onBack }: { entropy: Uint8Array; onBack: () => void }) {
   const gate = useGate();
   const { crypto } = gate.device;
-  const [entropy] = useState(() => crypto.random(ENTROPY_BYTES));
   const [step, setStep] = useState<'words' | { places: number[] } | 'choices'>('words');
   const { control, getValues } = useForm({ defaultValues: { baseCurrency: suggestedCurrency() } });
   const showWords = () => setStep('words');
@@ -25,7 +25,7 @@ export function NewVaultFlow({ onBack }: { onBack: () => void }) {
     return (
       <Step
         title="Your Recovery Code"
-        intro="Write these 24 words on paper, in order, and keep it away from this device. They open everything if you forget your code."
+        intro="Write these 24 words on paper, in order. They are the only way in if you forget your code."
         onBack={onBack}
         footer={
           <Button
@@ -34,6 +34,7 @@ export function NewVaultFlow({ onBack }: { onBack: () => void }) {
           />
         }
       >
+        <PaperAdvice />
         <WordGrid words={wordsOf(entropy)} />
       </Step>
     );

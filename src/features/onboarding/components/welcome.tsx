@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
@@ -25,15 +26,12 @@ const POINTS = [
   },
 ] as const;
 
-export function Welcome({
-  onStart,
-  onRestore,
-}: {
-  onStart: () => void;
-  onRestore: (source: Source) => void;
-}) {
+type WelcomeProps = { notice?: ReactNode; onStart: () => void; onRestore: (source: Source) => void };
+
+export function Welcome({ notice, onStart, onRestore }: WelcomeProps) {
   return (
     <Screen>
+      {notice}
       <View style={styles.body}>
         <View style={styles.heading}>
           <Text role="heading" variant="title">

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { AppFrame } from '@/components/layout/app-frame';
 import { DisplaySettings } from '@/components/layout/display-settings';
+import { SuspendedVaultGuard } from '@/features/codes/components/unlock-screen';
 import { homeQuery } from '@/features/home/use-home';
 import { Cover } from '@/features/lock/components/cover';
 import { GateContext } from '@/hooks/use-gate';
@@ -52,6 +53,7 @@ function GatedApp() {
                 <Stack.Screen name="start" />
               </Stack.Protected>
             </Stack>
+            <SuspendedVaultGuard />
           </AppFrame>
           <Cover starting={!fontsReady || phase === 'starting'} />
           <StatusBar style="auto" />

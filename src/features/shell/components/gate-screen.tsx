@@ -1,11 +1,12 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
+import { Notice } from '@/components/feedback/notice';
 import { EmptyState } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { space } from '@/constants/theme';
-import { GuardedPad } from '@/features/lock/components/guarded-pad';
+import { UnlockScreen } from '@/features/codes/components/unlock-screen';
+import { useUntilLock } from '@/features/lock/use-until-lock';
 import { FirstRun } from '@/features/onboarding/components/first-run';
 import { RecoveryFlow } from '@/features/recovery/components/recovery-flow';
 import { useGate, useGateState } from '@/hooks/use-gate';
@@ -21,24 +22,25 @@ const FAILURES = {
   },
 };
 
-function Entrance({ state }: { state: GateState }) {
+function Entrance({ state }: { state: GateState & { visit: number } }) {
   const gate = useGate();
-  const [recovering, setRecovering] = useState(false);
-  const recover = () => setRecovering(true);
+  const recovering = useUntilLock<true>();
+  const recover = () => recovering.set(true);
 
-  if (recovering) return <RecoveryFlow onBack={() => setRecovering(false)} />;
-  if (state.phase === 'locked') {
-    return (
-      <Screen>
-        <GuardedPad
-          check={(code) => gate.unlock(code)}
-          corner={<Button variant="quiet" label="Forgot" onPress={recover} />}
-        />
-      </Screen>
-    );
-  }
+  if (recovering.value) return <RecoveryFlow onBack={() => recovering.set(null)} />;
+  const notice = recovering.interrupted && (
+    <Notice
+      icon="lock"
+      title="Recovery was closed while you were away"
+      message="The words that you typed were cleared, so that nobody else could read them. Stay in the app until all 24 are in."
+      action={{ label: 'Start again', onPress: recover }}
+      onDismiss={() => recovering.set(null)}
+    />
+  );
+  if (state.phase === 'locked') return <UnlockScreen key={state.visit} notice={notice} onForgot={recover} />;
   return (
     <Screen>
+      {notice}
       <View style={styles.centre}>
         {state.phase === 'failed' ? (
           <>
@@ -68,7 +70,7 @@ function Entrance({ state }: { state: GateState }) {
 export function GateScreen() {
   const state = useGateState();
   if (state.phase === 'starting' || state.phase === 'open') return null;
-  return state.phase === 'first-run' ? <FirstRun /> : <Entrance key={state.visit} state={state} />;
+  return state.phase === 'first-run' ? <FirstRun /> : <Entrance state={state} />;
 }
 
 const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center', gap: space.sm } });
