@@ -58,7 +58,14 @@ export const INSERT_POSTINGS = `WITH given AS MATERIALIZED (SELECT jsonb(value) 
   FROM given`;
 
 /** The fields that `rest` holds. One that is neither here nor in `postingFrom` fails the type check. */
-const WITHOUT_COLUMN = { createdAt: null, debtAmount: null, origin: null, importedAt: null };
+const WITHOUT_COLUMN = {
+  createdAt: null,
+  debtAmount: null,
+  origin: null,
+  importedAt: null,
+  balanceSet: null,
+  balanceTurn: null,
+};
 const IN_REST = [...Object.keys(WITHOUT_COLUMN), 'unknownValues'] as (keyof Transaction)[];
 
 function restOf(transaction: Transaction): string | null {

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { sql } from 'drizzle-orm';
 
 import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
@@ -9,10 +10,14 @@ import { dateWithin, matching, type PostingFilter, visibleRange } from './postin
 import { type Posting, postingFrom, selectPostings } from './posting-rows';
 import { type Reader, wholeHistory } from './reader';
 
-export type PostingCursor = { date: Day; seq: number };
+export type PostingCursor = { date: Day; savedAt: number; seq: number };
+
+const FIRST_SAVED_AT = sql`coalesce(rest ->> 'createdAt', updated_at)`;
+const CORRECTABLE = { entries: 10, days: 7 };
 
 export const cursorAfter = ({ seq, transaction }: Posting): PostingCursor => ({
   date: transaction.date,
+  savedAt: transaction.createdAt ?? transaction.updatedAt,
   seq,
 });
 
@@ -23,11 +28,13 @@ export async function listPostings(
   { after, limit = -1 }: { after?: PostingCursor | null; limit?: number } = {},
 ): Promise<Posting[]> {
   const range = visibleRange(reader, filter.range);
-  const older = after ? sql`AND (date < ${packDate(after.date)} OR seq < ${after.seq})` : sql``;
+  const older = after
+    ? sql`AND (date < ${packDate(after.date)} OR (${FIRST_SAVED_AT}, seq) < (${after.savedAt}, ${after.seq}))`
+    : sql``;
   const rows = await selectPostings(
     reader.books.db,
     sql`${dateWithin({ from: range.from, to: after?.date ?? range.to })} ${older} AND ${matching(reader, filter)}
-        ORDER BY date DESC, seq DESC LIMIT ${limit}`,
+        ORDER BY date DESC, ${FIRST_SAVED_AT} DESC, seq DESC LIMIT ${limit}`,
   );
   return rows.map((row) => postingFrom(row, reader.books.index));
 }
@@ -40,9 +47,29 @@ export async function hasOlderPostings(reader: Reader, filter: PostingFilter): P
   return (await listPostings(wholeHistory(reader), { ...filter, range }, { limit: 1 })).length > 0;
 }
 
-/** Null if it is deleted, unknown or before the free window. */
+/** The entries before the free window that were saved last, so that a mistyped date can be put right. */
+export async function correctableEntries({ books, today, visibleFrom }: Reader): Promise<Posting[]> {
+  if (!visibleFrom) return [];
+  const since = dayjs(shiftDay(today, -CORRECTABLE.days)).valueOf();
+  const rows = await selectPostings(
+    books.db,
+    sql`+date < ${packDate(visibleFrom)} AND updated_at >= ${since} AND seq % 2 = 0
+        ORDER BY updated_at DESC, seq DESC LIMIT ${CORRECTABLE.entries}`,
+  );
+  return rows.map((row) => postingFrom(row, books.index));
+}
+
+/** Those of these ids that are live, whatever their dates. */
+export async function findTransactions({ books }: Reader, ids: readonly string[]): Promise<Transaction[]> {
+  const changes = [...(await findChanges(books, ids)).values()];
+  return changes.flatMap(({ record }) =>
+    record.record === 'transaction' && !record.deleted ? [record] : [],
+  );
+}
+
+/** Null if it is deleted, unknown, or before the free window and no longer correctable. */
 export async function findTransaction(reader: Reader, id: string): Promise<Transaction | null> {
-  const record = (await findChanges(reader.books, [id])).get(id)?.record;
-  const live = record?.record === 'transaction' && !record.deleted;
-  return live && record.date >= visibleRange(reader).from ? record : null;
+  const [found = null] = await findTransactions(reader, [id]);
+  if (!found || found.date >= visibleRange(reader).from) return found;
+  return (await correctableEntries(reader)).some(({ transaction }) => transaction.id === id) ? found : null;
 }

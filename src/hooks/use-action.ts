@@ -3,13 +3,23 @@ import { useRef, useState } from 'react';
 import { ZodError } from 'zod';
 
 import { NeedsPremium, Refusal } from '@/ledger/refusal';
+import { DamagedStore, isCorruption, isDiskFull } from '@/vault/errors';
 
 /** Any failure in the owner's words. Other errors' messages may hold data, so they are never shown. */
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   const issue = error instanceof ZodError ? error.issues[0] : undefined;
   if (issue) return new Refusal(issue.message, issue.path[0]?.toString());
-  return new Refusal('That could not be saved, and nothing was changed. Check the free space and try again.');
+  if (isDiskFull(error))
+    return new Refusal(
+      'This device has no free space left, so nothing was changed. Free some and try again.',
+    );
+  if (error instanceof DamagedStore || isCorruption(error))
+    return new Refusal('Some data on this device is damaged, so nothing was changed.');
+  const { name = 'Error', code } = Object(error) as { name?: string; code?: unknown };
+  return new Refusal(
+    `Something unexpected went wrong (${typeof code === 'string' ? code : name}), and nothing was changed. Try again.`,
+  );
 }
 
 /**

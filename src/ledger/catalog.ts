@@ -1,6 +1,16 @@
 import type { Month } from './calendar';
 import { type Money, ONE, toMoney } from './money';
-import type { Category, Debt, LiveRecord, Person, Photo, Profile, Rate, Wallet } from './records';
+import type {
+  Category,
+  Debt,
+  FormerWallet,
+  LiveRecord,
+  Person,
+  Photo,
+  Profile,
+  Rate,
+  Wallet,
+} from './records';
 
 type RateStep = { month: Month; rate: Money };
 
@@ -10,6 +20,8 @@ export type Catalog = {
   baseCurrency: string;
   /** Oldest first. */
   wallets: ReadonlyMap<string, Wallet>;
+  /** By the id that the wallet had. */
+  formerWallets: ReadonlyMap<string, FormerWallet>;
   /** By name. */
   categories: ReadonlyMap<string, Category>;
   /** By name. */
@@ -50,6 +62,7 @@ export function catalogOf(records: readonly LiveRecord[]): Catalog {
     profile,
     baseCurrency,
     wallets: byId(sorted('wallet', age)),
+    formerWallets: new Map(sorted('formerWallet', () => 0).map((former) => [former.walletId, former])),
     categories: byId(sorted('category', name)),
     people: byId(sorted('person', name)),
     debts: byId(sorted('debt', age)),

@@ -23,6 +23,15 @@ const SHARED_CURRENCIES = {
 /** False for a free ticker, such as a coin or a weight of gold. */
 export const isIsoCurrency = (currency: string): boolean => CURRENCY_NAMES.has(currency.toUpperCase());
 
+/** A coin may spell a currency's code, as MNT does. It is stored with this mark, so that the two share no places or rates. */
+const TICKER_MARK = '*';
+
+export const asTicker = (code: string): string => (isIsoCurrency(code) ? code + TICKER_MARK : code);
+
+/** A currency or ticker as the owner wrote it. */
+export const codeText = (currency: string): string =>
+  currency.endsWith(TICKER_MARK) && isIsoCurrency(currency.slice(0, -1)) ? currency.slice(0, -1) : currency;
+
 /** How many decimal places an amount may have. */
 export function placesOf(currency: string): number {
   const code = currency.toUpperCase();

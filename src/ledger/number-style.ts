@@ -1,4 +1,4 @@
-import { isIsoCurrency } from './currency';
+import { codeText, isIsoCurrency } from './currency';
 
 /** How a region writes numbers. */
 export type NumberStyle = {
@@ -34,7 +34,7 @@ export function numberStyleOf(locale: string): NumberStyle {
   const known = new Map<string, readonly [string, string]>();
 
   function findAffixes(currency: string): readonly [string, string] {
-    if (!isIsoCurrency(currency)) return ['', `\u00a0${currency}`];
+    if (!isIsoCurrency(currency)) return ['', `\u00a0${codeText(currency)}`];
     const [before = '', after = ''] = sample(1, { style: 'currency', currency }).split(/1(?:\D0+)?/);
     return [before, after];
   }

@@ -87,6 +87,10 @@ export const transactionSchema = record('transaction', {
   origin: later(z.enum(['deletedWallet'])),
   /** The `createdAt` of the import that brought it. */
   importedAt: later(moment),
+  /** The balance that the owner set, while this adjustment is as that made it. */
+  balanceSet: later(decimal),
+  /** Numbers a wallet's set balances. Two with one number were set without knowing of each other. */
+  balanceTurn: later(z.int()),
 });
 
 export const categorySchema = record('category', {
@@ -126,6 +130,8 @@ const photoSchema = record('photo', {
   /** Where this device keeps the sealed picture. Empty in a backup and in sync. */
   cipherFile: z.string().max(40),
   createdAt: moment,
+  /** The record that it was taken for, which sync gives it back to if an edit made elsewhere drops it. */
+  ownerId: later(id),
 });
 
 /** The settings that belong to the books, and so travel with them. */
@@ -142,6 +148,17 @@ const importSchema = record('import', {
   formerCurrency: currencySchema.nullable(),
 });
 
+/** How the owner fills the decoy, as JSON that features/decoy reads. It names secrets, so only the real vault has one. */
+export const recipeSchema = record('recipe', {
+  body: z.string().max(120_000, 'Too many single changes. Leave out a whole category instead.'),
+});
+
+/** Takes the place, and the id, of a category or person that was merged, so that entries made elsewhere can follow. */
+const mergedSchema = record('merged', { intoId: id });
+
+/** The currency of a deleted wallet, kept only while entries made on another device wait in it. */
+const formerWalletSchema = record('formerWallet', { walletId: id, currency: currencySchema });
+
 const liveSchema = z.discriminatedUnion('record', [
   walletSchema,
   transactionSchema.refine(
@@ -156,6 +173,9 @@ const liveSchema = z.discriminatedUnion('record', [
   photoSchema,
   profileSchema,
   importSchema,
+  recipeSchema,
+  mergedSchema,
+  formerWalletSchema,
 ]);
 
 /** The schema of each kind's own fields, in their stored order. */
@@ -193,6 +213,8 @@ export type Rate = z.infer<typeof rateSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Import = z.infer<typeof importSchema>;
+export type Merged = z.infer<typeof mergedSchema>;
+export type FormerWallet = z.infer<typeof formerWalletSchema>;
 export type LiveRecord = z.infer<typeof liveSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type KnownRecord = LiveRecord | Tombstone;

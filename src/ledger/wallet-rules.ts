@@ -42,3 +42,7 @@ export const DELETED_WALLET = 'Deleted wallet';
 
 export const walletName = ({ wallets }: Catalog, id: string | null): string =>
   wallets.get(id ?? '')?.name ?? DELETED_WALLET;
+
+/** Also of a deleted wallet in which entries wait. */
+export const currencyOf = ({ wallets, formerWallets }: Catalog, id: string | null): string | undefined =>
+  (wallets.get(id ?? '') ?? formerWallets.get(id ?? ''))?.currency;

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, size, space, typeface } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/use-palette';
-import { FIRST_DAY, LAST_DAY, type Day } from '@/ledger/calendar';
-import { dayText } from '@/ledger/day-text';
+import { useToday } from '@/hooks/use-vault';
+import { FIRST_DAY, shiftDay, type Day } from '@/ledger/calendar';
+import { dayText, nearDayText } from '@/ledger/day-text';
 import { daySchema } from '@/ledger/records';
 import { DatePicker } from '@/platform/ui/date-picker';
 
 import { Button, IconButton } from '../controls/button';
+import { Chip } from '../controls/chip';
 import { Sheet } from '../overlays/sheet';
 import { Field, SelectBox } from './field';
 import type { Bound } from './text-field';
@@ -16,7 +18,10 @@ import type { Bound } from './text-field';
 type DateFieldProps<Values extends FieldValues> = Bound<Values> & {
   optional?: boolean;
   min?: Day;
+  /** Today, unless given. */
   max?: Day;
+  /** Offers Today and Yesterday in place of the label. */
+  quick?: boolean;
 };
 
 /** A day in a form, or null for none: the system's picker on a phone, a date input in a browser. */
@@ -27,9 +32,11 @@ export function DateField<Values extends FieldValues>({
   hint,
   optional,
   min = FIRST_DAY,
-  max = LAST_DAY,
+  max,
+  quick,
 }: DateFieldProps<Values>) {
   const palette = usePalette();
+  const today = useToday();
   const colorScheme = useScheme();
   const {
     field: { value, onChange },
@@ -43,14 +50,23 @@ export function DateField<Values extends FieldValues>({
     },
   });
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field inline={quick} label={label} hint={hint} error={error?.message}>
       <View style={styles.row}>
+        {quick &&
+          [today, shiftDay(today, -1)].map((day) => (
+            <Chip
+              key={day}
+              label={nearDayText(day, today)}
+              selected={day === value}
+              onPress={() => onChange(day)}
+            />
+          ))}
         <View style={styles.picker}>
           <DatePicker
             label={label}
             value={value || null}
             min={min}
-            max={max}
+            max={max ?? today}
             onChange={(day) => onChange(day || null)}
             look={{
               color: value ? palette.strong : palette.faint,
@@ -64,7 +80,7 @@ export function DateField<Values extends FieldValues>({
             renderField={(open) => (
               <SelectBox
                 label={label}
-                icon="calendar"
+                icon={quick ? undefined : 'calendar'}
                 text={value ? dayText(value) : undefined}
                 placeholder="No date"
                 error={error?.message}
@@ -87,7 +103,7 @@ export function DateField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  picker: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  picker: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   calendar: { alignItems: 'center' },
 });

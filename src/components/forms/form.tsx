@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '@/constants/theme';
+import { space, type Tone } from '@/constants/theme';
 import type { EntryForm } from '@/hooks/use-entry-form';
 
 import { Button } from '../controls/button';
@@ -10,14 +11,46 @@ import { Notice } from '../feedback/notice';
 import { Screen, type ScreenProps } from '../layout/screen';
 import { ConfirmDialog, Sheet, type SheetProps } from '../overlays/sheet';
 
-type SaveProps<Values extends FieldValues> = { form: EntryForm<Values>; saveLabel?: string; tone?: Tone };
+type SaveProps<Values extends FieldValues> = {
+  form: EntryForm<Values>;
+  saveLabel?: string;
+  tone?: Tone;
+  /** A second way to save, beside the first. */
+  besideSave?: ReactNode;
+};
 
 /** The Save pill, under whatever stopped the last save. */
-function SaveBar<Values extends FieldValues>({ form, saveLabel = 'Save', tone }: SaveProps<Values>) {
+function SaveBar<Values extends FieldValues>({
+  form,
+  saveLabel = 'Save',
+  tone,
+  besideSave,
+}: SaveProps<Values>) {
+  const { question } = form;
   return (
     <>
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
-      <Button pill icon="check" tone={tone} label={saveLabel} busy={form.saving} onPress={form.submit} />
+      <View style={styles.buttons}>
+        {besideSave ? <View style={styles.beside}>{besideSave}</View> : null}
+        <Button
+          pill
+          icon="check"
+          tone={tone}
+          label={saveLabel}
+          busy={form.saving}
+          onPress={form.submit}
+          style={styles.save}
+        />
+      </View>
+      {question && (
+        <ConfirmDialog
+          title={question.title}
+          message={question.message}
+          actions={[{ label: question.confirmLabel, onPress: () => form.answer(true) }]}
+          cancelLabel={question.cancelLabel}
+          onCancel={() => form.answer(false)}
+        />
+      )}
     </>
   );
 }
@@ -34,35 +67,38 @@ export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; on
   );
 }
 
-/**
- * A screen for a `useEntryForm`, with close, the eye, the lock and a pinned Save. It asks before changes are
- * discarded. A lock unmounts the routes rather than navigating, so it is never asked.
- */
+/** Asks before a route with unsaved changes is left. A lock unmounts the routes instead, so it is never asked. */
+export function LeaveGuard({ when, unless }: { when: boolean; unless?: () => boolean }) {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<{ resume: () => void } | null>(null);
+  usePreventRemove(when, ({ data }) => {
+    const resume = () => navigation.dispatch(data.action);
+    if (unless?.()) resume();
+    else setHeld({ resume });
+  });
+  return held && <DiscardDialog onDiscard={held.resume} onKeep={() => setHeld(null)} />;
+}
+
+/** A screen for a `useEntryForm`, with close and a pinned Save. */
 export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel,
   tone,
+  besideSave,
   children,
   ...screen
 }: SaveProps<Values> & ScreenProps) {
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const [held, setHeld] = useState<{ resume: () => void } | null>(null);
-  usePreventRemove(isDirty, ({ data }) => {
-    const resume = () => navigation.dispatch(data.action);
-    if (form.hasFinished()) resume();
-    else setHeld({ resume });
-  });
   return (
     <Screen
       leading="close"
       eye
       lock
       {...screen}
-      footer={<SaveBar form={form} saveLabel={saveLabel} tone={tone} />}
+      footer={<SaveBar form={form} saveLabel={saveLabel} tone={tone} besideSave={besideSave} />}
     >
       {children}
-      {held && <DiscardDialog onDiscard={held.resume} onKeep={() => setHeld(null)} />}
+      <LeaveGuard when={isDirty} unless={form.hasFinished} />
     </Screen>
   );
 }
@@ -88,3 +124,9 @@ export function FormSheet<Values extends FieldValues>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  beside: { maxWidth: '58%' },
+  save: { flex: 1 },
+});

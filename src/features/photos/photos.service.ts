@@ -22,7 +22,7 @@ export const photoRemoval = (id: string | null): WriteDraft[] =>
 export function planPhoto(
   vault: OpenVault,
   { premium }: Reader,
-  kind: Photo['kind'],
+  { kind, ownerId }: Pick<Photo, 'kind' | 'ownerId'>,
   heldId: string | null,
   change: PhotoChange = 'keep',
 ): { id: string | null; drafts: WriteDraft[] } {
@@ -35,6 +35,9 @@ export function planPhoto(
   const createdAt = vault.device.clock.now();
   return {
     id,
-    drafts: [{ record: 'photo', id, kind, cipherFile: '', createdAt, image }, ...photoRemoval(heldId)],
+    drafts: [
+      { record: 'photo', id, kind, cipherFile: '', createdAt, ownerId, image },
+      ...photoRemoval(heldId),
+    ],
   };
 }

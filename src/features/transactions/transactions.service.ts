@@ -75,7 +75,13 @@ export async function saveTransaction(
   const transactionId = id ?? vault.newId();
   await vault.write(async (reader) => {
     const draft = draftOf(reader, input, transactionId, id ? await requireEditable(reader, id) : null);
-    const photo = planPhoto(vault, reader, 'receipt', draft.receiptPhotoId, input.photo);
+    const photo = planPhoto(
+      vault,
+      reader,
+      { kind: 'receipt', ownerId: transactionId },
+      draft.receiptPhotoId,
+      input.photo,
+    );
     return [...photo.drafts, { ...draft, receiptPhotoId: photo.id }];
   });
   return transactionId;

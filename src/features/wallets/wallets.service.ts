@@ -48,7 +48,13 @@ export async function saveWallet(
 
     const kept = before ?? { locationPhotoId: null, archived: false, createdAt: vault.device.clock.now() };
     const unitNote = input.unitNote?.trim() || null;
-    const photo = planPhoto(vault, reader, 'location', kept.locationPhotoId, photoChange);
+    const photo = planPhoto(
+      vault,
+      reader,
+      { kind: 'location', ownerId: walletId },
+      kept.locationPhotoId,
+      photoChange,
+    );
     const checked = { currency, openingBalance, unitNote, locationPhotoId: photo.id };
     return [...photo.drafts, { ...kept, ...input, ...checked, record: 'wallet', id: walletId }];
   });

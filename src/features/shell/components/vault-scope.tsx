@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { OverlayHost } from '@/components/overlays/overlay';
 import { shakeDetector } from '@/features/lock/shake';
@@ -10,6 +11,7 @@ import { watchAcceleration } from '@/platform/privacy/shake';
 import { queriesOf } from '../vault-queries';
 
 const CALENDAR_EVERY_MS = 5_000;
+const UNDO_MS = 8_000;
 
 function ShakeLock() {
   const vault = useVault();
@@ -28,6 +30,17 @@ function CalendarWatch() {
   return null;
 }
 
+function UndoExpiry() {
+  const { state, forgetUndo } = useVault();
+  const undoable = useStore(state, (now) => now.undoable);
+  useEffect(() => {
+    if (!undoable) return;
+    const timer = setTimeout(forgetUndo, UNDO_MS);
+    return () => clearTimeout(timer);
+  }, [undoable, forgetUndo]);
+  return null;
+}
+
 /** Mounts its children for one open vault. At lock they all go: routes, dialogs and drafts. */
 export function VaultScope({ children }: { children: ReactNode }) {
   const state = useGateState();
@@ -37,6 +50,7 @@ export function VaultScope({ children }: { children: ReactNode }) {
       <QueryClientProvider client={queriesOf(state.vault)}>
         <ShakeLock />
         <CalendarWatch />
+        <UndoExpiry />
         <OverlayHost>{children}</OverlayHost>
       </QueryClientProvider>
     </VaultContext>
