@@ -1,0 +1,128 @@
+import type { Day } from '@/ledger/calendar';
+import { placesOf } from '@/ledger/currency';
+import { MAX_PLACES, type Money, roundTo } from '@/ledger/money';
+import { categorySchema, personSchema, transactionSchema, walletSchema } from '@/ledger/records';
+import { nameKey } from '@/ledger/text-match';
+
+import type { Fields } from '../mapping/fields';
+import type { Interview } from '../mapping/interview';
+import type { Mapping } from '../mapping/mapping';
+import type { Table } from '../mapping/tables';
+import { MONEY_ROLES } from '../mapping/vocabulary';
+import { OWN_LAYOUT } from '../own-format/layout';
+import type { Cell } from '../sheets/sheet';
+import { splitAmount } from '../values/amounts';
+import { unitInHeading } from '../values/currencies';
+import { memoized } from '../values/words';
+import { directionReader, type Priced } from './directions';
+import { currencyReader, dateReader, sizeReader } from './forms';
+import { type Account, RowError } from './history.types';
+
+const LENGTHS = {
+  wallet: walletSchema.shape.name.maxLength,
+  category: categorySchema.shape.name.maxLength,
+  person: personSchema.shape.name.maxLength,
+  note: transactionSchema.shape.note.unwrap().maxLength,
+};
+
+export const accountKey = (name: string, currency: string) =>
+  `${currency} ${nameKey(name)
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\.$/, '')}`;
+
+/** Text as a record will hold it, cut between whole characters if it is too long. */
+export function fitted(text: string, field: keyof typeof LENGTHS) {
+  const clean = text
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+  const kept = clean.slice(0, LENGTHS[field] ?? undefined);
+  return kept === clean
+    ? { text: clean, cut: false }
+    : { text: kept.replace(/\s*[\ud800-\udbff]?$/, ''), cut: true };
+}
+
+/** Settles how each column is written, asking where it must, and gives the functions that then read a cell. */
+export function studyColumns(
+  rows: readonly Fields[],
+  table: Table,
+  mapping: Mapping,
+  interview: Interview,
+  today: Day,
+) {
+  const own = mapping.layout === OWN_LAYOUT;
+  const changed = { rounded: 0, cut: 0 };
+  const wanted = rows.filter(({ skip }) => !skip);
+  const momentIn = memoized(
+    dateReader(
+      wanted.map(({ date }) => date),
+      interview,
+      today,
+    ),
+  );
+  // Totals and summary tables have no date, and so no say in how the entries are read.
+  const priced = wanted.flatMap((fields): Priced[] => {
+    const written = momentIn(fields.date) && splitAmount(fields.amount);
+    return written ? [{ fields, written }] : [];
+  });
+
+  const heading = table.headings[mapping.roles.findIndex((role) => MONEY_ROLES.includes(role))] ?? '';
+  const { currency, currencies } = currencyReader(priced, interview, {
+    unit: unitInHeading(heading),
+    exact: own,
+  });
+  const others = wanted.flatMap(({ amount, toAmount }) => (own ? [amount, toAmount] : [toAmount]));
+  const size = sizeReader(
+    [...priced.map(({ written }) => written), ...others.flatMap((cell) => (cell && splitAmount(cell)) || [])],
+    interview,
+    { currencies, expected: own && table.delimiter === ',' ? '.' : undefined },
+  );
+
+  function text(written: string, field: keyof typeof LENGTHS) {
+    if (written === '') return '';
+    const fit = fitted(written, field);
+    changed.cut += Number(fit.cut);
+    return fit.text;
+  }
+
+  const placesIn = memoized((code?: string) => (code && !own ? placesOf(code) : MAX_PLACES));
+  function rounded(exact: Money, code?: string) {
+    const kept = roundTo(exact, placesIn(code));
+    changed.rounded += Number(kept !== exact);
+    return kept;
+  }
+
+  const accounts = new Map<string, Account>();
+  const accountsIn = memoized((code: string) =>
+    memoized((name: string) => {
+      const key = accountKey(name, code);
+      const account = accounts.get(key) ?? { key, name: text(name, 'wallet'), currency: code };
+      accounts.set(key, account);
+      return account;
+    }),
+  );
+
+  return {
+    changed,
+    currency,
+    size,
+    text,
+    rounded,
+    direction: directionReader(priced, interview, mapping.layout?.signed ?? false),
+    account: (name: string, code: string) => accountsIn(code)(name),
+    /** With the sign that it is written with. */
+    amount(cell: Cell, code?: string) {
+      const written = splitAmount(cell);
+      return rounded(written?.sign === '-' ? -size(written) : size(written), code);
+    },
+    moment(cell: Cell) {
+      const moment = momentIn(cell);
+      if (moment) return moment;
+      throw new RowError(
+        /\d/.test(String(cell)) ? 'Its date is not a real day with a year.' : 'It has no date.',
+      );
+    },
+  };
+}
+
+export type Readers = ReturnType<typeof studyColumns>;
