@@ -1,5 +1,7 @@
 import type { SqlConnection } from '@/platform/device.types';
 
+import { fillNoteKeys } from './note-keys';
+
 const LIMBS = ['l0', 'l1', 'l2', 'l3'];
 const each = (pattern: (limb: string) => string) => LIMBS.map(pattern).join(', ');
 const feed = (row: string, sign: number) =>
@@ -44,7 +46,8 @@ const MIGRATIONS = [
      DELETE FROM rollups
      WHERE (axis, wallet, flow, key, era, month) = (NEW.axis, NEW.wallet, NEW.flow, NEW.key, NEW.era, NEW.month);
    END;`,
-  'ALTER TABLE postings ADD COLUMN rest TEXT;',
+  `ALTER TABLE postings ADD COLUMN rest TEXT;
+   ALTER TABLE postings ADD COLUMN note_key TEXT;`,
 ];
 
 /** Stored data was written by a later release than this one. */
@@ -57,4 +60,5 @@ export async function migrate(connection: SqlConnection) {
   await connection.exec(
     `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
   );
+  await fillNoteKeys(connection);
 }

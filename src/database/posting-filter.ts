@@ -5,6 +5,7 @@ import { type Flow, FLOWS } from '@/ledger/flows';
 
 import { packDate } from './columns';
 import type { Reader } from './reader';
+import { type SearchTerm, termCondition } from './search-term';
 
 /** Conditions combine with AND. An absent one matches everything and an empty list nothing. */
 export type PostingFilter = {
@@ -17,7 +18,15 @@ export type PostingFilter = {
   personIds?: readonly (string | null)[];
   flows?: readonly Flow[];
   debtIds?: readonly string[];
+  withPhoto?: boolean;
+  /** Leaves out a transfer's receiving side where its sending side is admitted. */
+  transfersOnce?: boolean;
+  terms?: readonly SearchTerm[];
 };
+
+/** Whether the filter asks about something that the rollups do not keep. */
+export const needsRows = ({ debtIds, withPhoto, transfersOnce, terms }: PostingFilter): boolean =>
+  Boolean(debtIds || withPhoto || transfersOnce || terms?.length);
 
 /** The free window is applied here and nowhere else. The result may be empty: `from` after `to`. */
 export function visibleRange(
@@ -43,6 +52,15 @@ export function matching({ books, catalog }: Reader, filter: PostingFilter, keyC
     among(keyColumn ?? 'person', filter.personIds, catalog.people),
     filter.flows && `flow IN (${filter.flows.map((flow) => FLOWS.indexOf(flow)).join()})`,
     filter.debtIds && `debt > 0 AND debt IN (${refs(filter.debtIds)})`,
+    filter.withPhoto && 'photo > 0',
+    filter.transfersOnce &&
+      `NOT (flow = ${FLOWS.indexOf('transfersIn')} AND ${among('other_wallet', filter.walletIds, catalog.wallets) ?? 1})`,
   ];
-  return sql.raw(conditions.filter(Boolean).join(' AND ') || '1');
+  return sql.join(
+    [
+      sql.raw(conditions.filter(Boolean).join(' AND ') || '1'),
+      ...(filter.terms ?? []).map((term) => termCondition(term, refs)),
+    ],
+    sql` AND `,
+  );
 }

@@ -8,6 +8,7 @@ import type { Transaction } from '@/ledger/records';
 
 import { fromLimbs, packDate, toLimbs, unpackDate } from './columns';
 import type { Change, EntityIndex } from './entity-index';
+import { noteKeyOf } from './note-keys';
 import { postings } from './schema';
 
 /** A transaction as one wallet sees it. `amount` is signed and in that wallet's currency. */
@@ -105,6 +106,7 @@ export function rowsFor(
     otherAmount,
     record.note,
     rest,
+    noteKeyOf(record.note),
   ];
   const signed = record.direction === 'in' ? toMoney(amount) : -toMoney(amount);
   const near = row(0, flowOf(record), walletId, signed, toWalletId, toAmount);

@@ -43,6 +43,8 @@ export const postings = sqliteTable(
     note: text(),
     /** The fields that have no column of their own, as a JSON object without the null ones. */
     rest: text(),
+    /** See `noteKeyOf`. */
+    noteKey: text('note_key'),
   },
   ({ id, date, wallet, debt, flow, l0, l1, l2, l3 }) => [
     index('postings_by_id').on(id),

@@ -55,8 +55,10 @@ export function catalogOf(records: readonly LiveRecord[]): Catalog {
   const rateSteps = new Map<string, RateStep[]>();
   for (const { base, currency, month, rate } of rates) {
     if (base !== baseCurrency) continue;
-    const earlier = (rateSteps.get(currency) ?? []).filter((step) => step.month !== month);
-    rateSteps.set(currency, [...earlier, { month, rate: toMoney(rate) }]);
+    const steps = rateSteps.get(currency) ?? [];
+    if (steps.at(-1)?.month === month) steps.pop();
+    steps.push({ month, rate: toMoney(rate) });
+    rateSteps.set(currency, steps);
   }
   return {
     profile,

@@ -5,6 +5,7 @@ import { SettingsRow } from '@/components/cards/list-row';
 import { Screen } from '@/components/layout/screen';
 import { BackupRow } from '@/features/backup/components/backup-row';
 import { DisguiseRow } from '@/features/disguise/components/disguise-row';
+import { AutoLockRow } from '@/features/lock/components/auto-lock-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';
 import { RemindersRow } from '@/features/reminders/components/reminders-row';
 import { SyncRow } from '@/features/sync/components/sync-row';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
             subtitle="Your code and your 24 words"
             onPress={() => router.navigate('/codes')}
           />
+          <AutoLockRow />
           <PreferenceSwitch
             name="shakeLock"
             icon="shake"
