@@ -1,5 +1,6 @@
 import { proportion, toMoney, type Money } from '@/ledger/money';
 import {
+  formatChange,
   formatCompact,
   formatForEditing,
   formatMoney,
@@ -31,9 +32,11 @@ function figuresFor(hidden: boolean) {
       veil(() => formatMoney(exact(value), base, deviceNumberStyle(), { exact: true })),
     /** "12.5%" */
     share: (part: Money, whole: Money) => veil(() => formatPercent(part, whole, deviceNumberStyle())),
-    /** "+12.5%", or a dash when there was nothing before. */
+    /** "+12.5% vs before", "×142 vs before" or "None before". */
     change: (now: Money, before: Money) =>
-      veil(() => (before === 0n ? '–' : formatPercent(now - before, before, deviceNumberStyle(), true))),
+      before === 0n && !hidden
+        ? 'None before'
+        : `${veil(() => formatChange(now, before, deviceNumberStyle()))} vs before`,
     /** "1.2K", for a chart's axis. */
     compact: (value: Money) => veil(() => formatCompact(value, deviceNumberStyle())),
     /** A stored amount as an input shows it. */
@@ -42,7 +45,8 @@ function figuresFor(hidden: boolean) {
     /** The owner's own text, with each number in it masked while hidden. */
     note: (text: string) => (hidden ? text.replace(NUMBER_IN_TEXT, MASK) : text),
     /** Any text made of the above, as a screen reader should say it. */
-    spoken: (text: string) => text.replaceAll(MASK, 'hidden').replaceAll('\u2212', 'minus '),
+    spoken: (text: string) =>
+      text.replaceAll(MASK, 'hidden').replaceAll('\u2212', 'minus ').replaceAll('≈', 'about '),
     /** From 0 to 1, for drawing; null while hidden. */
     fill: (part: Money, whole: Money) => (hidden ? null : Math.min(1, Math.max(0, proportion(part, whole)))),
     /** Largest first, or by name while hidden. Rank before cutting a list short. */

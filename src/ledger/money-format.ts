@@ -4,6 +4,10 @@ import type { NumberStyle } from './number-style';
 
 const MINUS = '\u2212';
 const SCALE_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
+/** More places than these would shrink a row until it could not be read. */
+const LISTED_PLACES = 8;
+const LEAST_LISTED = ONE / 10n ** BigInt(LISTED_PLACES);
+const MOST_PERCENT = 999n * ONE;
 
 const signOf = (value: Money, signed: boolean) => (value < 0n ? MINUS : signed && value > 0n ? '+' : '');
 
@@ -21,21 +25,24 @@ export type MoneyOptions = {
   signed?: boolean;
   /** Leaves out the currency's sign. */
   bare?: boolean;
-  /** Keeps every decimal place, as a rate needs. */
+  /** Keeps every decimal place, as a rate or a wallet's own page needs. */
   exact?: boolean;
 };
 
+/** A ticker that loses places is marked with ≈, and reads "<0.00000001" rather than zero. */
 export function formatMoney(
   value: Money,
   currency: string,
   style: NumberStyle,
   options: MoneyOptions = {},
 ): string {
-  const shown = options.exact ? value : roundTo(value, placesOf(currency));
+  const held = options.exact ? value : roundTo(value, placesOf(currency));
+  const shown = options.exact ? held : roundTo(held, LISTED_PLACES);
+  const sign = signOf(held, options.signed ?? false);
   const [before, after] = options.bare ? ['', ''] : style.affixes(currency);
-  return (
-    signOf(shown, options.signed ?? false) + before + digitsOf(shown, style, fixedPlaces(currency)) + after
-  );
+  const written = (size: Money) => before + digitsOf(size, style, fixedPlaces(currency)) + after;
+  if (shown === held) return sign + written(shown);
+  return shown === 0n ? `${sign}<${written(LEAST_LISTED)}` : `≈${sign}${written(shown)}`;
 }
 
 /** Without grouping, so that the amount reader takes it back unchanged in any region. */
@@ -54,8 +61,21 @@ export function formatCompact(value: Money, style: NumberStyle): string {
   return signOf(rounded, false) + digitsOf(rounded / 1000n ** BigInt(scale), style) + SCALE_SUFFIXES[scale];
 }
 
+const percentOf = (part: Money, whole: Money) =>
+  whole === 0n ? 0n : roundTo((part * 100n * ONE) / magnitude(whole), 1);
+
 /** `part` as a percentage of `whole`, to one decimal place. */
 export function formatPercent(part: Money, whole: Money, style: NumberStyle, signed = false): string {
-  const percent = whole === 0n ? 0n : roundTo((part * 100n * ONE) / magnitude(whole), 1);
+  const percent = percentOf(part, whole);
   return `${signOf(percent, signed)}${digitsOf(percent, style)}%`;
+}
+
+/** "+12.5%", or above 999% a multiple: "×142". A figure that has crossed zero is no multiple of what it was. */
+export function formatChange(now: Money, before: Money, style: NumberStyle): string {
+  const percent = percentOf(now - before, before);
+  if (magnitude(percent) <= MOST_PERCENT) return formatPercent(now - before, before, style, true);
+  const multiple = roundTo((now * ONE) / before, 0);
+  return multiple > 0n
+    ? `×${digitsOf(multiple, style)}`
+    : `Over ${signOf(percent, true)}${digitsOf(MOST_PERCENT, style)}%`;
 }

@@ -28,6 +28,8 @@ export type AmountProps = Omit<TextProps, 'children' | 'tone'> & {
   signed?: boolean;
   /** Leaves out the currency's sign. */
   bare?: boolean;
+  /** Keeps every place of a ticker. Not for a converted amount. */
+  exact?: boolean;
   /** `bySign` is the in or the out colour. Every tone gives way to one neutral while hidden. */
   tone?: Tone | 'bySign';
 };
@@ -38,11 +40,20 @@ function toneOf(value: Figure): Tone {
 }
 
 /** Every amount on screen. */
-export function Amount({ value, currency, signed, bare, tone, variant = 'bodyBold', ...rest }: AmountProps) {
+export function Amount({
+  value,
+  currency,
+  signed,
+  bare,
+  exact,
+  tone,
+  variant = 'bodyBold',
+  ...rest
+}: AmountProps) {
   const figures = useFigures();
   return (
     <FigureText {...rest} variant={variant} tone={tone === 'bySign' ? toneOf(value) : tone}>
-      {figures.amount(value, currency, { signed, bare })}
+      {figures.amount(value, currency, { signed, bare, exact })}
     </FigureText>
   );
 }
