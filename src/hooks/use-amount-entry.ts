@@ -1,21 +1,29 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 
-import { placesProblem } from '@/ledger/currency';
-import { readTypedAmount, type AmountRules } from '@/ledger/typed-amount';
+import { codeText, placesProblem } from '@/ledger/currency';
+import { editableAmount, readTypedAmount, type AmountRules } from '@/ledger/typed-amount';
 
 import { deviceNumberStyle } from './region';
 import { useFigures } from './use-figures';
-import { useLiveTyping } from './use-live-typing';
+import { useMaskedText } from './use-masked-text';
 
 export type AmountEntry<Values extends FieldValues> = AmountRules & {
   control: Control<Values>;
   name: Path<Values>;
   /** An empty field is then no error. */
   optional?: boolean;
+  /** Empties the field when the currency changes, as always happens to a stored amount. */
+  tiedToCurrency?: boolean;
+  /** The field is then neither shown nor checked. */
+  unused?: boolean;
 };
 
-type Typed = { text: string; amount: string; currency: string };
+type Typed = { text: string; amount: string; askedAgain?: boolean };
+
+const WHOLE_AMOUNT = /^.*\p{N}.*$/u;
+
+const withoutDoubleMinus = (text: string) => text.replace(/^--/, '');
 
 /** Null for text that cannot be read, so that the form knows of a change and asks before losing it. */
 const formValue = ({ text, amount }: Typed) => amount || (text.trim() ? null : '');
@@ -28,68 +36,71 @@ export function useAmountEntry<Values extends FieldValues>({
   control,
   name,
   optional,
+  tiedToCurrency,
+  unused,
   currency,
   balance,
   places,
 }: AmountEntry<Values>) {
   const figures = useFigures();
-  const typing = useLiveTyping();
   const [last, setLast] = useState<Typed | null>(null);
+  const [lastCurrency, setLastCurrency] = useState(currency);
+  const [flipped, setFlipped] = useState(false);
   const read = (text: string) => readTypedAmount(text, deviceNumberStyle(), { currency, balance, places });
+  const request = last?.askedAgain ? `Enter the amount in ${codeText(currency)}.` : undefined;
 
   function problemWith(amount: string | null): string | null {
+    if (unused) return null;
     if (amount) return placesProblem(amount, currency, places);
     const text = last?.amount === '' ? last.text : '';
-    return optional && !text.trim() ? null : (read(text).error ?? null);
+    return request ?? (optional && !text.trim() ? null : (read(text).error ?? null));
   }
-
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({
-    control,
-    name,
-    rules: { validate: (amount) => problemWith(amount) ?? true },
-  });
+  } = useController({ control, name, rules: { validate: (amount) => problemWith(amount) ?? true } });
   const amount: string = value ?? '';
+  const [stored] = useState(/[1-9]/.test(amount));
   const typed = last?.amount === amount ? last : null;
+  const text = typed?.text ?? (amount && editableAmount(amount, currency, deviceNumberStyle()));
+  const field = useMaskedText(text, WHOLE_AMOUNT, withoutDoubleMinus);
 
-  const typedAs = (text: string): Typed => ({ text, amount: read(text).amount ?? '', currency });
-  function enter(text: string) {
-    const next = typedAs(text);
+  const typedAs = (entered: string): Typed => ({ text: entered, amount: read(entered).amount ?? '' });
+  function onChangeText(shown: string) {
+    const next = typedAs(field.edit(shown));
     setLast(next);
     onChange(formValue(next));
   }
 
-  // The same text may mean something else in another currency.
-  if (typed && typed.currency !== currency) setLast(typedAs(typed.text));
-
+  if (currency !== lastCurrency) {
+    setLastCurrency(currency);
+    // A new entry's amount is often typed before its wallet is chosen, and the text may mean something else there.
+    if (text && (stored || tiedToCurrency)) setLast({ text: '', amount: '', askedAgain: true });
+    else if (typed?.text) setLast(typedAs(typed.text));
+  }
   // Told again after the render, the form validates with the text that is now on screen.
   const report = useEffectEvent((entered: Typed) => onChange(formValue(entered)));
   useLayoutEffect(() => {
     if (last) report(last);
   }, [last]);
 
-  const text = typed?.text ?? (amount && figures.editable(amount, currency));
-  const masked = figures.hidden && !typing.live && text !== '';
+  const understood = typed?.amount ? figures.amount(amount, currency, { exact: true }) : undefined;
   return {
     ref,
-    masked,
-    text: masked ? '' : text,
-    error: error?.message,
-    /** The typed text as the app understood it; nothing while hidden. */
-    understood:
-      typed?.amount && !figures.hidden ? figures.amount(amount, currency, { exact: true }) : undefined,
-    onBlur: typing.stop,
-    onChangeText(next: string) {
-      typing.start();
-      enter(next);
-    },
+    masked: field.masked,
+    text: field.shown,
+    /** Typing replaces an amount that came from elsewhere, and adds to one typed here. */
+    replaceOnTyping: !typed && amount !== '',
+    error: error?.message ?? (amount ? undefined : request),
+    /** The typed text as the app understood it. While hidden, only that its sign was changed. */
+    echo: figures.hidden ? (flipped ? 'Sign changed' : undefined) : understood,
+    onBlur: field.stop,
+    onChangeText,
     /** For keypads without a minus key. */
     flipSign() {
-      const flip = (of: string) => (of.startsWith('-') ? of.slice(1) : `-${of}`);
-      if (typed || !amount) enter(flip(text.trim()));
-      else if (amount !== '0') onChange(flip(amount));
+      const shown = field.shown.trim();
+      setFlipped(!flipped);
+      onChangeText(shown.startsWith('-') ? shown.slice(1) : `-${shown}`);
     },
   };
 }

@@ -43,3 +43,9 @@ export function roundTo(value: Money, places: number): Money {
 /** A float for drawing bars and lines; never for a figure. */
 export const proportion = (part: Money, whole: Money): number =>
   whole === 0n ? 0 : Number(part) / Number(whole);
+
+/** A quotient to ten significant digits, or as many of them as an amount can hold. */
+export function quotient(dividend: Money, divisor: Money): Money {
+  const exact = (dividend * ONE) / divisor;
+  return roundTo(exact, Math.min(MAX_PLACES, SCALE + 10 - magnitude(exact).toString().length));
+}

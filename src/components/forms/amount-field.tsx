@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { size, space, typeface, type Tone } from '@/constants/theme';
 import { useAmountEntry, type AmountEntry } from '@/hooks/use-amount-entry';
-import { MASK } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
+import { codeText } from '@/ledger/currency';
 
 import { Card } from '../cards/card';
 import { Touchable } from '../controls/touchable';
@@ -25,10 +25,12 @@ type AmountFieldProps<Values extends FieldValues> = AmountEntry<Values> & {
 
 function useAmountInput<Values extends FieldValues>(props: AmountFieldProps<Values>) {
   const palette = usePalette();
-  const { ref, masked, text, error, understood, onBlur, onChangeText, flipSign } = useAmountEntry(props);
+  const { ref, masked, text, replaceOnTyping, error, echo, onBlur, onChangeText, flipSign } =
+    useAmountEntry(props);
   const input = {
     ref,
     value: text,
+    selectTextOnFocus: replaceOnTyping,
     onBlur,
     onChangeText,
     autoFocus: props.autoFocus,
@@ -36,10 +38,10 @@ function useAmountInput<Values extends FieldValues>(props: AmountFieldProps<Valu
     keyboardType: 'decimal-pad',
     'aria-label': masked ? `${props.label}, hidden` : props.label,
     'aria-invalid': Boolean(error),
-    placeholder: masked ? MASK : '0',
-    placeholderTextColor: masked ? palette.soft : palette.faint,
+    placeholder: '0',
+    placeholderTextColor: palette.faint,
   } as const;
-  return { input, error, understood, flipSign };
+  return { input, error, echo, flipSign };
 }
 
 /**
@@ -47,10 +49,11 @@ function useAmountInput<Values extends FieldValues>(props: AmountFieldProps<Valu
  * it, and keeps a stored amount masked while hidden.
  */
 export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>) {
-  const { input, error, understood, flipSign } = useAmountInput(props);
-  const { label, hint, currency, balance } = props;
+  const { input, error, echo, flipSign } = useAmountInput(props);
+  const { label, hint, currency, balance, unused } = props;
+  if (unused) return null;
   return (
-    <Field label={label} hint={understood ?? hint ?? ' '} error={error}>
+    <Field label={label} hint={echo ?? hint ?? ' '} error={error}>
       <Input
         {...input}
         label={label}
@@ -58,7 +61,7 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
         trailing={
           <>
             <Text variant="caption" tone="faint">
-              {currency}
+              {codeText(currency)}
             </Text>
             {balance && (
               <Touchable label="Change sign" onPress={flipSign} style={styles.sign}>
@@ -80,10 +83,10 @@ const ROOM_BESIDE_FIGURE = 170;
 
 /** The same field as the large card that opens a form, with an icon in the direction's colour. */
 export function AmountCard<Values extends FieldValues>(
-  props: AmountFieldProps<Values> & { tone?: Tone; icon?: IconName },
+  props: AmountFieldProps<Values> & { tone?: Tone; icon?: IconName; corner?: ReactNode },
 ) {
-  const { input, error, understood } = useAmountInput(props);
-  const { label, hint, currency, tone = 'accent', icon } = props;
+  const { input, error, echo } = useAmountInput(props);
+  const { label, hint, currency, tone = 'accent', icon, corner } = props;
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const room = Math.min(useWindowDimensions().width, size.column) - ROOM_BESIDE_FIGURE;
@@ -109,11 +112,12 @@ export function AmountCard<Values extends FieldValues>(
         />
         <View style={styles.side}>
           <FittedText variant="caption" tone="faint">
-            {currency}
+            {codeText(currency)}
           </FittedText>
         </View>
       </View>
-      <FieldMessage hint={understood ?? hint ?? ' '} error={error} centered />
+      <FieldMessage hint={echo ?? hint ?? ' '} error={error} centered />
+      {corner ? <View style={styles.corner}>{corner}</View> : null}
     </Card>
   );
 }
@@ -121,6 +125,7 @@ export function AmountCard<Values extends FieldValues>(
 const styles = StyleSheet.create({
   sign: { alignItems: 'center', justifyContent: 'center', marginLeft: -space.sm, marginRight: -12 },
   card: { gap: 0, paddingVertical: 12 },
+  corner: { position: 'absolute', top: 0, right: space.md },
   line: { flexDirection: 'row', alignItems: 'center' },
   side: { width: size.target, alignItems: 'center' },
   figure: {

@@ -92,8 +92,6 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       leading="close"
-      eye
-      lock
       {...screen}
       footer={<SaveBar form={form} saveLabel={saveLabel} tone={tone} besideSave={besideSave} />}
     >

@@ -1,10 +1,8 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 
-import { useFigures } from '@/hooks/use-figures';
-import { useLiveTyping } from '@/hooks/use-live-typing';
-import { usePalette } from '@/hooks/use-palette';
+import { useMaskedText } from '@/hooks/use-masked-text';
 
-import { Field, Input, type InputProps } from './field';
+import { Field, Input, type FieldProps, type InputProps } from './field';
 
 /** Ties a field to one value of a form. */
 export type Bound<Values extends FieldValues> = {
@@ -20,14 +18,15 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   hint,
+  inline,
   ...rest
-}: Bound<Values> & InputProps) {
+}: Bound<Values> & InputProps & Pick<FieldProps, 'inline'>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field inline={inline} label={label} hint={hint} error={error?.message}>
       <Input
         label={label}
         invalid={Boolean(error)}
@@ -41,30 +40,28 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
-/** A note in a form. While hidden, a note that holds a number stays masked, and typing replaces it. */
+/** A note in a form, on as many lines as it needs. While hidden, its numbers are masked and kept. */
 export function NoteField<Values extends FieldValues>({
   control,
   name,
   ...rest
-}: Bound<Values> & InputProps) {
+}: Bound<Values> & InputProps & Pick<FieldProps, 'inline'>) {
   const { value, onChange } = useController({ control, name }).field;
-  const { soft } = usePalette();
-  const typing = useLiveTyping();
-  const text: string = value ?? '';
-  const shown = useFigures().note(text);
-  const masked = shown !== text && !typing.live;
+  const { shown, edit, stop } = useMaskedText(value ?? '');
   return (
     <TextField
       control={control}
       name={name}
       placeholder="Optional"
+      multiline
+      submitBehavior="blurAndSubmit"
+      // The same for a browser, which does not know the line above.
+      blurOnSubmit
+      returnKeyType="done"
       {...rest}
-      {...(masked && { value: '', placeholder: shown, placeholderTextColor: soft })}
-      onBlur={typing.stop}
-      onChangeText={(typed) => {
-        typing.start();
-        onChange(typed);
-      }}
+      value={shown}
+      onBlur={stop}
+      onChangeText={(typed) => onChange(edit(typed))}
     />
   );
 }
