@@ -1,14 +1,15 @@
 import dayjs from 'dayjs';
-import { sql } from 'drizzle-orm';
+import { min, sql } from 'drizzle-orm';
 
 import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
 import type { Transaction } from '@/ledger/records';
 
 import { findChanges } from './changes';
-import { packDate } from './columns';
+import { packDate, unpackDate } from './columns';
 import { dateWithin, matching, type PostingFilter, visibleRange } from './posting-filter';
 import { type Posting, postingFrom, selectPostings } from './posting-rows';
 import { type Reader, wholeHistory } from './reader';
+import { postings } from './schema';
 
 export type PostingCursor = { date: Day; savedAt: number; seq: number };
 
@@ -37,6 +38,16 @@ export async function listPostings(
         ORDER BY date DESC, ${FIRST_SAVED_AT} DESC, seq DESC LIMIT ${limit}`,
   );
   return rows.map((row) => postingFrom(row, reader.books.index));
+}
+
+/** The date of the earliest match, whatever the free window. */
+export async function firstPostingDay(reader: Reader, filter: PostingFilter): Promise<Day | null> {
+  const first = await reader.books.db
+    .select({ date: min(postings.date) })
+    .from(postings)
+    .where(matching(reader, filter))
+    .get();
+  return first?.date ? unpackDate(first.date) : null;
 }
 
 /** Whether the free window keeps rows out of this list. */

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { TransactionScreen } from '@/features/transactions/components/transaction-screen';
+import type { FormRequest } from '@/features/transactions/form-start';
 
-export default function TransactionFormPage() {
-  const { id, walletId } = useLocalSearchParams<{ id?: string; walletId?: string }>();
-  return <TransactionScreen key={id} id={id} walletId={walletId} />;
+export default function TransactionFormRoute() {
+  return <TransactionScreen {...useLocalSearchParams<FormRequest>()} />;
 }

@@ -69,6 +69,7 @@ export function CardList<Row>({
       maintainVisibleContentPosition={{ disabled: true }}
       // As on a phone. A browser's default draws a thousand points more before a list can show.
       drawDistance={250}
+      keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

@@ -25,6 +25,8 @@ type ListRowProps = {
   chevron?: boolean;
   /** Makes the row a radio, with a tick when chosen. */
   selected?: boolean;
+  /** Makes the row a tick box. */
+  ticked?: boolean;
 };
 
 /** A row for a `<RowCard>`. Each line of text stays one line, so the eye never changes its height. */
@@ -39,13 +41,19 @@ export function ListRow({
   label,
   chevron,
   selected,
+  ticked,
 }: ListRowProps) {
   const stacked = useCramped();
   const narrow = useNarrow();
+  const tickable = ticked !== undefined;
   const content = (
     <>
       <View style={styles.line}>
-        {icon && !narrow && <IconWell name={icon} tone={tone} />}
+        {tickable ? (
+          <Icon name={ticked ? 'ticked' : 'unticked'} tone={ticked ? 'accent' : 'faint'} />
+        ) : (
+          icon && !narrow && <IconWell name={icon} tone={tone} />
+        )}
         <View style={styles.texts}>
           <Text variant="bodyBold" numberOfLines={1}>
             {title}
@@ -68,8 +76,8 @@ export function ListRow({
   return (
     <Touchable
       label={label ?? [title, subtitle].filter(Boolean).join(', ')}
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-checked={selected}
+      role={tickable ? 'checkbox' : selected === undefined ? 'button' : 'radio'}
+      aria-checked={ticked ?? selected}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import type { Posting } from '@/database/posting-rows';
-import { iconForCategory } from '@/features/labels/category-icon';
+import { categoryIcon } from '@/features/labels/category-icon';
 import type { Catalog } from '@/ledger/catalog';
 import { walletName } from '@/ledger/wallet-rules';
 
@@ -18,15 +18,21 @@ function loanTitle(catalog: Catalog, { flow, transaction }: Posting): string {
   return `${flow === 'debtIn' ? verbs.debtIn : verbs.debtOut} ${person}`;
 }
 
-/** Nothing here depends on an amount: an adjustment looks the same whichever way it went. */
+/** Nothing here depends on an amount: a set balance looks the same whichever way it went. */
 export function displayOf(catalog: Catalog, posting: Posting): Display {
   const { flow, transaction } = posting;
   switch (flow) {
     case 'income':
     case 'expense': {
-      const name = catalog.categories.get(transaction.categoryId ?? '')?.name;
-      const tone = flow === 'income' ? 'in' : 'out';
-      return { title: name ?? 'Uncategorised', icon: name ? iconForCategory(name) : tone, tone };
+      const category = catalog.categories.get(transaction.categoryId ?? '');
+      const tone = transaction.direction === 'in' ? 'in' : 'out';
+      const name = category?.name ?? 'Uncategorised';
+      const refund = flow === 'expense' && tone === 'in';
+      return {
+        title: refund ? `Refund: ${name}` : name,
+        icon: category ? categoryIcon(category) : tone,
+        tone,
+      };
     }
     case 'transfersIn':
       return {
@@ -45,6 +51,13 @@ export function displayOf(catalog: Catalog, posting: Posting): Display {
       return { title: loanTitle(catalog, posting), icon: 'loan', tone: 'transfer' };
     case 'adjustedIn':
     case 'adjustedOut':
-      return { title: 'Adjustment', icon: 'adjust', tone: 'soft' };
+      return {
+        title:
+          transaction.origin === 'deletedWallet'
+            ? `${flow === 'adjustedIn' ? 'From' : 'To'} a deleted wallet`
+            : 'Adjustment',
+        icon: 'adjust',
+        tone: 'soft',
+      };
   }
 }

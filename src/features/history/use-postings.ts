@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import type { PostingFilter } from '@/database/posting-filter';
 import type { PostingCursor } from '@/database/postings';
@@ -11,6 +11,7 @@ export function usePostings(filter: PostingFilter) {
   return useInfiniteQuery({
     queryKey: [LEDGER_KEY, 'postings', filter],
     queryFn: ({ pageParam }) => vault.read((reader) => readPostingPage(reader, filter, pageParam)),
+    placeholderData: keepPreviousData,
     initialPageParam: null as PostingCursor | null,
     getNextPageParam: ({ next }) => next,
   });

@@ -1,3 +1,5 @@
+import type { Posting } from '@/database/posting-rows';
+import { listPostings } from '@/database/postings';
 import type { Reader } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
 import { incomeAndSpending } from '@/features/reports/flows.repository';
@@ -6,6 +8,8 @@ import { last30Days, monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
 import { convert, sum, type Money } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
+
+const LATEST = 5;
 
 /** `worth` is in the base currency, or null for a wallet that has no rate and so is not in the total. */
 export type Holding = { wallet: Wallet; balance: Money; worth: Money | null };
@@ -19,14 +23,16 @@ export type HomeFigures = {
   spending: Money;
   /** Whether some transactions have outlived their wallet. */
   orphans: boolean;
+  latest: Posting[];
 };
 
 export async function readHome(reader: Reader): Promise<HomeFigures> {
   const { catalog, today } = reader;
-  const [balances, recent, orphans] = await Promise.all([
+  const [balances, recent, orphans, latest] = await Promise.all([
     walletBalances(reader),
     incomeAndSpending(reader, { range: last30Days(today) }),
     hasOrphans(reader),
+    listPostings(reader, { transfersOnce: true }, { limit: LATEST }),
   ]);
   const holdings = [...catalog.wallets.values()].map((wallet) => {
     const balance = balances.get(wallet.id) ?? 0n;
@@ -41,5 +47,6 @@ export async function readHome(reader: Reader): Promise<HomeFigures> {
     income: recent.income.value,
     spending: recent.expense.value,
     orphans,
+    latest,
   };
 }

@@ -1,10 +1,21 @@
-import type { PostingFilter } from '@/database/posting-filter';
-import { listPostings } from '@/database/postings';
+import { type PostingFilter, visibleRange } from '@/database/posting-filter';
+import { firstPostingDay } from '@/database/postings';
 import { wholeHistory, type Reader } from '@/database/reader';
 import { sumPostings } from '@/database/sums';
+import { type Day, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
 
-export const hasTransactions = async (reader: Reader, walletId: string): Promise<boolean> =>
-  (await listPostings(wholeHistory(reader), { walletIds: [walletId] }, { limit: 1 })).length > 0;
+/** Whether a transaction or a debt takes its currency from this wallet. */
+export const hasEntries = async (reader: Reader, walletId: string): Promise<boolean> =>
+  [...reader.catalog.debts.values()].some((debt) => debt.walletId === walletId) ||
+  (await firstPostingDay(reader, { walletIds: [walletId] })) !== null;
+
+/** The day from which its opening balance counts: `FIRST_DAY` if always, and null if the free window cuts its list short of it. */
+export async function openingDay(reader: Reader, walletId: string): Promise<Day | null> {
+  const held = reader.catalog.wallets.get(walletId)?.heldSince ?? FIRST_DAY;
+  const first = (await firstPostingDay(reader, { walletIds: [walletId] })) ?? LAST_DAY;
+  if (first < visibleRange(reader).from) return null;
+  return first < held ? first : held;
+}
 
 /** Transactions that sync brought after their wallet was deleted. */
 export const ORPHANS: PostingFilter = { walletIds: [null] };

@@ -4,50 +4,80 @@ import { CardList } from '@/components/cards/card-list';
 import { EmptyState, ListSkeleton, Loaded } from '@/components/feedback/states';
 import type { PostingFilter } from '@/database/posting-filter';
 import type { Posting } from '@/database/posting-rows';
-import { OlderWithheld } from '@/features/premium/components/older-withheld';
 import { useToday } from '@/hooks/use-vault';
-import type { Day } from '@/ledger/calendar';
+import { type Day, FIRST_DAY } from '@/ledger/calendar';
 import { nearDayText } from '@/ledger/day-text';
 
 import { usePostings } from '../use-postings';
-import { PostingRow } from './posting-row';
+import { OlderWithheld } from './older-withheld';
+import { PostingRow, type Ticks } from './posting-row';
 
-function byDay(postings: Posting[], today: Day) {
-  const days: { day: Day; title: string; rows: Posting[] }[] = [];
-  for (const posting of postings) {
-    const { date } = posting.transaction;
-    if (days.at(-1)?.day !== date) days.push({ day: date, title: nearDayText(date, today), rows: [] });
-    days.at(-1)?.rows.push(posting);
+/** A row that is no transaction. It stands last in its day. */
+export type ExtraRow = { key: string; day: Day; node: ReactNode };
+type Row = ExtraRow | { key: string; day: Day; posting: Posting };
+
+function byDay(rows: Row[], today: Day) {
+  const days: { day: Day; title: string; rows: Row[] }[] = [];
+  for (const row of rows.sort((one, other) => Number(one.day < other.day) - Number(one.day > other.day))) {
+    const { day } = row;
+    if (days.at(-1)?.day !== day)
+      days.push({ day, title: day === FIRST_DAY ? 'From the start' : nearDayText(day, today), rows: [] });
+    days.at(-1)?.rows.push(row);
   }
   return days;
 }
 
+type PostingListProps = {
+  filter: PostingFilter;
+  header?: ReactNode;
+  extraRows?: readonly ExtraRow[];
+  empty?: ReactNode;
+  ticks?: Ticks;
+};
+
+const NOTHING_YET = (
+  <EmptyState icon="receipt" title="No transactions" message="Those you add will be listed here." />
+);
+
 /** Transactions under day headings, newest first, a page at a time. Use it in `<Screen scroll={false}>`. */
-export function PostingList({ filter, header }: { filter: PostingFilter; header?: ReactNode }) {
+export function PostingList({
+  filter,
+  header,
+  extraRows = [],
+  empty = NOTHING_YET,
+  ticks,
+}: PostingListProps) {
   const today = useToday();
   const query = usePostings(filter);
   const pages = query.data?.pages ?? [];
-  const postings = pages.flatMap((page) => page.postings);
+  const reached = pages.at(-1)?.next?.date ?? '';
+  const rows: Row[] = [
+    ...pages
+      .flatMap((page) => page.postings)
+      .map((posting) => ({
+        key: posting.transaction.id + posting.flow,
+        day: posting.transaction.date,
+        posting,
+      })),
+    ...extraRows.filter(({ day }) => day > reached),
+  ];
   const amongWallets =
     filter.walletIds?.length !== 1 || filter.walletIds[0] === null || Boolean(filter.range);
-
-  const ending = pages.at(-1)?.withheld ? (
-    <OlderWithheld what="Transactions" />
-  ) : (
-    postings.length === 0 && (
-      <EmptyState icon="receipt" title="No transactions" message="Those you add will be listed here." />
-    )
-  );
-
+  const ending = pages.at(-1)?.withheld ? <OlderWithheld what="Transactions" /> : rows.length === 0 && empty;
   // The header waits for the rows, so that the list is laid out once.
   if (query.isPending) return <ListSkeleton />;
-
   return (
     <CardList
-      groups={byDay(postings, today)}
+      groups={byDay(rows, today)}
       quietTitles
-      keyOf={({ transaction, flow }) => transaction.id + flow}
-      renderRow={(posting) => <PostingRow posting={posting} amongWallets={amongWallets} />}
+      keyOf={({ key }) => key}
+      renderRow={(row) =>
+        'node' in row ? (
+          row.node
+        ) : (
+          <PostingRow posting={row.posting} amongWallets={amongWallets} ticks={ticks} />
+        )
+      }
       header={header}
       footer={<Loaded query={query}>{() => ending}</Loaded>}
       onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}

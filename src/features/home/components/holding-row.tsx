@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import { ListRow } from '@/components/cards/list-row';
 import { Amount } from '@/components/text/amount';
-import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
+import { WALLET_DISPLAY, walletCaption } from '@/features/wallets/wallet-display';
 import { useFigures } from '@/hooks/use-figures';
+import { useCatalog } from '@/hooks/use-vault';
 import { ZERO } from '@/ledger/money';
 
 import type { Holding } from '../home.repository';
@@ -15,6 +16,7 @@ export function HoldingRow({
   holding: Holding;
   baseCurrency: string;
 }) {
+  const catalog = useCatalog();
   const figures = useFigures();
   const { label, icon } = WALLET_DISPLAY[wallet.type];
   const foreign = wallet.currency !== baseCurrency;
@@ -23,7 +25,7 @@ export function HoldingRow({
       icon={icon}
       tone={wallet.archived ? 'faint' : 'accent'}
       title={wallet.name}
-      subtitle={foreign ? `${label} · ${wallet.currency}` : label}
+      subtitle={walletCaption(catalog, wallet, foreign)}
       label={figures.spoken(`${wallet.name}, ${label}, ${figures.amount(balance, wallet.currency)}`)}
       trailing={
         <>

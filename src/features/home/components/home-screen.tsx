@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/screen';
 import { TopUpNudge } from '@/features/decoy/components/top-up-nudge';
 import { DueNotice } from '@/features/reminders/components/due-notice';
 import { SyncBadge } from '@/features/sync/components/sync-badge';
+import { usePremiumFirst } from '@/hooks/use-premium-first';
 import { useVault } from '@/hooks/use-vault';
 import { DELETED_WALLET, hasRoomForWallet } from '@/ledger/wallet-rules';
 
@@ -16,11 +17,12 @@ import type { HomeFigures } from '../home.repository';
 import { useHome } from '../use-home';
 import { HoldingRow } from './holding-row';
 import { HomeTotal, RecentFlows } from './home-total';
+import { LatestEntries } from './latest-entries';
 
 export function HomeScreen() {
   const query = useHome();
   return (
-    <Screen title="Home" eye lock scroll={query.isError || !query.data}>
+    <Screen title="Home" scroll={query.isError || !query.data}>
       <Loaded query={query}>{(home) => <Holdings home={home} />}</Loaded>
     </Screen>
   );
@@ -42,11 +44,10 @@ function Holdings({ home }: { home: HomeFigures }) {
   const vault = useVault();
   const { holdings, baseCurrency } = home;
   const inUse = holdings.filter(({ wallet }) => !wallet.archived);
+  const withPremium = usePremiumFirst();
+  const openForm = () => router.navigate('/wallet-form');
   const addWallet = () =>
-    router.navigate(
-      hasRoomForWallet(vault.state.getState().catalog, vault.isPremium()) ? '/wallet-form' : '/premium',
-    );
-
+    hasRoomForWallet(vault.state.getState().catalog, false) ? openForm() : withPremium(openForm);
   return (
     <CardList
       groups={[
@@ -68,7 +69,10 @@ function Holdings({ home }: { home: HomeFigures }) {
       }
       footer={
         holdings.length > 0 ? (
-          <AddTile label="Add wallet" onPress={addWallet} />
+          <>
+            <AddTile label="Add wallet" onPress={addWallet} />
+            <LatestEntries postings={home.latest} />
+          </>
         ) : (
           <EmptyState
             icon="wallet"

@@ -5,10 +5,12 @@ import { Amount } from '@/components/text/amount';
 import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
+import { deviceNumberStyle } from '@/hooks/region';
 
 import type { HomeFigures } from '../home.repository';
 
 export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: HomeFigures }) {
+  const signIsCode = deviceNumberStyle().affixes(baseCurrency).join().includes(baseCurrency);
   return (
     <View role="group" aria-label="Total balance" style={styles.total}>
       <Text variant="bodyBold" tone="soft">
@@ -16,9 +18,11 @@ export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: H
       </Text>
       <View style={styles.figure}>
         <Amount variant="hero" value={total} currency={baseCurrency} />
-        <Text tone="faint" maxFontSizeMultiplier={1.2} style={styles.code}>
-          {baseCurrency}
-        </Text>
+        {!signIsCode && (
+          <Text tone="faint" maxFontSizeMultiplier={1.2} style={styles.code}>
+            {baseCurrency}
+          </Text>
+        )}
       </View>
       <NotInTotal wallets={holdings.filter(({ worth }) => worth === null).map(({ wallet }) => wallet)} />
     </View>

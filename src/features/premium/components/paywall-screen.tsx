@@ -42,7 +42,6 @@ export function PaywallScreen() {
     <Screen
       title="Premium"
       leading="close"
-      lock
       footer={premium ? <Button pill label="Continue" onPress={goBack} /> : <Offer checkout={checkout} />}
     >
       <View aria-live="polite" style={styles.opening}>

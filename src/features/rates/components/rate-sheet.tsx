@@ -1,60 +1,81 @@
-import { AmountField } from '@/components/forms/amount-field';
+import { useWatch } from 'react-hook-form';
+
 import { FormSheet } from '@/components/forms/form';
 import { PickerField } from '@/components/forms/picker-field';
 import { DeleteButton } from '@/components/overlays/delete-dialog';
+import { Text } from '@/components/text/text';
 import { useEntryForm } from '@/hooks/use-entry-form';
-import { useCatalog, useVault } from '@/hooks/use-vault';
-import { monthOf, shiftDay } from '@/ledger/calendar';
+import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
+import { monthOf, monthStart, shiftDay, type Month } from '@/ledger/calendar';
+import { codeText } from '@/ledger/currency';
 import { monthText } from '@/ledger/day-text';
-import { MAX_PLACES } from '@/ledger/money';
 import type { Rate } from '@/ledger/records';
 
-import { deleteRate, setRate, type RateInput } from '../rates.service';
+import { firstHeldMonth, type RateInput } from '../rates.repository';
+import { correctRate, deleteRate, setRate } from '../rates.service';
+import { RateField } from './rate-field';
 
 const MONTHS_OFFERED = 240;
 
-export function RateSheet({
-  currency,
-  rate,
-  onClose,
-}: {
-  currency: string;
-  rate?: Rate;
-  onClose: () => void;
-}) {
+function spanText(from: Month, next: Month | undefined): string {
+  if (!next) return `${monthText(from)} onwards`;
+  const to = monthOf(shiftDay(monthStart(next), -1));
+  return from === to ? monthText(from) : `${monthText(from)} to ${monthText(to)}`;
+}
+
+type RateSheetProps = { currency: string; rate?: Rate; onClose: () => void };
+
+export function RateSheet({ currency, rate, onClose }: RateSheetProps) {
   const vault = useVault();
-  const { baseCurrency } = useCatalog();
-  const today = vault.today();
+  const today = useToday();
+  const starts = (useCatalog().rateSteps.get(currency) ?? []).map((step) => step.month);
+  const { data: held } = useLedgerQuery(['first-held', currency], (reader) =>
+    firstHeldMonth(reader, currency),
+  );
+
+  function governed(month: Month) {
+    const earliest = starts.every((start) => start > month) || rate?.month === starts[0];
+    return spanText(
+      earliest && held && held < month ? held : month,
+      starts.find((start) => start > month),
+    );
+  }
   const form = useEntryForm<RateInput>({
     defaults: { currency, month: rate?.month ?? monthOf(today), rate: rate?.rate ?? '' },
-    save: (input) => setRate(vault, input),
+    ask: ({ month }) =>
+      rate || !starts.includes(month)
+        ? null
+        : {
+            title: 'Replace the rate?',
+            message: `You have entered one for ${governed(month)} already.`,
+            confirmLabel: 'Replace',
+          },
+    save: (input) => (rate ? correctRate(vault, rate, input.rate) : setRate(vault, input)),
     onSaved: onClose,
   });
+  const chosen = useWatch({ control: form.control, name: 'month' });
   const months = Array.from({ length: MONTHS_OFFERED }, (_, back) =>
     monthOf(shiftDay(today, -back, 'month')),
   );
-
   return (
-    <FormSheet form={form} title={`Rate for ${currency}`} eye onClose={onClose}>
-      <AmountField
+    <FormSheet form={form} title={`Rate for ${codeText(currency)}`} onClose={onClose}>
+      <RateField
         control={form.control}
         name="rate"
-        label={`1 ${currency} =`}
-        currency={baseCurrency}
-        places={MAX_PLACES}
+        of={currency}
         autoFocus={!rate}
         onSubmitEditing={form.submit}
       />
-      <PickerField
-        control={form.control}
-        name="month"
-        label="Applies from"
-        icon="calendar"
-        hint="Earlier months keep their own rates."
-        options={months.map((month) => ({ value: month, title: monthText(month) }))}
-        describe={monthText}
-        disabled={Boolean(rate)}
-      />
+      {!rate && starts.length > 0 && (
+        <PickerField
+          control={form.control}
+          name="month"
+          label="Applies from"
+          icon="calendar"
+          options={months.map((month) => ({ value: month, title: monthText(month) }))}
+        />
+      )}
+      <Text tone="soft">Used for {governed(chosen)}.</Text>
       {rate && (
         <DeleteButton
           label="Delete rate"

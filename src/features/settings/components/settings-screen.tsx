@@ -15,7 +15,7 @@ import { PreferenceSwitch } from './preference-switch';
 /** The same in every vault, and silent about there being more than one. */
 export function SettingsScreen() {
   return (
-    <Screen title="Settings" eye lock>
+    <Screen title="Settings">
       <Section title="Privacy">
         <RowCard>
           <SettingsRow

@@ -3,30 +3,24 @@ import { useState } from 'react';
 
 import { EmptyState, Loaded, NotHere } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
-import { findTransaction } from '@/database/postings';
 import { useLedgerQuery } from '@/hooks/use-vault';
 
-import { categoryUses, usualWalletId } from '../transactions.repository';
-import { TransactionForm, type FormStart } from './transaction-form';
+import { readFormStart, type FormRequest, type FormStart } from '../form-start';
+import { TransactionForm } from './transaction-form';
 
-/** Edits the transaction `id`, or adds one, to `walletId` if given. */
-export function TransactionScreen({ id, walletId }: { id?: string; walletId?: string }) {
+export function TransactionScreen({ id, walletId, make }: FormRequest) {
   // Once the form has started, no later change to the books may take it, and what was typed, away.
   const [start, setStart] = useState<FormStart | null>(null);
   const query = useLedgerQuery(
-    ['transaction-form', id, walletId],
-    async (reader): Promise<FormStart | null> => {
-      const transaction = id ? await findTransaction(reader, id) : null;
-      const first = id ? transaction?.walletId : (walletId ?? (await usualWalletId(reader)));
-      return first ? { transaction, walletId: first, uses: await categoryUses(reader) } : null;
-    },
+    ['transaction-form', id, walletId, make],
+    (reader) => readFormStart(reader, { id, walletId, make }),
     { enabled: !start },
   );
   if (query.data && !start) setStart(query.data);
   if (start) return <TransactionForm {...start} />;
 
   return (
-    <Screen title={id ? 'Edit transaction' : 'New transaction'} leading="close" lock>
+    <Screen title={id ? 'Edit transaction' : 'New transaction'} leading="close">
       <Loaded query={query} skeleton={null}>
         {() =>
           id ? (

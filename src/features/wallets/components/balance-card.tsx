@@ -16,7 +16,7 @@ import { rateIn } from '@/ledger/catalog';
 import { convert, type Money, ZERO } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
-import { WALLET_DISPLAY } from '../wallet-display';
+import { WALLET_DISPLAY, walletCaption } from '../wallet-display';
 
 type BalanceCardProps = { wallet: Wallet; query: UseQueryResult<Map<string, Money>> };
 
@@ -24,14 +24,14 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
   const catalog = useCatalog();
   const rate = rateIn(catalog, wallet.currency, monthOf(useToday()));
   const balance = query.data?.get(wallet.id) ?? ZERO;
-  const { label, icon } = WALLET_DISPLAY[wallet.type];
+  const { icon } = WALLET_DISPLAY[wallet.type];
 
   return (
     <Card hero role="group" aria-label="Balance">
       <View style={styles.line}>
         <IconWell name={icon} size={36} />
         <Text variant="captionBold" tone="soft" style={styles.grow}>
-          {label} · {wallet.currency}
+          {walletCaption(catalog, wallet)}
         </Text>
         {wallet.archived && <StatusPill label="Archived" />}
       </View>

@@ -3,9 +3,9 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { PickerField } from '@/components/forms/picker-field';
 import type { Bound } from '@/components/forms/text-field';
 import { useCatalog } from '@/hooks/use-vault';
-import { DELETED_WALLET } from '@/ledger/wallet-rules';
+import { walletName } from '@/ledger/wallet-rules';
 
-import { WALLET_DISPLAY } from '../wallet-display';
+import { WALLET_DISPLAY, walletCaption } from '../wallet-display';
 
 type WalletFieldProps<Values extends FieldValues> = Bound<Values> & {
   /** Offers only the wallets in this currency. */
@@ -21,19 +21,19 @@ export function WalletField<Values extends FieldValues>({
   except,
   ...rest
 }: WalletFieldProps<Values>) {
-  const { wallets } = useCatalog();
+  const catalog = useCatalog();
   const chosen = useWatch({ control: rest.control, name: rest.name });
-  const options = [...wallets.values()]
+  const options = [...catalog.wallets.values()]
     .filter(
       (wallet) =>
         wallet.id === chosen ||
         (!wallet.archived && wallet.id !== except && wallet.currency === (currency ?? wallet.currency)),
     )
-    .map(({ id, name, type, currency: own }) => ({
-      value: id,
-      title: name,
-      subtitle: `${WALLET_DISPLAY[type].label} · ${own}`,
-      icon: WALLET_DISPLAY[type].icon,
+    .map((wallet) => ({
+      value: wallet.id,
+      title: wallet.name,
+      subtitle: walletCaption(catalog, wallet),
+      icon: WALLET_DISPLAY[wallet.type].icon,
     }));
   return (
     <PickerField
@@ -41,7 +41,7 @@ export function WalletField<Values extends FieldValues>({
       icon="wallet"
       missing="Choose a wallet."
       options={options}
-      describe={(id) => wallets.get(id)?.name ?? DELETED_WALLET}
+      describe={(id) => walletName(catalog, id)}
     />
   );
 }

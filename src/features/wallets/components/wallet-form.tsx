@@ -1,26 +1,25 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipRow } from '@/components/controls/chip';
 import { AmountField } from '@/components/forms/amount-field';
+import { DateField } from '@/components/forms/date-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form';
-import { CurrencyField } from '@/components/forms/picker-field';
 import { NoteField, TextField } from '@/components/forms/text-field';
 import { PhotoField } from '@/features/photos/components/photo-field';
+import { RateField } from '@/features/rates/components/rate-field';
 import { useEntryForm } from '@/hooks/use-entry-form';
-import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
+import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
+import { monthOf } from '@/ledger/calendar';
+import { rateIn } from '@/ledger/catalog';
 import { WALLET_TYPES, type Wallet, type WalletType } from '@/ledger/records';
-import { takesTicker } from '@/ledger/wallet-rules';
 
 import { WALLET_DISPLAY } from '../wallet-display';
-import { hasTransactions } from '../wallets.repository';
+import { hasEntries } from '../wallets.repository';
 import { saveWallet, type WalletInput } from '../wallets.service';
+import { usualCurrency, WalletCurrencyField } from './wallet-currency-field';
 import { WalletGone } from './wallet-gone';
-
-const TICKERS: Partial<Record<WalletType, { usual: string[]; hint: string }>> = {
-  crypto: { usual: ['BTC', 'ETH', 'USDT', 'USDC', 'SOL', 'XMR'], hint: 'Choose a coin, or type any ticker.' },
-  gold: { usual: ['GOLD-G', 'GOLD-OZ'], hint: 'The unit is part of the ticker: GOLD-G counts grams.' },
-};
 
 export function WalletFormScreen({ id }: { id?: string }) {
   const wallet = useCatalog().wallets.get(id ?? '');
@@ -29,7 +28,9 @@ export function WalletFormScreen({ id }: { id?: string }) {
 
 function WalletForm({ wallet }: { wallet?: Wallet }) {
   const vault = useVault();
-  const { baseCurrency, wallets } = useCatalog();
+  const today = useToday();
+  const catalog = useCatalog();
+  const { baseCurrency } = catalog;
   const form = useEntryForm<WalletInput>({
     defaults: {
       name: wallet?.name ?? '',
@@ -37,23 +38,26 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
       currency: wallet?.currency ?? baseCurrency,
       openingBalance: wallet?.openingBalance ?? '',
       unitNote: wallet?.unitNote ?? '',
+      heldSince: wallet ? wallet.heldSince : today,
+      rate: '',
       photo: 'keep',
     },
-    save: (input) => saveWallet(vault, input, wallet?.id),
+    save: (values, changed) => saveWallet(vault, wallet ? changed : values, wallet?.id),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
   const used = useLedgerQuery(['wallet-used', wallet?.id], (reader) =>
-    wallet ? hasTransactions(reader, wallet.id) : false,
+    wallet ? hasEntries(reader, wallet.id) : false,
   ).data;
-  const held = [...wallets.values()].filter((other) => takesTicker(other.type) === takesTicker(type));
-  const usualFor = (kind: WalletType) => TICKERS[kind]?.usual ?? [baseCurrency];
+  const unrated = rateIn(catalog, currency, monthOf(today)) === null;
+  // A rate belongs to the currency that it was typed for.
+  useEffect(() => setValue('rate', ''), [currency, setValue]);
 
   function chooseType(next: WalletType) {
-    form.setValue('type', next, { shouldDirty: true });
+    setValue('type', next, { shouldDirty: true });
     // A new wallet's currency follows its type until the owner has chosen another.
-    if (!wallet && currency === usualFor(type)[0])
-      form.setValue('currency', usualFor(next)[0] ?? baseCurrency);
+    if (!wallet && currency === usualCurrency(type, baseCurrency))
+      setValue('currency', usualCurrency(next, baseCurrency));
   }
 
   return (
@@ -71,15 +75,7 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
           ))}
         </ChipRow>
       </Field>
-      <CurrencyField
-        control={control}
-        name="currency"
-        label="Currency"
-        hint={used ? 'Fixed, because this wallet has transactions.' : TICKERS[type]?.hint}
-        suggested={[currency, ...usualFor(type), ...held.map((other) => other.currency)]}
-        freeTicker={takesTicker(type)}
-        disabled={used}
-      />
+      <WalletCurrencyField control={control} type={type} fixed={used} />
       <AmountField
         control={control}
         name="openingBalance"
@@ -89,6 +85,24 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
         balance
         optional
         onSubmitEditing={form.submit}
+      />
+      {unrated && (
+        <RateField
+          key={currency}
+          control={control}
+          name="rate"
+          of={currency}
+          hint="With a rate, it counts in your total."
+          optional
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <DateField
+        control={control}
+        name="heldSince"
+        label="Held since"
+        hint="The opening balance counts from this day. With no date, it was always there."
+        optional
       />
       <NoteField control={control} name="unitNote" label="Note" />
       <PhotoField

@@ -3,7 +3,7 @@ import { Screen } from '@/components/layout/screen';
 
 export function WalletGone() {
   return (
-    <Screen title="Wallet" leading="back" lock>
+    <Screen title="Wallet" leading="back">
       <NotHere icon="wallet" what="wallet" />
     </Screen>
   );

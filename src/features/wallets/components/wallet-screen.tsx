@@ -7,7 +7,9 @@ import { PostingList } from '@/features/history/components/posting-list';
 import { PhotoView } from '@/features/photos/components/photo-view';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 
+import { openingDay } from '../wallets.repository';
 import { BalanceCard } from './balance-card';
+import { OpeningRow } from './opening-row';
 import { WalletActions } from './wallet-actions';
 import { WalletGone } from './wallet-gone';
 
@@ -15,19 +17,19 @@ export function WalletScreen({ id }: { id: string }) {
   const wallet = useCatalog().wallets.get(id);
   // Asked here, so that it comes with the list's first rows.
   const balances = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
+  const { data: opened } = useLedgerQuery(['opening-day', id], (reader) => openingDay(reader, id));
   if (!wallet) return <WalletGone />;
   const add = () => router.navigate({ pathname: '/transaction-form', params: { walletId: id } });
   return (
     <Screen
       title={wallet.name}
       leading="back"
-      eye
-      lock
       scroll={false}
       footer={!wallet.archived && <Button pill icon="add" label="Add transaction" onPress={add} />}
     >
       <PostingList
         filter={{ walletIds: [id] }}
+        extraRows={opened ? [{ key: id, day: opened, node: <OpeningRow wallet={wallet} /> }] : []}
         header={
           <>
             <BalanceCard wallet={wallet} query={balances} />

@@ -1,0 +1,16 @@
+import { RowCard, Section } from '@/components/cards/card';
+import type { Posting } from '@/database/posting-rows';
+import { PostingRow } from '@/features/history/components/posting-row';
+
+export function LatestEntries({ postings }: { postings: Posting[] }) {
+  if (postings.length === 0) return null;
+  return (
+    <Section title="Latest">
+      <RowCard>
+        {postings.map((posting) => (
+          <PostingRow key={posting.transaction.id} posting={posting} amongWallets dated />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
