@@ -7,7 +7,7 @@ import { syncRoutes } from './sync.routes';
 /** The sync API over `store`, which it closes when it stops. It logs no requests. */
 export function createServer(store: RecordStore, settings: ServerSettings) {
   const app = fastify({ trustProxy: settings.TRUSTED_PROXIES, requestTimeout: 600_000 });
-  app.register(syncRoutes, { store, requestsPerMinute: settings.REQUESTS_PER_MINUTE });
+  app.register(syncRoutes, { store, settings });
   app.addHook('onClose', () => store.close());
 
   // Closing waits for every connection, and one that was busy at that moment would idle for a minute.

@@ -17,6 +17,7 @@ const settingsSchema = z.object({
     .optional(),
   VAULT_QUOTA_MB: whole(1, 2_048),
   MAX_VAULTS: whole(0, 10_000),
+  NEW_VAULTS_PER_DAY: whole(0, 40),
   REQUESTS_PER_MINUTE: whole(1, 6_000),
   TRUSTED_PROXIES: z.string().optional(),
 });

@@ -1,21 +1,25 @@
 import { hash } from 'node:crypto';
 
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 import {
+  ERASE_PATH,
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
   PULL_PATH,
   pullQuerySchema,
   PUSH_PATH,
+  pushQuerySchema,
   pushRequestSchema,
+  REOPEN_PATH,
   SYNC_FAILURE_STATUS,
   syncTokenSchema,
 } from '../src/ledger/wire';
 import { logFault, SyncFailure } from './failure';
+import { addressLimits } from './rate-limits';
+import type { ServerSettings } from './settings';
 import type { RecordStore } from './storage/store';
 
 function tokenHash({ headers }: FastifyRequest) {
@@ -42,7 +46,7 @@ function parsePush(body: unknown) {
   if (Array.isArray(records) && records.length > MAX_PUSH_RECORDS) {
     throw new SyncFailure('too-large', `Push at most ${MAX_PUSH_RECORDS} records at a time.`);
   }
-  return parse(pushRequestSchema, body).records;
+  return parse(pushRequestSchema, body);
 }
 
 function asFailure(error: FastifyError) {
@@ -57,7 +61,7 @@ function asFailure(error: FastifyError) {
 
 export async function syncRoutes(
   app: FastifyInstance,
-  { store, requestsPerMinute }: { store: RecordStore; requestsPerMinute: number },
+  { store, settings }: { store: RecordStore; settings: ServerSettings },
 ) {
   app.addHook('onSend', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
@@ -74,22 +78,26 @@ export async function syncRoutes(
     exposedHeaders: ['retry-after'],
     maxAge: 7_200,
   });
-  await app.register(rateLimit, {
-    global: false,
-    max: requestsPerMinute,
-    timeWindow: 60_000,
-    errorResponseBuilder: () => new SyncFailure('rate-limited', 'Too many requests. Wait a minute.'),
-  });
+  const { limitCalls, limitNewVaults } = await addressLimits(app, settings);
 
   // These run before the body is read.
-  const onRequest = [app.rateLimit(), async (request: FastifyRequest) => void tokenHash(request)];
+  const onRequest = [limitCalls, async (request: FastifyRequest) => void tokenHash(request)];
 
-  app.post(PUSH_PATH, { onRequest, bodyLimit: MAX_PUSH_BYTES }, async (request) =>
-    store.push(tokenHash(request), parsePush(request.body)),
-  );
+  app.post(PUSH_PATH, { onRequest, bodyLimit: MAX_PUSH_BYTES }, async (request, reply) => {
+    const push = { ...parse(pushQuerySchema, request.query), ...parsePush(request.body) };
+    return store.push(tokenHash(request), push, () => limitNewVaults(request, reply));
+  });
   app.get(PULL_PATH, { onRequest }, async (request, reply) => {
-    const page = await store.pull(tokenHash(request), parse(pullQuerySchema, request.query).since);
+    const page = await store.pull(tokenHash(request), parse(pullQuerySchema, request.query));
     return reply.type('application/json').send(page);
+  });
+  app.post(ERASE_PATH, { onRequest }, async (request) => {
+    await store.erase(tokenHash(request));
+    return { ok: true };
+  });
+  app.post(REOPEN_PATH, { onRequest }, async (request) => {
+    await store.reopen(tokenHash(request));
+    return { ok: true };
   });
   app.get('/health', async () => {
     await store.ping();

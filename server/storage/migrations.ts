@@ -23,6 +23,23 @@ const steps = ({ serialKey }: Driver) => [
     )`,
     'CREATE INDEX records_by_version ON records (vault, version, size)',
   ],
+  [
+    'ALTER TABLE records ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0',
+    `UPDATE records SET deleted = 1 WHERE body LIKE '%"deleted":true%'`,
+    // `live` is the part of `used` that is not tombstones.
+    'ALTER TABLE vaults ADD COLUMN live BIGINT NOT NULL DEFAULT 0',
+    'ALTER TABLE vaults ADD COLUMN erased INTEGER NOT NULL DEFAULT 0',
+    `ALTER TABLE vaults ADD COLUMN history TEXT NOT NULL DEFAULT ''`,
+    `UPDATE vaults SET history = '0.' || version,
+      live = (SELECT COALESCE(SUM(size + 256), 0) FROM records WHERE vault = vaults.id AND deleted = 0)`,
+    // The values that a vault's `history` had before.
+    `CREATE TABLE past_pushes (
+      vault BIGINT NOT NULL,
+      turn BIGINT NOT NULL,
+      history TEXT NOT NULL,
+      PRIMARY KEY (vault, turn)
+    )`,
+  ],
 ];
 
 export function migrate(driver: Driver) {

@@ -5,10 +5,13 @@ import type { Access, Driver, SqlValue } from './driver';
 
 const MIGRATION_LOCK = 0x616c636f;
 
+// An instance that hangs must not hold a vault's lock for ever.
+const WRITE = "BEGIN ISOLATION LEVEL READ COMMITTED; SET LOCAL idle_in_transaction_session_timeout = '30s'";
+
 const BEGIN: Record<Access, string> = {
   read: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
-  // An instance that hangs must not hold a vault's lock for ever.
-  write: "BEGIN ISOLATION LEVEL READ COMMITTED; SET LOCAL idle_in_transaction_session_timeout = '30s'",
+  write: WRITE,
+  erase: WRITE,
   migrate: `BEGIN ISOLATION LEVEL READ COMMITTED; SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`,
 };
 
@@ -32,6 +35,8 @@ export function openPostgres(connectionString: string): Driver {
 
   return {
     serialKey: 'BIGINT GENERATED ALWAYS AS IDENTITY PRIMARY KEY',
+    // `bytea` would travel as hex.
+    forSending: (expression) => expression,
     async transaction(access, work) {
       const client = await pool.connect();
       let broken = false;

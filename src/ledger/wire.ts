@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 export const PUSH_PATH = '/sync/push';
 export const PULL_PATH = '/sync/pull';
+export const ERASE_PATH = '/sync/erase';
+export const REOPEN_PATH = '/sync/reopen';
 
 export const MAX_PUSH_RECORDS = 1_000;
 /** Of the whole JSON body. */
@@ -35,23 +37,40 @@ export const wireRecordSchema = z.object({
 
 const version = z.int().nonnegative();
 
-/**
- * Names the history that a vault's versions count in; null until its first push. The server has lost data
- * if a reply's epoch is not the one last seen, or its version is below the `since` sent. The client then
- * pulls from 0 and pushes everything again.
- */
+/** A random name that a vault gets at its first push; null before. */
 const epoch = z.string().max(64).nullable();
 
-export const pushRequestSchema = z.object({ records: z.array(wireRecordSchema).max(MAX_PUSH_RECORDS) });
+/**
+ * Names a vault's latest push, and is empty before the first. A call that sends one, even empty, gets the current
+ * one back, or fails with `history-changed` if the server no longer has the push that it names.
+ */
+const history = z
+  .string()
+  .regex(/^(\d{1,15}\.[\w-]{1,40})?$/)
+  .optional();
+
+export const pushQuerySchema = z.object({ history });
+
+export const pushRequestSchema = z.object({
+  /** With `replaces`, a record also wins over a stored one that has exactly that stamp. */
+  records: z
+    .array(wireRecordSchema.extend({ replaces: wireRecordSchema.shape.updatedAt.optional() }))
+    .max(MAX_PUSH_RECORDS),
+  /** For a full vault: records that would take more room are left out, instead of failing the push. */
+  skipGrowth: z.boolean().optional(),
+});
 
 /** `stored` counts the records that won, which took the versions up to `version`. A server may leave it out. */
-export const pushReplySchema = z.object({ version, epoch, stored: version.optional() });
+export const pushReplySchema = z.object({ version, epoch, history, stored: version.optional() });
 
 export const pullQuerySchema = z.object({
   since: z
     .string()
     .regex(/^\d{1,15}$/)
     .transform(Number),
+  history,
+  /** Asks for this record alone. */
+  id: wireRecordSchema.shape.id.optional(),
 });
 
 /** `version` is the next `since`. A push's is not, unless `stored` shows that nothing else lies below it. */
@@ -59,6 +78,7 @@ export const pullReplySchema = z.object({
   records: z.array(wireRecordSchema),
   version,
   epoch,
+  history,
   more: z.boolean(),
 });
 
@@ -66,6 +86,8 @@ export const pullReplySchema = z.object({
 export const SYNC_FAILURE_STATUS = {
   malformed: 400,
   unauthenticated: 401,
+  'history-changed': 409,
+  erased: 410,
   'too-large': 413,
   'over-quota': 422,
   'rate-limited': 429,
@@ -74,5 +96,7 @@ export const SYNC_FAILURE_STATUS = {
 
 export type SyncFailureCode = keyof typeof SYNC_FAILURE_STATUS;
 export type WireRecord = z.infer<typeof wireRecordSchema>;
+export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;

@@ -7,7 +7,16 @@ import { join } from 'node:path';
 
 import { Client } from 'pg';
 
-import { PULL_PATH, PUSH_PATH, type PullReply, type PushReply, type WireRecord } from '../../src/ledger/wire';
+import {
+  ERASE_PATH,
+  PULL_PATH,
+  PUSH_PATH,
+  type PullReply,
+  type PushReply,
+  type PushRequest,
+  REOPEN_PATH,
+  type WireRecord,
+} from '../../src/ledger/wire';
 
 export type Engine = 'sqlite' | 'postgres';
 export const ENGINES: Engine[] = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
@@ -94,14 +103,21 @@ export function wireClient(url: string, token = randomBytes(32).toString('hex'))
     return reply as Reply;
   }
 
-  const pull = (since: number) => call<PullReply>(`${PULL_PATH}?since=${since}`);
+  const pull = (since: number, query: { history?: string; id?: string } = {}) =>
+    call<PullReply>(`${PULL_PATH}?${new URLSearchParams({ since: String(since), ...query })}`);
 
   return {
     token,
     send,
     call,
     pull,
-    push: (records: WireRecord[]) => call<PushReply>(PUSH_PATH, JSON.stringify({ records })),
+    push: (
+      records: PushRequest['records'],
+      { skipGrowth, ...query }: { history?: string; skipGrowth?: boolean } = {},
+    ) =>
+      call<PushReply>(`${PUSH_PATH}?${new URLSearchParams(query)}`, JSON.stringify({ records, skipGrowth })),
+    erase: () => call(ERASE_PATH, '{}'),
+    reopen: () => call(REOPEN_PATH, '{}'),
     async pullAll() {
       const pages = [await pull(0)];
       while (pages.at(-1)!.more) pages.push(await pull(pages.at(-1)!.version));

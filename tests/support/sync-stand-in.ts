@@ -2,13 +2,17 @@ import { hash, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createServer } from '../../server/app';
+import { SyncFailure } from '../../server/failure';
 import { readSettings } from '../../server/settings';
 import type { RecordStore } from '../../server/storage/store';
 import { MAX_PAGE_BYTES, MAX_PAGE_RECORDS, type WireRecord } from '../../src/ledger/wire';
 
 interface MemoryVault {
-  epoch: string;
+  epoch: string | null;
   version: number;
+  erased: boolean;
+  /** The name of each push that stored something. */
+  pushes: string[];
   /** In the order of their versions. */
   rows: Map<string, { version: number; record: WireRecord }>;
 }
@@ -24,36 +28,74 @@ export interface Behaviour {
 
 const rank = ({ updatedAt, blob }: WireRecord) => String(updatedAt).padStart(16, '0') + hash('sha256', blob);
 
+const room = (record?: WireRecord) => (record && !record.deleted ? record.blob.length : 0);
+
+const emptyVault = (): MemoryVault => ({
+  epoch: null,
+  version: 0,
+  erased: false,
+  pushes: [],
+  rows: new Map(),
+});
+
+const copyOf = (vaults: Map<string, MemoryVault>) =>
+  new Map(
+    [...vaults].map(([key, vault]) => [
+      key,
+      { ...vault, pushes: [...vault.pushes], rows: new Map(vault.rows) },
+    ]),
+  );
+
 function memoryStore(vaults: Map<string, MemoryVault>): RecordStore {
+  function open(key: string, history?: string) {
+    const vault = vaults.get(key) ?? emptyVault();
+    if (vault.erased) throw new SyncFailure('erased', 'Erased.');
+    if (history && !vault.pushes.includes(history)) throw new SyncFailure('history-changed', 'Changed.');
+    const names = () => ({
+      epoch: vault.epoch,
+      history: history === undefined ? undefined : (vault.pushes.at(-1) ?? ''),
+    });
+    return { vault, names };
+  }
+
   return {
-    async push(key, records) {
-      if (records.length === 0 && !vaults.has(key)) return { version: 0, epoch: null, stored: 0 };
-      const vault: MemoryVault = vaults.get(key) ?? { epoch: randomUUID(), version: 0, rows: new Map() };
-      vaults.set(key, vault);
+    async push(key, { records, history, skipGrowth }) {
+      const { vault, names } = open(key, history);
       const before = vault.version;
-      for (const record of records) {
-        const held = vault.rows.get(record.id);
-        if (held && rank(held.record) >= rank(record)) continue;
+      for (const { replaces, ...record } of records) {
+        const held = vault.rows.get(record.id)?.record;
+        if (held && rank(held) >= rank(record) && held.updatedAt !== replaces) continue;
+        if (skipGrowth && room(record) > room(held)) continue;
         vault.rows.delete(record.id);
         vault.rows.set(record.id, { version: ++vault.version, record });
       }
-      return { version: vault.version, epoch: vault.epoch, stored: vault.version - before };
+      if (vault.version > before) {
+        vault.epoch ??= randomUUID();
+        vault.pushes.push(`${vault.pushes.length}.${randomUUID()}`);
+        vaults.set(key, vault);
+      }
+      return { version: vault.version, ...names(), stored: vault.version - before };
     },
-    async pull(key, since) {
-      const vault = vaults.get(key);
-      if (!vault) return JSON.stringify({ records: [], version: 0, epoch: null, more: false });
+    async pull(key, { since, history, id }) {
+      const { vault, names } = open(key, history);
       let bytes = 0;
       const page = [...vault.rows.values()]
-        .filter((row) => row.version > since)
+        .filter((row) => row.version > since && (!id || row.record.id === id))
         .slice(0, MAX_PAGE_RECORDS)
         .filter((row) => (bytes += row.record.blob.length) <= MAX_PAGE_BYTES);
-      const version = page.at(-1)?.version ?? vault.version;
+      const version = (!id && page.at(-1)?.version) || vault.version;
       return JSON.stringify({
         records: page.map((row) => row.record),
         version,
-        epoch: vault.epoch,
+        ...names(),
         more: version < vault.version,
       });
+    },
+    async erase(key) {
+      if (vaults.has(key)) vaults.set(key, { ...emptyVault(), erased: true });
+    },
+    async reopen(key) {
+      if (vaults.get(key)?.erased) vaults.delete(key);
     },
     ping: async () => {},
     close: async () => {},
@@ -66,7 +108,10 @@ export async function startStandIn() {
   const requests: { method: string; url: string; headers: object; body: unknown }[] = [];
   let behaviour: Behaviour = {};
 
-  const app = createServer(memoryStore(vaults), readSettings({}));
+  const app = createServer(
+    memoryStore(vaults),
+    readSettings({ NEW_VAULTS_PER_DAY: '1e9', REQUESTS_PER_MINUTE: '1e9' }),
+  );
   app.addHook('preHandler', async (request, reply) => {
     const { method, url, headers, body } = request;
     const { delayMs, status, drop } = behaviour;
@@ -89,6 +134,14 @@ export async function startStandIn() {
     },
     /** Forgets every vault, like a server that has lost its disk. */
     wipe: () => vaults.clear(),
+    /** Copies the database. The function returned puts that copy back. */
+    backUp() {
+      const copy = copyOf(vaults);
+      return () => {
+        vaults.clear();
+        for (const [key, vault] of copyOf(copy)) vaults.set(key, vault);
+      };
+    },
     async stop() {
       app.server.closeAllConnections();
       await app.close();

@@ -126,6 +126,64 @@ describe.each([...ENGINES, 'stand-in'] as const)('the sync protocol on %s', (kin
     expect(await vault.pull(40)).toMatchObject({ records: [], version: 2, more: false });
   });
 
+  test('names each push, and refuses a caller who saw one that it lacks', async () => {
+    expect((await vault.pull(0, { history: '' })).history).toBe('');
+    const first = await vault.push(opaqueRecords(1), { history: '' });
+    const second = await vault.push(opaqueRecords(1), { history: first.history });
+    expect(second.history).not.toBe(first.history);
+    for (const { history } of [first, second])
+      expect(await vault.pull(2, { history })).toMatchObject({ history: second.history, version: 2 });
+
+    const { history } = await wireClient(server.url).push(opaqueRecords(1), { history: '' });
+    await expect(vault.pull(0, { history })).rejects.toThrow('409 history-changed');
+    await expect(vault.push(opaqueRecords(1), { history })).rejects.toThrow('409 history-changed');
+    await expect(wireClient(server.url).pull(0, { history })).rejects.toThrow('409 history-changed');
+    await expect(vault.pull(0, { history: 'x' })).rejects.toThrow('400 malformed');
+    expect((await vault.pull(0)).version).toBe(2);
+  });
+
+  test('lets a record replace the one stamp that it names, and returns one record by its id', async () => {
+    const junk = opaqueRecord({ updatedAt: Number.MAX_SAFE_INTEGER });
+    const own = opaqueRecord({ id: junk.id });
+    await vault.push([junk, opaqueRecord()]);
+    expect((await vault.push([{ ...own, replaces: junk.updatedAt - 1 }])).stored).toBe(0);
+    expect((await vault.push([{ ...own, replaces: junk.updatedAt }, opaqueRecord()])).stored).toBe(2);
+    expect((await vault.pull(0, { id: own.id })).records).toEqual([own]);
+    expect(await vault.pull(0, { id: opaqueRecord().id })).toMatchObject({
+      records: [],
+      version: 4,
+      more: false,
+    });
+  });
+
+  test('leaves out what would take more room, when asked to', async () => {
+    const records = opaqueRecords(3);
+    await vault.push(records);
+    const [edited, deleted, grown] = records.map(({ id, updatedAt }, at) =>
+      opaqueRecord({ id, updatedAt: updatedAt + 1, deleted: at === 1 }, at === 2 ? 99 : 48),
+    );
+    await vault.push([opaqueRecord(), edited, deleted, grown], { skipGrowth: true });
+    expect(await vault.pullAll()).toEqual([records[2], edited, deleted]);
+  });
+
+  test('erases one vault, which then takes nothing until it is reopened, empty', async () => {
+    const other = wireClient(server.url);
+    await other.erase();
+    await other.push(opaqueRecords(1));
+    await other.reopen();
+    const { history } = await vault.push(opaqueRecords(2), { history: '' });
+    await vault.erase();
+    await vault.erase();
+    await expect(vault.pull(0)).rejects.toThrow('410 erased');
+    await expect(vault.push(opaqueRecords(1))).rejects.toThrow('410 erased');
+    expect(await other.pullAll()).toHaveLength(1);
+
+    await vault.reopen();
+    expect(await vault.pullAll()).toEqual([]);
+    expect((await vault.push(opaqueRecords(1))).version).toBe(1);
+    await expect(vault.pull(0, { history })).rejects.toThrow('409 history-changed');
+  });
+
   test('refuses a malformed or oversized request and stores none of it', async () => {
     const beside = (fields: object) =>
       JSON.stringify({ records: [opaqueRecord(), { ...opaqueRecord(), ...fields }] });
@@ -169,6 +227,7 @@ describe.each([...ENGINES, 'stand-in'] as const)('the sync protocol on %s', (kin
     for (const token of ['', 'abc', 'A'.repeat(64), `${vault.token}0`]) {
       const stranger = wireClient(server.url, token);
       await expect(stranger.push(opaqueRecords(1))).rejects.toThrow('401 unauthenticated');
+      await expect(stranger.erase()).rejects.toThrow('401 unauthenticated');
       await expect(stranger.pull(0)).rejects.toThrow('401 unauthenticated');
     }
     expect((await fetch(`${server.url}${PULL_PATH}?since=0`)).status).toBe(401);
