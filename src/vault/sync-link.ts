@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 /** How far this device has come with one sync server. */
-const syncLinkSchema = z.object({
+export const syncLinkSchema = z.object({
   address: z.string(),
   epoch: z.string().nullable(),
+  /** The server's name for the latest push that this device has heard of. */
+  history: z.string().default(''),
   /** The next pull's `since`. */
   pulledVersion: z.int(),
   /** The highest version that the server has named. It has lost data if it falls below this. */
@@ -14,6 +16,16 @@ const syncLinkSchema = z.object({
   resendUpTo: z.int(),
   /** Whether the key directory names this vault. */
   listed: z.boolean(),
+  /** Up to this number, what takes no room has gone ahead of a queue that a full server holds up. */
+  sentAheadUpTo: z.int().default(0),
+  /** Whether records have arrived since the last repair, which covered the changes up to `repairedUpTo`. */
+  repairDue: z.boolean().default(true),
+  repairedUpTo: z.int().default(0),
+  /** The owner has just asked for this vault to be on the server, even if it was erased there. */
+  mayReopen: z.boolean().default(false),
+  /** Roughly when a round last succeeded, and whether one has failed long after that. */
+  syncedAt: z.int().default(0),
+  stalled: z.boolean().default(false),
 });
 
 export type SyncLink = z.infer<typeof syncLinkSchema>;

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { encodeRecord } from '@/ledger/record-codec';
 import { type WireRecord, wireRecordSchema } from '@/ledger/wire';
 import { fromBase64, toBase64 } from '@/platform/crypto/base64';
@@ -10,7 +12,7 @@ import type { IncomingRecord } from '@/vault/storage/photo-pool';
 const RECORD_PADDING = 256;
 const PHOTO_PADDING = 32 * 1024;
 
-type Label = Omit<WireRecord, 'blob'>;
+export type Label = Omit<WireRecord, 'blob'>;
 
 /** What the server can read, it cannot change. */
 const purposeOf = ({ id, updatedAt, deleted }: Label) => purpose('record', id, updatedAt, Number(deleted));
@@ -22,21 +24,32 @@ export const sealEnvelope = async (cipher: Cipher, label: Label, plain: Uint8Arr
   blob: toBase64(await cipher.seal(plain, purposeOf(label))),
 });
 
-/** Reads what is authentic, and leaves out whatever is malformed, forged or refused by `read`. */
-export async function openEnvelopes<T>(
-  cipher: Cipher,
-  received: readonly unknown[],
-  read: (label: Label, plain: Uint8Array) => T,
-): Promise<T[]> {
-  const opened = await Promise.allSettled(
-    received.map(async (unchecked) => {
-      const record = wireRecordSchema.parse(unchecked);
-      const plain = await cipher.open(fromBase64(record.blob), purposeOf(record));
-      if (!plain) throw new Error('Not sealed by this vault.');
-      return read(record, plain);
-    }),
+// Decoding checks the blob, and far faster than the schema's pattern does.
+const envelopeSchema = wireRecordSchema.extend({ blob: z.string() });
+
+/** Empty, which no key opens, if this is not base64. */
+function bytesOf(blob: string) {
+  try {
+    return fromBase64(blob);
+  } catch {
+    return new Uint8Array();
+  }
+}
+
+/** `forged` are well formed but not sealed by this vault, so a server may be keeping them. */
+export async function openEnvelopes(cipher: Cipher, received: readonly unknown[]) {
+  const records = received.flatMap((unchecked) => envelopeSchema.safeParse(unchecked).data ?? []);
+  const plains = await Promise.all(
+    records.map((record) => cipher.open(bytesOf(record.blob), purposeOf(record))),
   );
-  return opened.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
+  const opened: { label: Label; plain: Uint8Array }[] = [];
+  const forged: Label[] = [];
+  records.forEach((label, at) => {
+    const plain = plains[at];
+    if (plain) opened.push({ label, plain });
+    else forged.push(label);
+  });
+  return { opened, forged };
 }
 
 export const sealRecords = (cipher: Cipher, batch: readonly IncomingRecord[]) =>
@@ -50,8 +63,17 @@ export const sealRecords = (cipher: Cipher, batch: readonly IncomingRecord[]) =>
     ),
   );
 
-export const openRecords = (cipher: Cipher, received: readonly unknown[]) =>
-  openEnvelopes(cipher, received, ({ id, updatedAt }, plain) => {
+/** Leaves out what is forged or malformed, and what a newer release wrote in a way that this one cannot read. */
+export async function openRecords(cipher: Cipher, received: readonly unknown[]) {
+  const { opened, forged } = await openEnvelopes(cipher, received);
+  const incoming: IncomingRecord[] = [];
+  for (const { label, plain } of opened) {
     const { value, images } = unpack(plain);
-    return incomingFrom(id, updatedAt, value, images);
-  });
+    try {
+      incoming.push(incomingFrom(label.id, label.updatedAt, value, images));
+    } catch (error) {
+      if (!(error instanceof z.ZodError)) throw error;
+    }
+  }
+  return { incoming, forged };
+}

@@ -4,6 +4,7 @@ import type { Device } from '@/platform/device.types';
 import { keyringOf, type RestoreKeys } from '@/vault/keys/keys';
 import { StagedVault } from '@/vault/staged-vault';
 import type { IncomingRecord } from '@/vault/storage/photo-pool';
+import { syncLinkSchema } from '@/vault/sync-link';
 
 import { openRecords } from './envelopes';
 import { findPublishedKey } from './key-directory';
@@ -21,7 +22,7 @@ async function fill(staged: StagedVault, device: Device, { address, signal, repo
   const keyring = await keyringOf(device.crypto, staged.dataKey);
   let [received, syncSkipped] = [0, 0];
   async function read(records: unknown[]) {
-    const incoming = await openRecords(keyring.sync, records);
+    const { incoming } = await openRecords(keyring.sync, records);
     syncSkipped += records.length - incoming.length;
     return incoming;
   }
@@ -31,15 +32,17 @@ async function fill(staged: StagedVault, device: Device, { address, signal, repo
     await report?.({ label: `Records received: ${received}` });
   }
   const remote = new Remote(address, keyring.vaultId, signal);
-  const { version, epoch } = await remote.pullAll(read, take).finally(keyring.destroy);
+  const pulledVersion = await remote.pullAll(read, take).finally(keyring.destroy);
   if (received === 0) throw new Refusal(EMPTY);
-  const cursors = {
-    pulledVersion: version,
-    seenVersion: version,
+  const syncLink = syncLinkSchema.parse({
+    ...remote.seen,
+    address,
+    listed: true,
+    pulledVersion,
     pushedUpTo: staged.books.lastChange,
     resendUpTo: 0,
-  };
-  const syncLink = { address, epoch, listed: true, ...cursors };
+    syncedAt: device.clock.now(),
+  });
   staged.preferences = { ...staged.preferences, syncOn: true, syncLink, syncSkipped };
 }
 

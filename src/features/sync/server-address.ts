@@ -1,6 +1,6 @@
 import { Refusal } from '@/ledger/refusal';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
 const HOST = /^([a-z\d]([a-z\d_.-]*[a-z\d.])?|\[[a-f\d:]+\])$/;
 const LONGEST = 200;
 

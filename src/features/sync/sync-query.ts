@@ -2,7 +2,7 @@ import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import type { OpenVault } from '@/vault/open-vault';
 
-import { isRefused, SyncError } from './remote';
+import { pausesSync, SyncError } from './sync-error';
 import { syncRound } from './sync-round';
 
 const KEY = ['sync'];
@@ -23,7 +23,7 @@ export const syncQuery = (vault: OpenVault) =>
     queryFn: ({ signal }) => syncRound(vault, signal).then(() => vault.device.clock.now()),
     staleTime: 0,
     gcTime: 0,
-    retry: (_failures, error) => !isRefused(error),
+    retry: (_failures, error) => !pausesSync(error),
     retryDelay: backoff,
     refetchInterval: ({ state }) => (state.status === 'error' ? false : POLL_MS),
     refetchOnWindowFocus: ({ state }) => state.status !== 'error',

@@ -2,7 +2,7 @@ import { type ChangeFilter, countChanges } from '@/database/changes';
 import type { Reader } from '@/database/reader';
 import { NeedsPremium } from '@/ledger/refusal';
 import type { OpenVault } from '@/vault/open-vault';
-import type { SyncLink } from '@/vault/sync-link';
+import { type SyncLink, syncLinkSchema } from '@/vault/sync-link';
 
 import { readServerAddress } from './server-address';
 
@@ -16,15 +16,18 @@ export const queueOf = ({ pushedUpTo, resendUpTo }: SyncLink): ChangeFilter => (
 export const countPending = ({ books }: Reader, link: SyncLink) => countChanges(books, queueOf(link));
 
 /** For a server of which nothing is known: pull from the start, and push everything. */
-export const freshLink = (vault: OpenVault, address: string): SyncLink => ({
-  address,
-  epoch: null,
-  pulledVersion: 0,
-  seenVersion: 0,
-  pushedUpTo: 0,
-  resendUpTo: vault.state.getState().lastChange,
-  listed: false,
-});
+export const freshLink = (vault: OpenVault, address: string): SyncLink =>
+  syncLinkSchema.parse({
+    address,
+    epoch: null,
+    pulledVersion: 0,
+    seenVersion: 0,
+    pushedUpTo: 0,
+    resendUpTo: vault.state.getState().lastChange,
+    listed: false,
+    repairDue: false,
+    syncedAt: vault.device.clock.now(),
+  });
 
 /** Also moves to another server. With the same one, it goes on from where it stopped. */
 export async function turnSyncOn(vault: OpenVault, typedAddress: string) {
@@ -33,14 +36,18 @@ export async function turnSyncOn(vault: OpenVault, typedAddress: string) {
   const { syncLink } = vault.state.getState().preferences;
   await vault.setPreferences({
     syncOn: true,
-    syncLink: syncLink?.address === address ? syncLink : freshLink(vault, address),
+    syncLink: syncLink?.address === address ? syncLink : { ...freshLink(vault, address), mayReopen: true },
   });
 }
 
 export const turnSyncOff = (vault: OpenVault) => vault.setPreferences({ syncOn: false });
 
-/** Fetches what was skipped, and sends whatever the server may lack. */
-export async function startSyncOver(vault: OpenVault) {
+/** Fetches what was skipped, and sends whatever the server lacks. `mayReopen` undoes an erasure there. */
+export async function startSyncOver(vault: OpenVault, { mayReopen = false } = {}) {
   const { syncLink } = vault.state.getState().preferences;
-  if (syncLink) await vault.setPreferences({ syncLink: freshLink(vault, syncLink.address), syncSkipped: 0 });
+  if (syncLink)
+    await vault.setPreferences({
+      syncLink: { ...freshLink(vault, syncLink.address), mayReopen },
+      syncSkipped: 0,
+    });
 }

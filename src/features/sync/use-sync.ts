@@ -1,14 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { asRefusal } from '@/hooks/use-action';
 import { usePremium } from '@/hooks/use-gate';
 import { useLedgerQuery, usePreference, useVault } from '@/hooks/use-vault';
-import { Refusal } from '@/ledger/refusal';
 
-import { isRefused } from './remote';
+import { reasonOf } from './sync-error';
 import { syncQuery } from './sync-query';
 import { countPending } from './sync.service';
 
-export type SyncPhase = 'off' | 'lapsed' | 'refused' | 'retrying' | 'working' | 'settled';
+export type SyncPhase =
+  'off' | 'lapsed' | 'refused' | 'erased' | 'full' | 'stalled' | 'retrying' | 'working' | 'settled';
 
 /** How many changes the server has yet to acknowledge. */
 function usePending(): number {
@@ -27,23 +28,19 @@ export function useSyncStatus() {
   const on = usePreference('syncOn');
   const premium = usePremium();
   const pending = usePending();
+  const link = usePreference('syncLink');
   const { data: syncedAt, failureReason } = useQuery({ ...syncQuery(useVault()), enabled: false });
 
   function phase(): SyncPhase {
     if (!on) return 'off';
     if (!premium) return 'lapsed';
-    if (failureReason) return isRefused(failureReason) ? 'refused' : 'retrying';
+    const reason = reasonOf(failureReason);
+    if (reason === 'refused' || reason === 'erased' || (reason === 'full' && link?.epoch)) return reason;
+    if (failureReason) return link?.stalled ? 'stalled' : 'retrying';
     return pending > 0 || syncedAt === undefined ? 'working' : 'settled';
   }
 
-  return {
-    phase: phase(),
-    pending,
-    cause:
-      failureReason instanceof Refusal
-        ? failureReason.message
-        : 'What arrived could not be saved. Check the free space.',
-  };
+  return { phase: phase(), pending, cause: failureReason ? asRefusal(failureReason).message : '' };
 }
 
 export const pendingText = (pending: number) => `Sync pending (${pending})`;

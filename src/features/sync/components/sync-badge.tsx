@@ -8,6 +8,7 @@ import { radius } from '@/constants/theme';
 import { usePreference } from '@/hooks/use-vault';
 
 import { pendingText, useSyncStatus } from '../use-sync';
+import { PHASE_TITLES } from './sync-row';
 
 /** A save that syncs at once should not make Home jump. */
 const GRACE_MS = 800;
@@ -31,7 +32,10 @@ export function SyncBadge() {
   const { phase, pending } = useSyncStatus();
   const skipped = usePreference('syncSkipped') > 0 && phase !== 'off';
   if (pending > 0) return <Badge label={pendingText(pending)} atOnce={phase !== 'working'} />;
-  return skipped || phase === 'refused' ? <Badge label="Sync needs a look" atOnce /> : null;
+  if (phase === 'stalled') return <Badge label={PHASE_TITLES.stalled} atOnce />;
+  return skipped || phase === 'refused' || phase === 'erased' ? (
+    <Badge label="Sync needs a look" atOnce />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

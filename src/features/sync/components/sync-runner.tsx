@@ -1,12 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { usePremium } from '@/hooks/use-gate';
 import { usePreference, useVault } from '@/hooks/use-vault';
 import { watchReconnects } from '@/platform/system/network';
 
-import { isRefused } from '../remote';
+import { pausesSync } from '../sync-error';
 import { syncAfresh, syncQuery } from '../sync-query';
 
 function Rounds() {
@@ -15,20 +15,20 @@ function Rounds() {
   const { isFetching, failureReason, refetch } = useQuery(syncQuery(vault));
   const behind = useStore(
     vault.state,
-    ({ lastChange, preferences }) => lastChange > (preferences.syncLink?.pushedUpTo ?? lastChange),
+    ({ lastChange, preferences, damagedPhotos }) =>
+      damagedPhotos.length > 0 || lastChange > (preferences.syncLink?.pushedUpTo ?? lastChange),
   );
   const due = behind && !isFetching && !failureReason;
 
   useEffect(() => {
     if (due) void refetch({ cancelRefetch: false });
   }, [due, refetch]);
-  useEffect(() => {
-    if (isRefused(failureReason)) return;
-    // A network that comes back cuts a wait short, but leaves a sound round alone.
-    return watchReconnects(
-      () => void (failureReason ? syncAfresh(queries) : refetch({ cancelRefetch: false })),
-    );
-  }, [queries, failureReason, refetch]);
+  // A network that comes back cuts a wait short, but leaves a sound round alone.
+  const onReconnect = useEffectEvent(() => {
+    if (!pausesSync(failureReason))
+      void (failureReason ? syncAfresh(queries) : refetch({ cancelRefetch: false }));
+  });
+  useEffect(() => watchReconnects(() => onReconnect()), []);
   // Whatever was under way, waiting or paused ends with the reason for running.
   useEffect(() => () => void syncAfresh(queries), [queries]);
   return null;

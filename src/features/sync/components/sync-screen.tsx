@@ -17,9 +17,10 @@ import { defaultSyncAddress } from '@/platform/system/network';
 import { syncAfresh } from '../sync-query';
 import { startSyncOver, turnSyncOff, turnSyncOn } from '../sync.service';
 import { AddressField, type AddressValues } from './address-field';
+import { EraseRow } from './erase-row';
 import { SyncStatus } from './sync-status';
 
-const FRAME = { title: 'Sync', leading: 'back', lock: true } as const;
+const FRAME = { title: 'Sync', leading: 'back' } as const;
 
 function useAddressForm(onSaved: () => void) {
   const vault = useVault();
@@ -30,7 +31,10 @@ function useAddressForm(onSaved: () => void) {
   });
 }
 
-function SyncIsOff() {
+type EraseProps = { onErased: () => void };
+
+function SyncIsOff({ erased, onErased }: EraseProps & { erased: boolean }) {
+  const linked = usePreference('syncLink') !== null;
   const form = useAddressForm(() => {});
   const label = usePremium() ? 'Turn on sync' : 'Turn on sync with Premium';
   return (
@@ -38,6 +42,7 @@ function SyncIsOff() {
       {...FRAME}
       footer={<Button pill icon="sync" label={label} busy={form.saving} onPress={form.submit} />}
     >
+      {erased && !linked && <Notice kind="success" message="The server’s copy is erased." />}
       <Explainer
         icon="devices"
         title="The same books on every device"
@@ -49,6 +54,11 @@ function SyncIsOff() {
         onSubmit={form.submit}
       />
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
+      {linked && (
+        <RowCard>
+          <EraseRow onErased={onErased} />
+        </RowCard>
+      )}
     </Screen>
   );
 }
@@ -63,30 +73,31 @@ function AddressSheet({ onClose }: { onClose: () => void }) {
     <FormSheet form={form} title="Change the server" onClose={onClose}>
       <AddressField
         control={form.control}
-        hint="A new server is sent everything. Change it on your other devices too."
+        hint="A new server is sent everything, and the old one keeps its copy unless you erase it first. Change it on your other devices too."
         onSubmit={form.submit}
       />
     </FormSheet>
   );
 }
 
-function SyncIsOn() {
+function SyncIsOn({ onErased }: EraseProps) {
   const vault = useVault();
   const skipped = usePreference('syncSkipped');
   const queries = useQueryClient();
   const address = usePreference('syncLink')?.address;
   const [moving, setMoving] = useState(false);
   const change = useAction((how: () => Promise<void>) => how());
-  const startOver = () => change.run(() => startSyncOver(vault).finally(() => void syncAfresh(queries)));
+  const startOver = (mayReopen: boolean) =>
+    change.run(() => startSyncOver(vault, { mayReopen }).finally(() => void syncAfresh(queries)));
   return (
     <Screen {...FRAME}>
-      <SyncStatus />
+      <SyncStatus onResend={() => startOver(true)} />
       {skipped > 0 && (
         <Notice
           kind="warning"
           title={skipped === 1 ? '1 record was skipped' : `${skipped} records were skipped`}
           message="Sync passes over a record that is forged, replayed, damaged or from a newer version of the app. Your books were not changed by it."
-          action={{ label: 'Check again', onPress: startOver }}
+          action={{ label: 'Check again', onPress: () => startOver(false) }}
           onDismiss={() => change.run(() => vault.setPreferences({ syncSkipped: 0 }))}
         />
       )}
@@ -100,6 +111,7 @@ function SyncIsOn() {
           onValueChange={() => change.run(() => turnSyncOff(vault))}
         />
         <SettingsRow icon="devices" title="Server" subtitle={address} onPress={() => setMoving(true)} />
+        <EraseRow onErased={onErased} />
       </RowCard>
       <Notice
         title="To add a device"
@@ -110,4 +122,12 @@ function SyncIsOn() {
   );
 }
 
-export const SyncScreen = () => (usePreference('syncOn') ? <SyncIsOn /> : <SyncIsOff />);
+export function SyncScreen() {
+  const [erased, setErased] = useState(false);
+  const onErased = () => setErased(true);
+  return usePreference('syncOn') ? (
+    <SyncIsOn onErased={onErased} />
+  ) : (
+    <SyncIsOff erased={erased} onErased={onErased} />
+  );
+}

@@ -2,7 +2,7 @@ import { Button } from '@/components/controls/button';
 import { Explainer } from '@/components/feedback/explainer';
 import { Notice } from '@/components/feedback/notice';
 import { ProgressCard } from '@/components/feedback/progress-card';
-import { Screen } from '@/components/layout/screen';
+import { Step } from '@/components/layout/step';
 import type { SourceProps } from '@/features/backup/components/backup-source';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useGate, usePremium } from '@/hooks/use-gate';
@@ -30,10 +30,9 @@ export function SyncSource({ keys, onStaged, onBack }: SourceProps) {
   });
 
   return (
-    <Screen
+    <Step
       title="Join a synced vault"
-      leading="back"
-      onLeave={onBack}
+      onBack={onBack}
       footer={
         <Button pill icon="sync" label="Join" disabled={!premium} busy={join.busy} onPress={form.submit} />
       }
@@ -54,6 +53,6 @@ export function SyncSource({ keys, onStaged, onBack }: SourceProps) {
       />
       {join.progress && <ProgressCard {...join.progress} />}
       {join.failure ? <Notice kind="error" title="Could not join" message={join.failure} /> : null}
-    </Screen>
+    </Step>
   );
 }

@@ -13,10 +13,15 @@ import { PHASE_TITLES } from './sync-row';
 const KEPT = 'Your changes are safe on this device';
 
 /** The card at the top of the Sync screen while sync is on. */
-export function SyncStatus() {
+export function SyncStatus({ onResend }: { onResend: () => void }) {
   const queries = useQueryClient();
   const { phase, pending, cause } = useSyncStatus();
   if (phase === 'off') return null;
+  const failing = {
+    icon: 'offline',
+    tone: 'warning',
+    message: `${cause} ${KEPT}, and sync keeps trying.`,
+  } as const;
   const look = (
     {
       lapsed: {
@@ -29,7 +34,19 @@ export function SyncStatus() {
         tone: 'danger',
         message: `${cause} ${KEPT}. Check the address and your Premium.`,
       },
-      retrying: { icon: 'offline', tone: 'warning', message: `${cause} ${KEPT}, and sync keeps trying.` },
+      erased: {
+        icon: 'offline',
+        tone: 'warning',
+        message:
+          'The server’s copy was erased from another device. This device keeps its books, and sends nothing until you ask.',
+      },
+      full: {
+        icon: 'warning',
+        tone: 'warning',
+        message: `${KEPT}. Edits and deletions still go through, and deleting photos makes the most room.`,
+      },
+      stalled: failing,
+      retrying: failing,
       working: {
         icon: 'sync',
         tone: 'accent',
@@ -47,6 +64,8 @@ export function SyncStatus() {
       )}
       {phase === 'lapsed' ? (
         <Button label="See Premium" onPress={() => router.push('/premium')} />
+      ) : phase === 'erased' ? (
+        <Button variant="secondary" icon="sync" label="Send everything again" onPress={onResend} />
       ) : (
         <Button variant="secondary" icon="retry" label="Sync now" onPress={() => void syncAfresh(queries)} />
       )}

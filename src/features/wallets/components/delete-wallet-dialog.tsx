@@ -1,7 +1,9 @@
 import type { ButtonProps } from '@/components/controls/button';
+import { ProgressCard } from '@/components/feedback/progress-card';
 import { ConfirmDialog } from '@/components/overlays/sheet';
 import { goBack } from '@/hooks/go-back';
 import { useAction } from '@/hooks/use-action';
+import { useLongJob } from '@/hooks/use-long-job';
 import { useCatalog, useLedgerQuery, useVault } from '@/hooks/use-vault';
 import type { Debt, Wallet } from '@/ledger/records';
 
@@ -16,8 +18,8 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
   );
   const archiving = useAction(() => setArchived(vault, wallet.id, true).then(onClose));
   // Leaving for a screen that was locked meanwhile would navigate the code screen.
-  const deletion = useAction(() =>
-    deleteWallet(vault, wallet.id).then(() => vault.signal.aborted || goBack()),
+  const deletion = useLongJob((report) =>
+    deleteWallet(vault, wallet.id, report).then(() => (vault.signal.aborted ? undefined : goBack())),
   );
   if (!debts && !isError) return null;
 
@@ -28,10 +30,7 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
   const message = [
     'Its transactions and photos are deleted for good. Other wallets keep their balances.',
     naming('These debts are deleted too', debts?.deleted),
-    naming(
-      'These debts lose the part that was repaid here, and what remains of them stays the same',
-      debts?.reduced,
-    ),
+    naming('These debts stay, and what was repaid here still counts', debts?.repaidHere),
     !wallet.archived && 'Archiving keeps its history, and can be undone.',
   ];
   const archive: ButtonProps = { label: 'Archive instead', busy: archiving.busy, onPress: archiving.run };
@@ -52,6 +51,8 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
       ]}
       failure={isError ? 'Its debts could not be read. Try again.' : (deletion.failure ?? archiving.failure)}
       onCancel={onClose}
-    />
+    >
+      {deletion.progress && <ProgressCard {...deletion.progress} />}
+    </ConfirmDialog>
   );
 }

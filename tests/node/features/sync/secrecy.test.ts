@@ -9,8 +9,9 @@ import { saveWallet } from '@/features/wallets/wallets.service';
 
 import { installed } from '../../../support/devices';
 import { TODAY } from '../../../support/ledgers';
+import { addReceipt } from '../../../support/sync-devices';
 import { emptyDatabase, startServer } from '../../../support/sync-server';
-import { addPhoto, joined, recordsIn } from '../../../support/transfer';
+import { joined, recordsIn } from '../../../support/transfer';
 
 const PICTURE = 'a picture of the loose floorboard';
 const SECRETS = ['Floorboard', '7391.46', 'for the deposit', 'Groceries', 'transaction', TODAY, PICTURE];
@@ -34,7 +35,7 @@ test('the real server’s database, log and requests hold no plaintext, and noth
     };
     await saveTransaction(vault, { ...entry, note: 'for the deposit' });
     await deleteTransaction(vault, await saveTransaction(vault, entry));
-    await addPhoto(vault, Buffer.from(PICTURE));
+    await addReceipt(vault, { id: entry.walletId }, Buffer.from(PICTURE));
     await turnSyncOn(vault, server.url);
     await syncRound(vault);
     const calls = network.mock.calls.map(([, options]) => options);

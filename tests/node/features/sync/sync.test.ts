@@ -14,10 +14,10 @@ import { PHOTO_BYTE_LIMIT } from '@/vault/storage/photo-pool';
 
 import { CODE, installed, relaunch, vaultOf } from '../../../support/devices';
 import { aLedger, aLoan, anEntry, aPerson, aWallet, TODAY } from '../../../support/ledgers';
+import { addReceipt } from '../../../support/sync-devices';
 import { opaqueRecord, wireClient } from '../../../support/sync-server';
 import { startStandIn } from '../../../support/sync-stand-in';
 import {
-  addPhoto,
   archiveOf,
   balanceOf,
   joined,
@@ -88,18 +88,21 @@ test('a correction wins over a clock that is a year ahead', async () => {
 
 test('every digit and every photo travels, and a deleted photo goes everywhere', async () => {
   const ether = aWallet({ type: 'crypto', currency: 'ETH', openingBalance: '12.000000000000000001' });
-  const a = await synced({ wallets: [ether], transactions: [anEntry(ether, 'out', '0.000000000000000002')] });
+  const a = await synced({
+    wallets: [ether, cash],
+    transactions: [anEntry(ether, 'out', '0.000000000000000002')],
+  });
   const images = Array.from({ length: 22 }, (_, at) => new Uint8Array(randomBytes(PHOTO_BYTE_LIMIT - at)));
   const ids = [];
-  for (const image of images.slice(1)) ids.push(await addPhoto(a.vault, image));
+  for (const image of images.slice(1)) ids.push((await addReceipt(a.vault, cash, image)).photoId);
   await syncRound(a.vault);
   const b = await joined(a.entropy, server.url);
   expect(await balanceOf(b.vault, ether)).toBe('11.999999999999999999');
   for (const [at, id] of ids.entries())
     expect(Buffer.compare(await b.vault.readPhoto(id), images[at + 1])).toBe(0);
 
-  const later = await addPhoto(b.vault, images[0]);
-  await b.vault.write(() => [{ record: 'photo', id: ids[0], deleted: true }]);
+  const { photoId: later } = await addReceipt(b.vault, cash, images[0]);
+  await deleteTransaction(b.vault, b.vault.state.getState().catalog.photos.get(ids[0]).ownerId);
   await settle(a, b);
   expect(Buffer.compare(await a.vault.readPhoto(later), images[0])).toBe(0);
   expect(await a.vault.readPhoto(ids[0])).toBeNull();
@@ -128,7 +131,7 @@ test('clashes keep the money: two last repayments, and an entry that outlives it
 
 test('a push is not pulled back, and never hides what another device pushed just before it', async () => {
   const [a, b] = await pair();
-  const pulledFrom = () => server.requests.at(-1).url;
+  const pulledFrom = () => server.requests.at(-1).url.split('&')[0];
   await spend(a.vault, '1');
   await syncRound(a.vault);
   expect(pulledFrom()).toBe(`/sync/pull?since=${preferencesOf(a.vault).syncLink.pulledVersion}`);
