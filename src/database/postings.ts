@@ -58,13 +58,14 @@ export async function hasOlderPostings(reader: Reader, filter: PostingFilter): P
   return (await listPostings(wholeHistory(reader), { ...filter, range }, { limit: 1 })).length > 0;
 }
 
-/** The entries before the free window that were saved last, so that a mistyped date can be put right. */
+/** The entries before the free window that were saved last, so that a mistyped date can be put right. An import would crowd them out. */
 export async function correctableEntries({ books, today, visibleFrom }: Reader): Promise<Posting[]> {
   if (!visibleFrom) return [];
   const since = dayjs(shiftDay(today, -CORRECTABLE.days)).valueOf();
   const rows = await selectPostings(
     books.db,
     sql`+date < ${packDate(visibleFrom)} AND updated_at >= ${since} AND seq % 2 = 0
+        AND rest ->> 'importedAt' IS NULL
         ORDER BY updated_at DESC, seq DESC LIMIT ${CORRECTABLE.entries}`,
   );
   return rows.map((row) => postingFrom(row, books.index));

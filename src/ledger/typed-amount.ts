@@ -33,6 +33,12 @@ const fold = (text: string) =>
 const withEndings = (word: string) =>
   /[\p{L}/₹]/u.test(word) ? [word, `${word}.`, `${word}S`, `${word}S.`] : word;
 
+/** A word stands beside the digits, never among them. */
+function withoutWord(text: string, word: string): string {
+  const sides = text.split(word);
+  return sides.filter((side) => /\d/.test(side)).length > 1 ? text : sides.join(' ');
+}
+
 function withoutCurrency(text: string, style: NumberStyle, currency: string): string {
   if (/^[\d\s.,+-]*$/.test(text)) return text;
   const words = isIsoCurrency(currency)
@@ -41,7 +47,7 @@ function withoutCurrency(text: string, style: NumberStyle, currency: string): st
   return words
     .filter((word) => /[^\d\s.,]/.test(word))
     .sort((one, other) => other.length - one.length)
-    .reduce((rest, word) => rest.replace(word, ' '), text)
+    .reduce(withoutWord, text)
     .replace(/(?:^[A-Z]{1,2})?(\p{Sc})/u, (whole, sign: string) =>
       isForeignSign(sign, currency) ? whole : ' ',
     );

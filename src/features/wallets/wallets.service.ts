@@ -18,6 +18,7 @@ import {
 } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
 
+import { nextBalanceTurn } from './balance-turns';
 import { hasEntries } from './wallets.repository';
 
 export type WalletInput = Pick<
@@ -142,6 +143,7 @@ export const setActualBalance = (vault: OpenVault, walletId: string, actual: str
           debtId: null,
           adjustment: true,
           balanceSet: actual,
+          ...(await nextBalanceTurn(reader, walletId, vault.device.clock.now())),
         },
       ];
     },

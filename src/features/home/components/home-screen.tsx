@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { RowCard } from '@/components/cards/card';
 import { CardList } from '@/components/cards/card-list';
 import { SettingsRow } from '@/components/cards/list-row';
+import { Button } from '@/components/controls/button';
 import { AddTile } from '@/components/controls/tile';
 import { EmptyState, Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
@@ -74,12 +75,20 @@ function Holdings({ home }: { home: HomeFigures }) {
             <LatestEntries postings={home.latest} />
           </>
         ) : (
-          <EmptyState
-            icon="wallet"
-            title="Add your first wallet"
-            message="Cash at home, a gift card, a coin: anything you want to keep count of."
-            action={{ label: 'Add wallet', onPress: addWallet }}
-          />
+          <>
+            <EmptyState
+              icon="wallet"
+              title="Add your first wallet"
+              message="Cash at home, a gift card, a coin: anything you want to keep count of."
+              action={{ label: 'Add wallet', onPress: addWallet }}
+            />
+            <Button
+              variant="quiet"
+              icon="import"
+              label="Import from another app or a sheet"
+              onPress={() => router.navigate('/import')}
+            />
+          </>
         )
       }
     />

@@ -5,6 +5,7 @@ import { SettingsRow } from '@/components/cards/list-row';
 import { Screen } from '@/components/layout/screen';
 import { BackupRow } from '@/features/backup/components/backup-row';
 import { DisguiseRow } from '@/features/disguise/components/disguise-row';
+import { ExportRow, ImportRow } from '@/features/exchange/components/exchange-rows';
 import { AutoLockRow } from '@/features/lock/components/auto-lock-row';
 import { PremiumRow } from '@/features/premium/components/premium-row';
 import { RemindersRow } from '@/features/reminders/components/reminders-row';
@@ -51,10 +52,12 @@ export function SettingsScreen() {
           <SettingsRow
             icon="category"
             title="Categories and people"
-            subtitle="Rename or delete them"
+            subtitle="Rename, merge or delete them"
             onPress={() => router.navigate('/labels')}
           />
           <RemindersRow />
+          <ImportRow />
+          <ExportRow />
         </RowCard>
       </Section>
       <Section title="Backup and sync">

@@ -1,5 +1,6 @@
 import { BACKUP_STOPS } from './backup';
 import { BOOKS_STOPS } from './books';
+import { EXCHANGE_STOPS } from './exchange';
 import { PEOPLE_STOPS } from './people';
 import { PRIVACY_STOPS } from './privacy';
 import { REPORTS_STOPS } from './reports';
@@ -12,6 +13,7 @@ export const STOPS = {
   ...PEOPLE_STOPS,
   ...REPORTS_STOPS,
   ...SETTINGS_STOPS,
+  ...EXCHANGE_STOPS,
   ...BACKUP_STOPS,
   ...SYNC_STOPS,
   ...PRIVACY_STOPS,
