@@ -4,10 +4,10 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { IconName } from '@/constants/icons';
 import { useCramped } from '@/hooks/use-room';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
-import { currencySchema } from '@/ledger/records';
 
 import { Field, SelectBox } from './field';
-import { PickerSheet, type PickerOption, type PickerSheetProps } from './picker-sheet';
+import { distinctOptions, type PickerOption } from './picker-options';
+import { PickerSheet, type PickerSheetProps } from './picker-sheet';
 import type { Bound } from './text-field';
 
 export type PickerFieldProps<Values extends FieldValues> = Bound<Values> &
@@ -52,7 +52,7 @@ export function PickerField<Values extends FieldValues>({
     rules: { validate: (chosen) => Boolean(chosen || none) || missing },
   });
   const inline = compact && !cramped;
-  const chosen = options.find((option) => option.value === value);
+  const chosen = distinctOptions(options).find((option) => option.value === value);
   return (
     <Field inline={inline} label={label} hint={hint} error={error?.message}>
       <SelectBox
@@ -96,17 +96,13 @@ export const currencyText = (code: string): string =>
 type CurrencyFieldProps<Values extends FieldValues> = Bound<Values> & {
   /** Listed first. */
   suggested?: readonly string[];
-  /** Also takes any ticker, as crypto and gold need. */
-  freeTicker?: boolean;
   disabled?: boolean;
 };
 
 /** A currency in a form, from the ISO list. */
 export function CurrencyField<Values extends FieldValues>({
   suggested = [],
-  freeTicker,
   ...rest
 }: CurrencyFieldProps<Values>) {
-  const onAdd = freeTicker ? (ticker: string) => currencySchema.parse(ticker) : undefined;
-  return <PickerField {...rest} options={currencyOptions(suggested)} onAdd={onAdd} describe={currencyText} />;
+  return <PickerField {...rest} options={currencyOptions(suggested)} describe={currencyText} />;
 }

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
+import { nameKey } from '@/ledger/text-match';
 
 import { Divider, RowCard } from '../cards/card';
 import { ListRow } from '../cards/list-row';
 import { Notice } from '../feedback/notice';
 import { Sheet } from '../overlays/sheet';
-import { Text } from '../text/text';
-import { Input } from './field';
+import { distinctOptions, type PickerOption, SEARCH_FROM, searchOptions } from './picker-options';
+import { NothingFound, SearchInput } from './picker-search';
 
-export type PickerOption = { value: string; title: string; subtitle?: string; icon?: IconName };
+export type { PickerOption };
 
 export type PickerSheetProps = {
   title: string;
@@ -26,15 +26,6 @@ export type PickerSheetProps = {
   none?: { title: string; onPick: () => void };
 };
 
-const SEARCH_FROM = 9;
-
-const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-
 /** One choice from a list; mount it while it is wanted. A long list, or one that can grow, has a search. */
 export function PickerSheet({ title, options, value, onPick, onClose, onAdd, none }: PickerSheetProps) {
   const [search, setSearch] = useState('');
@@ -47,12 +38,10 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
     if (added) choose(() => onPick(added));
   });
 
-  const wanted = folded(search);
-  const found = options.filter((option) =>
-    folded(`${option.title} ${option.subtitle ?? ''}`).includes(wanted),
-  );
-  const exact = options.find((option) => folded(option.title) === wanted);
-  const canAdd = onAdd && wanted !== '' && !exact;
+  const wanted = nameKey(search);
+  const found = searchOptions(distinctOptions(options), search);
+  const exact = found.filter((option) => nameKey(option.title) === wanted);
+  const canAdd = onAdd && wanted !== '' && exact.length === 0;
   const row = ({ value: own, ...option }: PickerOption) => (
     <ListRow key={own} {...option} selected={own === value} onPress={() => choose(() => onPick(own))} />
   );
@@ -65,27 +54,27 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
       <Sheet title={title} onClose={onClose}>
         <RowCard>
           {noneRow}
-          {options.map(row)}
+          {found.map(row)}
         </RowCard>
       </Sheet>
     );
   }
 
-  const prompt = onAdd ? 'Search or add' : 'Search';
+  /** Enter acts only where one thing can be meant. */
+  function submit() {
+    const [only, other] = exact.length > 0 || onAdd ? exact : found;
+    if (only && !other) choose(() => onPick(only.value));
+    else if (canAdd && found.length === 0) void adding.run();
+  }
+
   return (
     <Sheet title={title} onClose={onClose} tall>
       <View style={styles.search}>
-        <Input
-          label={prompt}
-          placeholder={prompt}
-          icon="search"
+        <SearchInput
+          label={onAdd ? 'Search or add' : 'Search'}
           value={search}
           onChangeText={setSearch}
-          onSubmitEditing={() => {
-            const only = exact ?? (found.length === 1 && !onAdd ? found[0] : undefined);
-            if (only) choose(() => onPick(only.value));
-            else if (canAdd && found.length === 0) void adding.run();
-          }}
+          onSubmitEditing={submit}
         />
         {adding.failure ? <Notice kind="error" message={adding.failure} /> : null}
       </View>
@@ -106,14 +95,12 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
           </>
         }
         ListEmptyComponent={
-          canAdd ? null : (
-            <Text tone="soft" centered style={styles.nothing}>
-              {onAdd
-                ? 'Type a name to add it.'
-                : wanted
-                  ? 'Nothing matches. Try other letters.'
-                  : 'There is nothing to choose from yet.'}
-            </Text>
+          canAdd ? null : wanted ? (
+            <NothingFound />
+          ) : (
+            <NothingFound>
+              {onAdd ? 'Type a name to add it.' : 'There is nothing to choose from yet.'}
+            </NothingFound>
           )
         }
       />
@@ -125,5 +112,4 @@ const InsetDivider = () => <Divider inset />;
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
-  nothing: { padding: space.lg },
 });

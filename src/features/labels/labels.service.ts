@@ -83,7 +83,7 @@ export const deleteLabel = (vault: OpenVault, label: Label) =>
         throw new Refusal('Its refunds would become income. Merge it into another category instead.');
       return [removal(label)];
     },
-    { scrub: true, undo: 'Deleted' },
+    { undo: 'Deleted' },
   );
 
 /** Moves every transaction and debt from one label, which may be gone, to another, whatever the free window. */
@@ -105,11 +105,11 @@ export async function planMerge(reader: Reader, from: Label, into: Label): Promi
   // Across kinds, refunds would become income and income refunds.
   if (from.id === into.id || kindOf(from) !== kindOf(into))
     throw new Refusal('Choose another of the same kind.');
-  return [...(await planRelabel(reader, from.id, into)), removal(from)];
+  return [...(await planRelabel(reader, from.id, into)), { record: 'merged', id: from.id, intoId: into.id }];
 }
 
 export const mergeLabels = (vault: OpenVault, fromId: string, intoId: string) =>
   vault.write(
     (reader) => planMerge(reader, requireLabel(reader.catalog, fromId), requireLabel(reader.catalog, intoId)),
-    { scrub: true, undo: 'Merged' },
+    { undo: 'Merged' },
   );

@@ -8,8 +8,9 @@ import type { Tone } from '@/constants/theme';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import type { Category } from '@/ledger/records';
 
-import { iconForCategory } from '../category-icon';
-import { addLabel, labelsOf } from '../labels.service';
+import { categoryIcon } from '../category-icon';
+import { labelOption } from '../label-options';
+import { addLabel, categoriesOf } from '../labels.service';
 
 const TILES = 11;
 const NARROWEST_TILE = 86;
@@ -25,7 +26,7 @@ type Props = {
 /** The most used categories as tiles, with the chosen one always among them. Pressing it again unchooses it. */
 export function CategoryTiles({ kind, tone, uses, value, onChange }: Props) {
   const vault = useVault();
-  const categories = labelsOf(useCatalog(), kind);
+  const categories = categoriesOf(useCatalog(), kind);
   const [open, setOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
   const usual = [...categories].sort((one, other) => (uses.get(other.id) ?? 0) - (uses.get(one.id) ?? 0));
@@ -36,11 +37,11 @@ export function CategoryTiles({ kind, tone, uses, value, onChange }: Props) {
   return (
     <Field label="Category">
       <TileGrid label="Category" columns={width / fontScale >= 4 * NARROWEST_TILE ? 4 : 3}>
-        {shown.map(({ id, name }) => (
+        {shown.map(({ id, name, icon }) => (
           <Tile
             key={id}
             label={name}
-            icon={iconForCategory(name)}
+            icon={categoryIcon({ name, icon })}
             tone={tone}
             selected={id === value}
             onPress={() => onChange(id === value ? null : id)}
@@ -51,11 +52,7 @@ export function CategoryTiles({ kind, tone, uses, value, onChange }: Props) {
       {open && (
         <PickerSheet
           title="Category"
-          options={categories.map(({ id, name }) => ({
-            value: id,
-            title: name,
-            icon: iconForCategory(name),
-          }))}
+          options={categories.map(labelOption)}
           value={value}
           onPick={onChange}
           onAdd={(name) => addLabel(vault, kind, name)}

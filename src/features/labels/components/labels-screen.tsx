@@ -1,18 +1,15 @@
 import { useState } from 'react';
 
-import { GrowingCard } from '@/components/cards/growing-card';
-import { ListRow } from '@/components/cards/list-row';
 import { Segment } from '@/components/controls/segment';
 import { AddTile } from '@/components/controls/tile';
 import { EmptyState } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { useCatalog } from '@/hooks/use-vault';
 
-import { iconForCategory } from '../category-icon';
 import { labelsOf, type Label, type LabelKind } from '../labels.service';
+import { LabelList } from './label-list';
 import { LabelSheet } from './label-sheet';
 
-const FIRST_LABELS = 30;
 const KINDS = [
   { value: 'expense', label: 'Spending' },
   { value: 'income', label: 'Income' },
@@ -27,7 +24,7 @@ export function LabelsScreen() {
   const add = { label: people ? 'Add person' : 'Add category', onPress: () => setEditing({}) };
 
   return (
-    <Screen title="Categories and people" leading="back" lock>
+    <Screen title="Categories and people" leading="back">
       <Segment label="Kind" options={KINDS} value={kind} onChange={setKind} />
       {labels.length === 0 ? (
         <EmptyState
@@ -37,17 +34,7 @@ export function LabelsScreen() {
         />
       ) : (
         <>
-          <GrowingCard key={kind} first={FIRST_LABELS}>
-            {labels.map((label) => (
-              <ListRow
-                key={label.id}
-                title={label.name}
-                icon={people ? 'person' : iconForCategory(label.name)}
-                chevron
-                onPress={() => setEditing({ label })}
-              />
-            ))}
-          </GrowingCard>
+          <LabelList key={kind} labels={labels} onOpen={(label) => setEditing({ label })} />
           <AddTile {...add} />
         </>
       )}
