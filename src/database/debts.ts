@@ -5,6 +5,7 @@ import type { Catalog } from '@/ledger/catalog';
 import { type Flow, FLOWS } from '@/ledger/flows';
 import { magnitude, type Money, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
+import { currencyOf } from '@/ledger/wallet-rules';
 
 import { fromLimbs, LIMB_SUMS, type Limbs, unpackDate } from './columns';
 import { dateWithin, matching } from './posting-filter';
@@ -29,7 +30,7 @@ export type DebtSum = {
   repaid: Money;
   firstDay: Day;
   lastDay: Day;
-  /** That of a live wallet which they moved without converting. */
+  /** That of a wallet which they moved without converting. */
   currency: string | undefined;
 };
 
@@ -67,7 +68,7 @@ export async function debtSums(
     total[FLOWS[flow] === openingFlow(debt) ? 'advanced' : 'repaid'] += counted;
     if (firstDay < total.firstDay) total.firstDay = firstDay;
     if (lastDay > total.lastDay) total.lastDay = lastDay;
-    if (!debtAmount) total.currency ??= catalog.wallets.get(books.index.idOf(wallet) ?? '')?.currency;
+    if (!debtAmount) total.currency ??= currencyOf(catalog, books.index.idOf(wallet));
   }
   return sums;
 }
@@ -97,7 +98,7 @@ function balanceFrom({ catalog, today }: Reader, debt: Debt, moved?: DebtSum): D
   const days = [debt.owedSince, moved?.firstDay, moved?.lastDay, debt.forgivenOn].filter(Boolean).sort();
   return {
     debt,
-    currency: catalog.wallets.get(debt.walletId)?.currency ?? moved?.currency ?? null,
+    currency: currencyOf(catalog, debt.walletId) ?? moved?.currency ?? null,
     principal,
     repaid,
     forgiven,

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DebtFormScreen } from '@/features/people/components/debt-form-screen';
+import { type DebtFormParams, DebtFormScreen } from '@/features/people/components/debt-form-screen';
 
 export default function DebtFormPage() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  return <DebtFormScreen key={id} id={id} />;
+  const params = useLocalSearchParams<DebtFormParams>();
+  return <DebtFormScreen key={params.id} {...params} />;
 }

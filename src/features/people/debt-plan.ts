@@ -5,10 +5,10 @@ import type { Catalog } from '@/ledger/catalog';
 import { toMoney } from '@/ledger/money';
 import { type Debt, type Draft, removal } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
-import { requireNotAhead } from '@/ledger/wallet-rules';
+import { currencyOf, requireNotAhead } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
 
-import { checkedAmount, currenciesDiffer, currencyOfChoice, DEBT_TRANSACTION } from './debt-rules';
+import { askAgain, checkedAmount, currenciesDiffer, currencyOfChoice, DEBT_TRANSACTION } from './debt-rules';
 
 export type DebtInput = Pick<Debt, 'personId' | 'direction' | 'walletId' | 'dueDate' | 'note'> & {
   amount: string;
@@ -40,10 +40,10 @@ export const debtAsInput = ({ debt, opening }: DebtHistory): DebtInput => ({
 });
 
 /** Such a change makes another debt, so that what other devices add to this one meanwhile keeps its meaning. */
-export const needsNewId = ({ wallets }: Catalog, debt: Debt, change: Partial<DebtInput>): boolean =>
+export const needsNewId = (catalog: Catalog, debt: Debt, change: Partial<DebtInput>): boolean =>
   (change.direction ?? debt.direction) !== debt.direction ||
   change.earlier === (debt.owedSince === null) ||
-  currenciesDiffer(wallets.get(change.walletId ?? '')?.currency, wallets.get(debt.walletId)?.currency);
+  currenciesDiffer(currencyOf(catalog, change.walletId ?? null), currencyOf(catalog, debt.walletId));
 
 function requireFitsHistory(before: DebtHistory, input: DebtInput, currency: string | undefined) {
   const { debt, repaid, repayments } = before;
@@ -72,8 +72,7 @@ function checkedInput({ catalog, today }: Reader, change: Partial<DebtInput>, be
   const input = { ...(stored ?? blankDebt(today)), ...change };
   if (!catalog.people.has(input.personId)) throw new Refusal('Choose a person.', 'personId');
   const currency = currencyOfChoice(catalog, input.walletId, stored?.walletId);
-  if (currenciesDiffer(currency, before?.currency) && !change.amount)
-    throw new Refusal(`Enter the amount in ${currency}.`, 'amount');
+  if (currenciesDiffer(currency, before?.currency) && !change.amount) throw askAgain('amount', currency);
   checkedAmount(input.amount, currency, 'amount');
   requireNotAhead(input.date, today, 'date', stored?.date);
   if (before) requireFitsHistory(before, input, currency);
@@ -90,7 +89,12 @@ export function planDebt(vault: OpenVault, reader: Reader, change: Partial<DebtI
     before,
   );
   const kept = before && !needsNewId(reader.catalog, before.debt, change) ? before : undefined;
-  const debtId = kept?.debt.id ?? vault.newId();
+  const currency = currencyOf(reader.catalog, walletId) ?? '';
+  // Derived, so that the same change on two devices gives one debt.
+  const newId = before
+    ? vault.derivedId('debt', before.debt.id, direction, currency, String(earlier))
+    : vault.newId();
+  const debtId = kept?.debt.id ?? newId;
   const common = { personId, walletId, note: note?.trim() || null };
   const drafts: Draft[] = [
     {
@@ -106,7 +110,7 @@ export function planDebt(vault: OpenVault, reader: Reader, change: Partial<DebtI
     },
   ];
   if (!earlier) {
-    const id = kept?.opening?.transaction.id ?? vault.newId();
+    const id = kept?.opening?.transaction.id ?? (before ? vault.derivedId('opening', debtId) : vault.newId());
     const moves = direction === 'lent' ? 'out' : 'in';
     drafts.push({ ...DEBT_TRANSACTION, ...common, id, direction: moves, amount, date, debtId });
   }

@@ -1,10 +1,11 @@
 import { type DebtHistory, debtHistory } from '@/database/debts';
 import type { Reader } from '@/database/reader';
 import type { Catalog } from '@/ledger/catalog';
+import { codeText } from '@/ledger/currency';
 import { type Money, toMoney } from '@/ledger/money';
 import { type Debt, transactionSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
-import { requireFit, requireWalletInUse } from '@/ledger/wallet-rules';
+import { currencyOf, requireFit, requireWalletInUse } from '@/ledger/wallet-rules';
 
 /** What every loan and repayment has in common. */
 export const DEBT_TRANSACTION = {
@@ -29,14 +30,18 @@ export function requireNamed({ people }: Catalog, debt: Debt | undefined): void 
 
 /** The wallet's currency. The wallet that a record already uses may stay, though archived or deleted since. */
 export function currencyOfChoice(catalog: Catalog, walletId: string, usedId?: string): string | undefined {
-  const wallet =
-    walletId === usedId ? catalog.wallets.get(walletId) : requireWalletInUse(catalog, walletId, 'walletId');
-  return wallet?.currency;
+  return walletId === usedId
+    ? currencyOf(catalog, walletId)
+    : requireWalletInUse(catalog, walletId, 'walletId').currency;
 }
 
 /** A currency that is no longer known differs from none. */
 export const currenciesDiffer = (one?: string | null, other?: string | null): boolean =>
   Boolean(one && other && one !== other);
+
+/** A number never changes its currency by itself. */
+export const askAgain = (field: string, currency = '') =>
+  new Refusal(`Enter the amount in ${codeText(currency)}.`, field);
 
 export function checkedAmount(amount: string, currency: string | null | undefined, field: string): Money {
   if (!transactionSchema.shape.amount.safeParse(amount).success)

@@ -1,5 +1,5 @@
 import { debtBalances, debtsWith } from '@/database/debts';
-import { findTransaction, listPostings } from '@/database/postings';
+import { findTransactions, listPostings } from '@/database/postings';
 import { wholeHistory } from '@/database/reader';
 import type { Day } from '@/ledger/calendar';
 import { removal } from '@/ledger/records';
@@ -32,15 +32,12 @@ export async function saveDebt(vault: OpenVault, change: Partial<DebtInput>, id?
 
 /** Its transactions go with it, so its wallets stand as if it had never been. */
 export const deleteDebt = (vault: OpenVault, id: string) =>
-  vault.write(
-    async (reader) => [
-      removal({ record: 'debt', id }),
-      ...(await listPostings(wholeHistory(reader), { debtIds: [id] })).map(({ transaction }) =>
-        removal(transaction),
-      ),
-    ],
-    { scrub: true },
-  );
+  vault.write(async (reader) => [
+    removal({ record: 'debt', id }),
+    ...(await listPostings(wholeHistory(reader), { debtIds: [id] })).map(({ transaction }) =>
+      removal(transaction),
+    ),
+  ]);
 
 /** Settles what remains on that day, and moves no wallet. */
 export const forgiveDebt = (vault: OpenVault, id: string, date: Day) =>
@@ -96,7 +93,7 @@ export const savePayment = (vault: OpenVault, target: PaymentTarget, input: Repa
 export const deleteRepayment = (vault: OpenVault, id: string) =>
   vault.write(
     async (reader) => {
-      const debtId = (await findTransaction(wholeHistory(reader), id))?.debtId;
+      const debtId = (await findTransactions(reader, [id]))[0]?.debtId;
       requireNamed(reader.catalog, reader.catalog.debts.get(debtId ?? ''));
       return [removal({ record: 'transaction', id })];
     },

@@ -5,9 +5,9 @@ import { placesOf, placesProblem } from '@/ledger/currency';
 import { type Money, toDecimal } from '@/ledger/money';
 import type { Debt, Draft, Transaction } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
-import { requireNotAhead } from '@/ledger/wallet-rules';
+import { currencyOf, requireNotAhead } from '@/ledger/wallet-rules';
 
-import { checkedAmount, currenciesDiffer, currencyOfChoice, DEBT_TRANSACTION } from './debt-rules';
+import { askAgain, checkedAmount, currenciesDiffer, currencyOfChoice, DEBT_TRANSACTION } from './debt-rules';
 import { apportion, splitPayment, totalRemaining } from './payment-split';
 
 export type RepaymentInput = Pick<Transaction, 'walletId' | 'date' | 'note'> & {
@@ -49,7 +49,7 @@ function amountsOf(input: RepaymentInput, most: Money, owedIn: string | null, pa
     throw new Refusal('What remains does not fit that currency. Choose another wallet.', 'walletId');
   const counted = input.amount === null ? most : checkedAmount(input.amount, owedIn ?? paidIn, 'amount');
   if (!currenciesDiffer(owedIn, paidIn)) return { counted, moved: null };
-  if (!input.walletAmount) throw new Refusal(`Enter the amount in ${paidIn}.`, 'walletAmount');
+  if (!input.walletAmount) throw askAgain('walletAmount', paidIn);
   return { counted, moved: checkedAmount(input.walletAmount, paidIn, 'walletAmount') };
 }
 
@@ -80,7 +80,7 @@ export function planRepayment(
   const stored = replaced && repaymentAsInput(replaced.transaction);
   const input = { ...(stored ?? blankRepayment(today)), ...change };
   const paidIn = currencyOfChoice(catalog, input.walletId, stored?.walletId);
-  if (currenciesDiffer(paidIn, catalog.wallets.get(stored?.walletId ?? '')?.currency))
+  if (currenciesDiffer(paidIn, currencyOf(catalog, stored?.walletId ?? null)))
     input.walletAmount = change.walletAmount ?? '';
   // What moved would be lost with no currency to hold it.
   if (!paidIn && input.walletAmount) throw new Refusal('Choose a wallet.', 'walletId');

@@ -48,6 +48,7 @@ test('a debt is listed, repaid, reopened, edited and deleted', async ({ page }) 
   await expect(page.getByRole('dialog', { name: 'Into wallet' }).getByRole('radio')).toHaveText([
     /Cash/,
     /Bank/,
+    /Euros/,
   ]);
   await page.getByRole('radio', { name: /^Bank/ }).click();
   await expectAccessible(page);

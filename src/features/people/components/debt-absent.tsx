@@ -9,7 +9,7 @@ export function DebtAbsent({ why }: { why: 'missing' | 'beforeWindow' }) {
     <EmptyState
       icon="done"
       title="This debt is settled"
-      message="Its last repayment is older than 30 days. It is kept, and Premium shows it."
+      message="That was over 30 days ago. It is kept, and Premium shows it."
       action={{ label: 'See Premium', onPress: () => router.navigate('/premium') }}
     />
   );

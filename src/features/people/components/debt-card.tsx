@@ -15,7 +15,7 @@ import { magnitude, ZERO } from '@/ledger/money';
 import { inCurrency, SIDES, statusDisplay } from '../debt-display';
 
 export function DebtCard({ balance }: { balance: DebtBalance }) {
-  const { debt, status, repaid, remaining } = balance;
+  const { debt, status, principal, repaid, remaining } = balance;
   const today = useToday();
   const side = SIDES[debt.direction];
   const money = inCurrency(balance.currency);
@@ -31,7 +31,7 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
         <StatusPill {...statusDisplay(balance)} />
       </View>
       <Amount variant="hero" value={magnitude(remaining)} {...money} />
-      <ShareBar part={repaid} whole={repaid + remaining} tone={side.tone} />
+      <ShareBar part={repaid} whole={principal} tone={side.tone} />
       <View style={styles.line}>
         <View style={styles.grow}>
           <Text variant="label" tone="soft">
@@ -43,7 +43,7 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
           <Text variant="label" tone="soft">
             {side.opening}
           </Text>
-          <Amount value={debt.principal} {...money} />
+          <Amount value={principal} {...money} />
         </View>
       </View>
       {debt.dueDate || debt.note ? <Divider /> : null}
@@ -51,7 +51,8 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
         <View style={styles.fact}>
           <Icon name="calendar" tone={dueTone} size={20} />
           <Text variant="caption" tone={dueTone} style={styles.grow}>
-            Due {debt.dueDate === today ? 'today' : dayText(debt.dueDate)}
+            {status === 'settled' ? 'Was due' : 'Due'}{' '}
+            {debt.dueDate === today ? 'today' : dayText(debt.dueDate)}
           </Text>
         </View>
       ) : null}

@@ -6,30 +6,42 @@ import { Screen } from '@/components/layout/screen';
 import type { Reader } from '@/database/reader';
 import { usualWalletId } from '@/features/transactions/transactions.repository';
 import { useLedgerQuery } from '@/hooks/use-vault';
+import { walletsInUse } from '@/ledger/wallet-rules';
 
+import { DIRECTIONS } from '../debt-display';
+import { blankDebt, debtAsInput } from '../debt-plan';
 import { debtView } from '../debt-views';
 import { DebtAbsent } from './debt-absent';
 import { DebtForm, type DebtFormStart } from './debt-form';
 
-async function startOf(reader: Reader, id?: string) {
-  if (!id) {
-    const walletId = await usualWalletId(reader);
-    return walletId ? { walletId } : 'noWallet';
+/** With `id` it edits that debt. The rest fill in a new one, where they name something that can be used. */
+export type DebtFormParams = { id?: string; direction?: string; personId?: string; walletId?: string };
+
+async function startOf(reader: Reader, { id, ...given }: DebtFormParams) {
+  if (id) {
+    const view = await debtView(reader, id);
+    return typeof view === 'string' ? view : { view, defaults: debtAsInput(view) };
   }
-  const view = await debtView(reader, id);
-  return typeof view === 'string' ? view : { view, walletId: view.debt.walletId };
+  const { catalog, today } = reader;
+  const walletId =
+    walletsInUse(catalog).find((wallet) => wallet.id === given.walletId)?.id ?? (await usualWalletId(reader));
+  if (!walletId) return 'noWallet';
+  const direction = DIRECTIONS.find((one) => one === given.direction) ?? 'lent';
+  const personId = catalog.people.get(given.personId ?? '')?.id ?? '';
+  return { defaults: { ...blankDebt(today), walletId, direction, personId } };
 }
 
-/** Edits the debt `id`, or adds one. */
-export function DebtFormScreen({ id }: { id?: string }) {
+export function DebtFormScreen(params: DebtFormParams) {
   // Held, so that a change brought by sync cannot take away what was typed.
   const [start, setStart] = useState<DebtFormStart | null>(null);
-  const query = useLedgerQuery(['debt-form', id], (reader) => startOf(reader, id), { enabled: !start });
+  const query = useLedgerQuery(['debt-form', params], (reader) => startOf(reader, params), {
+    enabled: !start,
+  });
   if (!start && typeof query.data === 'object' && !query.isFetching) setStart(query.data);
   if (start) return <DebtForm {...start} />;
 
   return (
-    <Screen title={id ? 'Edit debt' : 'New debt'} leading="close" lock>
+    <Screen title={params.id ? 'Edit debt' : 'New debt'} leading="close">
       <Loaded query={query} skeleton={null}>
         {(why) =>
           why === 'noWallet' ? (

@@ -1,5 +1,9 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
 import { Segment } from '@/components/controls/segment';
 import { AmountCard } from '@/components/forms/amount-field';
 import { DateField } from '@/components/forms/date-field';
@@ -7,52 +11,64 @@ import { FormScreen } from '@/components/forms/form';
 import { NoteField } from '@/components/forms/text-field';
 import { PersonField } from '@/features/labels/components/person-field';
 import { WalletField } from '@/features/wallets/components/wallet-field';
+import { goBack } from '@/hooks/go-back';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
+import { LAST_DAY } from '@/ledger/calendar';
+import { currencyOf } from '@/ledger/wallet-rules';
 
-import { blankDebt, debtAsInput, type DebtInput } from '../debt-plan';
+import type { DebtInput } from '../debt-plan';
 import type { DebtView } from '../debt-views';
 import { saveDebt } from '../debts.service';
 
-const DIRECTIONS = [
+const DIRECTION_OPTIONS = [
   { value: 'lent', label: 'I lent', tone: 'out' },
   { value: 'borrowed', label: 'I borrowed', tone: 'in' },
 ] as const;
 
-export type DebtFormStart = { view?: DebtView; walletId: string };
+export type DebtFormStart = { view?: DebtView; defaults: DebtInput };
 
-export function DebtForm({ view, walletId: firstWalletId }: DebtFormStart) {
+export function DebtForm({ view, defaults }: DebtFormStart) {
   const vault = useVault();
-  const { wallets, baseCurrency } = useCatalog();
-  const debt = view?.debt;
-  const dateWithheld = view?.hasOlder && !view.opening;
+  const catalog = useCatalog();
+  const id = view?.debt.id;
+  const savedId = useRef(id);
   const form = useEntryForm<DebtInput>({
-    defaults: view ? debtAsInput(view) : { ...blankDebt(vault.today()), walletId: firstWalletId },
-    save: ({ date, ...rest }) => saveDebt(vault, dateWithheld ? rest : { ...rest, date }, debt?.id),
+    defaults,
+    listedDay: ({ date }, values) => (values.earlier ? null : date),
+    async save(values, changed) {
+      savedId.current = await saveDebt(vault, id ? changed : values, id);
+    },
+    onSaved() {
+      goBack();
+      if (id && savedId.current !== id) router.replace(`/debts/${savedId.current}`);
+    },
   });
   const { control } = form;
-  const [direction, walletId] = useWatch({ control, name: ['direction', 'walletId'] });
+  const [direction, walletId, earlier] = useWatch({ control, name: ['direction', 'walletId', 'earlier'] });
   const lent = direction === 'lent';
   const tone = lent ? 'out' : 'in';
   const hasRepayments = Boolean(view?.repayments.length);
   const fixedCurrency = (hasRepayments && view?.currency) || undefined;
+  const dateWithheld =
+    view?.hasOlder && !view.events.some(({ kind }) => kind === 'loan' || kind === 'earlier');
 
   return (
-    <FormScreen form={form} title={debt ? 'Edit debt' : 'New debt'} tone={tone}>
+    <FormScreen form={form} title={id ? 'Edit debt' : 'New debt'} tone={tone}>
       <AmountCard
         control={control}
         name="amount"
         label="Amount"
-        currency={wallets.get(walletId)?.currency ?? view?.currency ?? baseCurrency}
+        currency={currencyOf(catalog, walletId) ?? view?.currency ?? catalog.baseCurrency}
         tone={tone}
-        icon={lent ? 'remove' : 'add'}
-        autoFocus={!debt}
+        icon={earlier ? 'history' : lent ? 'remove' : 'add'}
+        autoFocus={!id}
         onSubmitEditing={form.submit}
       />
       {!hasRepayments && (
         <Segment
           label="Direction"
-          options={DIRECTIONS}
+          options={DIRECTION_OPTIONS}
           value={direction}
           onChange={(next) => form.setValue('direction', next, { shouldDirty: true })}
         />
@@ -65,8 +81,17 @@ export function DebtForm({ view, walletId: firstWalletId }: DebtFormStart) {
         currency={fixedCurrency}
         hint={fixedCurrency && `It has repayments, so it stays in ${fixedCurrency}.`}
       />
-      {!dateWithheld && <DateField control={control} name="date" label="Date" />}
-      <DateField control={control} name="dueDate" label="Due date" optional />
+      <RowCard>
+        <SettingsRow
+          icon="history"
+          title="An earlier debt"
+          subtitle="Already counted in my balances, so no wallet changes"
+          value={earlier}
+          onValueChange={(next) => form.setValue('earlier', next, { shouldDirty: true })}
+        />
+      </RowCard>
+      {!dateWithheld && <DateField control={control} name="date" label={earlier ? 'Owed since' : 'Date'} />}
+      <DateField control={control} name="dueDate" label="Due date" optional max={LAST_DAY} />
       <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
     </FormScreen>
   );

@@ -6,38 +6,29 @@ import { Amount } from '@/components/text/amount';
 import { ShareBar } from '@/components/text/masked';
 import type { DebtBalance } from '@/database/debts';
 import { useFigures } from '@/hooks/use-figures';
-import { useCatalog, useToday } from '@/hooks/use-vault';
-import type { Day } from '@/ledger/calendar';
-import { dayText } from '@/ledger/day-text';
+import { useToday } from '@/hooks/use-vault';
 
-import { inCurrency, personOf, SIDES, statusDisplay } from '../debt-display';
-
-function timing({ debt, status, lastDay }: DebtBalance, today: Day): string | null {
-  if (status === 'settled')
-    return SIDES[debt.direction].opening + (lastDay ? `, repaid ${dayText(lastDay, today)}` : '');
-  return debt.dueDate && `Due ${debt.dueDate === today ? 'today' : dayText(debt.dueDate, today)}`;
-}
+import { inCurrency, SIDES, statusDisplay, timingOf } from '../debt-display';
 
 /** What remains of a debt, or what it was once it is settled. */
-export function DebtRow({ balance }: { balance: DebtBalance }) {
-  const { debt, status, repaid, remaining } = balance;
+export function DebtRow({ balance, title }: { balance: DebtBalance; title: string }) {
+  const { debt, status, principal, repaid, remaining } = balance;
   const figures = useFigures();
-  const name = personOf(useCatalog(), debt);
-  const details = [timing(balance, useToday()), debt.note && figures.note(debt.note)];
+  const details = [timingOf(balance, useToday()), debt.note && figures.note(debt.note)];
   const subtitle = details.filter(Boolean).join(' · ') || 'No due date';
   const settled = status === 'settled';
-  const value = settled ? debt.principal : remaining;
+  const value = settled ? principal : remaining;
   const { currency, bare } = inCurrency(balance.currency);
   const pill = statusDisplay(balance);
   const { tone } = SIDES[debt.direction];
   return (
     <ListRow
-      icon="person"
+      icon="loan"
       tone={settled ? 'soft' : tone}
-      title={name}
+      title={title}
       subtitle={subtitle}
       label={figures.spoken(
-        [name, figures.amount(value, currency, { bare }), pill.label, subtitle].join(', '),
+        [title, figures.amount(value, currency, { bare }), pill.label, subtitle].join(', '),
       )}
       trailing={
         <>
@@ -47,7 +38,7 @@ export function DebtRow({ balance }: { balance: DebtBalance }) {
       }
       onPress={() => router.navigate(`/debts/${debt.id}`)}
     >
-      {!settled && <ShareBar part={repaid} whole={repaid + remaining} tone={tone} />}
+      {!settled && <ShareBar part={repaid} whole={principal} tone={tone} />}
     </ListRow>
   );
 }

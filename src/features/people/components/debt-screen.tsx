@@ -1,109 +1,142 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { RowCard } from '@/components/cards/card';
 import { CardList } from '@/components/cards/card-list';
-import { ListRow } from '@/components/cards/list-row';
+import { SettingsRow } from '@/components/cards/list-row';
 import { Button } from '@/components/controls/button';
 import { Notice } from '@/components/feedback/notice';
 import { Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { DeleteButton } from '@/components/overlays/delete-dialog';
-import { Amount } from '@/components/text/amount';
-import { space } from '@/constants/theme';
-import type { Posting } from '@/database/posting-rows';
-import { OlderWithheld } from '@/features/premium/components/older-withheld';
+import type { DebtEvent } from '@/database/debts';
+import { OlderWithheld } from '@/features/history/components/older-withheld';
 import { goBack } from '@/hooks/go-back';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
-import type { Transaction } from '@/ledger/records';
 import { walletName } from '@/ledger/wallet-rules';
 
-import { inCurrency, personOf, SIDES } from '../debt-display';
+import { personOf } from '../debt-display';
 import { type DebtView, debtView } from '../debt-views';
 import { deleteDebt } from '../debts.service';
+import { ButtonPair } from './button-pair';
 import { DebtAbsent } from './debt-absent';
 import { DebtCard } from './debt-card';
+import { EventRow } from './event-row';
+import { ForgiveSheet, UnforgiveDialog } from './forgiving';
 import { RepaymentSheet } from './repayment-sheet';
 
-function EntryRow({ view, posting, onPress }: { view: DebtView; posting: Posting; onPress: () => void }) {
-  const figures = useFigures();
-  const { date, note, direction } = posting.transaction;
-  const opens = posting === view.opening;
-  const title = opens ? SIDES[view.debt.direction].opening : 'Repayment';
-  const details = [
-    dayText(date, useToday()),
-    walletName(useCatalog(), posting.walletId),
-    !opens && note && figures.note(note),
-  ].filter(Boolean);
-  const { currency, bare } = inCurrency(view.currency);
-  const shape = { signed: true, bare };
+type SummaryProps = { view: DebtView; onEdit: () => void; onForgiving: () => void };
+
+function Summary({ view, onEdit, onForgiving }: SummaryProps) {
+  const { debt, remaining } = view;
+  const person = useCatalog().people.get(debt.personId);
+  const forgiving = debt.forgivenOn
+    ? ({ icon: 'undo', label: 'Reopen' } as const)
+    : ({ icon: 'done', label: debt.direction === 'lent' ? 'Forgive' : 'Mark forgiven' } as const);
   return (
-    <ListRow
-      icon={direction}
-      tone={direction}
-      title={title}
-      subtitle={details.join(' · ')}
-      label={figures.spoken([title, figures.amount(posting.amount, currency, shape), ...details].join(', '))}
-      trailing={<Amount value={posting.amount} currency={currency} tone={direction} {...shape} />}
-      onPress={onPress}
-    />
+    <>
+      <DebtCard balance={view} />
+      {remaining < ZERO && (
+        <Notice
+          kind="warning"
+          message="The repayments add up to more than the loan. Two devices may have recorded the same one: open it to change or delete it."
+        />
+      )}
+      <ButtonPair
+        left={{ icon: 'edit', label: 'Edit', onPress: onEdit }}
+        right={debt.forgivenOn || remaining > ZERO ? { ...forgiving, onPress: onForgiving } : undefined}
+      />
+      {person ? (
+        <RowCard>
+          <SettingsRow
+            icon="person"
+            title={`Everything with ${person.name}`}
+            onPress={() => router.dismissTo(`/person/${person.id}`)}
+          />
+        </RowCard>
+      ) : (
+        <Notice
+          kind="warning"
+          message="The person of this debt has been deleted."
+          action={{ label: 'Choose a person', onPress: onEdit }}
+        />
+      )}
+    </>
   );
 }
 
+type OpenSheet = { kind: 'repayment' | 'forgive' | 'forgiven'; posting?: DebtEvent['posting'] };
+
 function DebtDetail({ view }: { view: DebtView }) {
-  const { debt, opening, repayments, remaining } = view;
+  const { debt, remaining } = view;
   const vault = useVault();
-  const [sheet, setSheet] = useState<{ repayment?: Transaction } | null>(null);
+  const catalog = useCatalog();
+  const today = useToday();
+  const figures = useFigures();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const close = () => setSheet(null);
   const edit = () => router.navigate({ pathname: '/debt-form', params: { id: debt.id } });
+
+  function renderEvent(event: DebtEvent) {
+    const { kind, day, posting } = event;
+    const note = kind === 'repayment' && posting?.transaction.note;
+    return (
+      <EventRow
+        event={event}
+        currency={view.currency}
+        details={[
+          dayText(day, today),
+          posting && walletName(catalog, posting.walletId),
+          note && figures.note(note),
+        ]}
+        onPress={kind === 'loan' || kind === 'earlier' ? edit : () => setSheet({ kind, posting })}
+      />
+    );
+  }
+
   return (
     <Screen
-      title={personOf(useCatalog(), debt)}
+      title={personOf(catalog, debt)}
       leading="back"
-      eye
-      lock
       scroll={false}
       footer={
-        remaining > ZERO && <Button pill icon="add" label="Record repayment" onPress={() => setSheet({})} />
+        remaining > ZERO && (
+          <Button pill icon="add" label="Record repayment" onPress={() => setSheet({ kind: 'repayment' })} />
+        )
       }
     >
       <CardList
-        groups={[{ title: 'Transactions', rows: opening ? [...repayments, opening] : repayments }]}
-        keyOf={({ transaction }) => transaction.id}
-        renderRow={(posting) => (
-          <EntryRow
-            view={view}
-            posting={posting}
-            onPress={posting === opening ? edit : () => setSheet({ repayment: posting.transaction })}
-          />
-        )}
+        groups={[{ title: 'History', rows: view.events }]}
+        keyOf={({ kind, posting }) => posting?.transaction.id ?? kind}
+        renderRow={renderEvent}
         header={
+          <Summary
+            view={view}
+            onEdit={edit}
+            onForgiving={() => setSheet({ kind: debt.forgivenOn ? 'forgiven' : 'forgive' })}
+          />
+        }
+        footer={
           <>
-            <DebtCard balance={view} />
-            {remaining < ZERO && (
-              <Notice
-                kind="warning"
-                message="The repayments add up to more than the loan. Two devices may have recorded the same one: open it to change or delete it."
-              />
-            )}
-            <View style={styles.actions}>
-              <Button variant="secondary" icon="edit" label="Edit" onPress={edit} style={styles.action} />
-              <DeleteButton
-                label="Delete"
-                title="Delete this debt?"
-                message="The loan and its repayments are removed from your wallets, whose balances change to match. This cannot be undone."
-                confirmLabel="Delete debt"
-                onDelete={() => deleteDebt(vault, debt.id).then(() => vault.signal.aborted || goBack())}
-                style={styles.action}
-              />
-            </View>
+            {view.hasOlder && <OlderWithheld what="Transactions" />}
+            <DeleteButton
+              label="Delete"
+              title="Delete this debt?"
+              message="The loan and its repayments are removed from your wallets, whose balances change to match. This cannot be undone."
+              confirmLabel="Delete debt"
+              onDelete={() => deleteDebt(vault, debt.id).then(() => vault.signal.aborted || goBack())}
+            />
           </>
         }
-        footer={view.hasOlder && <OlderWithheld what="Transactions" />}
       />
-      {sheet && <RepaymentSheet history={view} repayment={sheet.repayment} onClose={() => setSheet(null)} />}
+      {sheet?.kind === 'repayment' && (
+        <RepaymentSheet history={view} repayment={sheet.posting?.transaction} onClose={close} />
+      )}
+      {sheet?.kind === 'forgive' && <ForgiveSheet balance={view} onClose={close} />}
+      {sheet?.kind === 'forgiven' && <UnforgiveDialog balance={view} onClose={close} />}
     </Screen>
   );
 }
@@ -112,13 +145,8 @@ export function DebtScreen({ id }: { id: string }) {
   const query = useLedgerQuery(['debt', id], (reader) => debtView(reader, id), { keepPrevious: true });
   if (typeof query.data === 'object' && !query.isError) return <DebtDetail view={query.data} />;
   return (
-    <Screen title="Debt" leading="back" lock>
+    <Screen title="Debt" leading="back">
       <Loaded query={query}>{(why) => typeof why === 'string' && <DebtAbsent why={why} />}</Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1 },
-});

@@ -2,25 +2,27 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CardList } from '@/components/cards/card-list';
-import { FigureCard } from '@/components/cards/figure-card';
 import { IconButton } from '@/components/controls/button';
 import { Segment } from '@/components/controls/segment';
 import { AddTile } from '@/components/controls/tile';
 import { EmptyState, Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text/text';
-import { OlderWithheld } from '@/features/premium/components/older-withheld';
+import { OlderWithheld } from '@/features/history/components/older-withheld';
+import { LabelList } from '@/features/labels/components/label-list';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
+import { codeText } from '@/ledger/currency';
 
-import { SIDES } from '../debt-display';
+import { DIRECTIONS, personOf, SIDES } from '../debt-display';
 import { type DebtOverview, debtOverview } from '../debt-views';
 import { DebtRow } from './debt-row';
+import { OwedCard } from './owed-card';
 
-const DIRECTIONS = ['lent', 'borrowed'] as const;
 const LISTS = [
   { value: 'unsettled', label: 'Outstanding' },
   { value: 'settled', label: 'Settled' },
+  { value: 'everyone', label: 'Everyone' },
 ] as const;
 
 type ListName = (typeof LISTS)[number]['value'];
@@ -29,14 +31,10 @@ const addDebt = () => router.navigate('/debt-form');
 
 function Totals({ overview: { totals, unrated } }: { overview: DebtOverview }) {
   const { baseCurrency } = useCatalog();
-  const column = (direction: keyof typeof SIDES) => {
-    const { group, tone } = SIDES[direction];
-    return { label: group, icon: tone, tone, value: totals[direction], currency: baseCurrency };
-  };
   return (
     <>
-      <FigureCard left={column('lent')} right={column('borrowed')} />
-      <NotInTotal wallets={unrated.flatMap((currency) => (currency ? { name: currency } : []))} />
+      <OwedCard {...totals} currency={baseCurrency} />
+      <NotInTotal wallets={unrated.flatMap((currency) => (currency ? { name: codeText(currency) } : []))} />
       {unrated.includes(null) && (
         <Text variant="caption" tone="soft" centered>
           Debts of a deleted wallet are not in total.
@@ -47,6 +45,9 @@ function Totals({ overview: { totals, unrated } }: { overview: DebtOverview }) {
 }
 
 function Ending({ overview, list }: { overview: DebtOverview; list: ListName }) {
+  const { people } = useCatalog();
+  if (list === 'everyone')
+    return <LabelList labels={[...people.values()]} onOpen={({ id }) => router.navigate(`/person/${id}`)} />;
   if (list === 'settled') return overview.hasOlder && <OlderWithheld what="Settled debts" />;
   if (overview.unsettled.length > 0) return <AddTile label="Lend or borrow" onPress={addDebt} />;
   return (
@@ -59,27 +60,39 @@ function Ending({ overview, list }: { overview: DebtOverview; list: ListName }) 
   );
 }
 
-type DebtsProps = { overview: DebtOverview; chosen: ListName; onChoose: (list: ListName) => void };
+/** The chosen list, until a debt is added or reopened while Settled shows, where it would not be seen. */
+function useChosenList({ unsettled }: DebtOverview) {
+  const [chosen, setChosen] = useState<ListName>('unsettled');
+  const [count, setCount] = useState(unsettled.length);
+  if (unsettled.length !== count) {
+    setCount(unsettled.length);
+    if (unsettled.length > count && chosen === 'settled') setChosen('unsettled');
+  }
+  return [chosen, setChosen] as const;
+}
 
-function Debts({ overview, chosen, onChoose }: DebtsProps) {
-  const anySettled = overview.settled.length > 0 || overview.hasOlder;
-  const list = anySettled ? chosen : 'unsettled';
-  const groups =
-    list === 'settled'
-      ? [{ title: 'Repaid in full', rows: overview.settled }]
-      : DIRECTIONS.map((direction) => ({
-          title: SIDES[direction].group,
-          rows: overview.unsettled.filter(({ debt }) => debt.direction === direction),
-        }));
+function Debts({ overview }: { overview: DebtOverview }) {
+  const catalog = useCatalog();
+  const [chosen, choose] = useChosenList(overview);
+  const offered = {
+    unsettled: true,
+    settled: overview.settled.length > 0 || overview.hasOlder,
+    everyone: catalog.people.size > 0,
+  };
+  const options = LISTS.filter(({ value }) => offered[value]);
+  const list = offered[chosen] ? chosen : 'unsettled';
   return (
     <CardList
-      groups={groups}
+      groups={DIRECTIONS.map((direction) => ({
+        title: SIDES[direction][list === 'settled' ? 'opening' : 'group'],
+        rows: list === 'everyone' ? [] : overview[list].filter(({ debt }) => debt.direction === direction),
+      }))}
       keyOf={({ debt }) => debt.id}
-      renderRow={(balance) => <DebtRow balance={balance} />}
+      renderRow={(balance) => <DebtRow balance={balance} title={personOf(catalog, balance.debt)} />}
       header={
         <>
           <Totals overview={overview} />
-          {anySettled && <Segment label="Show" options={LISTS} value={list} onChange={onChoose} />}
+          {options.length > 1 && <Segment label="Show" options={options} value={list} onChange={choose} />}
         </>
       }
       footer={<Ending overview={overview} list={list} />}
@@ -88,19 +101,14 @@ function Debts({ overview, chosen, onChoose }: DebtsProps) {
 }
 
 export function PeopleScreen() {
-  const [chosen, setChosen] = useState<ListName>('unsettled');
   const query = useLedgerQuery(['debts'], debtOverview);
   return (
     <Screen
       title="People"
       actions={<IconButton icon="personAdd" label="Add debt" onPress={addDebt} />}
-      eye
-      lock
       scroll={query.isError || !query.data}
     >
-      <Loaded query={query}>
-        {(overview) => <Debts overview={overview} chosen={chosen} onChoose={setChosen} />}
-      </Loaded>
+      <Loaded query={query}>{(overview) => <Debts overview={overview} />}</Loaded>
     </Screen>
   );
 }

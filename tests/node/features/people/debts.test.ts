@@ -1,43 +1,21 @@
-import { debtHistory } from '@/database/debts';
 import { listPostings } from '@/database/postings';
-import { sumPostings, walletBalances } from '@/database/sums';
-import { debtOverview, debtView } from '@/features/people/debt-views';
-import { deleteDebt, deleteRepayment, saveDebt, saveRepayment } from '@/features/people/debts.service';
+import { sumPostings } from '@/database/sums';
+import {
+  deleteDebt,
+  deleteRepayment,
+  forgiveDebt,
+  saveDebt,
+  saveRepayment,
+} from '@/features/people/debts.service';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
-import { toDecimal, toMoney } from '@/ledger/money';
+import { toMoney } from '@/ledger/money';
 import { removal } from '@/ledger/records';
 
-import { installed, save } from '../../../support/devices';
-import { aLedger, anEntry, aPerson, aWallet, daysAgo, TODAY } from '../../../support/ledgers';
+import { save } from '../../../support/devices';
+import { anEntry, daysAgo, TODAY } from '../../../support/ledgers';
+import { ana, bank, ben, books, cash, euros, gold, tin } from './support/books';
 
-const cash = aWallet({ openingBalance: '1000' });
-const bank = aWallet({ name: 'Bank' });
-const tin = aWallet({ name: 'Tin', archived: true });
-const euros = aWallet({ name: 'Euros', currency: 'EUR' });
-const gold = aWallet({ name: 'Gold', type: 'gold', currency: 'XAU-G' });
-const [ana, ben] = [aPerson('Ana'), aPerson('Ben')];
-
-async function books() {
-  const rates = { EUR: { '2020-01': '1.1' } };
-  const opened = await installed({
-    ledger: aLedger({ wallets: [cash, bank, tin, euros, gold], people: [ana, ben], rates }),
-  });
-  const { vault } = opened;
-  const usual = { walletId: cash.id, date: TODAY, note: null };
-  const history = (id) => vault.read((reader) => debtHistory(reader, id));
-  return {
-    ...opened,
-    history,
-    lend: (amount, more = {}, id?) =>
-      saveDebt(vault, { ...usual, personId: ana.id, direction: 'lent', dueDate: null, amount, ...more }, id),
-    repay: (debtId, amount, more = {}, id?) =>
-      saveRepayment(vault, debtId, { ...usual, amount, ...more }, id),
-    standing: (id) => history(id).then(({ status, remaining }) => `${status} ${toDecimal(remaining)}`),
-    balance: async ({ id }) => toDecimal((await vault.read(walletBalances)).get(id)),
-    overview: () => vault.read(debtOverview),
-    view: (id) => vault.read((reader) => debtView(reader, id)),
-  };
-}
+const DAY_MS = 86_400_000;
 
 test('0.30 repaid by 0.10 and 0.20 is settled exactly, and changing a repayment reopens it', async () => {
   const { vault, lend, repay, standing, history, balance } = await books();
@@ -88,7 +66,13 @@ test('each refusal names its cause and its field, prints no amount and saves not
     [() => repay(id, '0'), 'amount', /above zero/],
     [() => repay(id, '-5'), 'amount', /above zero/],
     [() => repay(id, '1.005'), 'amount', /decimal places/],
-    [() => repay(id, '5', { walletId: euros.id }), 'walletId', /USD/],
+    [() => repay(id, '5', { walletId: euros.id }), 'walletAmount', /EUR/],
+    [() => repay(id, '5', { walletId: euros.id, walletAmount: '4.555' }), 'walletAmount', /decimal places/],
+    [() => repay(id, null, { date: daysAgo(-60) }), 'date', /today or an earlier/],
+    [() => lend('5', { date: daysAgo(-1) }), 'date', /today or an earlier/],
+    [() => lend('5', { date: daysAgo(-1), earlier: true }), 'date', /today or an earlier/],
+    [() => forgiveDebt(vault, id, daysAgo(-1)), 'date', /today or an earlier/],
+    [() => forgiveDebt(vault, id, daysAgo(4)), 'date', /repayments/],
     [() => repay(id, '5', { walletId: tin.id }), 'walletId', /archived/],
     [() => repay(id, '5', { date: daysAgo(6) }), 'date', /before the loan/],
     [() => lend('5', { personId: cash.id }), 'personId', /person/],
@@ -128,10 +112,10 @@ test('a debt is overdue from the day after its due date, and then comes first', 
 
 test('editing a debt keeps its transactions in step, and deleting it takes them along', async () => {
   const { vault, lend, repay, standing, balance } = await books();
-  const id = await lend('70', { direction: 'borrowed', walletId: euros.id });
-  await lend('100', { date: daysAgo(2) }, id);
+  const mistaken = await lend('70', { direction: 'borrowed', walletId: euros.id });
+  const id = await lend('100', { date: daysAgo(2) }, mistaken);
   await repay(id, '40');
-  await lend('40', { personId: ben.id, walletId: bank.id, date: null }, id);
+  await saveDebt(vault, { amount: '40', personId: ben.id, walletId: bank.id }, id);
   const entries = async () =>
     (await vault.read((reader) => listPostings(reader, {}))).map(({ transaction }) => transaction);
   expect(await standing(id)).toBe('settled 0');
@@ -147,7 +131,7 @@ test('editing a debt keeps its transactions in step, and deleting it takes them 
 });
 
 test('the free window hides only what is settled, and Premium shows it until it lapses', async () => {
-  const { device, lend, repay, overview, view } = await books();
+  const { device, time, lend, repay, overview, view } = await books();
   const date = daysAgo(90);
   const [unsettled, recent, old] = [
     await lend('9', { date }),
@@ -155,17 +139,20 @@ test('the free window hides only what is settled, and Premium shows it until it 
     await lend('9', { date }),
   ];
   await repay(unsettled, '1', { date });
-  await repay(recent, null, { date: daysAgo(29) });
-  await repay(old, null, { date: daysAgo(30) });
+  await repay(recent, null, { date: daysAgo(21) });
+  await repay(old, null, { date: daysAgo(22) });
+  // Past the days in which they can be corrected.
+  time.wall = new Date(`${daysAgo(-8)}T12:00`).getTime();
 
   for (const premium of [false, true, false]) {
     await device.entitlement.simulate({ owned: premium });
     const { settled, hasOlder } = await overview();
     expect(settled.map(({ debt }) => debt.id)).toEqual(premium ? [recent, old] : [recent]);
     expect(hasOlder).toBe(!premium);
-    expect(await view(unsettled)).toMatchObject({ opening: { flow: 'debtOut' }, repayments: [{}] });
-    const { opening, repayments } = await view(recent);
-    expect([Boolean(opening), repayments.length]).toEqual([premium, 1]);
+    expect(await view(unsettled)).toMatchObject({ events: [{ kind: 'repayment' }, { kind: 'loan' }] });
+    expect((await view(recent)).events.map(({ kind }) => kind)).toEqual(
+      premium ? ['repayment', 'loan'] : ['repayment'],
+    );
     expect((await view(old)) === 'beforeWindow').toBe(!premium);
   }
 });
@@ -183,17 +170,65 @@ test('a debt that two devices both repaid is overpaid, and can be put right', as
   expect(await standing(id)).toBe('settled 0');
 });
 
-test('a debt whose person and wallet were deleted elsewhere can be edited and settled', async () => {
-  const { vault, lend, repay, standing, overview } = await books();
+test('a debt settled by a back-dated repayment stays out of the list, and opens to be corrected', async () => {
+  const { vault, time, lend, repay, overview, view } = await books();
+  const [id, left] = [await lend('9', { date: daysAgo(400) }), await lend('5', { date: daysAgo(400) })];
+  for (const debtId of [id, left]) await repay(debtId, null, { date: daysAgo(365) });
+  expect(await overview()).toMatchObject({ unsettled: [], settled: [], hasOlder: true });
+  await saveRepayment(vault, id, { date: TODAY }, (await view(id)).events[0].posting.transaction.id);
+  expect((await overview()).settled).toMatchObject([{ debt: { id } }]);
+  time.wall += 8 * DAY_MS;
+  expect(await view(left)).toBe('beforeWindow');
+});
+
+test('an amount never follows its debt or repayment into another currency', async () => {
+  const { vault, lend, repay, history, balance } = await books();
+  const id = await lend('5');
+  await expect(saveDebt(vault, { walletId: gold.id }, id)).rejects.toMatchObject({ field: 'amount' });
+  await repay(id, '2', { walletId: euros.id, walletAmount: '1.80' });
+  const repayment = (await history(id)).repayments[0].transaction.id;
+  await expect(saveRepayment(vault, id, { walletId: gold.id }, repayment)).rejects.toMatchObject({
+    field: 'walletAmount',
+  });
+  await saveRepayment(vault, id, { walletId: bank.id }, repayment);
+  expect((await history(id)).repayments[0].transaction).toMatchObject({ amount: '2', debtAmount: null });
+  expect([await balance(bank), await balance(euros), await balance(gold)]).toEqual(['2', '0', '0']);
+});
+
+test('another direction, currency or kind makes another debt, for good; other edits keep the rest as stored', async () => {
+  const { vault, lend, history } = await books();
+  let id = await lend('5', { note: 'Fare' });
+  await saveDebt(vault, { amount: '7' }, id);
+  expect(await saveDebt(vault, { note: 'Taxi', walletId: bank.id }, id)).toBe(id);
+  expect((await history(id)).opening.transaction).toMatchObject({ amount: '7', note: 'Taxi' });
+  await vault.undo();
+  for (const change of [{ direction: 'borrowed' }, { walletId: euros.id, amount: '7' }, { earlier: true }]) {
+    const before = id;
+    id = await saveDebt(vault, change, id);
+    expect(await history(before)).toBeNull();
+    expect(await vault.read((reader) => listPostings(reader, { debtIds: [before] }))).toEqual([]);
+    expect(await history(id)).toMatchObject({ remaining: toMoney('7'), debt: { note: 'Fare' } });
+    expect(vault.state.getState().undoable).toBeNull();
+  }
+});
+
+test('a debt whose person and wallet are gone can be settled, and is named before it reopens', async () => {
+  const { vault, lend, repay, standing, history, overview } = await books();
   const id = await lend('50');
   await vault.write(() => [
     removal({ record: 'person', id: ana.id }),
     removal({ record: 'wallet', id: cash.id }),
   ]);
   expect(await overview()).toMatchObject({ totals: { lent: 0n }, unrated: [null] });
-  await lend('60', {}, id);
   await repay(id, '10', { walletId: bank.id });
-  await expect(repay(id, null, { walletId: euros.id })).rejects.toThrow('USD');
+  await expect(repay(id, null, { walletId: euros.id })).rejects.toThrow('EUR');
   await repay(id, null, { walletId: bank.id });
   expect(await standing(id)).toBe('settled 0');
+
+  const last = (await history(id)).repayments[0].transaction.id;
+  await expect(deleteRepayment(vault, last)).rejects.toThrow('choose its person');
+  await expect(saveDebt(vault, { amount: '60' }, id)).rejects.toMatchObject({ field: 'personId' });
+  await saveDebt(vault, { personId: ben.id }, id);
+  await deleteRepayment(vault, last);
+  expect(await standing(id)).toBe('open 40');
 });

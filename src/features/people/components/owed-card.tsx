@@ -1,0 +1,14 @@
+import { FigureCard } from '@/components/cards/figure-card';
+import type { Money } from '@/ledger/money';
+import type { Debt } from '@/ledger/records';
+
+import { SIDES } from '../debt-display';
+
+/** What is owed each way. */
+export function OwedCard({ currency, ...owed }: Record<Debt['direction'], Money> & { currency: string }) {
+  const column = (direction: Debt['direction']) => {
+    const { group, tone } = SIDES[direction];
+    return { label: group, icon: tone, tone, value: owed[direction], currency };
+  };
+  return <FigureCard left={column('lent')} right={column('borrowed')} />;
+}
