@@ -11,6 +11,7 @@ import { SCREEN_MARK } from '@/platform/ui/screen-stacking';
 
 import { IconButton } from '../controls/button';
 import { VAULT_CONTROLS_WIDTH } from '../controls/vault-controls';
+import { UndoBar } from '../feedback/undo-bar';
 import { useDoubleTapGuard } from '../overlays/touch-surface';
 import { Text } from '../text/text';
 
@@ -109,6 +110,7 @@ export function Screen(props: ScreenProps) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {inVault && <UndoBar />}
         {footer ? <View style={[styles.footer, { borderColor: palette.line }]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

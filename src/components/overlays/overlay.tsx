@@ -1,15 +1,7 @@
-import { NavigationContext } from 'expo-router/react-navigation';
-import {
-  createContext,
-  use,
-  useId,
-  useLayoutEffect,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInFront } from '@/hooks/use-in-front';
 import { VaultContext } from '@/hooks/use-vault';
 
 import { VaultControls } from '../controls/vault-controls';
@@ -54,14 +46,7 @@ export function Overlay({ children }: { children: ReactNode }) {
   const setLayers = use(SetLayers);
   if (!setLayers) throw new Error('An overlay needs an OverlayHost above it.');
   const id = useId();
-  const navigation = use(NavigationContext);
-  const inFront = useSyncExternalStore(
-    (notify) => {
-      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    () => navigation?.isFocused() ?? true,
-  );
+  const inFront = useInFront();
 
   useDoubleTapGuard();
   useLayoutEffect(() => {
