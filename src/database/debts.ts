@@ -51,13 +51,15 @@ export async function debtSums(
   { range = { from: FIRST_DAY, to: LAST_DAY }, only }: { range?: DayRange; only?: readonly Debt[] } = {},
 ): Promise<Map<string, DebtSum>> {
   const { books, catalog } = reader;
+  const sums = new Map<string, DebtSum>();
+  // SQLite reduces an empty list to false, and then cannot use the index that it is told to.
+  if (only?.length === 0) return sums;
   const rows = await books.db.values<SumRow>(
     sql`SELECT debt, flow, wallet, rest ->> 'debtAmount', count(*), min(date), max(date), ${LIMB_SUMS}
         FROM ${postings} INDEXED BY postings_by_debt
         WHERE debt > 0 AND ${dateWithin(range)} AND ${matching(reader, { debtIds: only?.map(({ id }) => id) })}
         GROUP BY 1, 2, 3, 4`,
   );
-  const sums = new Map<string, DebtSum>();
   for (const [ref, flow, wallet, debtAmount, count, firstDate, lastDate, ...limbs] of rows) {
     const debt = catalog.debts.get(books.index.idOf(ref) ?? '');
     if (!debt) continue;

@@ -117,6 +117,10 @@ test.each([
 
 test('a person’s page has every currency, and their statement nothing of anyone else', async () => {
   const { vault, lend, repay } = await books({ premium: true });
+  expect(await vault.read((reader) => readPerson(reader, ana.id))).toMatchObject({
+    unsettled: [],
+    dealings: [],
+  });
   const van = await lend('500', { date: '2024-03-03', dueDate: '2024-09-01', note: 'Do not tell Ben' });
   await repay(van, '110', { date: '2024-05-10', walletId: euros.id, walletAmount: '100' });
   await forgiveDebt(vault, await lend('40', { date: '2023-12-24', earlier: true }), '2024-04-01');
