@@ -32,6 +32,7 @@ const BLOCKED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Alcove',
   slug: 'alcove',
+  // expo-router throws at launch without one. with-no-links keeps it from the system.
   scheme: 'alcove',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -50,11 +51,20 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/with-no-os-backup',
     './plugins/with-no-reporting',
-    './plugins/with-alias-labels',
+    './plugins/with-no-links',
+    './plugins/with-launcher-aliases',
+    './plugins/with-network-rules',
     ['expo-router', { sitemap: false }],
     'react-native-quick-crypto',
     ['expo-alternate-app-icons', ['Calculator', 'Clock', 'Notes'].map(disguise)],
-    ['expo-build-properties', { android: { networkInspector: false }, ios: { networkInspector: false } }],
+    [
+      'expo-build-properties',
+      {
+        android: { networkInspector: false },
+        // Built with the iOS 27 SDK, an app without scenes stops at launch.
+        ios: { networkInspector: false, enableSceneSupport: true },
+      },
+    ],
     [
       'expo-camera',
       {
@@ -65,6 +75,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-dev-client', { addGeneratedScheme: false }],
+    // The screens are in English, and the pad must read 1 2 3 in every locale.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: picture('notification') }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-sensors', { motionPermission: false }],

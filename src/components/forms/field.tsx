@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, typeface } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { noteActivity } from '@/hooks/user-activity';
 
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icons/icon';
@@ -65,6 +66,8 @@ export const PRIVATE_TYPING = {
   importantForAutofill: 'no',
   textContentType: 'none',
   maxFontSizeMultiplier: 2,
+  // The keyboard's taps never reach the app, and Auto-lock would take typing for idleness.
+  onChange: noteActivity,
 } as const satisfies TextInputProps;
 
 // An Android keyboard may ignore that request, but hardly in a password field, where it cannot compose either.

@@ -12,9 +12,14 @@ export function Text({ variant = 'body', tone = 'strong', centered, style, ...re
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[styles[variant], ink[tone], centered && styles.centered, style]}
+      style={[styles.base, styles[variant], ink[tone], centered && styles.centered, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typeScale, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  // Otherwise a name in Arabic or Hebrew moves to the right, and turns the sentence that it opens around.
+  base: { textAlign: 'left', writingDirection: 'ltr' },
+  centered: { textAlign: 'center' },
+});

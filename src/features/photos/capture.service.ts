@@ -29,7 +29,7 @@ export async function scanReceipt(
 ): Promise<Scan> {
   const photo = vault.isPremium() ? await keepableCopy(uri) : undefined;
   // A reader that fails is no reason to lose the photo too.
-  const boxes = await readText(uri, signal).catch(() => null);
+  const boxes = await readText(uri, currency, signal).catch(() => null);
   if (!boxes) return { outcome: 'failed', photo };
 
   const { tag, region } = deviceLocale();

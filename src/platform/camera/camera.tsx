@@ -2,11 +2,12 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
+import { handOver } from '../files/hand-over';
 import type { ViewfinderProps } from './camera-shared';
 
 /** Shows the system's question if it is still open. */
 export const askForCamera = async (): Promise<boolean> =>
-  (await Camera.requestCameraPermissionsAsync()).granted;
+  (await handOver(Camera.requestCameraPermissionsAsync())).granted;
 
 export const cameraAllowed = async (): Promise<boolean> => (await Camera.getCameraPermissionsAsync()).granted;
 

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 
 import { removeFile } from '../files/file-pieces';
 import { encodeWithin, type Size } from './pictures-fit';
@@ -29,3 +29,14 @@ export const shrinkPicture = (uri: string, byteLimit: number): Promise<Uint8Arra
       withPixels(original, size, (smaller) => jpegOf(smaller, quality)),
     ),
   );
+
+/** Lends a copy whose pixels are upright. An iPhone stores them sideways, with a note of how to turn them. */
+export async function withUprightCopy<Result>(
+  uri: string,
+  work: (copy: ImageResult) => Promise<Result>,
+): Promise<Result> {
+  const copy = await withPixels(uri, null, (image) =>
+    image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 }),
+  );
+  return work(copy).finally(() => discardPicture(copy.uri));
+}

@@ -1,6 +1,6 @@
 import type { Worker } from 'tesseract.js';
 
-import type { TextBox } from './text-reader-shared';
+import type { ReadText, TextBox } from './text-reader-shared';
 
 // Left unset, each of these paths points at a public CDN. scripts/ocr-assets.mjs puts the files in place.
 const OWN_FILES = {
@@ -12,16 +12,28 @@ const OWN_FILES = {
   cacheMethod: 'none',
 };
 
+// Sauvola's threshold follows the light. The default takes one for the whole picture, and loses all in shadow.
+const LOCAL_THRESHOLD = { thresholding_method: '2' };
+const SURE_PERCENT = 80;
+
 async function recognise(worker: Worker, uri: string): Promise<TextBox[]> {
+  await worker.setParameters(LOCAL_THRESHOLD);
   const { data } = await worker.recognize(uri, { rotateAuto: true }, { blocks: true });
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
-    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({ text, x: x0, y: y0, width: x1 - x0, height: y1 - y0 }));
+    .map(({ text, words, bbox: { x0, y0, x1, y1 } }) => ({
+      text,
+      x: x0,
+      y: y0,
+      width: x1 - x0,
+      height: y1 - y0,
+      doubtful: words.some((word) => /\d/.test(word.text) && word.confidence < SURE_PERCENT),
+    }));
 }
 
 /** Each picture gets a worker of its own, which takes the picture with it when it ends. */
-export async function readText(uri: string, signal: AbortSignal): Promise<TextBox[]> {
+export const readText: ReadText = async (uri, _currency, signal) => {
   const { createWorker, OEM } = await import('tesseract.js');
 
   // tesseract.js tells only its error handler when the model fails to load, and never settles.
@@ -39,4 +51,4 @@ export async function readText(uri: string, signal: AbortSignal): Promise<TextBo
     signal.removeEventListener('abort', interrupt);
     starting.then((worker) => worker.terminate()).catch(() => {});
   }
-}
+};

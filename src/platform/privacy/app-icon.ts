@@ -19,6 +19,9 @@ export const currentAppIcon = (): AppIcon => chosen ?? reported();
 export const canSwitchAppIcon = (): boolean => currentAppIcon() === reported();
 
 export async function switchAppIcon(icon: AppIcon): Promise<void> {
-  await setAlternateAppIcon(icon === 'default' ? null : APP_ICON_NAMES[icon]);
+  const android = Platform.OS === 'android';
+  // The library disables whatever the app was opened through, which has to be one of the launcher's aliases.
+  if (android && getAppIconName() === null) throw new Error('The app was not opened from its icon.');
+  await setAlternateAppIcon(icon === 'default' && !android ? null : APP_ICON_NAMES[icon]);
   chosen = icon;
 }

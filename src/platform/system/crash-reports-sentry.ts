@@ -1,4 +1,5 @@
 import { type ErrorEvent, getClient, init, type StackFrame } from '@sentry/react-native';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 export { captureException } from '@sentry/react-native';
@@ -42,6 +43,8 @@ function typeAndStackOnly({ event_id, timestamp, level, release }: ErrorEvent, t
 export function connect(dsn: string, isExpected: (thrown: unknown) => boolean): void {
   init({
     dsn,
+    // Sentry would ask its native SDK, which is off.
+    release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
     // The native SDKs queue events on disk and do not pass them through beforeSend.
     enableNative: false,
     enableNativeNagger: false,

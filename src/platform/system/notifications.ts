@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
 
+import { handOver } from '../files/hand-over';
 import { type NotificationAccess, REMINDER_TEXT } from './notifications-shared';
 
 /** Ends the sentence that says when a reminder comes. */
@@ -37,7 +38,7 @@ export async function askForNotifications(): Promise<NotificationAccess> {
   // Android shows its question only to an app that has a channel.
   await createChannel();
   const ios = { allowAlert: true, allowSound: true, allowBadge: false };
-  return accessIn(await Notifications.requestPermissionsAsync({ ios }));
+  return accessIn(await handOver(Notifications.requestPermissionsAsync({ ios })));
 }
 
 async function replace(moments: readonly number[]): Promise<void> {

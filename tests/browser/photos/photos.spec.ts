@@ -68,10 +68,10 @@ test('a huge location photo is shrunk, covered while hidden, and gone at a shake
   expect(width).toBeGreaterThan(height);
   await expectAccessible(page);
 
-  await button(viewer, 'Hide numbers').click();
+  await button(page, 'Hide numbers').click();
   await expect(photo(viewer, 'Photo hidden')).toBeVisible();
   await expect(pictures(page)).toHaveCount(0);
-  await button(viewer, 'Show numbers').click();
+  await button(page, 'Show numbers').click();
   await expect(photo(viewer, 'Location photo')).toBeVisible();
 
   await shake(page);
@@ -99,7 +99,7 @@ test('a denied camera explains itself, and a lock turns an allowed one off', asy
   await expectAccessible(page);
   const stream = await page.locator('video').evaluateHandle((video) => video.srcObject);
   await button(page, 'Take photo').click();
-  await button(page.getByRole('dialog'), 'Lock').click();
+  await button(page, 'Lock').click();
   await expect.poll(() => stream.evaluate(({ active }) => active)).toBe(false);
   await unlock(page);
   await expect(button(page, 'Cash, Cash, $0.00')).toBeVisible();

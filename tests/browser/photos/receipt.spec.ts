@@ -22,6 +22,9 @@ test('8. Receipt photo: a scan fills the form, and its photo is in the transacti
   await button(page, 'Add transaction').click();
   await takePhoto(page, 'Scan receipt');
   await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('23.47');
+  // A trial click fails if Save covers the notice.
+  await expect(page.getByText(/^Amount and date filled in/)).toBeInViewport({ ratio: 1 });
+  await button(page, 'Dismiss').click({ trial: true });
   await expect(page.getByLabel('Date', { exact: true })).toHaveValue(daysAgo(3));
   await button(page, 'Save').click();
   await expect(button(page, 'Cash, Cash, $76.53')).toBeVisible();

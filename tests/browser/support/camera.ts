@@ -32,7 +32,7 @@ export async function putBeforeLens(browser, html, viewport = { width: 960, heig
   await easel.close();
 }
 
-/** A till receipt for 23.47, paid with 50, lying a little askew on a table. */
+/** A till receipt for 23.47, paid with 50, lying a little askew on a table with a shadow across its foot. */
 export function aReceipt(day) {
   const [year, month, date] = day.split('-');
   const rows = [
@@ -49,7 +49,8 @@ export function aReceipt(day) {
   ];
   const lines = rows.map(([label, figure]) => label.padEnd(19) + figure.padStart(5)).join('\n');
   return `<body style="margin:0;height:100vh;display:grid;place-items:center;background:#8a7560">
-    <pre style="padding:70px 50px;background:#f6f3ea;color:#222;font:44px/1.8 monospace;rotate:1.5deg">${lines}</pre>`;
+    <pre style="padding:70px 50px;background:#f6f3ea;color:#222;font:44px/1.8 monospace;rotate:1.5deg">${lines}</pre>
+    <div style="position:fixed;inset:0;background:linear-gradient(#0000 40%,#0009 55%)"></div>`;
 }
 
 export async function takePhoto(page, opener) {

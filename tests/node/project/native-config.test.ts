@@ -3,6 +3,10 @@ import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, sym
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import { APP_ICON_NAMES } from '@/platform/privacy/app-icon-names';
+
+import config from '../../../app.config';
+
 const DISGUISES = ['Calculator', 'Clock', 'Notes'];
 const ANDROID = 'android/app/src/main';
 
@@ -67,8 +71,36 @@ describe('Android', () => {
     }
   });
 
-  test('has three launcher aliases, each with its own name and icon', () => {
-    const aliases = declared('activity-alias');
+  test('is launched only through an alias, so that no change of icon disables the activity', () => {
+    const manifest = generated(`${ANDROID}/AndroidManifest.xml`);
+    const aliases = /<activity-alias.*?<\/activity-alias>/gs;
+    expect(manifest.match(aliases)).toEqual(Array(4).fill(expect.stringContaining('category.LAUNCHER')));
+    expect(manifest.replace(aliases, '')).not.toContain('<intent-filter');
+    expect(declared('activity-alias')[0]).toEqual({
+      name: `.MainActivity${APP_ICON_NAMES.default}`,
+      exported: 'true',
+      targetActivity: '.MainActivity',
+    });
+  });
+
+  test('allows plain HTTP only to the phone itself, except in development', () => {
+    const rules = `res/${declared('application')[0]?.networkSecurityConfig?.slice(1)}.xml`;
+    const release = generated(`${ANDROID}/${rules}`);
+    expect(release).toContain('<base-config cleartextTrafficPermitted="false"');
+    expect(release.match(/[^>]+(?=<\/domain>)/g)).toEqual(['localhost', '127.0.0.1', '::1']);
+    expect(generated(`android/app/src/debug/${rules}`)).toContain(
+      '<base-config cleartextTrafficPermitted="true"',
+    );
+  });
+
+  test('is not mirrored in a right-to-left locale', () => {
+    expect(generated(`${ANDROID}/res/values/strings.xml`)).toMatch(
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
+  test('has an alias for each disguise, with its own name and icon', () => {
+    const aliases = declared('activity-alias').slice(1);
     expect(aliases.map(({ label, enabled }) => [label, enabled])).toEqual(
       DISGUISES.map((name) => [name, 'false']),
     );
@@ -108,7 +140,20 @@ describe('iOS', () => {
       'documentDirectory?.appendingPathComponent("SQLite")',
     );
     expect(generated('ios/Alcove/AppDelegate.swift')).toMatch(
-      /documentsDirectory\.appendingPathComponent\("SQLite".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /documentsDirectory\.appendingPathComponent\("SQLite".*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
+    );
+  });
+
+  test('starts from a scene, as the iOS 27 SDK requires', () => {
+    expect(generated('ios/Alcove/Info.plist')).toContain('<string>EXExpoAppSceneDelegate</string>');
+    const delegate = generated('ios/Alcove/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toMatch(/UIWindow\(|startReactNative/);
+  });
+
+  test('empties and switches off the URL cache before React Native starts', () => {
+    expect(generated('ios/Alcove/AppDelegate.swift')).toMatch(
+      /removeAllCachedResponses.*memoryCapacity: 0, diskCapacity: 0.*ExpoReactNativeFactory\(/s,
     );
   });
 
@@ -124,15 +169,19 @@ describe('iOS', () => {
 });
 
 // The app's libraries are devDependencies, so that installing the server does not fetch them.
-test.each(['android', 'ios'])('every native library in package.json is linked on %s', (platform) => {
+test.each([
+  ['android', ['BootClockModule', 'PrivateKeyboardPackage'], []],
+  ['ios', ['BootClockModule', 'VisionTextModule'], ['@react-native-ml-kit/text-recognition']],
+])('%s links %j, and every native library in package.json but %j', (platform, local, leftOut) => {
   const linked = (command: string) => {
     const cli = resolve('node_modules/expo/bin/autolinking');
     return JSON.parse(
       execFileSync(process.execPath, [cli, command, '-p', platform, '--json'], { encoding: 'utf8' }),
     );
   };
+  const { modules } = linked('resolve');
   const names = [
-    ...linked('resolve').modules.map(({ packageName }) => packageName),
+    ...modules.map(({ packageName }) => packageName),
     ...Object.keys(linked('react-native-config').dependencies),
   ];
   const { dependencies, devDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
@@ -144,7 +193,14 @@ test.each(['android', 'ios'])('every native library in package.json is linked on
   );
   expect(native).toEqual(expect.arrayContaining(['expo-sqlite', 'react-native-quick-crypto']));
   // React Native is what the others link into.
-  expect(native.filter((name) => !names.includes(name))).toEqual(['react-native']);
+  expect(native.filter((name) => !names.includes(name))).toEqual([...leftOut, 'react-native']);
+  for (const name of local) expect(JSON.stringify(modules)).toContain(name);
+});
+
+test('the router has the scheme that it needs, and neither system knows of it', () => {
+  expect(config.scheme).toBe('alcove');
+  expect(declared('data').map(({ scheme }) => scheme)).not.toContain(config.scheme);
+  expect(generated('ios/Alcove/Info.plist')).not.toContain('CFBundleURL');
 });
 
 test.each([`${ANDROID}/AndroidManifest.xml`, `${ANDROID}/res/values/strings.xml`, 'ios/Alcove/Info.plist'])(

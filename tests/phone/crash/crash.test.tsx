@@ -13,6 +13,12 @@ import { find, findText, openApp, press, unlock } from '../support/app';
 import { getAppIconName } from '../support/fakes/expo-alternate-app-icons';
 import { nodeFetch } from '../support/node-fetch';
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { slug: 'alcove', version: '9.8.7' };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
 const SECRET = 'Marguerite owes 4,871.25\n    at Marguerite (4871.25.js:1:1)';
 
 const received = [];
@@ -63,7 +69,10 @@ test('a crash locks the vault behind a neutral screen, and Sentry gets its type 
   expect(exceptions[0].stacktrace.frames.at(-1).function).toContain('readLauncherIcon');
   expect(JSON.stringify(received)).not.toMatch(/Marguerite|4,?871\.25|breadcrumb/i);
   for (const event of events) {
-    expect(Object.keys(event).sort().join(' ')).toBe('event_id exception level platform sdk tags timestamp');
+    expect(Object.keys(event).sort().join(' ')).toBe(
+      'event_id exception level platform release sdk tags timestamp',
+    );
+    expect(event.release).toBe('alcove@9.8.7');
   }
 
   await press('Retry');

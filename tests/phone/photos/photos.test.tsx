@@ -1,6 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { aLedger, aWallet, TODAY } from '../../support/ledgers';
 import { find, findText, openApp, press, type, unlock } from '../support/app';
@@ -8,6 +8,7 @@ import { aReceipt, cameraClosed, filesHolding, sceneShown, takePhoto } from '../
 import { lens } from '../support/fakes/expo-camera';
 import { UNREADABLE } from '../support/fakes/expo-image-manipulator';
 import { accelerate } from '../support/fakes/expo-sensors';
+import { VisionText } from '../support/fakes/vision-text';
 
 const ledger = aLedger({ wallets: [aWallet()] });
 const shake = () => act(() => [3, 1, 3].forEach((g, at) => accelerate(g, at * 100)));
@@ -26,7 +27,9 @@ test('a denied camera offers the settings, a failed scan loses nothing, and a fr
   await press('Close');
 
   lens.allowed = true;
-  TextRecognition.recognize.mockRejectedValueOnce(new Error('No model'));
+  (Platform.OS === 'ios' ? VisionText : TextRecognition).recognize.mockRejectedValueOnce(
+    new Error('No model'),
+  );
   await takePhoto('Scan receipt', aReceipt(TODAY));
   await findText(/^The text could not be read/);
   await takePhoto('Scan receipt', 'a shelf');

@@ -1,12 +1,14 @@
 import { rmSync } from 'node:fs';
 
 import '../../support/setup';
+import { fakeAppState } from './app-state';
 import { phone } from './phone';
 
 // Only the native modules themselves are faked; everything above them is the code that a phone runs.
 jest.mock('react-native-quick-crypto', () => require('node:crypto'));
 jest.mock('react-native-quick-base64', () => require('./fakes/quick-base64'));
 jest.mock('@react-native-ml-kit/text-recognition', () => require('./fakes/ml-kit-text-recognition'));
+jest.mock('../../../modules/vision-text', () => require('./fakes/vision-text'));
 jest.mock('expo-camera', () => require('./fakes/expo-camera'));
 jest.mock('expo-image-manipulator', () => require('./fakes/expo-image-manipulator'));
 jest.mock('expo-document-picker', () => require('./fakes/expo-document-picker'));
@@ -27,16 +29,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: () => new Promise(() => {}),
-  dismiss: async () => true,
-}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  require('./fakes/date-picker'),
+);
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 require('react-native-gesture-handler/jestSetup');
 
 beforeEach(() => phone.wipe());
+beforeEach(fakeAppState);
 afterAll(() => rmSync(phone.folder, { recursive: true, force: true }));
 
 // Real storage and key derivation finish outside `act`, and printing each warning about that takes seconds.

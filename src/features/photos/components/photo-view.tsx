@@ -50,8 +50,8 @@ function Shown({ picture, label, fit }: Look & { picture: Picture }) {
 function Stored({ id, ...look }: Look & { id: string }) {
   const vault = useVault();
   const { data, isError } = useQuery({
-    // Sync may bring a photo after the record that points at it.
-    queryKey: ['photo', id, useCatalog().photos.has(id)],
+    // Sync may bring a photo after the record that points at it, or bring a damaged one again.
+    queryKey: ['photo', id, useCatalog().photos.get(id)?.cipherFile],
     queryFn: () => vault.readPhoto(id).then((jpeg) => jpeg && pictureOf(jpeg)),
     gcTime: 0,
   });
@@ -78,7 +78,7 @@ export function PhotoView({ source, label }: { source: PhotoSource; label: strin
         <Framed source={source} label={label} fit="cover" />
       </Touchable>
       {open && (
-        <FullOverlay title={label} eye onLeave={() => setOpen(false)}>
+        <FullOverlay title={label} onLeave={() => setOpen(false)}>
           <Framed source={source} label={label} fit="contain" />
         </FullOverlay>
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/controls/button';
 import { Notice } from '@/components/feedback/notice';
-import { useCatalog, useVault } from '@/hooks/use-vault';
+import { useVault } from '@/hooks/use-vault';
 
 import { type Scan, scanReceipt } from '../capture.service';
 import { CameraOverlay } from './camera-overlay';
@@ -46,20 +46,4 @@ export function ScanNotice({ scan, onDismiss }: { scan: Scan | null; onDismiss: 
     !scan.photo && 'The image was discarded. Premium keeps receipt photos.',
   ];
   return <Notice kind={kind} message={sentences.filter(Boolean).join(' ')} onDismiss={onDismiss} />;
-}
-
-export function ReceiptScanner({ onScan }: { onScan: (scan: Scan) => void }) {
-  const [scan, setScan] = useState<Scan | null>(null);
-  return (
-    <>
-      <ScanButton
-        currency={useCatalog().baseCurrency}
-        onScan={(found) => {
-          onScan(found);
-          setScan(found);
-        }}
-      />
-      <ScanNotice scan={scan} onDismiss={() => setScan(null)} />
-    </>
-  );
 }

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { writeToCache } from './expo-camera';
+import { PICTURE, SIDEWAYS, writeToCache } from './expo-camera';
 
 type Size = { width: number; height: number };
 type Pixels = Size & { scene: string };
@@ -15,9 +15,9 @@ const BYTES_PER_PIXEL = 0.3;
 
 async function decode(source: string | Pixels): Promise<Pixels> {
   if (typeof source !== 'string') return source;
-  const scene = await new File(source).text();
+  const scene = (await new File(source).text()).replace(SIDEWAYS, '');
   if (scene === UNREADABLE) throw new Error('Could not decode the image');
-  return { scene, width: 6000, height: 8000 };
+  return { scene, ...PICTURE };
 }
 
 const context = (source: string | Pixels, size?: Size) => ({

@@ -1,6 +1,15 @@
 import { Platform } from 'react-native';
 
-export const preventScreenCaptureAsync = jest.fn(async () => {});
+/** Android makes a new window with each activity. */
+export const appWindow = { secure: false };
+
+const servedKeys = new Set<string>();
+
+export const preventScreenCaptureAsync = jest.fn(async (key = 'default') => {
+  if (servedKeys.has(key)) return;
+  servedKeys.add(key);
+  appWindow.secure = true;
+});
 
 export const enableAppSwitcherProtectionAsync = jest.fn(async () => {
   if (Platform.OS !== 'ios') throw new Error('enableAppSwitcherProtectionAsync is not available on android');

@@ -1,14 +1,15 @@
-import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-/** Reads the scene that the fake camera wrote: a row for each line, a box for each part between tabs. */
-async function recognize(uri: string) {
-  const rows = (await new File(uri).text()).split('\n');
-  const lines = rows.flatMap((row, down) =>
-    row.split('\t').map((text, across) => ({
-      text,
-      frame: { left: across * 400, top: down * 40, width: 300, height: 30 },
-    })),
-  );
+import { printIn } from './expo-camera';
+
+export const { TextRecognitionScript } = jest.requireActual('@react-native-ml-kit/text-recognition');
+
+async function recognize(uri: string, script = 'Latin') {
+  if (Platform.OS === 'ios') throw new Error("The package doesn't seem to be linked.");
+  const lines = (await printIn(uri)).map(({ text, x, y, width, height }) => ({
+    text: script === 'Latin' ? text.replace(/[\u0900-\uffff]/g, '') : text,
+    frame: { left: x, top: y, width, height },
+  }));
   return { blocks: [{ lines }] };
 }
 
