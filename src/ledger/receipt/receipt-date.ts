@@ -28,12 +28,13 @@ type Order = 'dmy' | 'mdy' | 'ymd';
 const MONTH_FIRST = ['US', 'CA', 'PH', 'PR', 'GU'];
 const YEAR_FIRST = ['CN', 'JP', 'KR', 'TW', 'HU', 'LT', 'SE'];
 
-function ordersIn(region: string): Order[] {
-  if (MONTH_FIRST.includes(region)) return ['mdy', 'dmy', 'ymd'];
+function ordersIn(region: string, dotted = false): Order[] {
+  // Those who put the month first do not write dates with dots.
+  if (MONTH_FIRST.includes(region) && !dotted) return ['mdy', 'dmy', 'ymd'];
   return YEAR_FIRST.includes(region) ? ['ymd', 'dmy', 'mdy'] : ['dmy', 'mdy', 'ymd'];
 }
 
-const FORMS: { pattern: RegExp; order?: Order; points: number }[] = [
+const FORMS: { pattern: RegExp; order?: Order; dotted?: boolean; points: number }[] = [
   {
     pattern: new RegExp(`${START}(20\\d\\d) ?[./年-] ?(\\d\\d?) ?[./月-] ?(\\d\\d?)`, 'g'),
     order: 'ymd',
@@ -41,7 +42,11 @@ const FORMS: { pattern: RegExp; order?: Order; points: number }[] = [
   },
   { pattern: new RegExp(`${START}(\\d\\d?) ?/ ?(\\d\\d?) ?/ ?${YEAR}`, 'g'), points: 3 },
   { pattern: new RegExp(`${START}(\\d\\d?)-(\\d\\d?)-${YEAR}(?!-)`, 'g'), points: 2 },
-  { pattern: new RegExp(`${START}(\\d\\d?)\\. ?(\\d\\d?)\\. ?${YEAR}(?!\\.\\d)`, 'g'), points: 2 },
+  {
+    pattern: new RegExp(`${START}(\\d\\d?)\\. ?(\\d\\d?)\\. ?${YEAR}(?!\\.\\d)`, 'g'),
+    dotted: true,
+    points: 2,
+  },
   {
     pattern: new RegExp(`${START}${DAY}${GAP}${MONTH}${GAP}${YEAR}(?![.,]\\d)`, 'g'),
     order: 'dmy',
@@ -65,7 +70,7 @@ function dayFrom(parts: readonly string[], order: Order): Day | null {
 
 /** The day of the purchase. The region settles 03/04, unless that reading lies in the future. */
 export function dateIn(rows: readonly string[], region: string, today: Day): Day | null {
-  // The shop may be a time zone ahead.
+  // The shop may be a time zone ahead, and its tomorrow is then the owner's today.
   const latest = shiftDay(today, 1);
   const points = new Map<Day, number>();
 
@@ -73,7 +78,7 @@ export function dateIn(rows: readonly string[], region: string, today: Day): Day
     const context = (DATE_LABEL.test(row) ? 2 : 0) + (TIME.test(row) ? 2 : 0) - (OTHER_DAY.test(row) ? 4 : 0);
     for (const form of FORMS) {
       for (const [, ...parts] of row.matchAll(form.pattern)) {
-        const day = (form.order ? [form.order] : ordersIn(region))
+        const day = (form.order ? [form.order] : ordersIn(region, form.dotted))
           .map((order) => dayFrom(parts, order))
           .find((reading) => reading && reading <= latest);
         if (day) points.set(day, Math.max(form.points + context, (points.get(day) ?? -Infinity) + 1));
@@ -82,5 +87,6 @@ export function dateIn(rows: readonly string[], region: string, today: Day): Day
   }
   // The sort is stable, so the first printed wins a tie.
   const [best] = [...points].sort((one, other) => other[1] - one[1]);
-  return best && best[1] > 0 ? best[0] : null;
+  if (!best || best[1] <= 0) return null;
+  return best[0] > today ? today : best[0];
 }

@@ -1,82 +1,80 @@
-import { MAX_WHOLE_DIGITS, type Money, toMoney } from '../money';
-import { lettersOf, opensTaxTable, type Role, roleOf } from './receipt-labels';
+import { opensTaxTable, type Role, roleOf, TOTALS, wordsIn } from './receipt-labels';
+import { numbersIn, type PrintedNumber } from './receipt-numbers';
+import type { Row } from './receipt-rows';
 
-export type Figure = {
-  value: Money;
+export type Figure = PrintedNumber & {
   role: Role;
   row: number;
-  /** Printed with decimals. A bare number may as well be a count or a code. */
-  priced: boolean;
   /** One of several figures under one label, or below a tax table's heading. */
   tabled: boolean;
 };
 
-// Dates, times, percentages and codes are matched whole, so that no part of them passes for a price.
-const NOT_MONEY = /\d{1,4}([./-])\d{1,2}\1\d{2,4}(?![.,]?\d)|\d+:\d\d(:\d\d)?|\d+([.,]\d+)? ?%|#\d+|\d{9,}/g;
-const NUMBER = /\d{1,3}(?: \d{3})+,\d\d(?!\d)|\d+ ?[.,] \d\d(?![\d.,])|\d+(?:[.,'’]\d+)*|[.,]\d\d(?!\d)/g;
+/** False where prices are whole, as in yen. One figure with decimals may be a weight. */
+export const hasPrices = (numbers: readonly { priced: boolean }[]): boolean =>
+  numbers.filter(({ priced }) => priced).length > 1;
 
-function readNumber(printed: string, places: number): Pick<Figure, 'value' | 'priced'> | null {
-  const parts = printed.replace(/ (?=[.,])|(?<=[.,]) /g, '').split(/[ .,'’]/);
-  const last = parts.at(-1) ?? '';
-  const priced = parts.length > 1 && (last.length < 3 || last.length === places);
-  const groups = priced ? parts.slice(0, -1) : parts;
-  // Groups of two are India's lakh and crore.
-  const grouped = groups
-    .slice(1)
-    .every((group, index, rest) => group.length === 3 || (group.length === 2 && index < rest.length - 1));
-  const whole = groups.join('');
-  if (!grouped || whole.length > MAX_WHOLE_DIGITS) return null;
-  return { value: toMoney(`0${whole}.${priced ? last : ''}`), priced };
+type Labelled = { label: string[]; numbers: PrintedNumber[] };
+
+/** A row's numbers under the words before them. Without any, they take the `inherited` words. */
+function byLabel(numbers: readonly PrintedNumber[], inherited: string[]): Labelled[] {
+  let current: Labelled = { label: [], numbers: [] };
+  const groups = [current];
+  for (const number of numbers) {
+    const words = wordsIn(number.before);
+    if (words.join('').length > 1) {
+      // After a price or a count in a box of its own, new words start a new label.
+      const fresh =
+        current.numbers.some(({ priced }) => priced) ||
+        (current.numbers.length > 0 && roleOf(words) !== 'item' && roleOf(current.label) === 'count');
+      if (!fresh) groups.pop();
+      current = { label: fresh ? words : [...current.label, ...words], numbers: [] };
+      groups.push(current);
+    }
+    current.numbers.push(number);
+  }
+  return current.label.length > 0 ? groups : [{ ...current, label: inherited }];
 }
 
-/** Undoes a recogniser's usual slips: a letter in a price, and a digit in "total". */
-const mended = (row: string) =>
-  row
-    .replace(/\b[\do]+[.,][\do]{2}\b/g, (price) => price.replace(/o/g, '0'))
-    .replace(/t[o0]ta[l1i]/g, 'total');
+/** Under a banknote that is more than the total, a "balance" or a "refund" is the change. */
+function isChange({ role, value }: Figure, above: readonly Figure[]): boolean {
+  const cash = above.at(-1);
+  return (
+    TOTALS.includes(role) &&
+    cash?.role === 'cash' &&
+    above.some((total) => TOTALS.includes(total.role) && total.value === cash.value - value)
+  );
+}
 
-const hasNumber = (row: string) => /\d[.,]\d\d/.test(row);
-
-/** Every sum on the receipt, with the role that the nearest words before it give it. */
-export function figuresIn(rows: readonly string[], places: number): Figure[] {
+/** Every sum on the receipt, with the role that the nearest words give it. */
+export function figuresIn(rows: readonly Row[], places: number): Figure[] {
+  const printed = numbersIn(
+    rows.map(({ text }) => text),
+    places,
+  );
+  const wholePrices = !hasPrices(printed.flat());
   const figures: Figure[] = [];
   let inTaxTable = false;
 
-  rows.forEach((printed, row) => {
-    const text = mended(printed).replace(NOT_MONEY, ' ');
+  rows.forEach(({ text, doubtful }, row) => {
     // A heading counts only once a total has gone before it; "tax code" also heads lists of items.
-    inTaxTable ||=
-      opensTaxTable(lettersOf(text)) && figures.some(({ role }) => role === 'total' || role === 'payable');
+    inTaxTable ||= opensTaxTable(wordsIn(text)) && figures.some(({ role }) => TOTALS.includes(role));
 
-    const above = rows[row - 1] ?? '';
-    const labelled: Omit<Figure, 'tabled'>[][] = [];
-    let label = lettersOf(text) || hasNumber(above) ? '' : lettersOf(above);
-    let end = 0;
-    let current: Omit<Figure, 'tabled'>[] = [];
+    const inRow = printed[row] ?? [];
+    const alone =
+      wordsIn(text).length === 0 && !printed[row - 1]?.some(({ priced }) => priced || wholePrices);
+    const beside = alone ? rows[row - 1]?.text : inRow.find(({ priced }) => priced)?.after;
 
-    for (const match of text.matchAll(NUMBER)) {
-      const words = lettersOf(text.slice(end, match.index));
-      end = match.index + match[0].length;
-      if (words.length > 1) {
-        // After a price or a count in a box of its own, new words start a new label.
-        const fresh =
-          current.some(({ priced }) => priced) ||
-          (current.length > 0 && roleOf(words) !== 'item' && roleOf(label) === 'count');
-        label = fresh ? words : label + words;
-        if (fresh) labelled.push(current);
-        current = [];
+    for (const { label, numbers } of byLabel(inRow, wordsIn(beside ?? ''))) {
+      const role = roleOf(label);
+      const prices = numbers.filter(({ priced }) => priced);
+      // A recogniser makes bare numbers out of creases and tablecloths.
+      const bare = !doubtful && role !== 'count' && (role !== 'item' || wholePrices) ? numbers.slice(-1) : [];
+      const kept = prices.length > 0 ? prices : bare;
+      const tabled = inTaxTable || kept.length > 1;
+      for (const number of kept) {
+        const figure = { ...number, role, row, tabled, doubtful: doubtful || number.doubtful };
+        figures.push(isChange(figure, figures) ? { ...figure, role: 'change' } : figure);
       }
-      const number = readNumber(match[0], places);
-      if (number) current.push({ ...number, role: roleOf(label), row });
-    }
-
-    for (const group of [...labelled, current]) {
-      const prices = group.filter(({ priced }) => priced);
-      const kept =
-        prices.length > 0
-          ? prices
-          : group.slice(-1).filter(({ role }) => role !== 'item' && role !== 'count');
-      figures.push(...kept.map((figure) => ({ ...figure, tabled: inTaxTable || kept.length > 1 })));
     }
   });
   return figures;

@@ -1,10 +1,14 @@
-/** What the words before a figure say that it is. */
+import { CURRENCY_MARK } from './receipt-currency';
+
+/** What the words beside a figure say that it is. */
 export type Role =
   | 'payable'
   | 'total'
+  | 'refund'
   | 'subtotal'
   | 'tax'
   | 'extra'
+  | 'discount'
   | 'rounding'
   | 'card'
   | 'cash'
@@ -13,67 +17,91 @@ export type Role =
   | 'aside'
   | 'item';
 
+/** The roles that claim to be the receipt's amount. */
+export const TOTALS: readonly Role[] = ['payable', 'total', 'refund'];
+
 const anyOf = (words: string) => new RegExp(words.trim().split(/\s+/).join('|'));
 
-// Recognisers drop and add spaces, so labels are matched as bare letters. The first rule that fits wins.
+// Recognisers drop and add spaces, so a rule is tried on each word and on all of them run together: ^ and $
+// are a word's edges. The first rule that fits wins.
 const RULES: [Role, RegExp][] = [
   [
     'change',
-    anyOf('(?<!ex)change cambio ruckgeld zuruck rendu monnaie resto wisselgeld terug troco baki kembali'),
+    anyOf(`(?<!ex)change cambio vuelto ruckgeld zuruck rendu monnaie retourd?argent ^reste?o?$ reszta wisselgeld terug
+      troco ^baki kembali vaxel tillbaka tilbage takaisin vraceno povrat visszajaro paraustu tienthua sukli
+      сдача решта ρεστα الباقي ทอน 釣 おつり 找零 找续 거스름`),
   ],
   [
     'aside',
-    anyOf(`sav(ing|ed) points suggest perperson perguest comensal cashback deposit
-      (remaining|card|new|previous|opening|account)bal`),
+    anyOf(`sav(ing|ed) gespart ahorr points puntos punkte suggest perperson perguest comensal cashback deposit tributos spent todate
+      no[nt]?refund refund(s|able|polic|with)
+      (remaining|card|new|previous|opening|account|available)bal ポイント 対象 残高 积分 포인트`),
   ],
   ['tax', anyOf('includes includedin')],
   [
     'subtotal',
-    anyOf('su[bh]to?t soustot zwischensumme excl before (total|montant)ht netto$ imponibile baseimp'),
+    anyOf(`su[bh]to?t ^s.{1,2}total btotal soustot zwischensumme excl before (total|montant|prix)ht netto$ imponibile baseimp
+      (goods|items?|merchandise)total delsumma mezisoucet aratoplam подытог 小計 小计 소계 과세 공급가`),
   ],
-  ['payable', anyOf('(tot|amount|amt).*(after|rounded) roundedtot roundingtot (due|payable).*inc')],
-  ['total', anyOf('(total|amount|amt|sales).*(incl|inc[gvt]|with)')],
-  ['aside', anyOf('disc coupon promo voucher rabatt remise descuento sconto korting desconto')],
-  ['count', anyOf('qty quantit item(s|count|ssold)?$ artic artikel pieces')],
-  ['rounding', anyOf('round rnd adj arrondi redondeo arrotond afronding')],
-  ['tax', anyOf('tax(?!i) [ghps]st vat tva mwst ^(total|di?cui)?(iva|ust) btw moms cuota')],
-  ['extra', anyOf('service svc ^tip gratuity trinkgeld pourboire propina deliveryfee')],
+  ['refund', anyOf('refund erstattung rembours reembolso rimborso возврат 返金 退款 환불')],
+  ['payable', anyOf('(tot|amount|amt).*(after|rounded) round(ed|ing|up)(tot|amount) (due|payable).*inc')],
+  ['total', anyOf('(total|amount|amt|sales).*(incl|inc[gvt]|with) (summe|gesamt|total).*inkl')],
+  [
+    'discount',
+    anyOf(`disc coupon promo voucher ^rabat nachlass remise descuento dto$ sconto korting desconto diskon popust
+      sleva indirim скидка 値引 割引 优惠 折扣 할인`),
+  ],
+  [
+    'count',
+    anyOf(
+      'qty qtde? quantit ite[mn](s|count|ssold)?$ artic artikel pieces gallons litres liters 点数 数量 수량',
+    ),
+  ],
+  ['rounding', anyOf('(?<!g)round rnd adj arrondi redondeo arrotond afronding rundung avrund pembulatan')],
+  [
+    'tax',
+    anyOf(`tax(?!i) [ghps]st ^vat vat$ tva mwst steuer ^(total|di?cui)?(iva|ust) btw moms cuota impuesto
+      ^(suma|top)?(pdv|ptu|dph|kdv|alv|mva|afa|ppn|igv)$ ндс пдв φπα ضريبة 消費税 内税 外税 税額 税额 부가세`),
+  ],
+  ['extra', anyOf('servic[eio] svc ^tip gratuity trinkgeld pourboire propina deliveryfee shipping')],
   [
     'cash',
-    anyOf('cash(?!ier) tender ^bar(geld)?(eur)?$ gegeben especes efectivo entregado contant dinheiro tunai'),
+    anyOf(`cash($|tend|pa[iy]|rec|am|tot|sale) tender ^bar(geld|zahlung)?(eur)?$ gegeben especes efectivo entregado contant
+      dinheiro numerar tunai kontant kateinen gotovina gotowka hotovost keszpenz nakit tienmat наличны готівка
+      μετρητα نقد เงินสด 預 現金 现金 实收 현금 받은`),
   ],
   [
     'payable',
-    anyOf(`grandto?t ^gtotal finaltot nett?(total|amount|amt|payable) totaldue amountdue amtdue balancedue
-      payable topay ttc apayer apagar zuzahlen endsumme endbetrag rechnungsbetrag tebetalen dapagare complessivo attbetala`),
+    anyOf(`grandto?t ^gtotal finaltot nett?(total|amount|amt|payable) (total|amount|amt|bal|balance)due payable topay
+      ttc apayer apagar zuzahlen zahlbetrag endsumme endbetrag rechnungsbetrag tebetalen dapagare complessivo attbetala
+      dozaplaty kuhrade fizetendo zaplatiti zaplacilo коплате досплати πληρωτεο 应付 应收 实付 결제금액 받을금액`),
   ],
   [
     'card',
-    anyOf(`visa master amex debit credit card(?!s) karte carte ^cb tarjeta carta ^pin bancomat maestro eftpos
-      contactless paid payment paiement pagamento`),
+    anyOf(`visa master(c|$) ^mc$ amex debit credit card($|pay|tend|sale|am|tot) karte ^carte ^cb tarjeta ^cartao?$ ^kart[ay]?$
+      kartica ^kortt?i?$ ^pin(nen)?$ ^(upi|pix)$ bancomat maestro eftpos contactless paid payment paiement pagamento
+      картои クレジット 카드`),
   ],
   [
     'total',
-    anyOf(
-      'tota ^tot$ ^to?tl summe gesamt betrag montant importe amount ^amt ^bal(ance)?$ ^due jumlah suma razem summa toplam 合計 合计 합계 итог',
-    ),
+    anyOf(`tota ^tot$ ^to?tl summe gesamt betrag ^saldo$ ^somme$ montant import[eo]$ amount ^amt ^bal(ance)?$ ^due$
+      (fuel|gas)sale jumlah ^suma$ razem ^summa$ ^sum$ ^ialt$ yhteensa ukupno skupaj celkem ^spolu$ osszesen toplam
+      tong(cong|tien) итог всего ^сума$ συνολο جمالي المجموع סהכ รวม कुल 合計 合计 总计 總計 会計 합계 총액`),
   ],
 ];
 
-const CURRENCY_WORD = /\b(rm|myr|usd|eur|euros?|gbp|chf|cad|aud|sgd|inr|rs|rp|kr|aed)\b/g;
+const MARKS = new RegExp(CURRENCY_MARK, 'g');
 
-/** A label as bare letters. Empty when there is nothing but signs and currency codes. */
-export const lettersOf = (label: string): string =>
-  label
-    .replace(CURRENCY_WORD, '')
-    .replace(/[^a-z\u0400-\u04ff\u1100-\u11ff\u3040-\u9fff]/g, '')
-    .normalize('NFC');
+/** A label's words. There are none when it holds nothing but signs and currency codes. */
+export const wordsIn = (label: string): string[] => label.replace(MARKS, ' ').match(/[\p{L}\p{M}]+/gu) ?? [];
 
-export const roleOf = (letters: string): Role =>
-  RULES.find(([, words]) => words.test(letters))?.[0] ?? 'item';
+export function roleOf(words: readonly string[]): Role {
+  const spellings = [words.join(''), ...words];
+  return RULES.find(([, rule]) => spellings.some((spelling) => rule.test(spelling)))?.[0] ?? 'item';
+}
 
 /** Under this heading, "total" means the total of a tax table. */
-export const opensTaxTable = (letters: string): boolean =>
+export const opensTaxTable = (words: readonly string[]): boolean =>
   /(gst|vat|tax|tva|iva|mwst|btw)(summary|analysis|breakdown|code|rate)|netto.*brutto|steuersatz/.test(
-    letters,
+    words.join(''),
   );

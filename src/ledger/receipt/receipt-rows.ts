@@ -37,15 +37,25 @@ function likeliestSlope(pairs: readonly Pair[]): number {
   return SLOPES[fits.indexOf(Math.max(...fits))] ?? 0;
 }
 
+const LOOKALIKES: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', '٫': '.', '٬': ',' };
+
 const plain = (text: string) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .toLowerCase()
+    // Arabic, Persian and Devanagari digits.
+    .replace(/[٠-٩۰-۹]/g, (digit) => `${digit.charCodeAt(0) % 16}`)
+    .replace(/[०-९]/g, (digit) => `${digit.charCodeAt(0) - '०'.charCodeAt(0)}`)
+    .replace(/[łøđı٫٬]/g, (letter) => LOOKALIKES[letter] ?? letter)
     .trim();
 
-/** The printed rows from top to bottom, in lower case without accents, with a tab between two boxes. */
-export function rowsOf(boxes: readonly TextBox[]): string[] {
+/** In lower case without accents, with a tab between two boxes. */
+export type Row = { text: string; doubtful: boolean };
+
+/** The printed rows from top to bottom. */
+export function rowsOf(boxes: readonly TextBox[]): Row[] {
   const pairs = possibleNeighbours(boxes);
   const slope = likeliestSlope(pairs);
   const rowOf = new Map(boxes.map((box) => [box, [box]]));
@@ -64,10 +74,11 @@ export function rowsOf(boxes: readonly TextBox[]): string[] {
   const level = (row: TextBox[]) => row.reduce((sum, box) => sum + middleOf(box, slope), 0) / row.length;
   return [...new Set(rowOf.values())]
     .sort((one, other) => level(one) - level(other))
-    .map((row) =>
-      row
+    .map((row) => ({
+      text: row
         .sort((one, other) => one.x - other.x)
         .map((box) => plain(box.text))
         .join('\t'),
-    );
+      doubtful: row.some((box) => box.doubtful),
+    }));
 }

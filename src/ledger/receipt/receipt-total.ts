@@ -1,98 +1,82 @@
-import { magnitude, type Money, sum, toMoney } from '../money';
-import type { Figure } from './receipt-figures';
-import type { Role } from './receipt-labels';
+import type { Money } from '../money';
+import {
+  type Candidate,
+  closingsOf,
+  isEvident,
+  isSuperseded,
+  LARGEST_ROUNDING,
+  type Receipt,
+} from './receipt-evidence';
+import { type Figure, hasPrices } from './receipt-figures';
+import { type Role, TOTALS } from './receipt-labels';
+import { closingsIn, columnOf, netPayments, sumsOf, withRole } from './receipt-sums';
 
 // Points for a value printed under each label. Roles not named here say nothing for it.
 const LABEL_POINTS: Partial<Record<Role, number>> = {
   payable: 6,
   total: 5,
+  refund: 5,
   card: 3,
   subtotal: 1.5,
   count: 1.5,
   cash: 1.5,
 };
-// With fewer points than this, a guess is more likely wrong than right.
-const ENOUGH_POINTS = 2.5;
-const LARGEST_ROUNDING = toMoney('0.05');
 
-type Check = (value: Money, figures: readonly Figure[]) => number;
-
-const valuesOf = (figures: readonly Figure[], ...roles: Role[]) =>
-  figures.filter(({ role, tabled }) => roles.includes(role) && !tabled).map(({ value }) => value);
-
-const labels: Check = (value, figures) => {
-  const hasPrices = figures.filter(({ priced }) => priced).length > 2;
-  const [best = 0, second = 0] = figures
-    .filter((figure) => figure.value === value)
-    .map(
-      ({ role, tabled, priced }) =>
-        (LABEL_POINTS[role] ?? 0) * (tabled ? 0.4 : 1) * (hasPrices && !priced ? 0.5 : 1),
-    )
+function labelPoints({ prints }: Candidate): number {
+  const [best = 0, second = 0] = prints
+    .map(({ role, tabled }) => (LABEL_POINTS[role] ?? 0) * (tabled ? 0.4 : 1))
     .sort((one, other) => other - one);
   return best + second / 2;
-};
+}
 
-/** What was handed over, less the change. */
-const handedOver: Check = (value, figures) => {
-  const changes = valuesOf(figures, 'change');
-  const paidExactly = valuesOf(figures, 'cash', 'card').includes(value);
-  if (changes.length === 0) return paidExactly ? 1 : 0;
-  const given = figures.filter(({ role }) => role !== 'change');
-  const fits = (change: Money) =>
-    change === 0n ? paidExactly : given.some((figure) => figure.value - change === value);
-  return changes.some(fits) ? 4 : 0;
-};
-
-/** An earlier sum plus the taxes, service or tip printed after it. */
-const addsUp: Check = (value, figures) => {
-  const additions = figures.filter(({ role, tabled }) => (role === 'tax' || role === 'extra') && !tabled);
-  return figures.some(({ role, row, value: base }) => {
-    if (base >= value || !(role === 'subtotal' || role === 'total' || role === 'payable')) return false;
-    const added = additions.filter((figure) => figure.row > row).map((figure) => figure.value);
-    return added.some(
-      (one, index) => base + one === value || base + sum(added.slice(0, index + 1)) === value,
-    );
-  })
-    ? 2.5
-    : 0;
-};
-
-/** A total restated a few cents off, further down, has been rounded for cash. */
-const supersedes: Check = (value, figures) => {
-  const totals = figures.filter(({ role, tabled }) => (role === 'total' || role === 'payable') && !tabled);
-  const rows = totals.filter((figure) => figure.value === value).map(({ row }) => row);
-  const near = totals.filter(
-    (other) => other.value !== value && magnitude(other.value - value) <= LARGEST_ROUNDING,
+function pointsOf(candidate: Candidate, receipt: Receipt): number {
+  const { value, prints } = candidate;
+  const largest = withRole(receipt.figures, 'subtotal', ...TOTALS).every(
+    (other) => other.value <= value + LARGEST_ROUNDING,
   );
-  return rows.length > 0 && near.some((other) => other.row > Math.max(...rows)) ? -3 : 0;
-};
-
-/** A total is seldom less than another total or than the goods' subtotal, and is often printed twice. */
-const standsOut: Check = (value, figures) => {
-  const largest = valuesOf(figures, 'payable', 'total', 'subtotal').every(
-    (other) => other <= value + LARGEST_ROUNDING,
+  return (
+    labelPoints(candidate) +
+    (receipt.payments.includes(value) ? 4 : 0) +
+    (closingsOf(candidate, receipt).length > 0 ? 3 : 0) +
+    (largest ? 1 : 0) +
+    Math.min(prints.length - 1, 3) * 0.5 -
+    (isSuperseded(candidate, receipt) ? 6 : 0)
   );
-  const repeats = figures.filter((figure) => figure.value === value).length - 1;
-  return (largest ? 1 : 0) + Math.min(repeats, 3) * 0.5;
-};
+}
 
-/** Totals by tax rate or department, followed by their sum. */
-const gathers: Check = (value, figures) => {
-  const parts = valuesOf(figures, 'total', 'subtotal').filter((part) => part > 0n);
-  return parts.some((one, index) =>
-    parts.slice(0, index).some((other) => other !== one && one + other === value),
-  )
-    ? 2.5
-    : 0;
-};
+/** A total that is not legible, but on which the bill and the payment agree. */
+function impliedTotal({ figures, payments }: Receipt): Money | undefined {
+  const column = columnOf(figures);
+  const [end] = withRole(column, 'cash', 'card', ...TOTALS);
+  const bill = column.filter(({ row }) => row < (end?.row ?? 0));
+  return sumsOf(bill).find(({ value }) => value > 0n && payments.includes(value))?.value;
+}
 
-const CHECKS = [labels, handedOver, addsUp, gathers, supersedes, standsOut];
+function receiptOf(printed: readonly Figure[]): Receipt {
+  const closings = closingsIn(printed);
+  const payments = netPayments(printed);
+  // Among prices, a bare number under "total" is a count or a scrap, unless a sum bears it out.
+  const isStray = (figure: Figure) =>
+    TOTALS.includes(figure.role) &&
+    !figure.priced &&
+    !payments.includes(figure.value) &&
+    !closings.some(({ result }) => result === figure);
+  const figures = hasPrices(printed) ? printed.filter((figure) => !isStray(figure)) : printed;
+  return { figures, closings, payments };
+}
 
-/** The figure that the labels and the receipt's own arithmetic support best. */
-export function totalAmong(figures: readonly Figure[]): Money | null {
-  const candidates = [...new Set(figures.map(({ value }) => value))].filter((value) => value > 0n);
-  const [best] = candidates
-    .map((value) => ({ value, points: CHECKS.reduce((points, check) => points + check(value, figures), 0) }))
+/** What was paid, negative for a refund. Null unless a label or the receipt's own arithmetic vouches for it. */
+export function totalAmong(printed: readonly Figure[]): Money | null {
+  const receipt = receiptOf(printed);
+  const { figures } = receipt;
+  const [best] = [...new Set(figures.map(({ value }) => value))]
+    .filter((value) => value > 0n)
+    .map((value) => ({ value, prints: figures.filter((figure) => figure.value === value) }))
+    .map((candidate) => ({ ...candidate, points: pointsOf(candidate, receipt) }))
     .sort((one, other) => other.points - one.points || (other.value > one.value ? 1 : -1));
-  return best && best.points >= ENOUGH_POINTS ? best.value : null;
+  if (!best || !isEvident(best, receipt)) return impliedTotal(receipt) ?? null;
+
+  // Many tills print a payment with a minus, so only the total's own sign counts.
+  const totals = withRole(best.prints, ...TOTALS);
+  return totals[0]?.negative || totals.some(({ role }) => role === 'refund') ? -best.value : best.value;
 }
