@@ -1,4 +1,4 @@
-import { existsSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
@@ -25,7 +25,11 @@ const connectionTo = (database: Database.Database): SqlConnection => ({
 export const nodeSqlite = (folder: string): SqlEngine => ({
   openMemory: async (image) => connectionTo(new Database(image ? asBuffer(image) : ':memory:')),
   openFile: async (name) => connectionTo(new Database(join(folder, name))),
-  exists: async (name) => existsSync(join(folder, name)),
+  list: async () => readdirSync(folder),
+  async overwrite(name, image) {
+    writeFileSync(join(folder, `${name}.tmp`), image, { flush: true });
+    renameSync(join(folder, `${name}.tmp`), join(folder, name));
+  },
   async discard(name, keepAs) {
     for (const suffix of ['-wal', '']) {
       const path = join(folder, name + suffix);

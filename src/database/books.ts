@@ -14,8 +14,10 @@ import { realignRatePeriods } from './rate-periods';
 import { entities, postings } from './schema';
 
 const ROWS_PER_STATEMENT = 4000;
-/** Where SQLite's file header counts commits and schema changes. */
-const HEADER_COUNTERS = [24, 40, 92];
+/** A write of more than this share of the books is quicker if all of them are indexed and summed afresh. */
+const BULK_SHARE = 0.3;
+/** Where SQLite's file header counts commits and schema changes, and notes what wrote it last. */
+const HEADER_TRACES = [24, 40, 92, 96];
 const DECIDES_RATES = new Set<LedgerRecord['record']>(['wallet', 'rate', 'profile']);
 // Sorting must never spill plaintext into a temporary file, and a deleted row must leave no trace in the image.
 const SETTINGS = 'PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON; PRAGMA cache_size = -24000;';
@@ -41,6 +43,7 @@ export class Books {
   /** False once the database differs from the snapshot that it was opened from, or that was last taken. */
   pristine = true;
   private cachedCatalog: Catalog | null = null;
+  private inBulk = false;
 
   private constructor(private readonly connection: SqlConnection) {
     this.db = drizzle(async (statement, parameters, method) => {
@@ -49,13 +52,20 @@ export class Books {
     });
   }
 
-  static async open(engine: SqlEngine, image?: Uint8Array) {
-    const books = new Books(await engine.openMemory(image));
+  /** Zeroes `image`. `adapt` may change the rows before any is read. */
+  static async open(
+    engine: SqlEngine,
+    image?: Uint8Array,
+    adapt?: (connection: SqlConnection) => Promise<void>,
+  ) {
+    // A browser moves the image to SQLite's worker, which zeroes it, and leaves nothing here.
+    const books = new Books(await engine.openMemory(image).finally(() => image?.length && image.fill(0)));
     try {
       await books.connection.exec(SETTINGS);
-      const schema = await books.schemaVersion();
+      const schema = await books.pragma('user_version');
       await migrate(books.connection);
-      books.pristine = schema === (await books.schemaVersion());
+      books.pristine = schema === (await books.pragma('user_version'));
+      await adapt?.(books.connection);
       await books.loadIndex();
       return books;
     } catch (error) {
@@ -79,6 +89,7 @@ export class Books {
 
   /** The only way that rows change. No id may appear twice. */
   async apply(changes: readonly Change[], { onProgress, beforeCommit }: ApplyOptions = {}) {
+    if (changes.length === 0) return;
     this.pristine = false;
     await this.connection.exec('BEGIN');
     try {
@@ -90,7 +101,8 @@ export class Books {
           await onProgress?.(Math.min(1, (at + ROWS_PER_STATEMENT) / transactions.length));
         }
       };
-      await putAll();
+      const many = transactions.length > Math.max(ROWS_PER_STATEMENT, this.lastChange * BULK_SHARE);
+      await (many && !this.inBulk ? this.loadInBulk(putAll) : putAll());
       await beforeCommit?.();
       await this.connection.exec('COMMIT');
       for (const { number } of changes) this.lastChange = Math.max(this.lastChange, number);
@@ -103,7 +115,8 @@ export class Books {
   }
 
   loadInBulk(fill: () => Promise<void>) {
-    return loadInBulk(this.db, fill);
+    this.inBulk = true;
+    return loadInBulk(this.db, fill).finally(() => (this.inBulk = false));
   }
 
   /** An image that depends on the rows alone: not on what they replaced, nor on how many writes brought them. */
@@ -111,9 +124,12 @@ export class Books {
     if (!this.pristine) await this.connection.exec('VACUUM');
     this.pristine = true;
     const image = await this.connection.serialize();
-    for (const offset of HEADER_COUNTERS) image.set([0, 0, 0, 1], offset);
+    for (const offset of HEADER_TRACES) image.set([0, 0, 0, 1], offset);
     return image;
   }
+
+  /** In bytes. */
+  size = async () => (await this.pragma('page_count')) * (await this.pragma('page_size'));
 
   close = () => this.connection.close();
 
@@ -164,5 +180,6 @@ export class Books {
     this.cachedCatalog = null;
   }
 
-  private schemaVersion = async () => (await this.connection.rows<[number]>('PRAGMA user_version'))[0]?.[0];
+  private pragma = async (name: string) =>
+    (await this.connection.rows<[number]>(`PRAGMA ${name}`))[0]?.[0] ?? 0;
 }

@@ -40,7 +40,10 @@ export type SqlEngine = {
   openMemory(image?: Uint8Array): Promise<SqlConnection>;
   /** Creates the file if it is missing. */
   openFile(name: string): Promise<SqlConnection>;
-  exists(name: string): Promise<boolean>;
+  /** The names of the files, with those that were set aside. */
+  list(): Promise<string[]>;
+  /** Replaces all of a closed file with a serialized database, or after a crash none of it. */
+  overwrite(name: string, image: Uint8Array): Promise<void>;
   /** Deletes a closed file and its write-ahead log, or with `keepAs` moves them to that name. */
   discard(name: string, keepAs?: string): Promise<void>;
 };

@@ -1,7 +1,7 @@
 import type { ScryptCost } from '@/platform/device.types';
 
 /** docs/vault-format.md gives the reason for each of these. Changing one needs a new version and a migration. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const CODE_COST: ScryptCost = { n: 2 ** 16, r: 8, p: 1 };
 export const MASTER_COST: ScryptCost = { n: 2 ** 14, r: 8, p: 1 };

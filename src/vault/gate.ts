@@ -3,16 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import { NewerFormat } from '@/database/migrations';
 import { type Device, StorageInUse } from '@/platform/device.types';
 
-import { DamagedStore, ManifestClosed, VaultLocked } from './errors';
-import { BLOCK_FILE, otherSlot } from './format';
-import { installVault, type NewVault } from './install';
+import { ManifestClosed, VaultLocked } from './errors';
+import { otherSlot } from './format';
+import { Installation, type NewVault } from './installation';
 import { CodeSlots } from './keys/code-slots';
 import { sameKey } from './keys/keys';
 import { Lockout } from './keys/lockout';
-import { type VaultKey, wrapsReadable } from './keys/recovery-wraps';
+import type { VaultKey } from './keys/recovery-wraps';
 import { OpenVault } from './open-vault';
 import { OwnerAccess } from './owner-access';
-import { closeFiles, discardFiles, openFiles, type VaultFiles } from './storage/vault-files';
 
 /** The key in `device.storage` of the moment of setup, in milliseconds. */
 export const INSTALLED_AT = 'installedAt';
@@ -33,7 +32,7 @@ export class Gate {
   readonly state = createStore<GateState & { visit: number }>(() => ({ phase: 'starting', visit: 0 }));
   readonly lockout: Lockout;
   private readonly slots: CodeSlots;
-  private files: VaultFiles | null = null;
+  private readonly installation: Installation;
   /** Closings still under way. Nothing opens until they end, so a slot never has two writers. */
   private settling: Promise<unknown> = Promise.resolve();
   private readonly held = new Set<() => Promise<void>>();
@@ -47,14 +46,15 @@ export class Gate {
   ) {
     this.lockout = new Lockout(device);
     this.slots = new CodeSlots(device);
+    this.installation = new Installation(device, this.slots);
   }
 
   /** At launch, and for Retry. */
   async start() {
     this.enter({ phase: 'starting' });
     try {
-      await this.device.entitlement.isPremium();
-      this.enter({ phase: await this.inspect() });
+      await Promise.all([this.device.entitlement.isPremium(), this.settling]);
+      await this.installation.open((phase) => this.enter({ phase }));
     } catch (error) {
       this.enter({ phase: 'failed', failure: failureOf(error) });
     }
@@ -65,7 +65,9 @@ export class Gate {
     const { visit } = this.state.getState();
     const waiting = this.openVault();
     try {
-      const vault = await this.readyFiles().blocks.readingAhead(
+      const vault = await (
+        await this.installation.files()
+      ).blocks.readingAhead(
         this.lockout.attempt(() => this.slots.open(code)),
         async (key) => {
           try {
@@ -105,34 +107,30 @@ export class Gate {
   /** Makes the real vault and opens it. `beforeOpening` may add a decoy. A damaged install is set aside first. */
   setUp = (fresh: NewVault, beforeOpening?: (vault: OpenVault, access: OwnerAccess) => Promise<void>) =>
     this.install(async () => {
-      // The iOS keychain outlives an uninstall.
-      await this.slots.erase();
+      await this.settling;
       await this.lockout.clear();
-      await this.release();
-      await discardFiles(this.device, { keep: this.state.getState().phase !== 'first-run' });
-      await this.device.storage.set(INSTALLED_AT, String(this.device.clock.now()));
-      this.files = await openFiles(this.device);
-      const vault = await this.load(await installVault(this.device, this.files, fresh));
-      if (!beforeOpening) return vault;
-      const access = (await this.access(fresh.entropy)) as OwnerAccess;
-      try {
-        await beforeOpening(vault, access);
-        return vault;
-      } catch (error) {
-        await vault.lock();
-        throw error;
-      } finally {
-        await access.close();
-      }
+      const keepOld = this.state.getState().phase !== 'first-run';
+      return this.installation.create(fresh, { keepOld }, async (key) => {
+        const vault = await this.load(key);
+        if (!beforeOpening) return vault;
+        try {
+          const access = (await this.access(fresh.entropy)) as OwnerAccess;
+          await beforeOpening(vault, access).finally(() => access.close());
+          return vault;
+        } catch (error) {
+          await vault.lock();
+          throw error;
+        }
+      });
     });
 
   /** Whether the files still hold wraps to try the words against. */
-  canCheckWords = async () => this.files !== null && wrapsReadable(this.files.blocks);
+  canCheckWords = () => this.installation.hasWraps();
 
   /** Null if the words belong to no vault here. The access closes at the next lock, if not before. */
   async access(entropy: Uint8Array): Promise<OwnerAccess | null> {
     const { visit } = this.state.getState();
-    const access = await OwnerAccess.open(this.device, this.readyFiles(), entropy);
+    const access = await OwnerAccess.open(this.device, await this.installation.files(), entropy);
     if (!access) return null;
     this.held.add(() => access.close());
     if (this.state.getState().visit === visit) return access;
@@ -154,14 +152,6 @@ export class Gate {
   async accessByCode(vault: OpenVault, code: string): Promise<OwnerAccess | null> {
     const { entropy } = vault.header;
     return entropy && (await this.confirmCode(vault, code)) ? this.access(entropy) : null;
-  }
-
-  async realVaultOpens(access: OwnerAccess) {
-    const vault = await this.load(access.real).catch((error: unknown) => {
-      if (error instanceof NewerFormat) throw error;
-    });
-    await vault?.lock();
-    return vault !== undefined;
   }
 
   /** Opens the real vault with the words, in place of any other. */
@@ -190,23 +180,8 @@ export class Gate {
   /** Locks and lets go of the files. */
   async stop() {
     this.lock();
-    await this.release();
-  }
-
-  private async inspect() {
-    await this.release();
-    if (!(await this.device.sql.exists(BLOCK_FILE.name))) return 'first-run';
-    this.files = await openFiles(this.device);
-    const hasSlots = await this.slots.exist();
-    if (this.files.blocks.count === 0) {
-      // Setup erases the slots first and writes them last, so with slots an empty file has been emptied since.
-      if (hasSlots) throw new DamagedStore();
-      return 'first-run';
-    }
-    if (!hasSlots) return 'needs-words';
-    // A full disk must not keep the owner from reading.
-    await Promise.allSettled([this.files.blocks.touch(), this.files.photos.touch()]);
-    return 'locked';
+    await this.settling;
+    await this.installation.close();
   }
 
   private openVault() {
@@ -241,7 +216,9 @@ export class Gate {
   private async load({ slot, dataKey }: VaultKey) {
     const key = { slot, dataKey: new Uint8Array(dataKey) };
     await this.settling;
-    return OpenVault.open(this.device, this.readyFiles(), key).finally(() => key.dataKey.fill(0));
+    return OpenVault.open(this.device, await this.installation.files(), key).finally(() =>
+      key.dataKey.fill(0),
+    );
   }
 
   private admit(vault: OpenVault, visit: number) {
@@ -272,17 +249,5 @@ export class Gate {
 
   private waitFor(work: Promise<unknown>) {
     this.settling = Promise.allSettled([this.settling, work]).then(() => {});
-  }
-
-  private readyFiles() {
-    if (!this.files) throw new DamagedStore();
-    return this.files;
-  }
-
-  private async release() {
-    await this.settling;
-    const { files } = this;
-    this.files = null;
-    if (files) await closeFiles(files);
   }
 }

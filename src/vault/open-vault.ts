@@ -19,7 +19,7 @@ import { keepNewer, type Weigh } from './records/incoming';
 import { newId, stamp, type WriteDraft } from './records/stamping';
 import { type Inverse, inverseOf } from './records/undo';
 import type { Header } from './storage/manifest';
-import { type IncomingRecord, PhotoPool } from './storage/photo-pool';
+import { cellsOf, erasePictures, type IncomingRecord, isPhoto, PhotoPool } from './storage/photo-pool';
 import { SealedSlot } from './storage/sealed-slot';
 import { StoredBooks } from './storage/stored-books';
 import type { VaultFiles } from './storage/vault-files';
@@ -34,8 +34,13 @@ export type VaultState = {
   damagedPhotos: readonly string[];
 };
 
-/** `undo` offers to take the write back, under a label such as "Saved" that holds no name or amount. */
-type WriteOptions = Pick<ApplyOptions, 'onProgress'> & { scrub?: boolean; undo?: string };
+type WriteOptions = Pick<ApplyOptions, 'onProgress'> & {
+  /** Offers to take the write back, under a label such as "Saved" that holds no name or amount. */
+  undo?: string;
+  /** Stands in for the clock. With 0, each change is stamped just past the version that it replaces. */
+  now?: number;
+  scrub?: boolean;
+};
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */
 export class OpenVault {
@@ -111,12 +116,12 @@ export class OpenVault {
    */
   async write(
     plan: (reader: Reader) => WriteDraft[] | Promise<WriteDraft[]>,
-    { undo, onProgress }: WriteOptions = {},
+    { undo, now, onProgress }: WriteOptions = {},
   ) {
     await this.disk(async () => {
       const { stamped, backDated, undoable } = await this.read(async (reader) => {
         const drafts = await plan(reader);
-        const valid = await stamp(reader.books, drafts, this.device.clock.now());
+        const valid = await stamp(reader.books, drafts, now ?? this.device.clock.now());
         const records = valid.map(({ record }) => record);
         return {
           stamped: valid,
@@ -233,20 +238,26 @@ export class OpenVault {
   ) {
     if (incoming.length === 0) return;
     const before = this.stored.books.catalog.photos;
-    const records = await this.pool.admit(before.values(), incoming);
-    const photos = records.filter(({ record }) => record === 'photo');
+    const photoIds = incoming.flatMap(({ record }) => (record.record === 'photo' ? record.id : []));
+    const records = await this.pool.admit(cellsOf(photoIds.length > 0 ? before.values() : []), incoming);
     try {
       await this.read(() => save(records));
-    } catch (error) {
+      const { catalog, lastChange } = this.stored.books;
+      const { damagedPhotos } = this.state.getState();
+      const unmended =
+        photoIds.length > 0 ? damagedPhotos.filter((id) => !photoIds.includes(id)) : damagedPhotos;
+      this.announce({ catalog, lastChange, damagedPhotos: unmended });
+    } finally {
       if (this.stored.closed) void this.lock();
-      throw error;
+      else if (photoIds.length > 0) {
+        const touched = cellsOf([
+          ...photoIds.flatMap((id) => before.get(id) ?? []),
+          ...records.filter(isPhoto),
+        ]);
+        // A cell that stays behind is still sealed, and is reused later.
+        await erasePictures(this.files.photos, this.slot, touched, this.stored.books.catalog).catch(() => {});
+      }
     }
-    const { catalog, lastChange } = this.stored.books;
-    const { damagedPhotos } = this.state.getState();
-    const unmended = damagedPhotos.filter((damaged) => !photos.some(({ id }) => id === damaged));
-    this.announce({ catalog, lastChange, damagedPhotos: photos.length > 0 ? unmended : damagedPhotos });
-    // The records are saved by now; a cell that stays behind is still sealed, and is reused later.
-    await this.pool.erase(photos.flatMap(({ id }) => before.get(id) ?? [])).catch(() => {});
   }
 
   /** Only a finished save passes the books' state: during one, the catalog may yet be rolled back. */

@@ -3,16 +3,19 @@ import pLimit from 'p-limit';
 import { Refusal } from '@/ledger/refusal';
 import { type Device, KEY_BYTES } from '@/platform/device.types';
 
+import { type Damage, examine } from './damage';
 import { VaultLocked } from './errors';
 import { otherSlot } from './format';
 import { CodeSlots } from './keys/code-slots';
-import { masterKeyOf, type Role, deriveRestoreKeys } from './keys/keys';
+import { deriveRestoreKeys, masterKeyOf, type Role, sameKey } from './keys/keys';
 import { openWraps, putUnusedWrap, putWrap, type VaultKey } from './keys/recovery-wraps';
 import type { OpenVault } from './open-vault';
 import type { StagedVault } from './staged-vault';
+import type { CellWriter } from './storage/cell-file';
+import { cellsOf, erasePictures } from './storage/photo-pool';
 import type { VaultFiles } from './storage/vault-files';
 
-/** What the Recovery Code allows: changing either code, and making or removing the decoy. Close it after use. */
+/** What the Recovery Code allows: changing either code, making or removing the decoy, and repairs. Close it after use. */
 export class OwnerAccess {
   private readonly slots: CodeSlots;
   private readonly exclusive = pLimit(1);
@@ -56,19 +59,50 @@ export class OwnerAccess {
     this.step(async () => {
       if (this.decoy) throw new Error('There is a decoy already.');
       await this.assertUnique('decoy', code);
-      const { crypto } = this.device;
       const key = { slot: otherSlot(this.real.slot), dataKey: new Uint8Array(staged.dataKey) };
-      const header = {
-        entropy: null,
-        otherKey: crypto.random(KEY_BYTES),
-        ...(await deriveRestoreKeys(crypto, this.master, 'decoy')),
-      };
       await vault.setHeader({ otherKey: new Uint8Array(key.dataKey) });
-      await staged.install(this.files, key.slot, header, (writer) =>
-        putWrap(crypto, writer, this.master, 'decoy', key),
-      );
+      await this.install('decoy', key, staged);
       this.decoy = key;
       await this.slots.set(key, code);
+    });
+
+  /** False while the keychain throws, as Android's Keystore can after a system update. */
+  canReadCodes = () =>
+    this.slots.exist().then(
+      () => true,
+      () => false,
+    );
+
+  /** From here on, slots that the keychain will not give up are taken for lost, and setting a code replaces them. */
+  giveUpUnreadableCodes() {
+    this.slots.replaceUnreadable = true;
+  }
+
+  /** Null if that vault is sound, or does not exist. It writes nothing. */
+  damageTo = (role: Role) =>
+    this.step(async () => {
+      const key = this[role];
+      return key ? examine(this.device, this.files, key) : null;
+    });
+
+  /**
+   * Puts `staged` in a damaged vault's place, and leaves the other vault alone. Until the one transaction that does
+   * so, all that could be read of it still can, its photos too.
+   */
+  repair = (role: Role, { remains }: Damage, staged: StagedVault) =>
+    this.step(async () => {
+      const held = this[role];
+      if (!held) throw new Error('There is no such vault.');
+      const key = { slot: held.slot, dataKey: new Uint8Array(staged.dataKey) };
+      try {
+        await this.files.blocks.mend();
+        await this.install(role, key, staged, cellsOf(remains?.books.catalog.photos.values() ?? []));
+        held.dataKey.set(key.dataKey);
+      } finally {
+        key.dataKey.fill(0);
+      }
+      const { photos } = this.files;
+      await erasePictures(photos, held.slot, Array(photos.count).keys(), staged.books.catalog);
     });
 
   /** The slot first and the wrap last, so that a removal cut short can be seen and repeated. */
@@ -102,6 +136,24 @@ export class OwnerAccess {
       if (this.closed) throw new VaultLocked();
       return job();
     });
+  }
+
+  private async install(role: Role, key: VaultKey, staged: StagedVault, spared?: Iterable<number>) {
+    const { crypto } = this.device;
+    const other = role === 'real' ? this.decoy : this.real;
+    // With one key for both, either code would open both.
+    if (other && sameKey(other.dataKey, key.dataKey))
+      throw new Refusal('That vault is on this device already, under your other code. Choose another.');
+    const header = {
+      entropy: null,
+      otherKey: role === 'real' && other ? other.dataKey : crypto.random(KEY_BYTES),
+      ...(await deriveRestoreKeys(crypto, this.master, role)),
+    };
+    const also = async (writer: CellWriter, used: number) => {
+      if (this[role]) await writer.randomise(key.slot, used, this.files.blocks.count - used);
+      await putWrap(crypto, writer, this.master, role, key);
+    };
+    await staged.install(this.files, key.slot, header, also, spared);
   }
 
   private async currentCode(role: Role) {

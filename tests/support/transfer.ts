@@ -2,6 +2,7 @@ import { listChanges, portable } from '@/database/changes';
 import { walletBalances } from '@/database/sums';
 import { writeArchive } from '@/features/backup/export.service';
 import { stageArchive } from '@/features/backup/restore.service';
+import { restoreKeysOf } from '@/features/onboarding/onboarding.service';
 import { stageSynced } from '@/features/sync/join.service';
 import { countPending } from '@/features/sync/sync.service';
 import { toDecimal } from '@/ledger/money';
@@ -44,8 +45,9 @@ export async function archiveOf(vault, report?) {
   return file.bytes();
 }
 
-export const keysOf = async ({ crypto }, entropy, role = 'real') =>
-  deriveRestoreKeys(crypto, await masterKeyOf(crypto, entropy), role);
+/** What first run looks with; or with a `role`, what the Codes page does. */
+export const keysOf = async ({ crypto }, entropy, role?) =>
+  role ? deriveRestoreKeys(crypto, await masterKeyOf(crypto, entropy), role) : restoreKeysOf(crypto, entropy);
 
 /** First run on a blank device, from the words and whatever `stage` finds with them. */
 async function arrive(entropy, { now, role }, stage) {

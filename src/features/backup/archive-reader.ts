@@ -1,7 +1,5 @@
 import { type Cipher, type Cryptography, KEY_BYTES } from '@/platform/device.types';
 import type { ReadableFile } from '@/platform/files/file.types';
-import { incomingFrom, unpack } from '@/vault/records/packing';
-import type { IncomingRecord } from '@/vault/storage/photo-pool';
 
 import {
   ARCHIVE_LIMIT_BYTES,
@@ -14,17 +12,25 @@ import {
   framePurpose,
   FRAMES_AT,
   HEAD_AT,
-  HEAD_PURPOSE,
+  headPurpose,
   lengthPurpose,
   MARKER,
   numberAt,
   SALT_AT,
 } from './archive-format';
 
+/** Null after the last. */
+export type NextFrame = () => Promise<Uint8Array | null>;
+/** Is told how much of the file lies behind each frame. */
+type OnFrame = (fraction: number) => void | Promise<void>;
+
 export type Archive = {
+  version: number;
   dataKey: Uint8Array;
-  /** Opens the frames in order. `fraction` is how much of the file lies behind each. */
-  eachFrame(take: (plain: Uint8Array, fraction: number) => void | Promise<void>): Promise<void>;
+  /** Opens the frames in order, from the first. */
+  frames(onFrame: OnFrame): NextFrame;
+  /** Opens every frame, and keeps none. */
+  check(onFrame: OnFrame): Promise<void>;
 };
 
 const startsWith = (bytes: Uint8Array, start: Uint8Array) => start.every((byte, at) => bytes[at] === byte);
@@ -41,18 +47,22 @@ async function soundStart(crypto: Cryptography, file: ReadableFile) {
   return start;
 }
 
-async function eachFrame(file: ReadableFile, cipher: Cipher, take: Parameters<Archive['eachFrame']>[0]) {
+function framesOf(file: ReadableFile, cipher: Cipher, onFrame: OnFrame): NextFrame {
   let at = FRAMES_AT;
-  async function next(length: number, use: string) {
+  let frame = 0;
+  async function open(length: number, use: string) {
     const plain = await cipher.open(await file.read(at, length), use);
     if (!plain) throw new ArchiveError('altered');
     at += length;
     return plain;
   }
-  for (let frame = 0; at < file.size; frame++) {
-    const length = numberAt(await next(FRAME_LENGTH_BYTES, lengthPurpose(frame)));
-    await take(await next(length, framePurpose(frame)), at / file.size);
-  }
+  return async () => {
+    if (at >= file.size) return null;
+    const length = numberAt(await open(FRAME_LENGTH_BYTES, lengthPurpose(frame)));
+    const plain = await open(length, framePurpose(frame++));
+    await onFrame(at / file.size);
+    return plain;
+  };
 }
 
 /** Lends an opened backup. Whatever is wrong with the file is an `ArchiveError`. */
@@ -63,28 +73,24 @@ export async function withArchive<T>(
   job: (archive: Archive) => Promise<T>,
 ): Promise<T> {
   const start = await soundStart(crypto, file);
+  const version = start[MARKER.length] as number;
   const cipher = await archiveCipher(crypto, backupKey, start.subarray(SALT_AT, HEAD_AT));
-  const head = await cipher.open(start.subarray(HEAD_AT, CHECKSUM_AT), HEAD_PURPOSE);
+  const head = await cipher.open(start.subarray(HEAD_AT, CHECKSUM_AT), headPurpose(version));
   try {
     if (!head) throw new ArchiveError('words');
     const size = numberAt(head, KEY_BYTES);
     if (file.size !== size) throw new ArchiveError(file.size < size ? 'truncated' : 'altered');
     return await job({
+      version,
       dataKey: head.subarray(0, KEY_BYTES),
-      eachFrame: (take) => eachFrame(file, cipher, take),
+      frames: (onFrame) => framesOf(file, cipher, onFrame),
+      async check(onFrame) {
+        const next = framesOf(file, cipher, onFrame);
+        for (let frame = await next(); frame; frame = await next()) frame.fill(0);
+      },
     });
   } finally {
     head?.fill(0);
     cipher.destroy();
-  }
-}
-
-export function recordsIn(frame: Uint8Array): IncomingRecord[] {
-  try {
-    const { value, images } = unpack(frame);
-    return (value as unknown[][]).map((row) => incomingFrom(row[0], row[1], row.slice(2), images));
-  } catch {
-    // It was sealed with the right key, so an app wrote it: one that knows records which this one does not.
-    throw new ArchiveError('newer');
   }
 }

@@ -1,7 +1,7 @@
 import { createDecoy } from '@/features/codes/codes.service';
 import type { Cryptography } from '@/platform/device.types';
 import type { Gate } from '@/vault/gate';
-import { masterKeyOf, deriveRestoreKeys } from '@/vault/keys/keys';
+import { deriveRestoreKeys, masterKeyOf, type SourceKeys } from '@/vault/keys/keys';
 import { WORD_COUNT } from '@/vault/keys/recovery-words';
 import { StagedVault } from '@/vault/staged-vault';
 
@@ -16,10 +16,14 @@ export function placesToConfirm(crypto: Cryptography): number[] {
   return [...places].sort((a, b) => a - b);
 }
 
-/** First run restores only a real vault, so only that role's keys are tried. */
-export async function restoreKeysOf(crypto: Cryptography, entropy: Uint8Array) {
+export async function restoreKeysOf(crypto: Cryptography, entropy: Uint8Array): Promise<SourceKeys> {
   const master = await masterKeyOf(crypto, entropy);
-  return deriveRestoreKeys(crypto, master, 'real').finally(() => master.fill(0));
+  const [real, decoy, standalone] = await Promise.all([
+    deriveRestoreKeys(crypto, master, 'real'),
+    deriveRestoreKeys(crypto, master, 'decoy'),
+    deriveRestoreKeys(crypto, master, 'standalone'),
+  ]).finally(() => master.fill(0));
+  return { ...real, others: { decoy, standalone } };
 }
 
 export function finishSetup(

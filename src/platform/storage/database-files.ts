@@ -1,10 +1,11 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 // expo-sqlite gives a bare path, and expo-file-system takes a URI.
-const fileNamed = (name: string) => new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
+const folder = () => new Directory(`file://${encodeURI(defaultDatabaseDirectory)}`);
+const fileNamed = (name: string) => new File(folder(), name);
 
-export const databaseExists = async (name: string) => fileNamed(name).exists;
+export const listDatabases = async () => (folder().exists ? folder().list() : []).map(({ name }) => name);
 
 export async function discardDatabase(name: string, keepAs?: string) {
   for (const suffix of ['-wal', '']) {

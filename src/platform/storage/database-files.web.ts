@@ -22,25 +22,41 @@ const claimStorage = () =>
       .catch(() => reject(new StorageInUse()));
   });
 
-async function find(name: string) {
+async function pooledFiles(root: FileSystemDirectoryHandle) {
   if (!claimed) await claimStorage();
-  const root = await navigator.storage.getDirectory();
-  for await (const handle of (await root.getDirectoryHandle(POOL_FOLDER, { create: true })).values()) {
-    if (handle.kind !== 'file') continue;
-    const file = await handle.getFile();
-    if ((await file.slice(0, HEADER_BYTES).text()).startsWith(`/${name}\0`)) return file.slice(HEADER_BYTES);
+  const found = new Map<string, Blob>();
+  async function identify(file: File) {
+    const name = /^\/([^\0]+)/.exec(await file.slice(0, HEADER_BYTES).text())?.[1];
+    if (name) found.set(name, file.slice(HEADER_BYTES));
   }
-  return null;
+  const reads: Promise<void>[] = [];
+  for await (const handle of (await root.getDirectoryHandle(POOL_FOLDER, { create: true })).values())
+    if (handle.kind === 'file') reads.push(handle.getFile().then(identify));
+  await Promise.all(reads);
+  return found;
 }
 
-export const databaseExists = async (name: string) => (await find(name)) !== null;
+/** What is set aside lies outside the pool, which has room for only six files. */
+async function filesAside(root: FileSystemDirectoryHandle) {
+  const names: string[] = [];
+  for await (const { kind, name } of root.values()) if (kind === 'file') names.push(name);
+  return names;
+}
+
+export async function listDatabases() {
+  const root = await navigator.storage.getDirectory();
+  const [pooled, aside] = await Promise.all([pooledFiles(root), filesAside(root)]);
+  return [...pooled.keys(), ...aside];
+}
 
 export async function discardDatabase(name: string, keepAs?: string) {
+  const root = await navigator.storage.getDirectory();
+  const [pooled, aside] = await Promise.all([pooledFiles(root), filesAside(root)]);
   for (const suffix of ['-wal', '']) {
-    const content = await find(name + suffix);
+    if (aside.includes(name + suffix)) await root.removeEntry(name + suffix);
+    const content = pooled.get(name + suffix);
     if (!content) continue;
     if (keepAs) {
-      const root = await navigator.storage.getDirectory();
       const copy = await root.getFileHandle(keepAs + suffix, { create: true });
       await content.stream().pipeTo(await copy.createWritable());
     }

@@ -1,7 +1,12 @@
-import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import type { SqlConnection, SqlEngine, SqlValue } from '../device.types';
-import { databaseExists, discardDatabase } from './database-files';
+import { discardDatabase, listDatabases } from './database-files';
 
 // Without this, opening ":memory:" hands back the vault that is already open.
 const OWN_CONNECTION = { useNewConnection: true };
@@ -29,6 +34,18 @@ export const sqlite: SqlEngine = {
         : openDatabaseAsync(':memory:', OWN_CONNECTION)),
     ),
   openFile: async (name) => connectionTo(await openDatabaseAsync(name, OWN_CONNECTION)),
-  exists: databaseExists,
+  async overwrite(name, image) {
+    const sourceDatabase = await deserializeDatabaseAsync(image, OWN_CONNECTION);
+    const destDatabase = await openDatabaseAsync(name, OWN_CONNECTION);
+    try {
+      // A browser has no shared memory, and without it a write-ahead log needs this lock.
+      await destDatabase.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+      await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    } finally {
+      await sourceDatabase.closeAsync();
+      await destDatabase.closeAsync();
+    }
+  },
+  list: listDatabases,
   discard: discardDatabase,
 };

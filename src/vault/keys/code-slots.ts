@@ -34,11 +34,17 @@ const utf8 = new TextEncoder();
 
 /** Both VaultSlots, in one keychain item so that they change together. They never leave the device. */
 export class CodeSlots {
+  /** Once the owner has agreed to it, an item that cannot be read counts as none, and is replaced. */
+  replaceUnreadable = false;
+
   constructor(private readonly device: Device) {}
 
   /** An item that cannot be understood counts as none: the words open the vault all the same. */
   private async read() {
-    const text = await this.device.keychain.get(KEYCHAIN_ITEM);
+    const text = await this.device.keychain.get(KEYCHAIN_ITEM).catch((error: unknown) => {
+      if (this.replaceUnreadable) return null;
+      throw error;
+    });
     try {
       return itemSchema.parse(JSON.parse(text ?? ''));
     } catch {

@@ -75,15 +75,21 @@ export async function keyringOf(crypto: Cryptography, key: Uint8Array): Promise<
 
 /** `entropy` is the 32 bytes that the 24 words spell. */
 export const masterKeyOf = (crypto: Cryptography, entropy: Uint8Array) =>
-  crypto.scrypt(entropy, new TextEncoder().encode(purpose('master')), MASTER_COST, 32);
+  crypto.scrypt(entropy, utf8.encode(purpose('master')), MASTER_COST, 32);
 
 /** What the words alone must be able to find again: a backup, and the key directory that names a synced vault. */
 export type RestoreKeys = { backupKey: Uint8Array; directoryToken: Uint8Array };
 
+/**
+ * Where to look for a vault. With `others`, a decoy's backup opens too. Restored by itself it takes the `standalone`
+ * keys, so that on a server it displaces neither vault, and a decoy that it is given later shares no key with it.
+ */
+export type SourceKeys = RestoreKeys & { others?: Record<'decoy' | 'standalone', RestoreKeys> };
+
 export const deriveRestoreKeys = async (
   crypto: Cryptography,
   master: Uint8Array,
-  role: Role,
+  role: Role | 'standalone',
 ): Promise<RestoreKeys> => ({
   backupKey: await crypto.hkdf(master, purpose('backup', role)),
   directoryToken: await crypto.hkdf(master, purpose('mailbox', role)),

@@ -1,13 +1,12 @@
 import { portable } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
 import { decodeRecord } from '@/ledger/record-codec';
-import type { LedgerRecord } from '@/ledger/records';
 
 import { DamagedStore } from '../errors';
 import type { OpenVault } from '../open-vault';
-import { type IncomingRecord, PHOTO_BYTE_LIMIT } from '../storage/photo-pool';
+import { type IncomingRecord, isPhoto, PHOTO_BYTE_LIMIT } from '../storage/photo-pool';
 
-// How records are laid out when they leave the device, in a backup or through sync (docs/backup-format.md).
+// How records are laid out when they leave the device, through sync or in a backup (docs/backup-format.md).
 
 const LENGTH_BYTES = 4;
 /** Keeps a batch near 1 MB. */
@@ -15,8 +14,6 @@ const PHOTOS_PER_BATCH = 5;
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
-
-const isPhoto = (record: LedgerRecord) => record.record === 'photo' && !record.deleted;
 
 /** Throws unless this is a valid record. A photo takes the first of `images`. */
 export function incomingFrom(

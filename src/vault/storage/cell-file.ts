@@ -1,12 +1,15 @@
 import pLimit from 'p-limit';
 
 import { NewerFormat } from '@/database/migrations';
-import type { Device, SqlConnection } from '@/platform/device.types';
+import type { Device, SqlConnection, SqlValue } from '@/platform/device.types';
 
-import { DamagedStore } from '../errors';
+import { DamagedStore, isCorruption } from '../errors';
 import { FORMAT_VERSION, type Slot, SLOTS } from '../format';
 
 export type CellLayout = { name: string; cellBytes: number; initialCells: number };
+
+/** Null if it lies on a damaged page. */
+type Cell = Uint8Array | null;
 
 /** Writes that commit together or not at all. */
 export type CellWriter = {
@@ -23,29 +26,29 @@ export type CellWriter = {
 const SETTINGS = `PRAGMA page_size = 65536; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
 const CREATE = `${SLOTS.map((slot) => `CREATE TABLE cells_${slot} (id INTEGER PRIMARY KEY, data BLOB NOT NULL);`).join(' ')}
-  CREATE TABLE extras (name TEXT PRIMARY KEY, data BLOB NOT NULL); PRAGMA user_version = ${FORMAT_VERSION};`;
+  CREATE TABLE extras (name TEXT PRIMARY KEY, data BLOB NOT NULL);`;
 const BATCH_BYTES = 2 * 1024 * 1024;
+/** One is read while the last is used. More would pile up in native memory, where Android copies each blob first. */
+const BATCHES_IN_FLIGHT = 2;
 
 /** A SQLite file used only as a crash-safe store of equal, random-looking cells, the same number in each slot. */
 export class CellFile {
   /** Cells in each slot; 0 in a file whose creation never finished. */
   count = 0;
   private readonly exclusive = pLimit(1);
-  private ahead: Uint8Array[][] | null = null;
+  private version = 0;
+  private ahead: Cell[][] | null = null;
 
   private constructor(
     private readonly device: Device,
     private readonly layout: CellLayout,
-    private readonly connection: SqlConnection,
+    private connection: SqlConnection,
   ) {}
 
   static async open(device: Device, layout: CellLayout) {
     const file = new CellFile(device, layout, await device.sql.openFile(layout.name));
     try {
-      await file.connection.exec(SETTINGS);
-      const version = await file.number('PRAGMA user_version');
-      if (version > FORMAT_VERSION) throw new NewerFormat();
-      if (version > 0) file.count = await file.number('SELECT max(id) + 1 FROM cells_0');
+      await file.prepare();
       return file;
     } catch (error) {
       await file.close();
@@ -58,13 +61,8 @@ export class CellFile {
     return Math.floor(BATCH_BYTES / this.layout.cellBytes);
   }
 
-  /** Hands each cell to `take`. The batches are asked for together, so that one is read while the last is used. */
-  read<T>(
-    slot: Slot,
-    start: number,
-    count: number,
-    take: (cell: Uint8Array, position: number) => Promise<T>,
-  ): Promise<T[]> {
+  /** Hands each cell to `take`. */
+  read<T>(slot: Slot, start: number, count: number, take: (cell: Cell, position: number) => Promise<T>) {
     const readBatch = async (from: number) => {
       const end = Math.min(from + this.batch, start + count);
       const early = this.ahead?.[slot];
@@ -72,9 +70,10 @@ export class CellFile {
         early && early.length >= end ? early.slice(from, end) : await this.select(slot, from, end);
       return Promise.all(cells.map((cell, at) => take(cell, from + at)));
     };
-    return this.exclusive(async () => {
+    return this.exclusive(async (): Promise<T[]> => {
+      const inFlight = pLimit(BATCHES_IN_FLIGHT);
       const batches = Array.from({ length: Math.ceil(count / this.batch) }, (_, at) =>
-        readBatch(start + at * this.batch),
+        inFlight(readBatch, start + at * this.batch),
       );
       // No statement may still be running when the file is next used, even after a failure.
       await Promise.allSettled(batches);
@@ -82,12 +81,18 @@ export class CellFile {
     });
   }
 
+  /** Has SQLite read the cell to its end, without fetching it. */
+  isSound = (slot: Slot, position: number) =>
+    this.exclusive(
+      async () => (await this.select(slot, position, position + 1, 'substr(data, -1)'))[0] !== null,
+    );
+
   /**
    * Reads both slots' first cells while `key` is being worked out, so that `take` finds them waiting.
    * They are still sealed, and it does the same whichever slot will open.
    */
   async readingAhead<Key, T>(key: Promise<Key>, take: (key: Key) => Promise<T>): Promise<T> {
-    const ahead: Uint8Array[][] = (this.ahead = [[], []]);
+    const ahead: Cell[][] = (this.ahead = [[], []]);
     let waiting = true;
     const fill = async () => {
       for (let from = 0; waiting && from < this.layout.initialCells; from += this.batch) {
@@ -124,8 +129,11 @@ export class CellFile {
           await this.connection.exec(CREATE);
           await this.writer.grow(this.layout.initialCells);
         }
+        if (this.version < FORMAT_VERSION)
+          await this.connection.exec(`PRAGMA user_version = ${FORMAT_VERSION}`);
         await work(this.writer);
         await this.connection.exec('COMMIT');
+        this.version = FORMAT_VERSION;
       } catch (error) {
         this.count = before;
         // A full disk has already rolled back.
@@ -139,6 +147,21 @@ export class CellFile {
 
   /** Moves the file's date on without changing a cell, so that the date says nothing of the last save. */
   touch = () => this.write((writer) => writer.putExtra('touch', this.device.crypto.random(16)));
+
+  /** A damaged page can take no write, so a file that has one is copied, with noise for what cannot be read. */
+  mend = () =>
+    this.exclusive(async () => {
+      if ((await this.soundRows<[string]>('PRAGMA quick_check(1)'))[0]?.[0] === 'ok') return;
+      const copy = new CellFile(this.device, this.layout, await this.device.sql.openMemory());
+      const image = await this.copyInto(copy).finally(copy.close);
+      await this.connection.close();
+      try {
+        await this.device.sql.overwrite(this.layout.name, image);
+      } finally {
+        this.connection = await this.device.sql.openFile(this.layout.name);
+        await this.prepare();
+      }
+    });
 
   close = () => this.exclusive(() => this.connection.close());
 
@@ -178,16 +201,49 @@ export class CellFile {
     },
   };
 
-  private async select(slot: Slot, from: number, end: number) {
-    const rows = await this.connection.rows<[Uint8Array]>(
-      `SELECT data FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
-      [from, end],
-    );
-    if (rows.length !== end - from) throw new DamagedStore();
-    return rows.map(([cell]) => cell);
+  private async prepare() {
+    await this.connection.exec(SETTINGS);
+    this.version = (await this.connection.rows<[number]>('PRAGMA user_version'))[0]?.[0] ?? 0;
+    if (this.version > FORMAT_VERSION) throw new NewerFormat();
+    if (this.version === 0) return;
+    const countIn = async (slot: Slot) =>
+      (await this.soundRows<[number]>(`SELECT max(id) + 1 FROM cells_${slot}`))[0]?.[0] ?? 0;
+    this.count = (await countIn(0)) || (await countIn(1));
+    if (this.count === 0) throw new DamagedStore();
   }
 
-  private noise = (cells: number) => this.device.crypto.random(cells * this.layout.cellBytes);
+  private async copyInto(copy: CellFile) {
+    await copy.prepare();
+    await copy.write(async (writer) => {
+      await writer.grow(this.count - copy.count);
+      for (const slot of SLOTS) {
+        for (let at = 0; at < this.count; at++) {
+          const [cell] = await this.select(slot, at, at + 1);
+          if (cell?.length === this.layout.cellBytes) await writer.put(slot, at, cell);
+        }
+      }
+      for (const [name, bytes] of await this.connection.rows<[string, Uint8Array]>('SELECT * FROM extras'))
+        await writer.putExtra(name, bytes);
+    });
+    return copy.connection.serialize();
+  }
 
-  private number = async (query: string) => (await this.connection.rows<[number | null]>(query))[0]?.[0] ?? 0;
+  private async select(slot: Slot, from: number, end: number, column = 'data'): Promise<Cell[]> {
+    const rows = await this.soundRows<[Uint8Array]>(
+      `SELECT ${column} FROM cells_${slot} WHERE id >= ${from} AND id < ${end} ORDER BY id`,
+    );
+    if (rows.length === end - from) return rows.map(([cell]) => cell);
+    if (end - from === 1) return [null];
+    const half = (from + end) >> 1;
+    return [...(await this.select(slot, from, half)), ...(await this.select(slot, half, end))];
+  }
+
+  /** None if the query meets a damaged page. Any other error may pass, and is thrown. */
+  private soundRows = <Row extends SqlValue[]>(query: string) =>
+    this.connection.rows<Row>(query).catch((error: unknown) => {
+      if (isCorruption(error)) return [];
+      throw error;
+    });
+
+  private noise = (cells: number) => this.device.crypto.random(cells * this.layout.cellBytes);
 }

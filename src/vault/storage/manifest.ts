@@ -17,7 +17,11 @@ const contentsSchema = z.object({
   /** Random rather than counted: a count would tell how much use a vault has really had. */
   generation: z.string(),
   imageLength: z.int(),
+  /** Format 1 had none, and no spare manifest. */
+  parityBlocks: z.int().default(0),
   logLength: z.int(),
+  /** The saves in the log, so that damage to it can be counted. Format 1 did not say. */
+  logLines: z.int().default(0),
   logHash: z.string(),
   preferences: preferencesSchema,
 });

@@ -15,14 +15,12 @@ const utf8 = new TextEncoder();
 
 /** Opens the image, which it zeroes, and plays the log over it. Each line is the JSON of one save. */
 export async function replay(engine: SqlEngine, image: Uint8Array, lines: readonly string[]): Promise<Books> {
-  // A browser moves the image to SQLite's worker, which zeroes it, and leaves nothing here.
-  const books = await Books.open(engine, image).finally(() => image.length > 0 && image.fill(0));
+  const books = await Books.open(engine, image);
   try {
     const changes = lines
       .flatMap((line) => JSON.parse(line) as Change[])
       .map((change) => ({ ...change, record: upgradeRecord(change.record) }));
-    if (changes.length > 0)
-      await books.apply([...new Map(changes.map((change) => [change.record.id, change])).values()]);
+    await books.apply([...new Map(changes.map((change) => [change.record.id, change])).values()]);
     return books;
   } catch (error) {
     await books.close();

@@ -40,3 +40,10 @@ export async function discardFiles(device: Device, { keep }: { keep: boolean }) 
   for (const { name } of [BLOCK_FILE, PHOTO_FILE])
     await device.sql.discard(name, keep ? asideName(device, name) : undefined);
 }
+
+export const listOldFiles = async (device: Device) =>
+  (await device.sql.list()).filter((name) => name.endsWith('.old'));
+
+export async function eraseOldFiles(device: Device) {
+  for (const name of await listOldFiles(device)) await device.sql.discard(name);
+}

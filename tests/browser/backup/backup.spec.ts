@@ -31,7 +31,7 @@ test('a downloaded backup restores from the words alone, and each bad try is ref
   const download = await downloading;
   const bytes = await readFile(await download.path());
   expect(download.suggestedFilename()).toMatch(/^archive-[0-9a-f]{6}\.bin$/);
-  expect(readBackup(bytes, entropy).rows.size).toBe(5);
+  expect(readBackup(bytes, entropy).records.size).toBe(5);
   await expect(page.getByRole('alert')).toContainText('Backup made and checked');
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await button(page, 'Back').click();

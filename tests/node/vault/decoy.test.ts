@@ -72,7 +72,7 @@ test('installs with no decoy, a small decoy and 50,000 transactions have the sam
   for (const seed of [{}, { decoy: { ledger: ledgerOf(40) } }, { ledger: ledgerOf(50_000), decoy: {} }]) {
     const { gate, vault, folder } = await installed(seed);
     if (seed.ledger) {
-      await save(vault, { transactions: [anEntry(wallet, 'in', '5')] }, { scrub: true });
+      await save(vault, { transactions: [anEntry(wallet, 'in', '5')] });
       await vault.write(() => [aPhoto(vault), aPhoto(vault)]);
     }
     await (await relaunch(gate)).stop();
@@ -138,7 +138,7 @@ test('nothing done in the decoy, with locks in mid-save, changes a byte of the r
   const before = await realBytes();
 
   const everything = (kind) => (decoy) =>
-    decoy.write(({ catalog }) => [...catalog[kind].values()].map(removal), { scrub: true });
+    decoy.write(({ catalog }) => [...catalog[kind].values()].map(removal));
   const ACTIONS = {
     // The same ids as in the real vault, in case anything were looked up across the two.
     wallet: (decoy) => save(decoy, { wallets: [wallet] }),

@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 
@@ -10,20 +10,28 @@ import { entropyOf } from '@/vault/keys/recovery-words';
 
 import { blankDevice, vaultOf } from '../../support/devices';
 import { withLaterFields } from '../../support/transfer';
+import { fixture, fixturesOf } from './support/fixtures';
 
-// An install made by release 1.0, never to be made again. Its unused cells are zeroed so that it compresses.
-const fixture = (ending) => readFileSync(join(__dirname, `../../fixtures/vault-1.0.${ending}`));
-const { words, codes, slots, photo, records } = JSON.parse(fixture('json').toString());
+const BALANCES_OF_1_0 = ['1458.25', '13900', '12.00500001', '12.5'];
 
 const recordsIn = (vault) =>
   vault.read(async ({ books }) =>
     (await listChanges(books, { after: 0, localOnly: false }, 1000)).map(({ record }) => record),
   );
 
-test('an install of release 1.0 opens whole with either code and with the words', async () => {
+// An install's unused cells are zeroed, so that it compresses.
+test.each(fixturesOf('vault'))('%s opens whole with either code and with the words', async (release) => {
+  const {
+    words,
+    codes,
+    slots,
+    photo,
+    records,
+    balances = BALANCES_OF_1_0,
+  } = JSON.parse(fixture(`${release}.json`));
   const { device, folder } = blankDevice();
   for (const name of ['store.db', 'pool.db'])
-    writeFileSync(join(folder, name), brotliDecompressSync(fixture(`${name}.br`)));
+    writeFileSync(join(folder, name), brotliDecompressSync(fixture(`${release}.${name}.br`)));
   await device.keychain.set('slots', slots);
   const gate = new Gate(device);
   await gate.start();
@@ -37,10 +45,5 @@ test('an install of release 1.0 opens whole with either code and with the words'
   const vault = vaultOf(gate);
   expect(Buffer.from(await vault.readPhoto(photo.id)).toString('base64')).toBe(photo.image);
   expect(vault.state.getState().preferences).toMatchObject({ startHidden: true, hideNumbers: true });
-  expect((await vault.read(readHome)).holdings.map(({ balance }) => toDecimal(balance))).toEqual([
-    '1458.25',
-    '13900',
-    '12.00500001',
-    '12.5',
-  ]);
+  expect((await vault.read(readHome)).holdings.map(({ balance }) => toDecimal(balance))).toEqual(balances);
 });

@@ -1,25 +1,20 @@
-import { cpSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createDecoy } from '@/features/codes/codes.service';
 import { finishNewSetup } from '@/features/onboarding/onboarding.service';
 import { Gate } from '@/vault/gate';
 import { StagedVault } from '@/vault/staged-vault';
+import { eraseOldFiles } from '@/vault/storage/vault-files';
 
 import { blankDevice, CODE, DECOY_CODE, install, installed, relaunch, vaultOf } from '../../support/devices';
 import { aLedger, aWallet } from '../../support/ledgers';
-import { dyingDevice, walletNames } from './support/cells';
+import { atEveryCrash, openedBy } from './support/crashes';
 
 const named = (name) => aLedger({ wallets: [aWallet({ name })] });
 const both = { ledger: named('Real'), decoy: { ledger: named('Decoy') } };
 const phaseOf = (gate) => gate.state.getState().phase;
 const NEW_CODE = '360581';
-
-async function openedBy(gate, code) {
-  gate.lock();
-  await gate.lockout.clear();
-  return (await gate.unlock(code)) ? walletNames(vaultOf(gate)).join() : null;
-}
 
 test('files without slots: nothing is written until the words open them, and the decoy keeps its data', async () => {
   const setup = await installed(both);
@@ -75,8 +70,49 @@ test.each([
     expect(vaultOf(gate).state.getState().catalog.baseCurrency).toBe('EUR');
     const aside = readdirSync(setup.folder).find((name) => /^store\.db\.\d+\.old$/.test(name));
     expect(readFileSync(join(setup.folder, aside)).equals(damaged)).toBe(true);
+    await eraseOldFiles(setup.device);
+    expect(readdirSync(setup.folder).filter((name) => name.includes('.old'))).toEqual([]);
   },
 );
+
+test('the pad shows before the files are open, and a code typed meanwhile waits for them', async () => {
+  const { gate, device } = await installed(both);
+  await gate.stop();
+  const { openFile } = device.sql;
+  let letOpen;
+  const held = new Promise((resolve) => (letOpen = resolve));
+  jest.spyOn(device.sql, 'openFile').mockImplementation((name) => held.then(() => openFile(name)));
+  const starting = gate.start();
+  await new Promise((resolve) => gate.state.subscribe(resolve));
+  expect(phaseOf(gate)).toBe('locked');
+  const unlocking = gate.unlock(CODE);
+  letOpen();
+  await Promise.all([starting, unlocking]);
+  expect(phaseOf(gate)).toBe('open');
+});
+
+test('a full disk at setup says how much is needed and leaves nothing, and a lock waits for a setup', async () => {
+  const { device, folder } = blankDevice();
+  const { openFile } = device.sql;
+  const full = jest.spyOn(device.sql, 'openFile').mockImplementation(async (name) => {
+    const connection = await openFile(name);
+    await connection.exec('PRAGMA max_page_count = 300');
+    return connection;
+  });
+  const gate = await relaunch(new Gate(device));
+  const staged = await StagedVault.withStarters(device, 'EUR');
+  const setUp = () => gate.setUp({ entropy: new Uint8Array(32), code: CODE, keepWords: true, staged });
+  await expect(setUp()).rejects.toThrow(/needs about 180\sMB/);
+  expect(readdirSync(folder).filter((name) => name.includes('.db'))).toEqual([]);
+  expect(phaseOf(gate)).toBe('first-run');
+
+  full.mockRestore();
+  const second = setUp();
+  gate.lock();
+  await second;
+  expect(phaseOf(gate)).toBe('locked');
+  expect(await openedBy(gate, CODE)).toBe('');
+});
 
 test('a keychain that fails to read is an error, and Retry gets past it', async () => {
   const { gate, device } = await installed(both);
@@ -113,26 +149,6 @@ test('locking zeroes the keys and refuses late work', async () => {
   expect(secrets.map((bytes) => bytes.some(Boolean))).toEqual(secrets.map(() => false));
   await expect(vault.keys.blocks.seal(new Uint8Array(1), 'late')).rejects.toThrow();
 });
-
-/** Runs `task` on copies of an install, dying before its first durable write, then its second, until it completes. */
-async function atEveryCrash(source, task, check) {
-  for (let steps = 0; ; steps++) {
-    const copy = blankDevice();
-    cpSync(source.folder, copy.folder, { recursive: true });
-    const { device, life } = dyingDevice(copy.device, Infinity);
-    const gate = new Gate(device);
-    await gate.start();
-    await task(gate, () => (life.left = steps)).catch((error) => {
-      if (!life.died) throw error;
-    });
-    await gate.stop();
-    const after = await relaunch(new Gate(copy.device));
-    await check(after, !life.died);
-    await after.stop();
-    rmSync(copy.folder, { recursive: true });
-    if (!life.died) return expect(steps).toBeGreaterThan(0);
-  }
-}
 
 const onCodesPage = (entropy, change) => async (gate, startDying) => {
   await gate.openReal(await gate.access(entropy));

@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/screen';
 import { useLongJob } from '@/hooks/use-long-job';
 import { useVault } from '@/hooks/use-vault';
 
-import { ARCHIVE_LIMIT_MB } from '../archive-format';
+import { ARCHIVE_LIMIT_TEXT } from '../archive-format';
 import { shareArchive } from '../share-archive';
 import { useLastExportText } from './backup-row';
 
@@ -24,13 +24,12 @@ export function BackupScreen() {
     <Screen
       title="Backup"
       leading="back"
-      lock
       footer={<Button pill icon="backup" label="Export a backup" busy={job.busy} onPress={job.run} />}
     >
       <Explainer
         icon="shield"
         title={useLastExportText()}
-        message={`A backup is one encrypted file of up to ${ARCHIVE_LIMIT_MB}\u00a0MB, with all your records and photos. Only your 24 words open it; your unlock code does not.`}
+        message={`A backup is one encrypted file of up to ${ARCHIVE_LIMIT_TEXT}, with all your records, photos and settings. Only your 24 words open it; your unlock code does not.`}
       />
       {job.progress && <ProgressCard {...job.progress} />}
       {job.failure ? <Notice kind="error" title="No backup was made" message={job.failure} /> : null}

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { type Source, SourceStep, useStagedVault } from '@/features/codes/components/source-step';
 import { NOT_A_CODE, WordsStep } from '@/features/codes/components/words-step';
 import { useGate } from '@/hooks/use-gate';
-import type { RestoreKeys } from '@/vault/keys/keys';
+import type { SourceKeys } from '@/vault/keys/keys';
 import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { finishSetup, restoreKeysOf } from '../onboarding.service';
 import { ChoicesFlow } from './choices-flow';
 
-export type Proof = { entropy: Uint8Array; keys: RestoreKeys };
+export type Proof = { entropy: Uint8Array; keys: SourceKeys };
 
 type RestoreFlowProps = { source: Source; onBack: () => void };
 

@@ -7,37 +7,72 @@ import { restoreKeysOf } from '@/features/onboarding/onboarding.service';
 import { useGate } from '@/hooks/use-gate';
 import type { OwnerAccess } from '@/vault/owner-access';
 
-import { RepairFlow } from './repair-flow';
+import { KeychainStep } from './keychain-step';
+import { ReinstallFlow, type Repair, RepairFlow } from './repair-flow';
 
 type Progress =
   | { step: 'words' }
+  | { step: 'reinstall'; proof: Proof }
+  | { step: 'repair'; repair: Repair }
+  | { step: 'keychain'; access: OwnerAccess }
   | { step: 'code'; access: OwnerAccess; decoyCode: string | null }
-  | { step: 'decoy-code'; access: OwnerAccess; code: string }
-  | { step: 'repair'; proof: Proof };
+  | { step: 'decoy-code'; access: OwnerAccess; code: string };
 
-/** The 24 words, then a new code. If the vault that they open is damaged, a restore instead. */
+/** The 24 words, a repair of each vault that needs one, and then a new code. */
 export function RecoveryFlow({ onBack }: { onBack: () => void }) {
   const gate = useGate();
+  const { crypto } = gate.device;
   const [progress, setProgress] = useState<Progress>({ step: 'words' });
 
-  async function repair(entropy: Uint8Array) {
-    setProgress({
-      step: 'repair',
-      proof: { entropy, keys: await restoreKeysOf(gate.device.crypto, entropy) },
-    });
+  async function reinstall(entropy: Uint8Array) {
+    setProgress({ step: 'reinstall', proof: { entropy, keys: await restoreKeysOf(crypto, entropy) } });
   }
 
-  async function admit(access: OwnerAccess) {
-    if (await gate.realVaultOpens(access))
+  async function askForCode(access: OwnerAccess) {
+    if (await access.canReadCodes())
       setProgress({ step: 'code', access, decoyCode: await access.codeOf('decoy') });
-    else await repair(access.entropy);
+    else setProgress({ step: 'keychain', access });
+  }
+
+  async function examine(access: OwnerAccess) {
+    for (const role of ['real', 'decoy'] as const) {
+      const damage = await access.damageTo(role);
+      if (!damage) continue;
+      const keys = await (role === 'real' ? restoreKeysOf(crypto, access.entropy) : access.restoreKeys(role));
+      return setProgress({ step: 'repair', repair: { access, role, damage, keys } });
+    }
+    await askForCode(access);
   }
 
   switch (progress.step) {
     case 'words':
-      return <AccessByWords title="Recovery" onBack={onBack} onAccess={admit} onUncheckable={repair} />;
-    case 'repair':
-      return <RepairFlow proof={progress.proof} onBack={onBack} />;
+      return <AccessByWords title="Recovery" onBack={onBack} onAccess={examine} onUncheckable={reinstall} />;
+    case 'reinstall':
+      return <ReinstallFlow proof={progress.proof} onBack={onBack} />;
+    case 'repair': {
+      const { access, role } = progress.repair;
+      return (
+        <RepairFlow
+          key={role}
+          {...progress.repair}
+          onBack={role === 'real' ? onBack : () => void askForCode(access).catch(onBack)}
+          onRepaired={() => examine(access)}
+        />
+      );
+    }
+    case 'keychain': {
+      const { access } = progress;
+      return (
+        <KeychainStep
+          onBack={onBack}
+          onOpen={() => gate.openReal(access)}
+          onReplace={() => {
+            access.giveUpUnreadableCodes();
+            return askForCode(access);
+          }}
+        />
+      );
+    }
     case 'code': {
       const { access, decoyCode } = progress;
       return (

@@ -42,6 +42,7 @@ export function dyingDevice(device, steps) {
   const sql = {
     ...device.sql,
     discard: guarded(device.sql.discard),
+    overwrite: guarded(device.sql.overwrite),
     async openFile(name) {
       const connection = await device.sql.openFile(name);
       return {

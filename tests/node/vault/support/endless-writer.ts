@@ -14,8 +14,9 @@ async function main([folder, slot, key]) {
   });
   for (;;) {
     const id = vault.newId();
-    await vault.write(() => [{ record: 'person', id, name: 'Saved' }], { scrub: Math.random() < 0.2 });
+    await vault.write(() => [{ record: 'person', id, name: 'Saved' }]);
     writeSync(1, `${id}\n`);
+    await vault.compact({ always: Math.random() < 0.2 });
   }
 }
 

@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { phone } from '../phone';
 
@@ -11,6 +11,9 @@ class Entry {
   }
   get uri() {
     return `file://${encodeURI(this.path)}`;
+  }
+  get name() {
+    return basename(this.path);
   }
   get exists() {
     return fs.existsSync(this.path);
@@ -26,6 +29,11 @@ class Entry {
 export class Directory extends Entry {
   create() {
     fs.mkdirSync(this.path, { recursive: true });
+  }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
   }
 }
 
