@@ -29,11 +29,14 @@ export async function keepNewer(books: Books, incoming: readonly IncomingRecord[
   return { newer: incoming.filter(({ record }) => won.has(record)), outranking };
 }
 
+/** How many more records a write may add. */
+export const roomLeft = async (books: Books) => Math.max(0, RECORD_LIMIT - (await countLiveRecords(books)));
+
 /** Throws if this many more live records would not fit. */
 export async function assertRoomFor(books: Books, added: number) {
   // Every record has had a change of its own, so most vaults never need counting.
   if (added <= 0 || books.lastChange + added <= RECORD_LIMIT) return;
-  if ((await countLiveRecords(books)) + added > RECORD_LIMIT)
+  if (added > (await roomLeft(books)))
     throw new Refusal(
       'This vault is full: it holds at most half a million records. Delete some to make room.',
     );
