@@ -7,7 +7,7 @@ export const PULL_PATH = '/sync/pull';
 export const ERASE_PATH = '/sync/erase';
 export const REOPEN_PATH = '/sync/reopen';
 
-export const MAX_PUSH_RECORDS = 1_000;
+export const MAX_PUSH_RECORDS = 4_000;
 /** Of the whole JSON body. */
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 /** In base64 characters. A sealed photo, the largest record, takes about 300,000. */

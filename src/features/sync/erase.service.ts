@@ -7,13 +7,18 @@ import { Remote } from './remote';
 export const syncedAddress = (vault: OpenVault): string | null =>
   vault.state.getState().preferences.syncLink?.address ?? null;
 
-/** Erases the vault's records and its key on the server, and turns sync off. It needs no Premium, and is safe to repeat. */
-export async function eraseFromServer(vault: OpenVault, signal: AbortSignal = vault.signal) {
+/** Erases the vault's records and its key on a server, and ends sync with it. It needs no Premium, and is safe to repeat. */
+export async function eraseFromServer(
+  vault: OpenVault,
+  signal = vault.signal,
+  address = syncedAddress(vault),
+) {
+  if (!address) return;
   const { syncLink } = vault.state.getState().preferences;
-  if (!syncLink) return;
+  const linked = syncLink?.address === address;
   // This ends the round under way, which could otherwise put the vault back.
-  await vault.setPreferences({ syncLink: { ...syncLink, mayReopen: false } });
-  await new Remote(syncLink.address, vault.keys.vaultId, signal).erase();
-  await withdrawVaultKey(vault, syncLink.address, signal);
-  await vault.setPreferences({ syncOn: false, syncLink: null, syncSkipped: 0 });
+  if (linked) await vault.setPreferences({ syncLink: { ...syncLink, mayReopen: false } });
+  await new Remote(address, vault.keys.vaultId, signal).erase();
+  await withdrawVaultKey(vault, address, signal);
+  if (linked) await vault.setPreferences({ syncOn: false, syncLink: null, syncSkipped: 0 });
 }

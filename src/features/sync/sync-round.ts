@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { findChanges, listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
-import { MAX_PUSH_RECORDS, type PushRequest } from '@/ledger/wire';
+import type { PushRequest } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
 import { inBatches } from '@/vault/records/packing';
 import type { SyncLink } from '@/vault/sync-link';
@@ -10,26 +10,22 @@ import type { SyncLink } from '@/vault/sync-link';
 import { refetchDamagedPhotos } from './damaged-photos';
 import { type Label, openRecords, sealRecords } from './envelopes';
 import { publishVaultKey } from './key-directory';
+import { Outbox } from './outbox';
 import { Remote } from './remote';
 import { weighClashes } from './repair/clashes';
+import { isLive } from './repair/outcome';
 import { repair } from './repair/repair';
 import { reasonOf, SyncError } from './sync-error';
 import { freshLink, queueOf } from './sync.service';
 
-const CHANGES_BETWEEN_PULLS = 5 * MAX_PUSH_RECORDS;
+const CHANGES_PER_READ = 1_000;
+const READS_BETWEEN_PULLS = 40;
 /** The time of the last sound round is saved this seldom, so that an idle round writes nothing. */
 const SYNCED_AT_STEP_MS = 15 * 60_000;
 const STALLED_AFTER_MS = 60 * 60_000;
 
 /** The vault was locked, the round cancelled, or the owner changed the sync settings. */
 class Overtaken extends Error {}
-
-type Sending = {
-  /** Moved on as each batch is acknowledged. */
-  cursor?: 'pushedUpTo' | 'sentAheadUpTo';
-  /** The stamps of forgeries on the server, by id. */
-  replacing?: ReadonlyMap<string, number>;
-};
 
 /** Each cursor is saved only after what it covers, so a round may be cut short anywhere. */
 class Round {
@@ -110,7 +106,11 @@ class Round {
     const ids = [...replacing.keys(), ...replayed.map(({ record }) => record.id)];
     if (ids.length === 0) return;
     const held = await this.vault.read(({ books }) => findChanges(books, ids));
-    await this.send([...held.values()], { replacing }).catch((error: unknown) => {
+    await Outbox.sending(
+      (sealed) =>
+        this.deliver({ records: sealed.map((one) => ({ ...one, replaces: replacing.get(one.id) })) }),
+      (outbox) => this.seal([...held.values()], outbox),
+    ).catch((error: unknown) => {
       // A full vault must still pull. The owner is told of what was skipped, and can check again.
       if (reasonOf(error) !== 'full') throw error;
     });
@@ -126,36 +126,38 @@ class Round {
     }
   }
 
-  private async sendQueued(cursor: NonNullable<Sending['cursor']>) {
-    const queue = { ...queueOf(this.link), after: Math.max(this.link.pushedUpTo, this.link[cursor]) };
-    const { changes, lastChange } = await this.vault.read(async ({ books }) => ({
-      changes: await listChanges(books, queue, CHANGES_BETWEEN_PULLS),
-      lastChange: books.lastChange,
-    }));
+  private async sendQueued(cursor: 'pushedUpTo' | 'sentAheadUpTo') {
+    const skipGrowth = cursor === 'sentAheadUpTo' || undefined;
     const wanted = ({ record }: Change) =>
-      this.onServer.get(record.id) !== record.updatedAt &&
-      (cursor === 'pushedUpTo' || record.record !== 'photo' || record.deleted);
-    await this.send(changes.filter(wanted), { cursor });
-    await this.save({ [cursor]: changes.at(-1)?.number ?? lastChange });
-    return changes.length > 0;
+      this.onServer.get(record.id) !== record.updatedAt && !(skipGrowth && isLive(record, 'photo'));
+    const queue = { ...queueOf(this.link), after: Math.max(this.link.pushedUpTo, this.link[cursor]) };
+    let found = 0;
+    await Outbox.sending(
+      (records, upTo) => this.deliver({ records, skipGrowth }, { [cursor]: upTo }),
+      async (outbox) => {
+        for (let reads = 0; reads < READS_BETWEEN_PULLS && found === reads * CHANGES_PER_READ; reads++) {
+          const changes = await this.vault.read(async ({ books }) => {
+            const next = await listChanges(books, queue, CHANGES_PER_READ);
+            queue.after = next.at(-1)?.number ?? books.lastChange;
+            return next;
+          });
+          found += changes.length;
+          await this.seal(changes.filter(wanted), outbox);
+        }
+      },
+    );
+    await this.save({ [cursor]: queue.after });
+    return found > 0;
   }
 
-  /** Each batch is sealed while the one before it is on its way. */
-  private async send(changes: readonly Change[], { cursor, replacing }: Sending) {
-    const skipGrowth = cursor === 'sentAheadUpTo' || undefined;
-    let delivering = Promise.resolve();
-    const damaged = await inBatches(this.vault, changes, MAX_PUSH_RECORDS, async (batch, upTo) => {
-      const sealed = await sealRecords(this.vault.keys.sync, batch);
-      const records = replacing ? sealed.map((one) => ({ ...one, replaces: replacing.get(one.id) })) : sealed;
-      await delivering;
-      delivering = this.deliver({ records, skipGrowth }, cursor ? { [cursor]: upTo } : {});
-      // A failure is told at the next wait for it.
-      delivering.catch(() => {});
-    }).finally(() => delivering);
+  private async seal(changes: readonly Change[], outbox: Outbox) {
+    const damaged = await inBatches(this.vault, changes, CHANGES_PER_READ, async (batch, upTo) =>
+      outbox.add(await sealRecords(this.vault.keys.sync, batch), upTo),
+    );
     await this.save({}, damaged);
   }
 
-  private async deliver(request: PushRequest, progress: Partial<SyncLink>) {
+  private async deliver(request: PushRequest, progress?: Partial<SyncLink>) {
     this.assertWanted();
     const reply = await this.remote.push(request);
     // If nothing came between the last pull and these records, the next pull need not fetch them back.

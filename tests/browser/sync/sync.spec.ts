@@ -1,8 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { syncRound } from '@/features/sync/sync-round';
 import { turnSyncOn } from '@/features/sync/sync.service';
 import { saveWallet } from '@/features/wallets/wallets.service';
 
+import { wireClient } from '../../support/sync-server';
 import { startStandIn } from '../../support/sync-stand-in';
 import { button, DECOY_CODE, openApp, openTab, unlock } from '../support/app';
 import { openSetting } from '../support/transfer';
@@ -41,6 +43,35 @@ test('a failing server is retried unasked, and a refusal pauses sync until the o
   await expect(heading(page, 'Up to date')).toBeVisible();
   await page.getByRole('switch', { name: /^Sync this device/ }).click();
   await expect(address).toHaveValue(server.url);
+});
+
+test('the owner erases the server’s copy, and a vault erased from elsewhere pauses until asked', async ({
+  page,
+}) => {
+  let wire;
+  await openApp(page, {
+    premium: true,
+    async prepare({ vault }) {
+      wire = wireClient(server.url, vault.keys.vaultId);
+      await turnSyncOn(vault, server.url);
+      await syncRound(vault);
+      await wire.erase();
+    },
+  });
+  await button(page, 'Sync needs a look').click();
+  await expect(heading(page, 'Erased on the server')).toBeVisible();
+  await button(page, 'Send everything again').click();
+  await expect(heading(page, 'Up to date')).toBeVisible();
+  expect(await wire.pullAll()).not.toEqual([]);
+
+  await button(page, /^Erase on the server/).click();
+  server.behave({ status: 503 });
+  await button(page, 'Erase').click();
+  await expect(page.getByRole('alert')).toContainText('busy or out of order');
+  server.behave();
+  await button(page, 'Erase').click();
+  await expect(page.getByText('That server now holds no copy of this vault.')).toBeVisible();
+  await expect(wire.pull(0)).rejects.toThrow('410 erased');
 });
 
 test('the decoy shows and sends nothing of the real vault’s queue, server or backup date', async ({

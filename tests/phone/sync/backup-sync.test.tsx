@@ -5,13 +5,16 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { syncRound } from '@/features/sync/sync-round';
 import { turnSyncOn } from '@/features/sync/sync.service';
+import { saveTransaction } from '@/features/transactions/transactions.service';
+import { saveWallet } from '@/features/wallets/wallets.service';
 import { wordsOf } from '@/vault/keys/recovery-words';
+import { syncLinkSchema } from '@/vault/sync-link';
 
 import { installed, vaultOf } from '../../support/devices';
 import { aLedger, anEntry, aWallet } from '../../support/ledgers';
 import { emptyDatabase, startServer } from '../../support/sync-server';
 import { startStandIn } from '../../support/sync-stand-in';
-import { archiveOf } from '../../support/transfer';
+import { archiveOf, joined } from '../../support/transfer';
 import {
   CODE,
   DECOY_CODE,
@@ -158,6 +161,80 @@ test('a transaction that outlived its wallet is listed outside the total, and ca
   expect(screen.queryByText('Deleted wallet')).toBeNull();
 });
 
+describe('with sync on', () => {
+  const [tin] = ledger.wallets;
+  const ferry = anEntry(tin, 'out', '12', { note: 'Ferry' });
+  const jar = aWallet({ name: 'Jar' });
+  let server, network;
+  beforeEach(async () => {
+    server = await startStandIn();
+    globalThis.fetch = network = jest.fn(nodeFetch);
+  });
+  afterEach(() => server.stop());
+
+  const openSynced = (link = {}) => {
+    const cursors = { pulledVersion: 0, seenVersion: 0, pushedUpTo: 0, resendUpTo: 0 };
+    const syncLink = syncLinkSchema.parse({
+      address: server.url,
+      epoch: null,
+      listed: false,
+      ...cursors,
+      ...link,
+    });
+    return openApp({
+      ledger: { ...ledger, wallets: [tin, jar], transactions: [ferry] },
+      premium: true,
+      preferences: { syncOn: true, syncLink },
+    });
+  };
+  const reconnect = () => act(async () => [false, true].forEach(setConnected));
+  const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+  const untilCalls = (count) =>
+    waitFor(() => expect(network.mock.calls.length).toBeGreaterThanOrEqual(count), { timeout: 30_000 });
+
+  test('Home says that sync has stalled, and only a network that comes back cuts its wait short', async () => {
+    network.mockResolvedValue({ ok: false, status: 503, headers: new Map([['retry-after', '300']]) });
+    await openSynced({ pushedUpTo: 100, syncedAt: Date.now() - 86_400_000 });
+    await find('button', 'Sync has stalled');
+    await act(async () => setConnected(true));
+    await pause(200);
+    expect(network).toHaveBeenCalledTimes(1);
+
+    network.mockImplementation(() => {
+      throw new RangeError('Out of memory');
+    });
+    await reconnect();
+    await press('Sync has stalled');
+    await findText(/unexpected went wrong \(RangeError\)/);
+    await press('Lock');
+  });
+
+  test('an open form keeps the amount that another device changed, and an entry keeps its currency', async () => {
+    const { entropy } = await openSynced();
+    await untilCalls(5);
+    const { vault: other } = await joined(entropy, server.url);
+    await press(/^Tin ☕, Cash/);
+    await press(/Ferry/);
+    await type('Note', 'Night ferry');
+    await saveTransaction(other, { amount: '15' }, ferry.id);
+    const { vault: third } = await joined(entropy, server.url);
+    await saveWallet(other, { currency: 'JPY' }, jar.id);
+    await saveTransaction(third, { walletId: jar.id, direction: 'in', amount: '12.50' });
+    for (const vault of [other, third]) await syncRound(vault);
+    network.mockClear();
+    await reconnect();
+    await untilCalls(1);
+    await pause(500);
+    await press('Save');
+    await find('button', /Night ferry/);
+    await press('Back');
+    await find('button', 'Tin ☕, Cash, $85.00');
+    await press(/^Deleted wallet/);
+    await find('button', /\$12\.50/);
+    await press('Lock');
+  });
+});
+
 test('11. Offline sync: a transaction made in airplane mode is pending, and then reaches another phone', async () => {
   const database = await emptyDatabase('sqlite');
   const server = await startServer(database.env);
@@ -173,6 +250,7 @@ test('11. Offline sync: a transaction made in airplane mode is pending, and then
     await press('Back');
     await press('Home', 'tab');
 
+    await act(async () => setConnected(false));
     network.mockRejectedValue(new TypeError('Network request failed'));
     await press('Add transaction');
     await type('Amount', '12');

@@ -5,8 +5,10 @@ import { DeleteDialog } from '@/components/overlays/delete-dialog';
 import { useVault } from '@/hooks/use-vault';
 
 import { eraseFromServer } from '../erase.service';
+import { readServerAddress } from '../server-address';
 
-export function EraseRow({ onErased }: { onErased: () => void }) {
+/** `address` is as the owner typed it. */
+export function EraseRow({ address, onErased }: { address: string; onErased: () => void }) {
   const vault = useVault();
   const [asking, setAsking] = useState(false);
   return (
@@ -23,7 +25,11 @@ export function EraseRow({ onErased }: { onErased: () => void }) {
           title="Erase the server’s copy?"
           message="Your 24 words will no longer find this vault there, so keep a backup. Sync turns off here, and pauses on your other devices. Each keeps what it has now."
           confirmLabel="Erase"
-          onDelete={() => eraseFromServer(vault).then(onErased)}
+          onDelete={async () => {
+            await eraseFromServer(vault, vault.signal, readServerAddress(address));
+            setAsking(false);
+            onErased();
+          }}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { RowCard } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
@@ -31,18 +32,16 @@ function useAddressForm(onSaved: () => void) {
   });
 }
 
-type EraseProps = { onErased: () => void };
-
-function SyncIsOff({ erased, onErased }: EraseProps & { erased: boolean }) {
-  const linked = usePreference('syncLink') !== null;
-  const form = useAddressForm(() => {});
+function SyncIsOff({ erased, setErased }: { erased: boolean; setErased: (erased: boolean) => void }) {
+  const form = useAddressForm(() => setErased(false));
+  const address = useWatch({ control: form.control, name: 'address' });
   const label = usePremium() ? 'Turn on sync' : 'Turn on sync with Premium';
   return (
     <Screen
       {...FRAME}
       footer={<Button pill icon="sync" label={label} busy={form.saving} onPress={form.submit} />}
     >
-      {erased && !linked && <Notice kind="success" message="The server’s copy is erased." />}
+      {erased && <Notice kind="success" message="That server now holds no copy of this vault." />}
       <Explainer
         icon="devices"
         title="The same books on every device"
@@ -54,11 +53,9 @@ function SyncIsOff({ erased, onErased }: EraseProps & { erased: boolean }) {
         onSubmit={form.submit}
       />
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
-      {linked && (
-        <RowCard>
-          <EraseRow onErased={onErased} />
-        </RowCard>
-      )}
+      <RowCard>
+        <EraseRow address={address} onErased={() => setErased(true)} />
+      </RowCard>
     </Screen>
   );
 }
@@ -73,18 +70,18 @@ function AddressSheet({ onClose }: { onClose: () => void }) {
     <FormSheet form={form} title="Change the server" onClose={onClose}>
       <AddressField
         control={form.control}
-        hint="A new server is sent everything, and the old one keeps its copy unless you erase it first. Change it on your other devices too."
+        hint="A new server is sent everything, and the old one keeps its copy until you erase it. Change it on your other devices too."
         onSubmit={form.submit}
       />
     </FormSheet>
   );
 }
 
-function SyncIsOn({ onErased }: EraseProps) {
+function SyncIsOn({ onErased }: { onErased: () => void }) {
   const vault = useVault();
   const skipped = usePreference('syncSkipped');
   const queries = useQueryClient();
-  const address = usePreference('syncLink')?.address;
+  const address = usePreference('syncLink')?.address ?? '';
   const [moving, setMoving] = useState(false);
   const change = useAction((how: () => Promise<void>) => how());
   const startOver = (mayReopen: boolean) =>
@@ -111,7 +108,7 @@ function SyncIsOn({ onErased }: EraseProps) {
           onValueChange={() => change.run(() => turnSyncOff(vault))}
         />
         <SettingsRow icon="devices" title="Server" subtitle={address} onPress={() => setMoving(true)} />
-        <EraseRow onErased={onErased} />
+        <EraseRow address={address} onErased={onErased} />
       </RowCard>
       <Notice
         title="To add a device"
@@ -124,10 +121,9 @@ function SyncIsOn({ onErased }: EraseProps) {
 
 export function SyncScreen() {
   const [erased, setErased] = useState(false);
-  const onErased = () => setErased(true);
   return usePreference('syncOn') ? (
-    <SyncIsOn onErased={onErased} />
+    <SyncIsOn onErased={() => setErased(true)} />
   ) : (
-    <SyncIsOff erased={erased} onErased={onErased} />
+    <SyncIsOff erased={erased} setErased={setErased} />
   );
 }

@@ -1,6 +1,7 @@
-import { back, first, tab, toHome } from './steps';
+import { back, dismiss, first, tab, toHome } from './steps';
 
 export const SYNC_STOPS = {
   sync: [tab('Settings'), first(/^Sync/)],
-  'after-sync': [back, toHome],
+  'sync-erase': [first(/^Erase on the server/)],
+  'after-sync': [dismiss, back, toHome],
 };

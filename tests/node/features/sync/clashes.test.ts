@@ -13,6 +13,7 @@ import { aCategory, aLoan, anEntry, aPerson, aWallet, TODAY } from '../../../sup
 import { deviceFarm } from '../../../support/sync-devices';
 import { startStandIn } from '../../../support/sync-stand-in';
 import { balanceOf, preferencesOf, recordsIn } from '../../../support/transfer';
+import { importRows } from './support/actions';
 
 const cash = aWallet({ openingBalance: '100' });
 const fund = aWallet({ name: 'Escape fund', openingBalance: '500' });
@@ -72,13 +73,10 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
   }
 
   test.each([
-    ['renames it', (vault) => saveWallet(vault, { ...fund, unitNote: null, name: 'Holiday' }, fund.id)],
+    ['renames it', (vault) => saveWallet(vault, { name: 'Holiday' }, fund.id)],
     ['archives it', (vault) => setArchived(vault, fund.id, true)],
-    ['edits an entry in it', (vault) => saveTransaction(vault, { ...rent, note: 'May' }, rent.id)],
-    [
-      'edits a transfer from it',
-      (vault) => saveTransaction(vault, { ...transfer, note: 'May' }, transfer.id),
-    ],
+    ['edits an entry in it', (vault) => saveTransaction(vault, { note: 'May' }, rent.id)],
+    ['edits a transfer from it', (vault) => saveTransaction(vault, { note: 'May' }, transfer.id)],
     ['edits a debt that was repaid into it', (vault) => saveDebt(vault, { note: 'Bike' }, loan.debt.id)],
     [
       'moves that repayment',
@@ -139,7 +137,7 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
 
   test('an amount keeps its currency when its wallet gets another, until it has a wallet again', async () => {
     await offline(
-      (vault) => saveWallet(vault, { ...empty, unitNote: null, currency: 'JPY' }, empty.id),
+      (vault) => saveWallet(vault, { currency: 'JPY' }, empty.id),
       (vault) => spend(vault, '12.50', { walletId: empty.id, direction: 'in' }),
     );
     const { catalog } = a.vault.state.getState();
@@ -149,7 +147,7 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
       'USD',
       false,
     ]);
-    await offline((vault) => saveTransaction(vault, { ...orphan, walletId: cash.id }, orphan.id));
+    await offline((vault) => saveTransaction(vault, { walletId: cash.id }, orphan.id));
     await offline();
     expect([await balanceOf(a.vault, cash), await live('formerWallet')]).toEqual(['112.5', []]);
   });
@@ -165,7 +163,7 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
   test('the same flip, or change of currency, on both devices counts once', async () => {
     const both = async (vault) => {
       await saveDebt(vault, { direction: 'borrowed' }, fresh.debt.id);
-      await saveWallet(vault, { ...empty, unitNote: null, currency: 'JPY' }, empty.id);
+      await saveWallet(vault, { currency: 'JPY' }, empty.id);
     };
     await offline(both, both);
     expect([await owed(), await balanceOf(a.vault, bank)]).toEqual([['borrowed 50', 'lent 70'], '990']);
@@ -173,33 +171,22 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
   });
 
   test.each([
-    [
-      'retaken',
-      'old',
-      (vault, entry) => saveTransaction(vault, { ...entry, photo: picture('new') }, entry.id),
-      'new',
-    ],
-    [
-      'added',
-      null,
-      (vault, entry) => saveTransaction(vault, { ...entry, photo: picture('new') }, entry.id),
-      'new',
-    ],
+    ['retaken', 'old', (vault, entry) => saveTransaction(vault, { photo: picture('new') }, entry.id), 'new'],
+    ['added', null, (vault, entry) => saveTransaction(vault, { photo: picture('new') }, entry.id), 'new'],
     ['deleted with its entry', 'old', (vault, entry) => deleteTransaction(vault, entry.id), 'old'],
   ])('a photo that is %s survives a later edit of the note', async (_, before, act, after) => {
     await offline((vault) => spend(vault, '9', { photo: before ? picture(before) : 'keep' }));
     const [entry] = await entriesOf(cash);
     await offline(
       (vault) => act(vault, entry),
-      (vault) => saveTransaction(vault, { ...entry, note: 'Lunch' }, entry.id),
+      (vault) => saveTransaction(vault, { note: 'Lunch' }, entry.id),
     );
     const [{ note, receiptPhotoId }] = await entriesOf(cash);
     expect([note, await pictures()]).toEqual(['Lunch', [[receiptPhotoId, after]]]);
   });
 
   test('of two retakes the later stays, and a photo for a deleted wallet is erased', async () => {
-    const retake = (wallet, text) => (vault) =>
-      saveWallet(vault, { ...wallet, unitNote: null, photo: picture(text) }, wallet.id);
+    const retake = (wallet, text) => (vault) => saveWallet(vault, { photo: picture(text) }, wallet.id);
     await offline(
       retake(cash, 'first'),
       retake(cash, 'second'),
@@ -223,6 +210,19 @@ describe.each(['the earlier', 'the later'])('when %s device syncs first', (order
     expect([otherPets, otherSams]).toEqual([[], []]);
     expect(await entriesOf(cash)).toMatchObject(Array(2).fill({ categoryId: pets.id, personId: sam.id }));
     expect((await live('debt')).filter(({ personId }) => personId === sam.id)).toHaveLength(2);
+  });
+
+  test('a file imported on both devices counts once', async () => {
+    await offline(
+      (vault) => importRows(vault, 4),
+      (vault) => importRows(vault, 6),
+    );
+    const imported = (await live('wallet')).filter(({ currency }) => currency === 'EUR');
+    expect((await Promise.all(imported.map((wallet) => balanceOf(a.vault, wallet)))).sort()).toEqual([
+      '780',
+      '90',
+    ]);
+    expect(await live('category')).toHaveLength(3);
   });
 
   test('an entry follows its category into a merge, and opposite merges lose no category', async () => {

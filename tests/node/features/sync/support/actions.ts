@@ -1,3 +1,5 @@
+import { applyImport, openFile, previewImport } from '@/features/exchange/import.service';
+import { undoImport } from '@/features/exchange/undo-import.service';
 import { addLabel, deleteLabel, editLabel, kindOf, mergeLabels } from '@/features/labels/labels.service';
 import {
   deleteDebt,
@@ -10,6 +12,7 @@ import {
 } from '@/features/people/debts.service';
 import { pictureOf } from '@/features/photos/photos.service';
 import { deleteRate, setBaseCurrency, setRate } from '@/features/rates/rates.service';
+import { deleteTransactions, setCategoryOf, setPersonOf } from '@/features/transactions/bulk-edit.service';
 import { deleteTransaction, saveTransaction } from '@/features/transactions/transactions.service';
 import { deleteWallet } from '@/features/wallets/wallet-deletion.service';
 import { saveWallet, setActualBalance, setArchived } from '@/features/wallets/wallets.service';
@@ -17,9 +20,23 @@ import { monthOf } from '@/ledger/calendar';
 import { Refusal } from '@/ledger/refusal';
 
 import { daysAgo } from '../../../../support/ledgers';
+import { aFile } from '../../exchange/support/files';
 
 const CURRENCIES = ['USD', 'USD', 'EUR', 'JPY'];
 const NAMES = ['Pets', 'pets', 'Sam', 'Mira', 'Shoes'];
+
+const SHEET = `date,account,category,amount,currency,converted amount,currency,description
+  2025-03-01,Card,Initial balance 'Card',900,EUR,0,EUR,
+  2025-03-14,Card,Pets,-20,EUR,0,EUR,Vet
+  2025-03-15,Card,To 'Euros',-100,EUR,0,EUR,
+  2025-03-15,Euros,From 'Card',100,EUR,0,EUR,
+  2025-03-16,Euros,Shoes,-5,EUR,0,EUR,Laces
+  2025-03-16,Euros,Shoes,-5,EUR,0,EUR,Laces`.split('\n');
+
+export async function importRows(vault, count) {
+  const [table] = await openFile(vault, aFile(SHEET.slice(0, 1 + count).join('\n')));
+  await applyImport(vault, (await previewImport(vault, { table, answers: {}, choices: {} })).file);
+}
 
 /** What an owner can do through the screens, each with how often it is chosen. `held` is what the device shows. */
 export function actionsOn(vault, held, { int, pick }) {
@@ -55,9 +72,9 @@ export function actionsOn(vault, held, { int, pick }) {
       date: date(),
       ...more,
     });
-  const editEntry = (change, before = entry()) => saveTransaction(vault, { ...before, ...change }, before.id);
-  const editWallet = (change, before = any('wallet')) =>
-    saveWallet(vault, { ...before, ...change }, before.id);
+  const editEntry = (change) => saveTransaction(vault, change, entry().id);
+  const editWallet = (change) => saveWallet(vault, change, any('wallet').id);
+  const several = () => [...new Set([1, 2, 3].map(() => any('transaction').id))];
   const editDebt = (change) => saveDebt(vault, change, any('debt').id);
 
   return {
@@ -77,7 +94,17 @@ export function actionsOn(vault, held, { int, pick }) {
     ],
     retake: [3, () => editEntry({ photo: pick([photo(), photo(), 'remove']) })],
     delete: [2, () => deleteTransaction(vault, entry().id)],
-    undo: [3, () => vault.undo()],
+    changeSeveral: [
+      2,
+      () =>
+        int(2)
+          ? setCategoryOf(vault, several(), any('category').id)
+          : setPersonOf(vault, several(), any('person').id),
+    ],
+    deleteSeveral: [1, () => deleteTransactions(vault, several())],
+    undo: [4, () => vault.undo()],
+    import: [2, () => importRows(vault, pick([4, 6]))],
+    undoImport: [1, () => undoImport(vault, any('import').id)],
 
     addWallet: [
       2,
