@@ -52,10 +52,10 @@ export async function selectPostings(db: SqliteRemoteDatabase, clauses: SQL): Pr
   return JSON.parse(json) as PostingRow[];
 }
 
-/** Each row is parsed once, into JSONB, rather than once for each column. */
+/** Each row is parsed once, into JSONB, rather than once for each column. OR FAIL spares a statement journal. */
 export const INSERT_POSTINGS = `WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-  INSERT INTO postings (${NAMES.join(', ')})
-  SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> ${at}, '-')` : `value ->> ${at}`)).join(', ')}
+  INSERT OR FAIL INTO postings (${NAMES.join(', ')})
+  SELECT ${NAMES.map((name, at) => (name === 'id' ? `unhex(value ->> '$[${at}]', '-')` : `value ->> '$[${at}]'`)).join(', ')}
   FROM given`;
 
 /** The fields that `rest` holds. One that is neither here nor in `postingFrom` fails the type check. */

@@ -8,8 +8,8 @@ export function encodeRecord(record: LedgerRecord): unknown[] {
   const content: unknown[] = [kind];
   if (record.deleted) return content;
   for (const [name] of RECORD_FIELDS.get(kind) ?? []) content.push((record as Fields)[name]);
-  // Later fields are null by default, so those at the end need not travel.
-  while (content.at(-1) === null && !record.unknownValues) content.pop();
+  // Nulls at the end need not travel. One value stays, or it would read as a tombstone.
+  while (content.length > 2 && content.at(-1) === null && !record.unknownValues) content.pop();
   for (const [place, value] of Object.entries(record.unknownValues ?? {})) content[Number(place)] = value;
   return content;
 }
@@ -19,9 +19,9 @@ export function decodeRecord(id: unknown, updatedAt: unknown, content: readonly 
   const kind = content[0] as string;
   const known = RECORD_FIELDS.get(kind);
   const fields: Fields = { record: kind, id, updatedAt, deleted: content.length === 1 };
-  for (let place = 1; place < content.length; place++) {
+  for (let place = 1; place < Math.max(content.length, 1 + (known?.length ?? 0)); place++) {
     const name = known?.[place - 1]?.[0];
-    if (name) fields[name] = content[place];
+    if (name) fields[name] = content[place] ?? null;
     else (fields.unknownValues ??= {})[place] = content[place];
   }
   return known ? recordSchema.parse(fields) : unknownKindSchema.parse({ ...fields, record: 'unknown', kind });

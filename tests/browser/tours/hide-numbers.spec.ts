@@ -54,15 +54,15 @@ test('two vaults that differ only in amounts look and read the same on every rou
   expect(unvisited).toEqual([]);
   expect(differing).toEqual(
     expect.arrayContaining([
-      'home',
-      'wallet',
-      'edit-transaction',
-      'people',
-      'overview',
-      'by-category',
-      'by-person',
-      'by-wallet',
-      'rates',
+      'books/home',
+      'books/wallet',
+      'books/edit-transaction',
+      'people/people',
+      'reports/overview',
+      'reports/by-category',
+      'reports/by-person',
+      'reports/by-wallet',
+      'settings/rates',
     ]),
   );
 });

@@ -48,3 +48,18 @@ test('what an older release kept unread is read once its name is known', () => {
     expect(upgradeRecord(stored).unknownValues).toBeUndefined();
   }
 });
+
+test('a record whose last value is null comes back with it', () => {
+  const record = {
+    record: 'import',
+    id: randomUUID(),
+    updatedAt: 5,
+    deleted: false,
+    source: 'Sheet',
+    createdAt: 1,
+    added: [],
+    formerOpenings: {},
+    formerCurrency: null,
+  };
+  expect(decodeRecord(record.id, record.updatedAt, encodeRecord(record))).toMatchObject(record);
+});

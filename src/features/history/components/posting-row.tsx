@@ -30,15 +30,17 @@ export function PostingRow({ posting, amongWallets, dated, ticks }: PostingRowPr
   const catalog = useCatalog();
   const figures = useFigures();
   const { walletId, amount, transaction } = posting;
-  const { id, debtId, personId, note, date } = transaction;
+  const { id, debtId, debtAmount, personId, note, date } = transaction;
   const { title, icon, tone } = displayOf(catalog, posting);
   const currency = currencyOf(catalog, walletId) ?? '';
+  const debtCurrency = currencyOf(catalog, catalog.debts.get(debtId ?? '')?.walletId ?? null);
   const shape = { signed: true, bare: !currency };
   const rate =
     amongWallets && currency !== catalog.baseCurrency ? rateIn(catalog, currency, monthOf(date)) : null;
   const details = [
     date > today && 'Dated ahead',
     dated && dayText(date, today),
+    debtAmount && debtCurrency && `Counts as ${figures.amount(debtAmount, debtCurrency)}`,
     note && figures.note(note),
     !debtId && catalog.people.get(personId ?? '')?.name,
     amongWallets && walletName(catalog, walletId),

@@ -7,14 +7,20 @@ import { REPORTS_STOPS } from './reports';
 import { SETTINGS_STOPS } from './settings';
 import { SYNC_STOPS } from './sync';
 
-/** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. Each part starts and ends on Home. */
-export const STOPS = {
-  ...BOOKS_STOPS,
-  ...PEOPLE_STOPS,
-  ...REPORTS_STOPS,
-  ...SETTINGS_STOPS,
-  ...EXCHANGE_STOPS,
-  ...BACKUP_STOPS,
-  ...SYNC_STOPS,
-  ...PRIVACY_STOPS,
+const PARTS = {
+  books: BOOKS_STOPS,
+  people: PEOPLE_STOPS,
+  reports: REPORTS_STOPS,
+  settings: SETTINGS_STOPS,
+  exchange: EXCHANGE_STOPS,
+  backup: BACKUP_STOPS,
+  sync: SYNC_STOPS,
+  privacy: PRIVACY_STOPS,
 };
+
+/** Every screen, sheet, confirmation and kind of validation error that an unlock code reaches, and the taps that lead there. Each part starts and ends on Home. */
+export const STOPS = Object.fromEntries(
+  Object.entries(PARTS).flatMap(([part, stops]) =>
+    Object.entries(stops).map(([name, steps]) => [`${part}/${name}`, steps]),
+  ),
+);
