@@ -35,7 +35,7 @@ const RULES: [Role, RegExp][] = [
     'aside',
     anyOf(`sav(ing|ed) gespart ahorr points puntos punkte suggest perperson perguest comensal cashback deposit tributos spent todate
       no[nt]?refund refund(s|able|polic|with)
-      (remaining|card|new|previous|opening|account|available)bal ポイント 対象 残高 积分 포인트`),
+      (remaining|card|new|previous|opening|closing|account|available)bal ポイント 対象 残高 积分 포인트`),
   ],
   ['tax', anyOf('includes includedin')],
   [
@@ -66,7 +66,7 @@ const RULES: [Role, RegExp][] = [
   ['extra', anyOf('servic[eio] svc ^tip gratuity trinkgeld pourboire propina deliveryfee shipping')],
   [
     'cash',
-    anyOf(`cash($|tend|pa[iy]|rec|am|tot|sale) tender ^bar(geld|zahlung)?(eur)?$ gegeben especes efectivo entregado contant
+    anyOf(`cash($|tend|pa[iy]|rec|am|tot|sale) tender accepted received ^bar(geld|zahlung)?(eur)?$ gegeben especes efectivo entregado contant
       dinheiro numerar tunai kontant kateinen gotovina gotowka hotovost keszpenz nakit tienmat наличны готівка
       μετρητα نقد เงินสด 預 現金 现金 实收 현금 받은`),
   ],
@@ -84,7 +84,7 @@ const RULES: [Role, RegExp][] = [
   ],
   [
     'total',
-    anyOf(`tota ^tot$ ^to?tl summe gesamt betrag ^saldo$ ^somme$ montant import[eo]$ amount ^amt ^bal(ance)?$ ^due$
+    anyOf(`tota ^.?otal$ ^tot$ ^to?tl summe gesamt betrag ^saldo$ ^somme$ montant import[eo]$ amount ^amt ^bal(ance)?$ ^due$
       (fuel|gas)sale jumlah ^suma$ razem ^summa$ ^sum$ ^ialt$ yhteensa ukupno skupaj celkem ^spolu$ osszesen toplam
       tong(cong|tien) итог всего ^сума$ συνολο جمالي المجموع סהכ รวม कुल 合計 合计 总计 總計 会計 합계 총액`),
   ],

@@ -53,9 +53,11 @@ export function closingsIn(figures: readonly Figure[]): Closing[] {
   const column = columnOf(figures);
   return column.flatMap((result, index) => {
     if (NEVER_THE_BILL.includes(result.role)) return [];
-    const closing = sumsOf(column.slice(0, index)).find(
-      ({ value, parts }) => value === result.value && parts.length > 1,
-    );
+    // Just above a card's line stands the total, which may be misread along with its label.
+    const ends = result.role === 'card' && index > 0 ? [index, index - 1] : [index];
+    const closing = ends
+      .flatMap((end) => sumsOf(column.slice(0, end)))
+      .find(({ value, parts }) => value === result.value && parts.length > 1);
     return closing ? [{ result, parts: closing.parts }] : [];
   });
 }

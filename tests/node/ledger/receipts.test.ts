@@ -77,6 +77,7 @@ test.each([
   ['a space after the thousands', 'TOTAL $2, 450.75', '2450.75'],
   ['a one read as a letter', 'Dal 720.00 / Ghee 650.00 / Total Rsl,370.00', '1370'],
   ['a misread total that the card corrects', 'Subtotal 30.00 / Tax 2.70 / Total 32.10 / MC 32.70', '32.7'],
+  ['a garbled total above the card', 'Subtotal 30.00 / Tax 2.70 / IOIRL 82.70 / Debit 32.70', '32.7'],
   ['a total that only the card disputes', 'Total 32.10 / Visa 32.70', null],
   ['a total that only the tax disputes', 'Subtotal 30.00 / Tax 2.70 / Total 82.70', null],
   ['a currency sign read as a digit', 'Dal 720.00 / Ghee 650.00 / Total 21,370.00', null],
