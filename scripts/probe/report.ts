@@ -1,14 +1,15 @@
 import { debtBalances } from '@/database/debts';
 import type { Reader } from '@/database/reader';
-import { walletBalances } from '@/database/sums';
-import { balanceLine, walletStatements } from '@/features/reports/balances.repository';
+import { readHome } from '@/features/home/home.repository';
+import { balanceLine } from '@/features/reports/balance-line.repository';
+import { walletStatements } from '@/features/reports/balances.repository';
 import { breakdown, incomeAndSpending, type Sides } from '@/features/reports/flows.repository';
-import { loansIn, owedAtEnd } from '@/features/reports/loans.repository';
+import { loansIn } from '@/features/reports/loans.repository';
 import { customPeriod } from '@/features/reports/periods';
-import { inBase } from '@/features/reports/selection';
-import { type DayRange, monthOf } from '@/ledger/calendar';
+import { valuationOf } from '@/features/reports/selection';
+import type { DayRange } from '@/ledger/calendar';
 import { FLOWS } from '@/ledger/flows';
-import { magnitude, type Money, sum, toDecimal } from '@/ledger/money';
+import { magnitude, type Money, toDecimal } from '@/ledger/money';
 import { daySchema } from '@/ledger/records';
 
 import { withLedgerVault } from '../support/install-ledger';
@@ -22,18 +23,18 @@ const tableOf = (groups: Map<string | null, Sides>): Record<string, Row> =>
   Object.fromEntries([...groups].map(([key, sides]) => [key ?? 'none', rowOf(sides)]));
 
 async function figuresOf(reader: Reader, range: DayRange) {
-  const { catalog, today } = reader;
-  const balances = await walletBalances(reader);
+  const { worth } = valuationOf(reader.catalog, { range });
+  const { holdings, total } = await readHome(reader);
   const statements = await walletStatements(reader, { range });
   const byPerson = tableOf(await breakdown(reader, { range }, 'person'));
   for (const loan of await loansIn(reader, { range })) {
-    const row = (byPerson[loan.personId ?? 'none'] ??= {});
+    const row = (byPerson[loan.debt.personId] ??= {});
     const side = loan.debt.direction === 'lent' ? 'owedToMe' : 'iOwe';
-    row[side] = (row[side] ?? 0n) + inBase(catalog, owedAtEnd(loan), loan.debt.walletId, monthOf(range.to));
+    row[side] = (row[side] ?? 0n) + worth(loan.closing, loan.debt.walletId, range.to);
   }
   return {
-    balances: Object.fromEntries(balances),
-    total: sum([...balances].map(([id, balance]) => inBase(catalog, balance, id, monthOf(today)))),
+    balances: Object.fromEntries(holdings.map(({ wallet, balance }) => [wallet.id, balance])),
+    total,
     notInTotal: statements.filter(({ converted }) => !converted).map(({ wallet }) => wallet.id),
     debts: Object.fromEntries(
       (await debtBalances(reader)).map(({ debt, remaining, status }) => [debt.id, { remaining, status }]),
@@ -42,12 +43,14 @@ async function figuresOf(reader: Reader, range: DayRange) {
     byCategory: tableOf(await breakdown(reader, { range }, 'category')),
     byPerson,
     byWallet: Object.fromEntries(
-      statements.map(({ wallet, own: { opening, closing, flows } }) => [
+      statements.map(({ wallet, own: { opening, opened, flows, ahead, closing } }) => [
         wallet.id,
         {
           opening,
-          closing,
+          opened: opened.value,
+          closing: closing - ahead.value,
           ...Object.fromEntries(FLOWS.map((flow) => [flow, magnitude(flows[flow].value)])),
+          expense: -flows.expense.value,
         },
       ]),
     ),

@@ -47,7 +47,10 @@ const MIGRATIONS = [
      WHERE (axis, wallet, flow, key, era, month) = (NEW.axis, NEW.wallet, NEW.flow, NEW.key, NEW.era, NEW.month);
    END;`,
   `ALTER TABLE postings ADD COLUMN rest TEXT;
-   ALTER TABLE postings ADD COLUMN note_key TEXT;`,
+   ALTER TABLE postings ADD COLUMN note_key TEXT;
+   CREATE TRIGGER posting_refiled AFTER UPDATE OF flow ON postings BEGIN ${feed('OLD', -1)}; ${feed('NEW', 1)}; END;
+   UPDATE postings SET flow = 1 WHERE flow = 0 AND category IN
+     (SELECT ref FROM entities WHERE body ->> 'record' = 'category' AND body ->> 'kind' = 'expense');`,
 ];
 
 /** Stored data was written by a later release than this one. */

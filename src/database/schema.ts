@@ -23,7 +23,7 @@ export const postings = sqliteTable(
     updatedAt: integer('updated_at').notNull(),
     /** 1 if the change was made on this device, 0 if sync brought it. */
     local: integer().notNull(),
-    /** An index into FLOWS. */
+    /** An index into FLOWS. A refund is an `expense` above zero. */
     flow: integer(),
     /** YYYYMMDD */
     date: integer(),

@@ -4,6 +4,7 @@ import {
   type Day,
   type DayRange,
   daysFrom,
+  earlierOf,
   FIRST_DAY,
   LAST_DAY,
   type Month,
@@ -13,18 +14,22 @@ import {
   shiftDay,
 } from '@/ledger/calendar';
 import { EARNED_AND_SPENT, type Flow, FLOWS } from '@/ledger/flows';
+import { memoized } from '@/ledger/memoized';
 import { type Money, toMoney } from '@/ledger/money';
 
 import { fromLimbs, LIMB_SUMS, type Limbs, packDate, unpackDate } from './columns';
-import { dateWithin, matching, type PostingFilter, visibleRange } from './posting-filter';
+import { dateWithin, matching, needsRows, type PostingFilter, visibleRange } from './posting-filter';
 import { type Reader, wholeHistory } from './reader';
 import { AXES, postings, rollups } from './schema';
 
 export type Grouping = {
   /** `net` adds all of a wallet's flows together, and then `Sum.flow` means nothing. */
   by: 'net' | 'flow' | 'category' | 'person';
-  /** `rate` merges months that share a rate, and `year` does so within each year; `Sum.when` is then one of them. */
-  per: 'rate' | 'year' | 'month' | 'day';
+  /**
+   * `all` merges every month, so its sums cannot be converted. `rate` merges those that share a rate, and `year`
+   * does so within each year. `Sum.when` is then one of the months.
+   */
+  per: 'all' | 'rate' | 'year' | 'month' | 'day';
 };
 
 /** A signed sum in the wallet's own currency. Several may share a group, so add them up. */
@@ -39,13 +44,22 @@ export type Sum = {
   amount: Money;
 };
 
-const ROLLUP_SPANS = { rate: '', year: ', month / 100', month: ', month', day: '' };
+const ERA = rollups.ratePeriod.name;
+const ROLLUP_SPANS = {
+  all: '',
+  rate: `, ${ERA}`,
+  year: `, ${ERA}, month / 100`,
+  month: `, ${ERA}, month`,
+  day: '',
+};
+const SUM_COLUMNS = sql.raw('wallet, flow, key, date, count, l0, l1, l2, l3');
 
 type SumRow = [wallet: number, flow: number, key: number, when: number, count: number, ...Limbs];
 
 /** The rollup that can answer, if one can: none holds both the category and the person. */
-function axisFor({ categoryIds, personIds, debtIds, flows }: PostingFilter, { by, per }: Grouping) {
-  if (per === 'day' || debtIds) return null;
+function axisFor(filter: PostingFilter, { by, per }: Grouping) {
+  if (per === 'day' || needsRows(filter)) return null;
+  const { categoryIds, personIds, flows } = filter;
   const byCategory = by === 'category' || categoryIds;
   const byPerson = by === 'person' || personIds;
   if (!byCategory && !byPerson) return by === 'net' && !flows ? AXES.balance : AXES.flow;
@@ -97,38 +111,60 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
       sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${rollups}
           WHERE axis = ${axis} AND month BETWEEN ${packDate(monthOf(whole.from))} AND ${packDate(monthOf(whole.to))}
             AND ${matching(reader, filter, 'key')}
-          GROUP BY wallet, flow, key, ${rollups.ratePeriod} ${sql.raw(ROLLUP_SPANS[per])}`,
+          GROUP BY wallet, flow, key ${sql.raw(ROLLUP_SPANS[per])}`,
     );
   }
   if (queries.length === 0) return [];
 
+  // One JSON text, since singly each value would cross between SQLite and JavaScript.
+  const [json] = await reader.books.db.get<[string]>(
+    sql`WITH sums (${SUM_COLUMNS}) AS (${sql.join(queries, sql` UNION ALL `)})
+        SELECT json_group_array(json_array(${SUM_COLUMNS})) FROM sums`,
+  );
   const { idOf } = reader.books.index;
   const live = by === 'category' ? reader.catalog.categories : reader.catalog.people;
-  const rows = await reader.books.db.values<SumRow>(sql.join(queries, sql` UNION ALL `));
-  return rows.map((row) => {
-    const key = keyed ? idOf(row[2]) : null;
-    return {
-      walletId: idOf(row[0]) as string,
-      flow: FLOWS[row[1]] as Flow,
-      key: key !== null && live.has(key) ? key : null,
-      when: unpackDate(row[3]),
-      count: row[4],
-      amount: fromLimbs(row[5], row[6], row[7], row[8]),
-    };
-  });
+  const keyOf = memoized((ref: number) => (live.has(idOf(ref) ?? '') ? idOf(ref) : null));
+  const dateOf = memoized(unpackDate);
+  return (JSON.parse(json) as SumRow[]).map((row) => ({
+    walletId: idOf(row[0]) as string,
+    flow: FLOWS[row[1]] as Flow,
+    key: keyOf(row[2]),
+    when: dateOf(row[3]),
+    count: row[4],
+    amount: fromLimbs(row[5], row[6], row[7], row[8]),
+  }));
+}
+
+/**
+ * The day from which each live wallet's opening balance counts: `heldSince`, or its first transaction if that is
+ * earlier. `FIRST_DAY` for a wallet that has always been held.
+ */
+export async function openingDays({ books, catalog }: Reader): Promise<Map<string, Day>> {
+  const wallets = [...catalog.wallets.values()];
+  const refs = JSON.stringify(wallets.map(({ id }) => books.index.refOf(id)));
+  const firstDates = await books.db.values<[number | null]>(
+    sql`SELECT (SELECT min(date) FROM ${postings} WHERE wallet = value) FROM json_each(${refs}) ORDER BY key`,
+  );
+  return new Map(
+    wallets.map(({ id, heldSince }, at) => {
+      const first = firstDates[at]?.[0];
+      return [id, earlierOf(heldSince ?? FIRST_DAY, first ? unpackDate(first) : LAST_DAY)];
+    }),
+  );
 }
 
 /** Each live wallet's balance at the end of a day, or with everything entered. Balances ignore the free window. */
 export async function walletBalances(reader: Reader, through: Day = LAST_DAY): Promise<Map<string, Money>> {
-  const balances = new Map(
-    [...reader.catalog.wallets.values()].map(({ id, openingBalance }) => [id, toMoney(openingBalance)]),
-  );
-  const range = { from: FIRST_DAY, to: through };
-  for (const { walletId, amount } of await sumPostings(
-    wholeHistory(reader),
-    { range },
-    { by: 'net', per: 'rate' },
-  )) {
+  const [opened, moved] = await Promise.all([
+    through < LAST_DAY ? openingDays(reader) : null,
+    sumPostings(wholeHistory(reader), { range: { from: FIRST_DAY, to: through } }, { by: 'net', per: 'all' }),
+  ]);
+  const balances = new Map<string, Money>();
+  for (const { id, openingBalance } of reader.catalog.wallets.values()) {
+    const day = opened?.get(id) ?? FIRST_DAY;
+    balances.set(id, day === FIRST_DAY || day <= through ? toMoney(openingBalance) : 0n);
+  }
+  for (const { walletId, amount } of moved) {
     const balance = balances.get(walletId);
     if (balance !== undefined) balances.set(walletId, balance + amount);
   }

@@ -1,8 +1,8 @@
+import { MASK, NUMBER_IN_TEXT } from '@/ledger/masked-text';
 import { proportion, toMoney, type Money } from '@/ledger/money';
 import {
   formatChange,
   formatCompact,
-  formatForEditing,
   formatMoney,
   formatPercent,
   type MoneyOptions,
@@ -11,12 +11,10 @@ import {
 import { deviceNumberStyle } from './region';
 import { useNumbersHidden } from './use-numbers-hidden';
 
-export const MASK = '•••••';
+export { MASK };
 
 /** Exact money, or a record's decimal text. */
 export type Figure = Money | string;
-
-const NUMBER_IN_TEXT = /\p{N}+(?:[.,'’\s\u066b\u066c]\p{N}+)*/gu;
 
 const exact = (value: Figure) => (typeof value === 'string' ? toMoney(value) : value);
 
@@ -39,9 +37,6 @@ function figuresFor(hidden: boolean) {
         : `${veil(() => formatChange(now, before, deviceNumberStyle()))} vs before`,
     /** "1.2K", for a chart's axis. */
     compact: (value: Money) => veil(() => formatCompact(value, deviceNumberStyle())),
-    /** A stored amount as an input shows it. */
-    editable: (value: Figure, currency: string) =>
-      veil(() => formatForEditing(exact(value), currency, deviceNumberStyle())),
     /** The owner's own text, with each number in it masked while hidden. */
     note: (text: string) => (hidden ? text.replace(NUMBER_IN_TEXT, MASK) : text),
     /** Any text made of the above, as a screen reader should say it. */

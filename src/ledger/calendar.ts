@@ -32,3 +32,7 @@ export const monthEnd = (dayOrMonth: Day | Month): Day =>
 
 /** Today and the 29 days before. */
 export const last30Days = (today: Day): DayRange => ({ from: shiftDay(today, -29), to: today });
+
+export const earlierOf = (one: Day, other: Day): Day => (one < other ? one : other);
+
+export const laterOf = (one: Day, other: Day): Day => (one > other ? one : other);

@@ -16,7 +16,10 @@ export type Flow = (typeof FLOWS)[number];
 
 export const EARNED_AND_SPENT: Flow[] = ['income', 'expense'];
 
-/** The flow on the transaction's own wallet. A transfer is `transfersIn` on the wallet that receives it. */
+/**
+ * The flow on the transaction's own wallet. A transfer is `transfersIn` on the wallet that receives it, and the
+ * books refile income as `expense` when its category shows it to be a refund.
+ */
 export function flowOf({
   direction,
   debtId,

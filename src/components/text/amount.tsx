@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
-import { MASK, useFigures, type Figure } from '@/hooks/use-figures';
+import { useFigures, type Figure } from '@/hooks/use-figures';
+import { MASK } from '@/ledger/masked-text';
 
 import { FittedText } from './fitted-text';
 import { Text, type TextProps } from './text';

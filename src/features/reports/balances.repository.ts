@@ -1,107 +1,126 @@
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
-import { sumPostings, walletBalances } from '@/database/sums';
-import { monthOf } from '@/ledger/calendar';
+import { openingDays, type Sum, sumPostings, walletBalances } from '@/database/sums';
+import { earlierOf, FIRST_DAY } from '@/ledger/calendar';
 import { type Flow, FLOWS } from '@/ledger/flows';
-import { type Money, sum } from '@/ledger/money';
+import { type Money, sum, toMoney } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
-import { type Bucket, bucketsOf } from './buckets';
-import type { Tally } from './flows.repository';
-import { eveOf } from './periods';
-import { chosenWallets, hasRate, inBase, type Selection, valuationOf } from './selection';
+import { daysAfter, eveOf } from './periods';
+import { chosenWallets, hasRate, type Selection, valuationOf } from './selection';
+import { noTally, type Tally, totalOf } from './tally';
 
 /** A balance belongs to wallets, so no category or person narrows it. */
 export type Holdings = Pick<Selection, 'range' | 'walletIds' | 'currency'>;
 
-export type BalancePoint = { bucket: Bucket; value: Money };
+type Part = Omit<Sum, 'flow' | 'key'>;
 
-/** The balance at the end of each day or month, at that month's rates. */
-export async function balanceLine(
-  reader: Reader,
-  { walletIds, currency, ...holdings }: Holdings,
-  grain: 'day' | 'month',
-): Promise<BalancePoint[]> {
-  const range = visibleRange(reader, holdings.range);
-  const { wallets, filter, worth } = valuationOf(reader.catalog, { range, walletIds, currency });
-  const levels = await walletBalances(reader, eveOf(range));
-  const changes = new Map(bucketsOf(range, grain).map((bucket) => [bucket, new Map<string, Money>()]));
-  for (const { when, walletId, amount } of await sumPostings(reader, filter, { by: 'net', per: grain })) {
-    const moved = changes.get(when);
-    moved?.set(walletId, (moved.get(walletId) ?? 0n) + amount);
-  }
-  return [...changes].map(([bucket, moved]) => {
-    for (const [id, amount] of moved) levels.set(id, (levels.get(id) ?? 0n) + amount);
-    const month = monthOf(bucket);
-    return { bucket, value: sum(wallets.map(({ id }) => worth(levels.get(id) ?? 0n, id, month))) };
-  });
-}
-
-/** opening + every flow (each signed) + rates = closing. */
-export type Statement = { opening: Money; flows: Record<Flow, Tally>; rates: Money; closing: Money };
+/** opening + opened + every flow + ahead + rates = closing, each with its sign. */
+export type Statement = {
+  opening: Money;
+  /** The opening balances of the wallets that were first held in the period. */
+  opened: Tally;
+  flows: Record<Flow, Tally>;
+  /** What is dated after a period that reaches today, so that it closes on Home's total. */
+  ahead: Tally;
+  rates: Money;
+  closing: Money;
+};
 
 /** `converted` is in the base currency, and null for a wallet without a rate. */
 export type WalletStatement = { wallet: Wallet; own: Statement; converted: Statement | null };
 
-const blankStatement = (): Statement => ({
-  opening: 0n,
-  flows: Object.fromEntries(FLOWS.map((flow) => [flow, { value: 0n, count: 0 }])) as Statement['flows'],
+const byFlow = (tallyOf: (flow: Flow) => Tally) =>
+  Object.fromEntries(FLOWS.map((flow) => [flow, tallyOf(flow)])) as Statement['flows'];
+
+const openedAt = (opening: Money): Statement => ({
+  opening,
+  opened: noTally(),
+  flows: byFlow(noTally),
+  ahead: noTally(),
   rates: 0n,
-  closing: 0n,
+  closing: opening,
 });
 
-function addTo(tally: Tally, value: Money, count: number) {
-  tally.value += value;
-  tally.count += count;
+/** Everything between the opening and the closing balance but the rates. */
+export const movesOf = ({ opened, flows, ahead }: Statement): Money =>
+  totalOf([opened, ...Object.values(flows), ahead]).value;
+
+/** The opening balance of each wallet that was first held within the range. */
+export async function walletsOpened(reader: Reader, { range, walletIds }: Holdings): Promise<Part[]> {
+  const days = await openingDays(reader);
+  return chosenWallets(reader.catalog, { walletIds }).flatMap(({ id, openingBalance }) => {
+    const when = days.get(id) ?? FIRST_DAY;
+    const within = when !== FIRST_DAY && when >= range.from && when <= range.to;
+    return within ? { walletId: id, when, count: 1, amount: toMoney(openingBalance) } : [];
+  });
 }
-
-export const tallyOf = ({ flows }: Statement, chosen: readonly Flow[] = FLOWS): Tally => ({
-  value: sum(chosen.map((flow) => flows[flow].value)),
-  count: chosen.reduce((count, flow) => count + flows[flow].count, 0),
-});
 
 /** The opening balance is read on the day before the range, so it is the previous period's closing balance. */
 export async function walletStatements(
   reader: Reader,
   { walletIds, ...holdings }: Pick<Holdings, 'range' | 'walletIds'>,
 ): Promise<WalletStatement[]> {
-  const { catalog } = reader;
+  const { catalog, today } = reader;
   const range = visibleRange(reader, holdings.range);
   const eve = eveOf(range);
-  const openings = await walletBalances(reader, eve);
+  const [openings, opened, moved, ahead] = await Promise.all([
+    walletBalances(reader, eve),
+    walletsOpened(reader, { range, walletIds }),
+    sumPostings(reader, { range, walletIds }, { by: 'flow', per: 'rate' }),
+    range.to < today
+      ? []
+      : sumPostings(reader, { range: daysAfter(range), walletIds }, { by: 'net', per: 'rate' }),
+  ]);
+
+  const { worth } = valuationOf(catalog, { range });
   const rows = new Map(
-    chosenWallets(catalog, { walletIds }).map((wallet) => [
-      wallet.id,
-      { wallet, own: blankStatement(), converted: blankStatement() },
-    ]),
+    chosenWallets(catalog, { walletIds }).map((wallet) => {
+      const opening = openings.get(wallet.id) ?? 0n;
+      return [
+        wallet.id,
+        { wallet, own: openedAt(opening), converted: openedAt(worth(opening, wallet.id, eve)) },
+      ];
+    }),
   );
-  for (const part of await sumPostings(reader, { range, walletIds }, { by: 'flow', per: 'rate' })) {
-    const { walletId, flow, amount, count, when } = part;
-    const row = rows.get(walletId);
-    if (!row) continue;
-    addTo(row.own.flows[flow], amount, count);
-    addTo(row.converted.flows[flow], inBase(catalog, amount, walletId, when), count);
+  function enter<Each extends Part>(parts: Each[], lineOf: (statement: Statement, part: Each) => Tally) {
+    for (const part of parts) {
+      const row = rows.get(part.walletId);
+      if (!row) continue;
+      const [own, converted] = [lineOf(row.own, part), lineOf(row.converted, part)];
+      own.value += part.amount;
+      converted.value += worth(part.amount, part.walletId, part.when);
+      converted.count = own.count += part.count;
+    }
   }
+  enter(opened, (statement) => statement.opened);
+  enter(moved, (statement, { flow }) => statement.flows[flow]);
+  enter(ahead, (statement) => statement.ahead);
+
   return [...rows.values()].map(({ wallet, own, converted }) => {
-    own.opening = openings.get(wallet.id) ?? 0n;
-    own.closing = own.opening + tallyOf(own).value;
-    converted.opening = inBase(catalog, own.opening, wallet.id, monthOf(eve));
-    converted.closing = inBase(catalog, own.closing, wallet.id, monthOf(range.to));
-    converted.rates = converted.closing - converted.opening - tallyOf(converted).value;
+    own.closing = own.opening + movesOf(own);
+    converted.closing = worth(own.closing, wallet.id, earlierOf(range.to, today));
+    converted.rates = converted.closing - converted.opening - movesOf(converted);
     return { wallet, own, converted: hasRate(catalog, wallet) ? converted : null };
   });
 }
 
-/** The wallets that have a rate, as one statement in the base currency. */
-export function combined(statements: readonly WalletStatement[]): Statement {
-  const all = blankStatement();
-  for (const { converted } of statements) {
-    if (!converted) continue;
-    all.opening += converted.opening;
-    all.rates += converted.rates;
-    all.closing += converted.closing;
-    for (const flow of FLOWS)
-      addTo(all.flows[flow], converted.flows[flow].value, converted.flows[flow].count);
-  }
-  return all;
+/** Each wallet's statement as `Selection.currency` asks for it. Wallets that it does not count are left out. */
+export const statedIn = (statements: readonly WalletStatement[], currency?: string) =>
+  statements.flatMap(({ wallet, own, converted }) => {
+    const statement = currency ? wallet.currency === currency && own : converted;
+    return statement ? { wallet, statement } : [];
+  });
+
+/** Those wallets as one statement. */
+export function combined(statements: readonly WalletStatement[], currency?: string): Statement {
+  const all = statedIn(statements, currency).map(({ statement }) => statement);
+  return {
+    opening: sum(all.map(({ opening }) => opening)),
+    opened: totalOf(all.map(({ opened }) => opened)),
+    flows: byFlow((flow) => totalOf(all.map(({ flows }) => flows[flow]))),
+    ahead: totalOf(all.map(({ ahead }) => ahead)),
+    rates: sum(all.map(({ rates }) => rates)),
+    closing: sum(all.map(({ closing }) => closing)),
+  };
 }

@@ -20,6 +20,7 @@ export const bucketOf = (dayOrMonth: string, grain: Grain): Bucket => dayOrMonth
 
 export function bucketsOf(range: DayRange, grain: Grain): Bucket[] {
   const { from, to } = range;
+  if (from > to) return [];
   if (grain === 'day') return Array.from({ length: daysFrom(from, to) + 1 }, (_, at) => shiftDay(from, at));
   const first = monthNumber(from) - 1;
   const months = Array.from({ length: monthsIn(range) }, (_, at) => {

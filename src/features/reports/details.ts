@@ -1,16 +1,15 @@
-import { type DayRange, type Day, FIRST_DAY } from '@/ledger/calendar';
-import type { Debt } from '@/ledger/records';
+import { type DayRange, type Day, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
 
-import type { Holdings } from './balances.repository';
+import type { Holdings, Statement } from './balances.repository';
 import type { Side } from './flows.repository';
-import { type Loan, type LoanStatement, owedAtEnd } from './loans.repository';
-import { eveOf } from './periods';
+import type { Loan, LoanLine, OwedSelection } from './loans.repository';
+import { daysAfter, eveOf } from './periods';
 import type { Selection } from './selection';
 
 /** A figure, and the way to the transactions that make it. */
 export type FigureDetail = {
-  /** `moved` is a sum over the range. `owed` and `balance` stand at its end, and ignore the free window. */
-  kind: 'moved' | 'owed' | 'balance';
+  /** `moved` is a sum over the range. A `balance` stands at its end, and ignores the free window. */
+  kind: 'moved' | 'balance';
   title: string;
   selection: Selection;
   /** Money that left is shown as a positive figure. */
@@ -19,12 +18,18 @@ export type FigureDetail = {
   side?: Side;
 };
 
-/** A page that a report opens. */
-export type Detail =
-  | FigureDetail
-  | { kind: 'rates'; holdings: Holdings }
-  | { kind: 'wallet'; walletId: string; range: DayRange }
-  | { kind: 'loans'; title: string; selection: Selection & { currency: string } };
+export type OwedDetail = OwedSelection & { kind: 'owed'; title: string; currency: string };
+
+export type LoanSelection = { range: DayRange; currency: string };
+
+export type WalletDetail = { kind: 'wallet'; walletId: string; range: DayRange };
+
+export type ByWalletDetail = { kind: 'rates' | 'opened'; holdings: Holdings };
+
+export type ReportPage = FigureDetail | OwedDetail | WalletDetail | ByWalletDetail;
+
+/** What a figure opens: a page of Reports, or a person's own. */
+export type Detail = ReportPage | { kind: 'person'; personId: string; range: DayRange };
 
 export const SIDE_NAMES = { income: 'Income', expense: 'Spending' };
 
@@ -48,46 +53,24 @@ export const balanceDetail = (title: string, { walletIds, currency }: Holdings, 
   selection: { walletIds, currency, range: { from: FIRST_DAY, to } },
 });
 
-export const LOAN_LINES = {
-  lent: {
-    opening: 'Owed to me at the start',
-    added: 'Lent',
-    repaid: 'Repaid to me',
-    closing: 'Owed to me at the end',
-    overdue: 'Overdue to me',
-  },
-  borrowed: {
-    opening: 'I owed at the start',
-    added: 'Borrowed',
-    repaid: 'Repaid by me',
-    closing: 'I owe at the end',
-    overdue: 'Overdue from me',
-  },
-} satisfies Record<Debt['direction'], Record<keyof LoanStatement, string>>;
+export const closingDetail = (title: string, holdings: Holdings, { ahead }: Statement): FigureDetail =>
+  balanceDetail(title, holdings, ahead.count > 0 ? LAST_DAY : holdings.range.to);
 
-/** A debt that was settled by then adds nothing to what is owed, so its transactions are left out. */
-const BEHIND_LINE: Record<keyof LoanStatement, (loan: Loan) => boolean> = {
-  opening: (loan) => loan.opening !== 0n,
-  added: () => true,
-  repaid: () => true,
-  closing: (loan) => owedAtEnd(loan) !== 0n,
-  overdue: (loan) => loan.pastDue && owedAtEnd(loan) !== 0n,
-};
+export const aheadDetail = (holdings: Holdings): FigureDetail => ({
+  kind: 'moved',
+  title: 'Dated ahead',
+  selection: { ...holdings, range: daysAfter(holdings.range) },
+});
 
-export function loanDetail(
-  line: keyof LoanStatement,
-  direction: Debt['direction'],
+/** A debt that adds nothing to the line, such as one settled by then, is left out with its events. */
+export function owedDetail(
+  title: string,
+  line: LoanLine,
   loans: readonly Loan[],
-  { range, currency }: Selection,
-): FigureDetail {
-  const title = LOAN_LINES[direction][line];
-  const debtIds = loans.filter(BEHIND_LINE[line]).map(({ debt }) => debt.id);
-  if (line === 'added' || line === 'repaid') {
-    const outgoing = (line === 'added') === (direction === 'lent');
-    const flows = [outgoing ? 'debtOut' : 'debtIn'] as const;
-    return { kind: 'moved', title, selection: { debtIds, currency, range, flows }, outgoing };
-  }
-  const to = line === 'opening' ? eveOf(range) : range.to;
-  const selection = { debtIds, currency, range: { from: FIRST_DAY, to } };
-  return { kind: 'owed', title, selection, outgoing: direction === 'lent' };
+  { range, currency }: LoanSelection,
+): OwedDetail {
+  const debtIds = loans.filter((loan) => loan[line] !== 0n).map(({ debt }) => debt.id);
+  const detail = { kind: 'owed', title, currency, debtIds } as const;
+  if (line !== 'opening' && line !== 'closing' && line !== 'overdue') return { ...detail, range, only: line };
+  return { ...detail, range: { from: FIRST_DAY, to: line === 'opening' ? eveOf(range) : range.to } };
 }

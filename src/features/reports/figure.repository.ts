@@ -1,38 +1,42 @@
-import { type Reader, wholeHistory } from '@/database/reader';
-import { sumPostings } from '@/database/sums';
+import { visibleRange } from '@/database/posting-filter';
+import type { Reader } from '@/database/reader';
+import { type Sum, sumPostings, walletBalances } from '@/database/sums';
+import { type Day, earlierOf } from '@/ledger/calendar';
 import { type Money, sum } from '@/ledger/money';
 
-import { combined, walletStatements } from './balances.repository';
+import { walletsOpened } from './balances.repository';
 import type { FigureDetail } from './details';
-import type { Tally } from './flows.repository';
+import { eveOf } from './periods';
 import { valuationOf } from './selection';
-
-async function tally(reader: Reader, { selection, outgoing }: FigureDetail): Promise<Tally> {
-  const { filter, worth } = valuationOf(reader.catalog, selection);
-  const parts = await sumPostings(reader, filter, { by: 'flow', per: 'rate' });
-  const value = sum(parts.map(({ amount, walletId, when }) => worth(amount, walletId, when)));
-  return { value: outgoing ? -value : value, count: parts.reduce((count, part) => count + part.count, 0) };
-}
+import { totalOf } from './tally';
 
 /**
  * A figure taken apart: `carried` + `listed` + `rates` = `value`, and `filter` lists its transactions. What is
  * carried is the opening balances, with whatever lies before the free window. A part that cannot arise is null.
  */
-export async function readFigure(reader: Reader, detail: FigureDetail) {
-  const { kind, selection } = detail;
-  const { wallets, currency, filter } = valuationOf(reader.catalog, selection);
-  const listed = await tally(reader, detail);
+export async function readFigure(reader: Reader, { kind, selection, outgoing }: FigureDetail) {
+  const { wallets, currency, filter, worth } = valuationOf(reader.catalog, selection);
+  const tally = (parts: Omit<Sum, 'flow' | 'key'>[]) =>
+    totalOf(
+      parts.map(({ amount, walletId, when, count }) => ({ value: worth(amount, walletId, when), count })),
+    );
+  async function heldOn(day: Day) {
+    const balances = await walletBalances(reader, day);
+    return sum(wallets.map(({ id }) => worth(balances.get(id) ?? 0n, id, earlierOf(day, reader.today))));
+  }
+
+  const listed = tally(await sumPostings(reader, filter, { by: 'flow', per: 'rate' }));
+  if (outgoing) listed.value = -listed.value;
+  let value = listed.value;
   let carried: Money | null = null;
   let rates: Money | null = null;
-  if (kind === 'owed' && reader.visibleFrom) {
-    carried = (await tally(wholeHistory(reader), detail)).value - listed.value;
-  } else if (kind === 'balance') {
-    const statements = await walletStatements(reader, filter);
-    const converted = combined(statements);
-    carried = selection.currency ? sum(statements.map(({ own }) => own.opening)) : converted.opening;
-    if (wallets.some((wallet) => wallet.currency !== currency)) rates = converted.rates;
+  if (kind === 'balance') {
+    const range = visibleRange(reader, selection.range);
+    value = await heldOn(range.to);
+    carried = (await heldOn(eveOf(range))) + tally(await walletsOpened(reader, { ...filter, range })).value;
+    if (wallets.some((wallet) => wallet.currency !== currency)) rates = value - carried - listed.value;
   }
-  return { value: (carried ?? 0n) + listed.value + (rates ?? 0n), currency, carried, listed, rates, filter };
+  return { value, currency, carried, listed, rates, filter };
 }
 
 export type FigureParts = Awaited<ReturnType<typeof readFigure>>;

@@ -1,19 +1,19 @@
 import type { Reader } from '@/database/reader';
 import { type Grouping, type Sum, sumPostings } from '@/database/sums';
-import { monthOf } from '@/ledger/calendar';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
+import { memoized } from '@/ledger/memoized';
 import type { Money } from '@/ledger/money';
 
 import { type Grain, type Bucket, bucketOf, bucketsOf } from './buckets';
 import { type Selection, valuationOf } from './selection';
+import { noTally, type Tally } from './tally';
 
 export type Side = 'income' | 'expense';
-export type Tally = { value: Money; count: number };
-/** Both sides are positive. */
+/** Both sides are positive, unless refunds exceed spending. */
 export type Sides = Record<Side, Tally>;
 export type Axis = 'category' | 'person' | 'wallet';
 
-const noSides = (): Sides => ({ income: { value: 0n, count: 0 }, expense: { value: 0n, count: 0 } });
+const noSides = (): Sides => ({ income: noTally(), expense: noTally() });
 
 export const netOf = ({ income, expense }: Sides): Money => income.value - expense.value;
 
@@ -29,11 +29,11 @@ async function sidesBy<Key>(
     const key = keyOf(part);
     let sides = groups.get(key);
     if (!sides) groups.set(key, (sides = noSides()));
-    const value = worth(part.amount, part.walletId, monthOf(part.when));
-    const tally = sides[part.flow as Side];
-    tally.value += part.flow === 'income' ? value : -value;
+    const tally = part.flow === 'income' ? sides.income : sides.expense;
+    tally.value += worth(part.amount, part.walletId, part.when);
     tally.count += part.count;
   }
+  for (const { expense } of groups.values()) expense.value = -expense.value;
   return groups;
 }
 
@@ -50,9 +50,8 @@ export type TrendPoint = Sides & { bucket: Bucket };
 
 /** Income and spending in each day, month or year of the range, the empty ones included. */
 export async function trend(reader: Reader, selection: Selection, grain: Grain): Promise<TrendPoint[]> {
-  const groups = await sidesBy(reader, selection, { by: 'flow', per: grain }, ({ when }) =>
-    bucketOf(when, grain),
-  );
+  const bucketAt = memoized((when: string) => bucketOf(when, grain));
+  const groups = await sidesBy(reader, selection, { by: 'flow', per: grain }, ({ when }) => bucketAt(when));
   return bucketsOf(selection.range, grain).map((bucket) => ({
     bucket,
     ...(groups.get(bucket) ?? noSides()),

@@ -19,6 +19,7 @@ export const PERIOD_NAMES = {
   lastMonth: 'Last month',
   threeMonths: '3 months',
   sixMonths: '6 months',
+  twelveMonths: '12 months',
   thisYear: 'This year',
   allTime: 'All time',
   custom: 'Custom',
@@ -31,8 +32,8 @@ export type Period = { steps: number } & (
   { kind: Exclude<PeriodKind, 'custom'> } | { kind: 'custom'; range: DayRange }
 );
 
-/** Today, and the days from the first transaction to the last or to today. */
-export type Timeline = DayRange & { today: Day };
+/** `began` is the first day that the books know anything of, and `visibleFrom` the start of the free window. */
+export type Timeline = { today: Day; began: Day; visibleFrom: Day | null };
 
 const isWholeMonths = ({ from, to }: DayRange) => from === monthStart(from) && to === monthEnd(to);
 
@@ -40,7 +41,7 @@ export const monthNumber = (day: Day) => Number(day.slice(0, 4)) * 12 + Number(d
 
 export const monthsIn = ({ from, to }: DayRange) => monthNumber(to) - monthNumber(from) + 1;
 
-function unstepped(period: Period, { today, from, to }: Timeline): DayRange {
+function unstepped(period: Period, { today, began }: Timeline): DayRange {
   const months = (first: number, last: number) => ({
     from: shiftDay(monthStart(today), first, 'month'),
     to: monthEnd(shiftDay(monthStart(today), last, 'month')),
@@ -56,33 +57,58 @@ function unstepped(period: Period, { today, from, to }: Timeline): DayRange {
       return months(-2, 0);
     case 'sixMonths':
       return months(-5, 0);
+    case 'twelveMonths':
+      return months(-11, 0);
     case 'thisYear':
       return { from: `${today.slice(0, 4)}-01-01`, to: `${today.slice(0, 4)}-12-31` };
     case 'allTime':
-      return { from: monthStart(from), to: monthEnd(to) };
+      return { from: monthStart(began), to: monthEnd(today) };
     case 'custom':
       return period.range;
   }
 }
 
 /** Calendar months step by months, so that February follows January; anything else steps by its days. */
-export function rangeOf(period: Period, timeline: Timeline): DayRange {
+function strideOf(period: Period, timeline: Timeline): [length: number, unit: 'day' | 'month'] {
   const range = unstepped(period, timeline);
-  if (period.kind === 'last30' || !isWholeMonths(range)) {
-    const days = period.steps * (daysFrom(range.from, range.to) + 1);
-    return { from: shiftDay(range.from, days), to: shiftDay(range.to, days) };
-  }
-  const months = period.steps * monthsIn(range);
-  return { from: shiftDay(range.from, months, 'month'), to: monthEnd(shiftDay(range.to, months, 'month')) };
+  return period.kind !== 'last30' && isWholeMonths(range)
+    ? [monthsIn(range), 'month']
+    : [daysFrom(range.from, range.to) + 1, 'day'];
+}
+
+export function rangeOf(period: Period, timeline: Timeline): DayRange {
+  const { from, to } = unstepped(period, timeline);
+  const [length, unit] = strideOf(period, timeline);
+  const moved = (day: Day) => shiftDay(day, period.steps * length, unit);
+  return { from: moved(from), to: unit === 'month' ? monthEnd(moved(to)) : moved(to) };
 }
 
 /** The period before or after; null for all time, and where the calendar or the history ends. */
 export function stepped(period: Period, by: -1 | 1, timeline: Timeline): Period | null {
   const next = { ...period, steps: period.steps + by };
   const { from, to } = rangeOf(next, timeline);
-  const pastTheEnd = by > 0 && next.steps > 0 && from > timeline.to;
+  const pastTheEnd = from > timeline.today;
   return period.kind === 'allTime' || from < FIRST_DAY || to > LAST_DAY || pastTheEnd ? null : next;
 }
+
+/**
+ * What a period is compared with: the one before, and no more of it than has run of this one. Null if that would
+ * begin before the books or the free window, since a part of a stretch says nothing about a change.
+ */
+export function stretchBefore(period: Period, timeline: Timeline): DayRange | null {
+  const { today, began } = timeline;
+  const earlier = stepped(period, -1, timeline);
+  if (!earlier || needsPremium(earlier, timeline)) return null;
+  const { from, to } = rangeOf(earlier, timeline);
+  const [length, unit] = strideOf(period, timeline);
+  const running = today < rangeOf(period, timeline).to;
+  return from < began ? null : { from, to: running ? shiftDay(today, -length, unit) : to };
+}
+
+export const needsPremium = (period: Period, timeline: Timeline): boolean =>
+  rangeOf(period, timeline).from < (timeline.visibleFrom ?? FIRST_DAY);
+
+export const daysAfter = ({ to }: DayRange): DayRange => ({ from: shiftDay(to, 1), to: LAST_DAY });
 
 /** The day on whose end a range's opening figures are read. The free window may have emptied the range. */
 export const eveOf = ({ from, to }: DayRange): Day => (from > to ? to : shiftDay(from, -1));

@@ -1,7 +1,8 @@
 import type { PostingFilter } from '@/database/posting-filter';
-import { type DayRange, LAST_DAY, type Month, monthOf } from '@/ledger/calendar';
+import { type Day, type DayRange, LAST_DAY, type Month, monthOf } from '@/ledger/calendar';
 import { type Catalog, rateIn } from '@/ledger/catalog';
-import { convert, type Money } from '@/ledger/money';
+import { memoized } from '@/ledger/memoized';
+import { convert, type Money, ONE } from '@/ledger/money';
 import type { Wallet } from '@/ledger/records';
 
 export type Filters = Pick<PostingFilter, 'walletIds' | 'categoryIds' | 'personIds'>;
@@ -15,25 +16,34 @@ export type Selection = PostingFilter & { range: DayRange; currency?: string };
 export const hasRate = (catalog: Catalog, { currency }: Wallet) =>
   rateIn(catalog, currency, monthOf(LAST_DAY)) !== null;
 
-export const chosenWallets = (catalog: Catalog, { walletIds }: Filters): Wallet[] =>
-  [...catalog.wallets.values()].filter(({ id }) => walletIds?.includes(id) ?? true);
+export function chosenWallets(catalog: Catalog, { walletIds }: Filters): Wallet[] {
+  const chosen = walletIds && new Set(walletIds);
+  return [...catalog.wallets.values()].filter(({ id }) => chosen?.has(id) ?? true);
+}
+
+/** A `Selection.currency` for each set of the chosen wallets that can be added up. Those with a rate come first. */
+export function reportCurrencies(catalog: Catalog, filters: Filters): Selection['currency'][] {
+  const wallets = chosenWallets(catalog, filters);
+  const unrated = wallets.filter((wallet) => !hasRate(catalog, wallet));
+  const own = [...new Set(unrated.map(({ currency }) => currency))];
+  return unrated.length < wallets.length ? [undefined, ...own] : own;
+}
 
 /** Which wallets a selection counts, and what their money is worth. Figures and their lists both start here. */
 export function valuationOf(catalog: Catalog, { currency, ...selection }: Selection) {
   const wallets = chosenWallets(catalog, selection).filter((wallet) =>
     currency ? wallet.currency === currency : hasRate(catalog, wallet),
   );
+  const ratesOf = memoized((held: string) =>
+    memoized((when: Day | Month) => (currency ? ONE : (rateIn(catalog, held, monthOf(when)) ?? 0n))),
+  );
+  const ratesFor = memoized((walletId: string) => ratesOf(catalog.wallets.get(walletId)?.currency ?? ''));
   return {
     wallets,
     currency: currency ?? catalog.baseCurrency,
     filter: { ...selection, walletIds: wallets.map(({ id }) => id) } satisfies PostingFilter,
-    worth: (amount: Money, walletId: string, month: Month): Money =>
-      currency ? amount : inBase(catalog, amount, walletId, month),
+    /** Zero for a wallet that needs a rate and has none. */
+    worth: (amount: Money, walletId: string, when: Day | Month): Money =>
+      convert(amount, ratesFor(walletId)(when)),
   };
-}
-
-/** Zero for a wallet without a rate. */
-export function inBase(catalog: Catalog, amount: Money, walletId: string, month: Month): Money {
-  const wallet = catalog.wallets.get(walletId);
-  return convert(amount, (wallet && rateIn(catalog, wallet.currency, month)) ?? 0n);
 }

@@ -1,84 +1,103 @@
-import { sql } from 'drizzle-orm';
+import { min } from 'drizzle-orm';
 
 import { unpackDate } from '@/database/columns';
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
-import type { Day, DayRange } from '@/ledger/calendar';
+import { type DayRange, earlierOf, laterOf } from '@/ledger/calendar';
 
-import { balanceLine, combined, type Holdings, walletStatements } from './balances.repository';
+import { balanceLine, firstHolding } from './balance-line.repository';
+import { combined, type Holdings, walletStatements } from './balances.repository';
 import { barGrain, lineGrain } from './buckets';
-import { type Axis, breakdown, incomeAndSpending, trend } from './flows.repository';
+import { type Axis, breakdown, incomeAndSpending, type Sides, trend } from './flows.repository';
 import { loansIn } from './loans.repository';
 import type { Timeline } from './periods';
-import type { Filters, Selection } from './selection';
+import { type Filters, reportCurrencies, type Selection } from './selection';
+import { totalOf } from './tally';
 
 /** What the controls above a report have chosen. */
 export type Scope = { range: DayRange; previous: DayRange | null; filters: Filters };
 
-export async function readTimeline(reader: Reader): Promise<Timeline> {
-  const { today } = reader;
-  const [ends = []] = await reader.books.db.values<(number | null)[]>(
-    sql`SELECT (SELECT min(date) FROM ${postings}), (SELECT max(date) FROM ${postings})`,
-  );
-  const days = [today, ...ends.flatMap((end) => (end === null ? [] : unpackDate(end)))].sort();
-  return { today, ...visibleRange(reader, { from: days[0] as Day, to: days.at(-1) as Day }) };
+/** What a report counts. Its figures carry this, since the last ones stay on screen until the next are read. */
+export type Coverage = {
+  selection: Selection;
+  earlier: Selection | null;
+  holdings: Holdings;
+  currency: string;
+};
+
+/** As a range, it is all of the books' days that this owner may see. */
+export async function readTimeline({
+  books,
+  catalog,
+  today,
+  visibleFrom,
+}: Reader): Promise<Timeline & DayRange> {
+  const first = await books.db
+    .select({ date: min(postings.date) })
+    .from(postings)
+    .get();
+  let began = first?.date ? earlierOf(unpackDate(first.date), today) : today;
+  for (const { heldSince } of catalog.wallets.values()) began = earlierOf(began, heldSince ?? began);
+  return { today, began, visibleFrom, from: laterOf(began, visibleFrom ?? began), to: today };
 }
 
-/** A chart stops at today or the last transaction, rather than running flat into the future. */
-async function charted(reader: Reader, wanted: DayRange): Promise<DayRange> {
-  const range = visibleRange(reader, wanted);
-  const { to } = await readTimeline(reader);
-  return to >= range.from && to < range.to ? { from: range.from, to } : range;
+/** Nothing after today counts, and a comparison is made whole or not at all, so the free window drops it. */
+function coverageOf(reader: Reader, { previous, filters, ...scope }: Scope): Coverage {
+  const range = visibleRange(reader, { from: scope.range.from, to: earlierOf(scope.range.to, reader.today) });
+  const [currency] = reportCurrencies(reader.catalog, filters);
+  const comparable = previous && visibleRange(reader, previous).from === previous.from;
+  return {
+    selection: { ...filters, range, currency },
+    earlier: comparable ? { ...filters, range: previous, currency } : null,
+    holdings: { walletIds: filters.walletIds, range, currency },
+    currency: currency ?? reader.catalog.baseCurrency,
+  };
 }
 
-export async function readBars(reader: Reader, selection: Selection) {
-  const range = await charted(reader, selection.range);
+export function readBars(reader: Reader, selection: Selection) {
+  const range = visibleRange(reader, selection.range);
   return trend(reader, { ...selection, range }, barGrain(range));
 }
 
+/** It starts with the first holding, and so is empty for a period before that. */
 export async function readLine(reader: Reader, holdings: Holdings) {
-  const range = await charted(reader, holdings.range);
+  const { from, to } = visibleRange(reader, holdings.range);
+  const range = { from: laterOf(from, await firstHolding(reader, holdings)), to };
   return balanceLine(reader, { ...holdings, range }, lineGrain(range));
 }
 
-/** A comparison is made whole or not at all, so the free window drops it. */
-function withinWindow(reader: Reader, { range, previous, filters }: Scope): Scope {
-  const comparable = previous && visibleRange(reader, previous).from === previous.from;
-  return { range: visibleRange(reader, range), previous: comparable ? previous : null, filters };
-}
-
-// Each view's figures carry their scope, since the last ones stay on screen until the next are read.
 // Queries are asked together, because each crosses to another thread and back.
 
-export async function readOverview(reader: Reader, wanted: Scope) {
-  const scope = withinWindow(reader, wanted);
-  const { range, previous, filters } = scope;
-  const holdings = { range, walletIds: filters.walletIds };
-  const [now, before, bars, line, statements] = await Promise.all([
-    incomeAndSpending(reader, { ...filters, range }),
-    previous && incomeAndSpending(reader, { ...filters, range: previous }),
-    readBars(reader, { ...filters, range }),
+export async function readOverview(reader: Reader, scope: Scope) {
+  const coverage = coverageOf(reader, scope);
+  const { selection, earlier, holdings } = coverage;
+  const [before, bars, line, statements] = await Promise.all([
+    earlier && incomeAndSpending(reader, earlier),
+    readBars(reader, selection),
     readLine(reader, holdings),
     walletStatements(reader, holdings),
   ]);
-  return { scope, now, before, bars, line, statement: combined(statements) };
+  const now: Sides = {
+    income: totalOf(bars.map(({ income }) => income)),
+    expense: totalOf(bars.map(({ expense }) => expense)),
+  };
+  return { ...coverage, now, before, bars, line, statement: combined(statements, holdings.currency) };
 }
 
-export async function readRanking(reader: Reader, wanted: Scope, axis: Axis) {
-  const scope = withinWindow(reader, wanted);
-  const { range, previous, filters } = scope;
+export async function readRanking(reader: Reader, scope: Scope, axis: Axis) {
+  const coverage = coverageOf(reader, scope);
   const [now, before] = await Promise.all([
-    breakdown(reader, { ...filters, range }, axis),
-    previous && breakdown(reader, { ...filters, range: previous }, axis),
+    breakdown(reader, coverage.selection, axis),
+    coverage.earlier && breakdown(reader, coverage.earlier, axis),
   ]);
-  return { scope, axis, now, before };
+  return { ...coverage, axis, now, before };
 }
 
 export async function readPeople(reader: Reader, scope: Scope) {
   const [ranking, loans] = await Promise.all([
     readRanking(reader, scope, 'person'),
-    loansIn(reader, { ...scope.filters, range: scope.range }),
+    loansIn(reader, coverageOf(reader, scope).selection),
   ]);
   return { ...ranking, loans };
 }
@@ -86,9 +105,21 @@ export async function readPeople(reader: Reader, scope: Scope) {
 export async function readWallets(reader: Reader, scope: Scope) {
   const [ranking, statements] = await Promise.all([
     readRanking(reader, scope, 'wallet'),
-    walletStatements(reader, { range: scope.range, walletIds: scope.filters.walletIds }),
+    walletStatements(reader, coverageOf(reader, scope).holdings),
   ]);
   return { ...ranking, statements };
+}
+
+/** Income and spending in each currency that a report leaves out for want of a rate. */
+export function readUnrated(reader: Reader, scope: Scope) {
+  const { selection } = coverageOf(reader, scope);
+  const others = reportCurrencies(reader.catalog, scope.filters).slice(1) as string[];
+  return Promise.all(
+    others.map(async (currency) => ({
+      selection: { ...selection, currency },
+      ...(await incomeAndSpending(reader, { ...selection, currency })),
+    })),
+  );
 }
 
 export type Overview = Awaited<ReturnType<typeof readOverview>>;

@@ -1,30 +1,39 @@
 import { Circle, Line, Path } from 'react-native-svg';
 
 import { Card } from '@/components/cards/card';
+import { Pair } from '@/components/cards/figure-card';
+import { Notice } from '@/components/feedback/notice';
 import { useFigures } from '@/hooks/use-figures';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
 
-import type { BalancePoint, Holdings } from '../balances.repository';
+import type { BalancePoint } from '../balance-line.repository';
+import type { Holdings } from '../balances.repository';
 import { daysOf } from '../buckets';
-import { balanceDetail } from '../details';
+import { aheadDetail, balanceDetail } from '../details';
 import { periodText } from '../periods';
+import type { Tally } from '../tally';
 import { FigureButton } from './figure-button';
 import { Plot, useChosenColumn } from './plot';
 
 const MOST_DOTS = 13;
 
+type BalanceChartProps = { points: readonly BalancePoint[]; holdings: Holdings; ahead: Tally };
+
 /** The balance through a period, under the value of the chosen day or month. */
-export function BalanceChart({ points, holdings }: { points: readonly BalancePoint[]; holdings: Holdings }) {
+export function BalanceChart({ points, holdings, ahead }: BalanceChartProps) {
   const palette = usePalette();
   const figures = useFigures();
   const { baseCurrency } = useCatalog();
   const buckets = points.map(({ bucket }) => bucket);
   const [chosen, choose] = useChosenColumn(buckets, buckets.length - 1);
   const [first, last, point] = [points[0], points.at(-1), points[chosen]];
-  if (!first || !last || !point) return null;
+  if (!first || !last || !point)
+    return (
+      <Notice icon="wallet" message="Nothing was held yet. A wallet counts from its “Held since” day." />
+    );
 
   const currency = holdings.currency ?? baseCurrency;
   const days = daysOf(point.bucket, holdings.range);
@@ -33,15 +42,35 @@ export function BalanceChart({ points, holdings }: { points: readonly BalancePoi
   const lowest = points.reduce((low, next) => (next.value < low.value ? next : low));
   const highest = points.reduce((high, next) => (next.value > high.value ? next : high));
 
+  const reading = (
+    <FigureButton
+      context="Balance"
+      label={dayText(days.to)}
+      value={point.value}
+      currency={currency}
+      opens={balanceDetail('Balance', holdings, days.to)}
+    />
+  );
+
   return (
     <Card hero>
-      <FigureButton
-        context="Balance"
-        label={days.from === days.to ? dayText(days.to) : periodText(days)}
-        value={point.value}
-        currency={currency}
-        opens={balanceDetail('Balance', holdings, days.to)}
-      />
+      {ahead.count > 0 ? (
+        <Pair
+          left={reading}
+          right={
+            <FigureButton
+              label="Dated ahead"
+              signed
+              tone="soft"
+              value={ahead.value}
+              currency={currency}
+              opens={aheadDetail(holdings)}
+            />
+          }
+        />
+      ) : (
+        reading
+      )}
       <Plot
         buckets={buckets}
         values={[lowest.value, highest.value]}

@@ -34,7 +34,7 @@ export function FigureButton({ label, context, opens, swatch, change, style, ...
     context,
     label,
     figures.amount(amount.value, amount.currency, amount),
-    change && `change ${figures.change(change.now, change.before)}`,
+    change && figures.change(change.now, change.before),
   ];
   return (
     <Touchable

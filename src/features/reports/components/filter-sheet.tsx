@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/button';
@@ -11,6 +11,7 @@ import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useCatalog } from '@/hooks/use-vault';
+import { codeText } from '@/ledger/currency';
 
 import { SIDE_NAMES } from '../details';
 import type { Axis } from '../flows.repository';
@@ -72,8 +73,15 @@ function Option({ name, note, checked, onPress }: OptionProps) {
   );
 }
 
+type FilterSheetProps = FilterProps & {
+  onClose: () => void;
+  /** One more control, above the lists. "Clear all" calls `onClear` for it. */
+  children?: ReactNode;
+  onClear?: () => void;
+};
+
 /** Any of the ticked wallets, and any of the ticked categories, and any of the ticked people. */
-export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onClose: () => void }) {
+export function FilterSheet({ filters, onChange, onClose, onClear, children }: FilterSheetProps) {
   const catalog = useCatalog();
   const [axis, setAxis] = useState<Axis>('wallet');
   const { filter, records } = AXIS_DISPLAY[axis];
@@ -86,7 +94,12 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
 
   function noteOf(id: string | null) {
     const kind = catalog.categories.get(id ?? '')?.kind;
-    return kind ? SIDE_NAMES[kind] : catalog.wallets.get(id ?? '')?.currency;
+    return kind ? SIDE_NAMES[kind] : codeText(catalog.wallets.get(id ?? '')?.currency ?? '');
+  }
+
+  function clear() {
+    onChange({});
+    onClear?.();
   }
 
   const tabs = AXES.map((value) => {
@@ -95,7 +108,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   });
   const footer = (
     <View style={styles.buttons}>
-      <Button variant="secondary" label="Clear all" onPress={() => onChange({})} style={styles.grow} />
+      <Button variant="secondary" label="Clear all" onPress={clear} style={styles.grow} />
       <Button label="Done" onPress={onClose} style={styles.grow} />
     </View>
   );
@@ -103,6 +116,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
   return (
     <Sheet title="Filters" onClose={onClose} tall footer={footer}>
       <View style={styles.tabs}>
+        {children}
         <Segment label="Filter by" options={tabs} value={axis} onChange={setAxis} />
       </View>
       <FlatList
@@ -124,7 +138,7 @@ export function FilterSheet({ filters, onChange, onClose }: FilterProps & { onCl
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  tabs: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

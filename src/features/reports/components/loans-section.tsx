@@ -7,17 +7,37 @@ import { Chip, ChipRow } from '@/components/controls/chip';
 import { Notice } from '@/components/feedback/notice';
 import { Amount } from '@/components/text/amount';
 import { useFigures } from '@/hooks/use-figures';
-import { useCatalog } from '@/hooks/use-vault';
+import { useCatalog, useToday } from '@/hooks/use-vault';
+import type { DayRange } from '@/ledger/calendar';
+import type { Catalog } from '@/ledger/catalog';
+import { codeText } from '@/ledger/currency';
+import type { Debt } from '@/ledger/records';
 
-import { type Loan, loanStatement } from '../loans.repository';
+import { DEBT_SIDES, personOf } from '../debt-wording';
+import { type Detail, owedDetail } from '../details';
+import { type Loan, loanTotal } from '../loans.repository';
 import { useOpenDetail } from '../use-details';
-import type { Scope } from '../views.repository';
-import { nameOf } from '../wording';
-import { DEBT_SIDES, LoanStatements } from './loan-statements';
+import { LoanStatements } from './loan-statements';
+
+/** Each person's loans in each direction, by name. A person who has been deleted keeps a row. */
+function accountsOf(catalog: Catalog, loans: readonly Loan[]) {
+  const accounts = new Map<string, { key: string; name: string; debt: Debt; loans: Loan[] }>();
+  for (const loan of loans) {
+    const { debt } = loan;
+    const key = `${debt.personId} ${debt.direction}`;
+    const account = accounts.get(key) ?? { key, name: personOf(catalog, debt), debt, loans: [] };
+    accounts.set(key, account);
+    account.loans.push(loan);
+  }
+  return [...accounts.values()].sort(
+    (one, other) => one.name.localeCompare(other.name) || other.key.localeCompare(one.key),
+  );
+}
 
 /** The loans of one currency at a time: their statements, and then who owes whom at the end. */
-export function LoansSection({ loans, scope }: { loans: readonly Loan[]; scope: Scope }) {
+export function LoansSection({ loans, range }: { loans: readonly Loan[]; range: DayRange }) {
   const catalog = useCatalog();
+  const today = useToday();
   const figures = useFigures();
   const open = useOpenDetail();
   const [wanted, setWanted] = useState(catalog.baseCurrency);
@@ -35,42 +55,44 @@ export function LoansSection({ loans, scope }: { loans: readonly Loan[]; scope: 
     );
   }
 
-  const selection = { ...scope.filters, range: scope.range, currency };
+  const selection = { range, currency };
   const own = loans.filter((loan) => loan.currency === currency);
-  const rows = [...catalog.people.keys(), null].flatMap((personId) =>
-    (['lent', 'borrowed'] as const).flatMap((direction) => {
-      const theirs = own.filter((loan) => loan.personId === personId && loan.debt.direction === direction);
-      return theirs.length > 0 ? { personId, direction, closing: loanStatement(theirs).closing } : [];
-    }),
-  );
 
   return (
     <Section title="Loans" caption="Kept apart from income and spending">
       {currencies.length > 1 && (
         <ChipRow label="Currency" scroll>
           {currencies.map((each) => (
-            <Chip key={each} label={each} selected={each === currency} onPress={() => setWanted(each)} />
+            <Chip
+              key={each}
+              label={codeText(each)}
+              selected={each === currency}
+              onPress={() => setWanted(each)}
+            />
           ))}
         </ChipRow>
       )}
       <LoanStatements loans={own} selection={selection} />
       <GrowingCard>
-        {rows.map(({ personId, direction, closing }) => {
-          const title = nameOf(catalog, 'person', personId);
+        {accountsOf(catalog, own).map(({ key, name, debt: { personId, direction }, loans: theirs }) => {
+          const closing = loanTotal(theirs, 'closing');
+          // A person's page says what is owed today, which is not the figure of an earlier period.
+          const opens: Detail =
+            range.to >= today && catalog.people.has(personId)
+              ? { kind: 'person', personId, range }
+              : owedDetail(name, 'closing', theirs, selection);
           return (
             <ListRow
-              key={`${personId} ${direction}`}
+              key={key}
               icon="loan"
               tone={direction === 'lent' ? 'in' : 'out'}
-              title={title}
+              title={name}
               subtitle={DEBT_SIDES[direction]}
               label={figures.spoken(
-                `${title}, ${DEBT_SIDES[direction]}, ${figures.amount(closing, currency)}`,
+                `${name}, ${DEBT_SIDES[direction]}, ${figures.amount(closing, currency)}`,
               )}
               trailing={<Amount value={closing} currency={currency} />}
-              onPress={() =>
-                open({ kind: 'loans', title, selection: { ...selection, personIds: [personId] } })
-              }
+              onPress={() => open(opens)}
             />
           );
         })}

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Divider, Section } from '@/components/cards/card';
 import { Pair } from '@/components/cards/figure-card';
 import { EmptyState, Loaded } from '@/components/feedback/states';
 import { BelowFold } from '@/components/layout/below-fold';
-import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
+import { useLedgerQuery } from '@/hooks/use-vault';
 
 import { netDetail, SIDE_NAMES, sideDetail } from '../details';
 import { netOf } from '../flows.repository';
@@ -21,16 +22,14 @@ const SIDES = ['income', 'expense'] as const;
 
 type Props = { overview: Overview };
 
-function Summary({ overview: { now, before, scope } }: Props) {
-  const { baseCurrency } = useCatalog();
-  const selection = { ...scope.filters, range: scope.range };
+function Summary({ overview: { now, before, selection, currency } }: Props) {
   const [income, spending] = SIDES.map((side) => (
     <FigureButton
       key={side}
       label={SIDE_NAMES[side]}
       swatch={SIDE_TONES[side]}
       value={now[side].value}
-      currency={baseCurrency}
+      currency={currency}
       change={
         before && { now: now[side].value, before: before[side].value, lessIsBetter: side === 'expense' }
       }
@@ -45,7 +44,7 @@ function Summary({ overview: { now, before, scope } }: Props) {
         signed
         tone="bySign"
         value={netOf(now)}
-        currency={baseCurrency}
+        currency={currency}
         change={before && { now: netOf(now), before: netOf(before) }}
         opens={netDetail(selection)}
       />
@@ -55,16 +54,13 @@ function Summary({ overview: { now, before, scope } }: Props) {
   );
 }
 
-function PeriodBefore({ overview: { before, scope } }: Props) {
-  const { previous, filters } = scope;
-  const { baseCurrency } = useCatalog();
-  if (!before || !previous) return null;
-  const selection = { ...filters, range: previous };
+function PeriodBefore({ overview: { before, earlier: selection, currency } }: Props) {
+  if (!before || !selection) return null;
   return (
-    <Section title="Period before" caption={periodText(previous)}>
+    <Section title="Period before" caption={periodText(selection.range)}>
       <StatementCard
         title="Period before"
-        currency={baseCurrency}
+        currency={currency}
         lines={[
           { label: 'Income', value: before.income.value, opens: sideDetail('income', selection) },
           { label: 'Spending', value: -before.expense.value, opens: sideDetail('expense', selection) },
@@ -75,22 +71,21 @@ function PeriodBefore({ overview: { before, scope } }: Props) {
   );
 }
 
-function Figures({ overview }: Props) {
-  const { scope, now, line, bars, statement } = overview;
-  const { range, filters } = scope;
-  const holdings = { range, walletIds: filters.walletIds };
-  const narrowed = filters.categoryIds ?? filters.personIds;
+function Figures({ overview, unrated }: Props & { unrated: ReactNode }) {
+  const { selection, holdings, now, line, bars, statement } = overview;
+  const narrowed = selection.categoryIds ?? selection.personIds;
   const caption = narrowed && 'Whole wallets, whatever the category or person';
   return (
     <>
       <Summary overview={overview} />
       <Section title="Balance" caption={caption}>
-        <BalanceChart points={line} holdings={holdings} />
+        <BalanceChart points={line} holdings={holdings} ahead={statement.ahead} />
       </Section>
       <BelowFold>
+        {unrated}
         <Section title="Income and spending">
           {now.income.count + now.expense.count > 0 ? (
-            <TrendChart points={bars} sides={SIDES} selection={{ ...filters, range }} />
+            <TrendChart points={bars} sides={SIDES} selection={selection} />
           ) : (
             <EmptyState
               icon="reports"
@@ -109,11 +104,11 @@ function Figures({ overview }: Props) {
   );
 }
 
-export function OverviewView({ scope }: { scope: Scope }) {
+export function OverviewView({ scope, unrated }: { scope: Scope; unrated: ReactNode }) {
   const query = useLedgerQuery(['report', 'overview', scope], (reader) => readOverview(reader, scope), {
     keepPrevious: true,
   });
-  return <Loaded query={query}>{(overview) => <Figures overview={overview} />}</Loaded>;
+  return <Loaded query={query}>{(overview) => <Figures overview={overview} unrated={unrated} />}</Loaded>;
 }
 
 const styles = StyleSheet.create({

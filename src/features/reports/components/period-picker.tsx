@@ -1,135 +1,96 @@
-import { router } from 'expo-router';
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/button';
-import { Chip, ChipRow } from '@/components/controls/chip';
-import { DateField } from '@/components/forms/date-field';
-import { FormSheet } from '@/components/forms/form';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/icons/icon';
 import { FittedText } from '@/components/text/fitted-text';
-import { Text } from '@/components/text/text';
-import { space } from '@/constants/theme';
-import { useEntryForm } from '@/hooks/use-entry-form';
-import { usePremium } from '@/hooks/use-gate';
-import type { DayRange } from '@/ledger/calendar';
+import { radius, space } from '@/constants/theme';
+import { usePaint } from '@/hooks/use-palette';
+import { usePremiumFirst } from '@/hooks/use-premium-first';
+import { type DayRange, earlierOf } from '@/ledger/calendar';
 
-import {
-  customPeriod,
-  type Period,
-  PERIOD_NAMES,
-  type PeriodKind,
-  periodText,
-  stepped,
-  type Timeline,
-} from '../periods';
-import type { Scope } from '../views.repository';
-
-const CHIP_LEAD = 128;
-
-type RangeSheetProps = { range: DayRange; onChoose: (period: Period) => void; onClose: () => void };
-
-function RangeSheet({ range, onChoose, onClose }: RangeSheetProps) {
-  const form = useEntryForm({
-    defaults: range,
-    save: (days) => onChoose(customPeriod(days)),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet form={form} title="Custom period" saveLabel="Show" onClose={onClose}>
-      <DateField control={form.control} name="from" label="First day" />
-      <DateField control={form.control} name="to" label="Last day" />
-    </FormSheet>
-  );
-}
-
-/** The chosen chip is brought into view when the row first appears. */
-function PeriodChips({ period, onPick }: { period: Period; onPick: (kind: PeriodKind) => void }) {
-  const premium = usePremium();
-  const row = useRef<ScrollView>(null);
-  const reveal = (x: number) => row.current?.scrollTo({ x: Math.max(0, x - CHIP_LEAD), animated: false });
-  return (
-    <ScrollView
-      ref={row}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bleed}
-      contentContainerStyle={styles.gutter}
-    >
-      <ChipRow key={String(premium)} label="Period">
-        {(Object.keys(PERIOD_NAMES) as PeriodKind[]).map((kind) => (
-          <View
-            key={kind}
-            onLayout={({ nativeEvent }) =>
-              kind === period.kind && nativeEvent.layout.width > 0 && reveal(nativeEvent.layout.x)
-            }
-          >
-            <Chip
-              label={PERIOD_NAMES[kind]}
-              trailingIcon={premium || kind === 'last30' ? undefined : 'premium'}
-              selected={kind === period.kind && (period.steps === 0 || kind === 'custom')}
-              onPress={() => onPick(kind)}
-            />
-          </View>
-        ))}
-      </ChipRow>
-    </ScrollView>
-  );
-}
+import { needsPremium, type Period, periodText, rangeOf, stepped, type Timeline } from '../periods';
+import { PeriodSheet, RangeSheet } from './period-sheets';
 
 type PeriodPickerProps = {
   period: Period;
-  scope: Scope;
   timeline: Timeline;
+  /** The stretch that changes are measured against. */
+  before?: DayRange | null;
   onChoose: (period: Period) => void;
 };
 
-/** Without Premium every other period leads to the Paywall, and is there on the way back from buying. */
-export function PeriodPicker({ period, scope, timeline, onChoose }: PeriodPickerProps) {
-  const premium = usePremium();
-  const [customising, setCustomising] = useState(false);
+/** One row: the period, between its arrows. One that needs Premium is chosen on the way back from buying. */
+export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPickerProps) {
+  const { fill, edge } = usePaint();
+  const withPremium = usePremiumFirst();
+  const [sheet, setSheet] = useState<'periods' | 'custom' | null>(null);
+  const close = () => setSheet(null);
+  const range = rangeOf(period, timeline);
+  const comparison = before && `vs ${periodText(before)}`;
 
-  function pick(kind: PeriodKind) {
-    if (kind !== 'custom') onChoose({ kind, steps: 0 });
-    else if (premium) setCustomising(true);
-    if (!premium && kind !== 'last30') router.navigate('/premium');
+  function choose(next: Period) {
+    close();
+    if (needsPremium(next, timeline)) withPremium(() => onChoose(next));
+    else onChoose(next);
+  }
+
+  function upgrade() {
+    close();
+    withPremium(() => setSheet('custom'));
   }
 
   const arrow = (by: -1 | 1, icon: 'previous' | 'next', label: string) => {
     const target = stepped(period, by, timeline);
-    const step = () => target && (premium ? onChoose(target) : router.navigate('/premium'));
-    return <IconButton icon={icon} label={label} disabled={!target} onPress={step} />;
+    return (
+      <IconButton icon={icon} label={label} disabled={!target} onPress={() => target && choose(target)} />
+    );
   };
 
   return (
-    <>
-      <PeriodChips period={period} onPick={pick} />
-      <View style={styles.stepper}>
-        {arrow(-1, 'previous', 'Earlier period')}
-        <View aria-live="polite" style={styles.dates}>
-          <FittedText variant="bodyBold">{periodText(scope.range)}</FittedText>
-          {scope.previous && (
-            <Text variant="label" tone="faint" numberOfLines={1}>
-              against {periodText(scope.previous)}
-            </Text>
-          )}
+    <View style={[styles.pill, fill.card, edge.line]}>
+      {arrow(-1, 'previous', 'Earlier period')}
+      <Touchable
+        label={['Period', periodText(range), comparison].filter(Boolean).join(', ')}
+        onPress={() => setSheet('periods')}
+        style={styles.choice}
+      >
+        <View aria-live="polite" style={styles.name}>
+          <FittedText variant="bodyBold">{periodText(range)}</FittedText>
+          <Icon name="expand" tone="accent" size={20} />
         </View>
-        {arrow(1, 'next', 'Later period')}
-      </View>
-      {customising && (
-        <RangeSheet range={scope.range} onChoose={onChoose} onClose={() => setCustomising(false)} />
+        {comparison && (
+          <FittedText variant="label" tone="faint">
+            {comparison}
+          </FittedText>
+        )}
+      </Touchable>
+      {arrow(1, 'next', 'Later period')}
+      {sheet === 'periods' && (
+        <PeriodSheet
+          period={period}
+          timeline={timeline}
+          onChoose={choose}
+          onCustom={() => setSheet('custom')}
+          onClose={close}
+        />
       )}
-    </>
+      {sheet === 'custom' && (
+        <RangeSheet
+          range={{ from: range.from, to: earlierOf(range.to, timeline.today) }}
+          timeline={timeline}
+          onChoose={choose}
+          onUpgrade={upgrade}
+          onClose={close}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bleed: { marginHorizontal: -space.md, flexGrow: 0 },
-  gutter: { paddingHorizontal: space.md },
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -space.sm,
-    marginVertical: -space.xs,
-  },
-  dates: { flex: 1, alignItems: 'center' },
+  pill: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.round },
+  choice: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

@@ -10,7 +10,6 @@ import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { useCramped, useNarrow } from '@/hooks/use-room';
-import { useCatalog } from '@/hooks/use-vault';
 import type { Money } from '@/ledger/money';
 
 import type { Detail } from '../details';
@@ -32,21 +31,26 @@ export type RankedRow = {
   opens: Detail;
 };
 
-function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }) {
+type Measure = {
+  currency: string;
+  /** What the shares are of, as in "12% of spending". */
+  whole: string;
+};
+
+function Row({ row, rank, currency, whole }: Measure & { row: RankedRow & { share: bigint }; rank: number }) {
   const figures = useFigures();
-  const { baseCurrency } = useCatalog();
   const open = useOpenDetail();
   const narrow = useNarrow();
   const { name, icon, note, value, own, change, opens } = row;
   const tone = figures.hidden ? 'soft' : (SLICE_TONES[rank] ?? 'faint');
-  const share = figures.share(row.share, WHOLE_SHARE);
+  const share = `${figures.share(row.share, WHOLE_SHARE)} of ${whole}`;
   const spoken = [
     name,
-    figures.amount(value, baseCurrency),
+    figures.amount(value, currency),
     own && figures.amount(own.value, own.currency),
-    `share ${share}`,
+    share,
     note,
-    change && `change ${figures.change(change.now, change.before)}`,
+    change && figures.change(change.now, change.before),
   ];
   return (
     <ListRow
@@ -58,14 +62,14 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
       onPress={() => open(opens)}
       trailing={
         <>
-          <Amount value={value} currency={baseCurrency} />
+          <Amount value={value} currency={currency} />
           {own && <Amount variant="caption" tone="faint" {...own} />}
           {change && <Change {...change} />}
         </>
       }
     >
       <View style={[styles.share, !narrow && styles.underName]}>
-        <View style={styles.grow}>
+        <View style={styles.bar}>
           <ShareBar part={row.share} whole={WHOLE_SHARE} tone={tone} />
         </View>
         <FigureText variant="label" tone="soft" style={styles.percent}>
@@ -76,14 +80,17 @@ function Row({ row, rank }: { row: RankedRow & { share: bigint }; rank: number }
   );
 }
 
-type RankedRowsProps = {
+type RankedRowsProps = Measure & {
   rows: readonly RankedRow[];
-  /** Adds a donut of the shares, with `beside` next to it. */
-  donut?: { title: string; beside: ReactNode };
+  /** Of the donut, which `beside` stands next to. */
+  title: string;
+  beside: ReactNode;
+  /** Between the donut and the rows. */
+  children?: ReactNode;
 };
 
-/** Rows with their shares: largest first, or by name while numbers are hidden. */
-export function RankedRows({ rows, donut }: RankedRowsProps) {
+/** Rows under a donut of their shares: largest first, or by name while numbers are hidden. */
+export function RankedRows({ rows, title, beside, children, ...measure }: RankedRowsProps) {
   const figures = useFigures();
   const stacked = useCramped();
   const valueOf = ({ value }: RankedRow) => value;
@@ -93,17 +100,18 @@ export function RankedRows({ rows, donut }: RankedRowsProps) {
   );
   return (
     <>
-      {donut && (
-        <Card hero style={[styles.hero, !stacked && styles.across]}>
-          <View style={[styles.totals, stacked ? styles.above : styles.grow]}>{donut.beside}</View>
-          <Donut title={donut.title} rows={ranked} />
-        </Card>
+      <Card hero style={[styles.hero, !stacked && styles.across]}>
+        <View style={[styles.totals, stacked ? styles.above : styles.grow]}>{beside}</View>
+        <Donut key={title} title={title} rows={ranked} />
+      </Card>
+      {children}
+      {rows.length > 0 && (
+        <GrowingCard key={title}>
+          {ranked.map((row, rank) => (
+            <Row key={row.id} row={row} rank={rank} {...measure} />
+          ))}
+        </GrowingCard>
       )}
-      <GrowingCard>
-        {ranked.map((row, rank) => (
-          <Row key={row.id} row={row} rank={rank} />
-        ))}
-      </GrowingCard>
     </>
   );
 }
@@ -116,5 +124,6 @@ const styles = StyleSheet.create({
   share: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -2 },
   underName: { marginLeft: 56 },
   grow: { flex: 1 },
-  percent: { minWidth: 40, textAlign: 'right' },
+  bar: { width: '52%' },
+  percent: { flex: 1, textAlign: 'right' },
 });

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Section } from '@/components/cards/card';
 import { Loaded } from '@/components/feedback/states';
 import { BelowFold } from '@/components/layout/below-fold';
@@ -8,20 +10,29 @@ import { Breakdown, type SideChoice } from './breakdown';
 import { LoansSection } from './loans-section';
 import { WalletShares } from './wallet-shares';
 
-type ViewProps = { scope: Scope } & SideChoice;
+type ViewProps = { scope: Scope; unrated: ReactNode } & SideChoice;
 
 const STEADY = { keepPrevious: true };
 
-export function CategoryView({ scope, ...choice }: ViewProps) {
+export function CategoryView({ scope, unrated, ...choice }: ViewProps) {
   const query = useLedgerQuery(
     ['report', 'category', scope],
     (reader) => readRanking(reader, scope, 'category'),
     STEADY,
   );
-  return <Loaded query={query}>{(ranking) => <Breakdown ranking={ranking} {...choice} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(ranking) => (
+        <>
+          <Breakdown ranking={ranking} {...choice} />
+          {unrated}
+        </>
+      )}
+    </Loaded>
+  );
 }
 
-export function PersonView({ scope, ...choice }: ViewProps) {
+export function PersonView({ scope, unrated, ...choice }: ViewProps) {
   const query = useLedgerQuery(['report', 'person', scope], (reader) => readPeople(reader, scope), STEADY);
   return (
     <Loaded query={query}>
@@ -29,7 +40,8 @@ export function PersonView({ scope, ...choice }: ViewProps) {
         <>
           <Breakdown ranking={people} {...choice} />
           <BelowFold>
-            <LoansSection loans={people.loans} scope={people.scope} />
+            {unrated}
+            <LoansSection loans={people.loans} range={people.selection.range} />
           </BelowFold>
         </>
       )}
@@ -37,17 +49,18 @@ export function PersonView({ scope, ...choice }: ViewProps) {
   );
 }
 
-export function WalletView({ scope, ...choice }: ViewProps) {
+export function WalletView({ scope, unrated, ...choice }: ViewProps) {
   const query = useLedgerQuery(['report', 'wallet', scope], (reader) => readWallets(reader, scope), STEADY);
   return (
     <Loaded query={query}>
       {(wallets) => (
         <>
-          <WalletShares statements={wallets.statements} scope={wallets.scope} />
+          <WalletShares {...wallets} />
           <BelowFold>
             <Section title="Paid from and into">
               <Breakdown ranking={wallets} {...choice} />
             </Section>
+            {unrated}
           </BelowFold>
         </>
       )}

@@ -4,26 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider } from '@/components/cards/card';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
-import { Amount, type AmountProps } from '@/components/text/amount';
+import { Amount } from '@/components/text/amount';
 import { Text } from '@/components/text/text';
 import { radius, size, space } from '@/constants/theme';
 import { useFigures } from '@/hooks/use-figures';
 import { useCramped } from '@/hooks/use-room';
-import type { Money } from '@/ledger/money';
 
-import type { Detail } from '../details';
+import type { StatementLine } from '../statement-lines';
 import { useOpenDetail } from '../use-details';
-
-export type StatementLine = {
-  label: string;
-  value: Money;
-  /** A level stands at a date. Any other line moves it, and shows its sign. */
-  level?: boolean;
-  /** Draws the rule of a sum above the line. */
-  result?: boolean;
-  tone?: AmountProps['tone'];
-  opens?: Detail;
-};
 
 function Line({ label, value, level, result, tone, opens, currency }: StatementLine & { currency: string }) {
   const figures = useFigures();

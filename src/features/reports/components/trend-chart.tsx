@@ -21,10 +21,15 @@ export const SIDE_TONES = { income: 'in', expense: 'out' } as const;
 
 const WIDEST_BAR = 18;
 
-/** A bar with a rounded top. All the bars of a side make one path, which draws far faster than a shape each. */
-function barOutline(left: number, floor: number, width: number, height: number): string {
+/**
+ * A bar with a rounded end, which hangs below the floor when refunds exceed spending. All the bars of a side make
+ * one path, which draws far faster than a shape each.
+ */
+function barOutline(left: number, floor: number, width: number, rise: number): string {
+  const height = Math.max(2, Math.abs(rise));
   const r = Math.min(4, width / 2, height);
-  return `M${left} ${floor}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${floor}Z`;
+  const [side, turn] = rise < 0 ? [height - r, r] : [r - height, -r];
+  return `M${left} ${floor}v${side}q0 ${turn} ${r} ${turn}h${width - 2 * r}q${r} 0 ${r} ${-turn}V${floor}Z`;
 }
 
 type TrendChartProps = {
@@ -83,8 +88,8 @@ export function TrendChart({ points, sides, selection, title }: TrendChartProps)
               {sides.map((side, order) => {
                 const bars = points.map((at, index) => {
                   const left = x(index) + lane * (order - sides.length / 2 + 0.06);
-                  const height = Math.max(2, floor - y(at[side].value));
-                  return at[side].count > 0 ? barOutline(left, floor, lane * 0.88, height) : '';
+                  const rise = y(ZERO) - y(at[side].value);
+                  return at[side].count > 0 ? barOutline(left, y(ZERO), lane * 0.88, rise) : '';
                 });
                 return <Path key={side} d={bars.join('')} fill={palette[SIDE_TONES[side]]} />;
               })}

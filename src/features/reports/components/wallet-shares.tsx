@@ -1,67 +1,56 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RowCard } from '@/components/cards/card';
+import { GrowingCard } from '@/components/cards/growing-card';
 import { ListRow } from '@/components/cards/list-row';
 import { Amount } from '@/components/text/amount';
 import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useFigures } from '@/hooks/use-figures';
-import { useCatalog } from '@/hooks/use-vault';
 
-import { combined, type WalletStatement } from '../balances.repository';
-import { balanceDetail } from '../details';
+import { combined, statedIn, type WalletStatement } from '../balances.repository';
+import { balanceDetail, closingDetail } from '../details';
 import { eveOf } from '../periods';
 import { useOpenDetail } from '../use-details';
-import type { Scope } from '../views.repository';
+import type { Coverage } from '../views.repository';
 import { FigureButton } from './figure-button';
 import { type RankedRow, RankedRows } from './ranked-rows';
 
-/** Each wallet's part of the total at the end of the period, and then the wallets that have no rate. */
-export function WalletShares({
-  statements,
-  scope,
-}: {
-  statements: readonly WalletStatement[];
-  scope: Scope;
-}) {
+type WalletSharesProps = Coverage & { statements: readonly WalletStatement[] };
+
+/** Each wallet's part of the total at the end of the period, and then the wallets that are not in that total. */
+export function WalletShares({ statements, holdings, earlier, currency }: WalletSharesProps) {
   const figures = useFigures();
-  const { baseCurrency } = useCatalog();
   const open = useOpenDetail();
-  const { range } = scope;
-  const holdings = { range, walletIds: scope.filters.walletIds };
-  const { opening, closing } = combined(statements);
-  const unrated = statements.filter(({ converted }) => !converted);
-  const rows = statements.flatMap(
-    ({ wallet: { id, name, type, currency, archived }, own, converted }): RankedRow[] =>
-      converted
-        ? [
-            {
-              id,
-              name,
-              icon: WALLET_DISPLAY[type].icon,
-              note: archived ? 'Archived' : WALLET_DISPLAY[type].label,
-              value: converted.closing,
-              own: currency === baseCurrency ? undefined : { value: own.closing, currency },
-              opens: { kind: 'wallet', walletId: id, range },
-            },
-          ]
-        : [],
+  const { range } = holdings;
+  const all = combined(statements, holdings.currency);
+  const others = statements.filter(({ wallet, converted }) => !converted && wallet.currency !== currency);
+  const ownBalances = new Map(
+    statements.map(({ wallet, own }) => [wallet, { value: own.closing, currency: wallet.currency }]),
   );
+  const rows = statedIn(statements, holdings.currency).map(({ wallet, statement }): RankedRow => ({
+    id: wallet.id,
+    name: wallet.name,
+    icon: WALLET_DISPLAY[wallet.type].icon,
+    note: wallet.archived ? 'Archived' : WALLET_DISPLAY[wallet.type].label,
+    value: statement.closing,
+    own: wallet.currency === currency ? undefined : ownBalances.get(wallet),
+    opens: { kind: 'wallet', walletId: wallet.id, range },
+  }));
 
   const totals = (
     <>
       <FigureButton
         label="Closing total"
-        value={closing}
-        currency={baseCurrency}
-        change={{ now: closing, before: opening }}
-        opens={balanceDetail('Closing total', holdings, range.to)}
+        value={all.closing}
+        currency={currency}
+        change={earlier && { now: all.closing, before: all.opening }}
+        opens={closingDetail('Closing total', holdings, all)}
       />
       <FigureButton
         label="Opening total"
         variant="bodyBold"
         tone="soft"
-        value={opening}
-        currency={baseCurrency}
+        value={all.opening}
+        currency={currency}
         opens={balanceDetail('Opening total', holdings, eveOf(range))}
       />
     </>
@@ -69,22 +58,24 @@ export function WalletShares({
 
   return (
     <View style={styles.stack}>
-      {rows.length > 0 && <RankedRows rows={rows} donut={{ title: 'Share of the total', beside: totals }} />}
-      {unrated.length > 0 && (
-        <RowCard>
-          {unrated.map(({ wallet: { id, name, type, currency }, own }) => (
+      <RankedRows rows={rows} currency={currency} whole="total" title="Share of the total" beside={totals} />
+      {others.length > 0 && (
+        <GrowingCard>
+          {others.map(({ wallet, own }) => (
             <ListRow
-              key={id}
-              icon={WALLET_DISPLAY[type].icon}
+              key={wallet.id}
+              icon={WALLET_DISPLAY[wallet.type].icon}
               tone="warning"
-              title={name}
+              title={wallet.name}
               subtitle="Not in total"
-              label={figures.spoken(`${name}, ${figures.amount(own.closing, currency)}, not in total`)}
-              trailing={<Amount value={own.closing} currency={currency} />}
-              onPress={() => open({ kind: 'wallet', walletId: id, range })}
+              label={figures.spoken(
+                `${wallet.name}, ${figures.amount(own.closing, wallet.currency)}, not in total`,
+              )}
+              trailing={<Amount value={own.closing} currency={wallet.currency} />}
+              onPress={() => open({ kind: 'wallet', walletId: wallet.id, range })}
             />
           ))}
-        </RowCard>
+        </GrowingCard>
       )}
     </View>
   );

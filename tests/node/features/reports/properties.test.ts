@@ -3,26 +3,37 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 
 import { listPostings } from '@/database/postings';
-import { balanceLine, combined, tallyOf, walletStatements } from '@/features/reports/balances.repository';
+import { balanceLine } from '@/features/reports/balance-line.repository';
+import { combined, movesOf, walletStatements } from '@/features/reports/balances.repository';
 import { daysOf } from '@/features/reports/buckets';
-import { balanceDetail, loanDetail, sideDetail } from '@/features/reports/details';
+import { balanceDetail, sideDetail } from '@/features/reports/details';
 import { readFigure } from '@/features/reports/figure.repository';
 import { breakdown, trend } from '@/features/reports/flows.repository';
-import { loansIn, loanStatement } from '@/features/reports/loans.repository';
+import { loansIn, readOwed } from '@/features/reports/loans.repository';
+import { loanLines } from '@/features/reports/statement-lines';
 import { shiftDay } from '@/ledger/calendar';
 import { ONE, sum, toMoney } from '@/ledger/money';
 import { removal } from '@/ledger/records';
 
 import { installed, save } from '../../../support/devices';
 import { aCategory, aLedger, aLoan, anEntry, aPerson, aWallet } from '../../../support/ledgers';
+import { expectBooksToAddUp } from './adds-up';
 
 const wallets = ['USD', 'USD', 'EUR', 'ETH', 'MILES'].map((currency, at) =>
-  aWallet({ currency, openingBalance: `${at * 70 - 50}.5` }),
+  aWallet({
+    currency,
+    openingBalance: `${at * 70 - 50}.5`,
+    heldSince: at === 0 ? null : shiftDay('2024-10-01', at * 20),
+  }),
 );
-const categories = ['Food', 'Rent', 'Fun'].map((name) => aCategory(name));
+const categories = [aCategory('Food'), aCategory('Rent'), aCategory('Wages', 'income')];
 const people = ['Ana', 'Bo'].map(aPerson);
 const debts = ['lent', 'borrowed'].map(
-  (way, at) => aLoan(wallets[0], people[at], way, '1', { dueDate: '2025-04-01' }).debt,
+  (way, at) =>
+    aLoan(wallets[0], people[at], way, '1', {
+      dueDate: '2025-04-01',
+      ...(at && { owedSince: '2024-11-20', forgivenOn: '2025-04-20' }),
+    }).debt,
 );
 const ids = Array.from({ length: 40 }, () => randomUUID());
 
@@ -69,8 +80,10 @@ function transactionOf({ ends: [from, to], way, kind, debt, amount, arrives, ...
       toAmount: from.currency === to.currency ? null : arrives,
     });
   }
-  if (kind === 'loan')
-    return anEntry(wallets[0], way, amount, { ...rest, debtId: debt.id, personId: debt.personId });
+  if (kind === 'loan') {
+    const debtAmount = from.currency === 'USD' ? null : arrives;
+    return anEntry(from, way, amount, { ...rest, debtId: debt.id, personId: debt.personId, debtAmount });
+  }
   return anEntry(from, way, amount, { ...rest, adjustment: kind === 'adjustment' });
 }
 
@@ -79,7 +92,8 @@ function fold(transactions, rates) {
   const moves = transactions.flatMap((entry) => {
     const amount = toMoney(entry.amount);
     const earned = entry.direction !== 'transfer' && !entry.debtId && !entry.adjustment;
-    const side = earned && (entry.direction === 'in' ? 'income' : 'expense');
+    const refund = categories.some(({ id, kind }) => id === entry.categoryId && kind === 'expense');
+    const side = earned && (entry.direction === 'in' && !refund ? 'income' : 'expense');
     const near = { ...entry, side, amount: entry.direction === 'in' ? amount : -amount };
     return entry.toWalletId
       ? [near, { ...near, walletId: entry.toWalletId, amount: toMoney(entry.toAmount ?? entry.amount) }]
@@ -92,8 +106,11 @@ function fold(transactions, rates) {
     const month = months.findLast((each) => each <= date) ?? months[0];
     return month ? (amount * toMoney(rates[currency][month])) / ONE : 0n;
   }
-  const balance = ({ id, openingBalance }, through) =>
-    toMoney(openingBalance) +
+  for (const { id, openingBalance, heldSince } of wallets) {
+    const days = moves.filter(({ walletId }) => walletId === id).map(({ date }) => date);
+    moves.push({ walletId: id, amount: toMoney(openingBalance), date: [heldSince ?? '', ...days].sort()[0] });
+  }
+  const balance = ({ id }, through) =>
     sum(moves.filter(({ walletId, date }) => walletId === id && date <= through).map(({ amount }) => amount));
   return { moves, worth, balance };
 }
@@ -155,7 +172,7 @@ async function check(reader, { moves, worth, balance }, selection) {
   const eve = shiftDay(range.from, -1);
   const statements = await walletStatements(reader, holdings);
   for (const { wallet, own } of statements) {
-    expect([own.opening, own.opening + tallyOf(own).value, own.closing]).toEqual(
+    expect([own.opening, own.opening + movesOf(own), own.closing]).toEqual(
       [eve, range.to, range.to].map((date) => balance(wallet, date)),
     );
     await expectDrillDown(
@@ -170,7 +187,7 @@ async function check(reader, { moves, worth, balance }, selection) {
       .filter(({ walletId }) => among(walletIds, walletId))
       .map(worth),
   );
-  expect([all.opening, tallyOf(all).value, all.opening + moved + all.rates, all.closing]).toEqual([
+  expect([all.opening, movesOf(all), all.opening + moved + all.rates, all.closing]).toEqual([
     totalOn(eve),
     moved,
     totalOn(range.to),
@@ -182,15 +199,25 @@ async function check(reader, { moves, worth, balance }, selection) {
   }
 
   const loans = await loansIn(reader, { range });
-  for (const { id, direction } of debts) {
+  for (const { id, direction, principal, owedSince, forgivenOn } of debts) {
+    const owed = moves
+      .filter(({ debtId }) => debtId === id)
+      .map(({ date, amount, debtAmount }) => {
+        const counted = debtAmount ? toMoney(debtAmount) * (amount < 0n ? -1n : 1n) : amount;
+        return [date, direction === 'lent' ? -counted : counted];
+      });
+    if (owedSince) owed.push([owedSince, toMoney(principal)]);
+    if (forgivenOn) owed.push([forgivenOn, -sum(owed.map(([, value]) => value))]);
+    const owedOn = (through) => sum(owed.filter(([date]) => date <= through).map(([, value]) => value));
+
     const own = loans.filter(({ debt }) => debt.id === id);
-    const statement = loanStatement(own);
-    const paid = sum(
-      moves.filter(({ debtId, date }) => debtId === id && date <= range.to).map(({ amount }) => amount),
+    const lines = loanLines(own, direction, { range, currency: 'USD' });
+    const values = lines.map(({ value }) => value);
+    expect([values[0], sum(values.slice(0, -2)), values.at(-2)]).toEqual(
+      [eve, range.to, range.to].map(owedOn),
     );
-    expect(statement.opening + statement.added - statement.repaid).toBe(direction === 'lent' ? -paid : paid);
-    for (const [line, value] of Object.entries(statement)) {
-      await expectDrillDown(loanDetail(line, direction, own, { range, currency: 'USD' }), value);
+    for (const { value, opens } of lines) {
+      expect(sum((await readOwed(reader, opens)).events.map((event) => event.owed))).toBe(value);
     }
   }
 }
@@ -227,9 +254,10 @@ test('after any edits the rollups equal a plain fold, statements reconcile and d
       async (changes, questions) => {
         for (const change of changes) await apply(change);
         const plain = fold([...transactions.values()], rates);
+        await expectBooksToAddUp(vault);
         for (const selection of questions) await vault.read((reader) => check(reader, plain, selection));
       },
     ),
-    { seed: 20270106, numRuns: 12, endOnFailure: true },
+    { seed: 20270106, numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
   );
 }, 120_000);
