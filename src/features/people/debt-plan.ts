@@ -2,6 +2,7 @@ import type { DebtHistory } from '@/database/debts';
 import type { Reader } from '@/database/reader';
 import { type Day, dayAt } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
+import { codeText } from '@/ledger/currency';
 import { toMoney } from '@/ledger/money';
 import { type Debt, type Draft, removal } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
@@ -56,7 +57,7 @@ function requireFitsHistory(before: DebtHistory, input: DebtInput, currency: str
     throw new Refusal('A debt with repayments cannot change direction.');
   if (currenciesDiffer(currency, before.currency))
     throw new Refusal(
-      `It is being repaid in ${before.currency}. Choose a wallet in that currency.`,
+      `It is being repaid in ${codeText(before.currency ?? '')}. Choose a wallet in that currency.`,
       'walletId',
     );
   // An overpaid debt can still be edited, as long as that does not make it worse.

@@ -1,9 +1,11 @@
 import { type DebtEvent, debtEvents, debtHistories, type DebtHistory, debtsWith } from '@/database/debts';
 import type { Reader } from '@/database/reader';
-import type { Figure, Figures } from '@/hooks/use-figures';
+import type { Figures } from '@/hooks/use-figures';
+import type { Day } from '@/ledger/calendar';
+import type { Catalog } from '@/ledger/catalog';
 import { dayText } from '@/ledger/day-text';
-import { magnitude } from '@/ledger/money';
-import type { Person } from '@/ledger/records';
+import { magnitude, type Money } from '@/ledger/money';
+import type { Debt, Person } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
 import { DIRECTIONS, inCurrency } from './debt-display';
@@ -28,6 +30,28 @@ const WORDING = {
   },
 };
 
+/** `paid` is what moved in `paidIn`, which is set only where that is another currency. */
+type Line = Pick<DebtEvent, 'kind' | 'day'> & { value: Money; paid: Money; paidIn?: string; due: Day | null };
+
+/** Oldest first. A day's repayments are one line, since the payer does not know how a payment was spread. */
+function linesOf(catalog: Catalog, histories: readonly DebtHistory[]): Line[] {
+  const lines = new Map<unknown, Line>();
+  for (const history of histories) {
+    for (const event of debtEvents(history).reverse()) {
+      const { debt, kind, day, owed, posting } = event;
+      const starts = kind === 'loan' || kind === 'earlier';
+      const paidIn = posting?.transaction.debtAmount ? currencyOf(catalog, posting.walletId) : undefined;
+      const due = starts && history.status !== 'settled' ? debt.dueDate : null;
+      const key = kind === 'repayment' ? `${day} ${paidIn}` : event;
+      const line = lines.get(key) ?? { kind, day, value: 0n, paid: 0n, paidIn, due };
+      line.value += starts ? owed : -owed;
+      line.paid += magnitude(posting?.amount ?? 0n);
+      lines.set(key, line);
+    }
+  }
+  return [...lines.values()].sort((one, other) => compareDays(one.day, other.day));
+}
+
 /** A person's debts, addressed to them. It has no wallet's name, and no note, which might speak of anyone. */
 export async function personStatement(reader: Reader, figures: Pick<Figures, 'amount'>, person: Person) {
   const { catalog, today } = reader;
@@ -35,38 +59,22 @@ export async function personStatement(reader: Reader, figures: Pick<Figures, 'am
   const stated = (await debtHistories(reader, debtsWith(catalog, person.id))).filter(
     ({ status, firstDay }) => status !== 'settled' || inWindow(reader, firstDay),
   );
-  const money = (value: Figure, known?: string | null, signed = false) => {
-    const { currency, bare } = inCurrency(known);
-    return figures.amount(value, currency, { signed, bare, exact: true });
-  };
 
-  function line({ debt, kind, day, owed, posting }: DebtEvent, { currency, status }: DebtHistory) {
-    const paid = posting?.transaction;
-    const due = status !== 'settled' && kind !== 'repayment' && debt.dueDate;
-    const aside = paid?.debtAmount
-      ? `paid as ${money(paid.amount, currencyOf(catalog, paid.walletId))}`
-      : due && `due ${dayText(due)}`;
-    const text = `${dayText(day)}: ${WORDING[debt.direction][kind]} ${money(owed, currency, true)}`;
-    return { day, text: aside ? `${text} (${aside})` : text };
-  }
-
-  const linesOf = (histories: DebtHistory[]) =>
-    histories
-      .flatMap((history) =>
-        debtEvents(history)
-          .reverse()
-          .map((event) => line(event, history)),
-      )
-      .sort((one, other) => compareDays(one.day, other.day))
-      .map(({ text }) => text);
-
-  const paragraphs = byCurrency(stated).flatMap(({ currency, ...sides }) => {
-    const accounts = DIRECTIONS.filter((direction) => sides[direction].length > 0).map((direction) => [
-      ...linesOf(sides[direction]),
-      `${WORDING[direction].total}: ${money(totalRemaining(sides[direction]), currency)}`,
-    ]);
+  const paragraphs = byCurrency(stated, catalog.baseCurrency).flatMap(({ currency: owedIn, ...sides }) => {
+    function money(value: Money, known = owedIn) {
+      const { currency, bare } = inCurrency(known);
+      return figures.amount(value, currency, { bare, exact: true });
+    }
+    const account = (direction: Debt['direction']) => [
+      ...linesOf(catalog, sides[direction]).map(({ kind, day, value, paid, paidIn, due }) => {
+        const aside = paidIn ? ` (paid as ${money(paid, paidIn)})` : due ? ` (due ${dayText(due)})` : '';
+        return `${dayText(day)}: ${WORDING[direction][kind]} ${money(value)}${aside}`;
+      }),
+      `${WORDING[direction].total}: ${money(totalRemaining(sides[direction]))}`,
+    ];
+    const accounts = DIRECTIONS.filter((direction) => sides[direction].length > 0).map(account);
     const [theirs, mine] = [totalRemaining(sides.lent), totalRemaining(sides.borrowed)];
-    const net = `On balance ${theirs < mine ? 'I owe you' : 'you owe me'}: ${money(magnitude(theirs - mine), currency)}`;
+    const net = `On balance ${theirs < mine ? 'I owe you' : 'you owe me'}: ${money(magnitude(theirs - mine))}`;
     return theirs && mine ? [...accounts, [net]] : accounts;
   });
   return [[`Statement for ${person.name}`, dayText(today)], ...paragraphs]

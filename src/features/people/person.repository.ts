@@ -8,9 +8,11 @@ import type { DayRange } from '@/ledger/calendar';
 
 import { debtLists, inWindow } from './debt-views';
 
-/** One currency's debts, by direction. */
-export function byCurrency<Balance extends DebtBalance>(balances: readonly Balance[]) {
-  return [...new Set(balances.map(({ currency }) => currency))].sort().map((currency) => {
+/** Each currency's debts by direction, with the base currency first. */
+export function byCurrency<Balance extends DebtBalance>(balances: readonly Balance[], base: string) {
+  const currencies = [...new Set(balances.map(({ currency }) => currency))].sort();
+  currencies.sort((one, other) => Number(other === base) - Number(one === base));
+  return currencies.map((currency) => {
     const own = balances.filter((balance) => balance.currency === currency);
     return {
       currency,

@@ -26,6 +26,8 @@ function ledgerWith({ ana = '437.50', repaid = '100', ben = '50', cy = '30', di 
   const repayment = ({ debt }, amount) =>
     anEntry(cash, 'in', amount, { debtId: debt.id, personId: debt.personId, date: daysAgo(45) });
   return aLedger({
+    // Saved too long ago to be corrected.
+    today: daysAgo(10),
     wallets: [cash, aWallet({ name: 'Bank' }), euros],
     people,
     debts: loans.map(({ debt }) => debt),
@@ -110,7 +112,7 @@ test('with the eye closed, debts that differ only in amounts look and read the s
     await look(button(page, /^Cy/));
     await radio(page, 'Settled').click();
     await look(button(page, /^Di/));
-    await radio(page, 'Outstanding').click();
+    await radio(page, 'Open').click();
     await button(page, /^Ana/).click();
     await look(button(page, /^Lent,/));
     await button(page, 'Edit').click();

@@ -8,6 +8,7 @@ import { ShareBar } from '@/components/text/masked';
 import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import type { DebtBalance } from '@/database/debts';
+import { useNarrow } from '@/hooks/use-room';
 import { useToday } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { magnitude, ZERO } from '@/ledger/money';
@@ -17,6 +18,7 @@ import { inCurrency, SIDES, statusDisplay } from '../debt-display';
 export function DebtCard({ balance }: { balance: DebtBalance }) {
   const { debt, status, principal, repaid, remaining } = balance;
   const today = useToday();
+  const narrow = useNarrow();
   const side = SIDES[debt.direction];
   const money = inCurrency(balance.currency);
   const dueTone = status === 'overdue' ? 'warning' : 'soft';
@@ -24,7 +26,7 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
   return (
     <Card hero role="group" aria-label="Debt" style={styles.card}>
       <View style={styles.line}>
-        <IconWell name="loan" tone={side.tone} size={36} />
+        {!narrow && <IconWell name="loan" tone={side.tone} size={36} />}
         <Text variant="captionBold" tone="soft" style={styles.grow}>
           {heading}
         </Text>

@@ -15,6 +15,7 @@ import { goBack } from '@/hooks/go-back';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import { LAST_DAY } from '@/ledger/calendar';
+import { codeText } from '@/ledger/currency';
 import { currencyOf } from '@/ledger/wallet-rules';
 
 import type { DebtInput } from '../debt-plan';
@@ -50,6 +51,10 @@ export function DebtForm({ view, defaults }: DebtFormStart) {
   const tone = lent ? 'out' : 'in';
   const hasRepayments = Boolean(view?.repayments.length);
   const fixedCurrency = (hasRepayments && view?.currency) || undefined;
+  const walletHints = [
+    earlier && 'Its balance does not change.',
+    fixedCurrency && `With repayments, the debt stays in ${codeText(fixedCurrency)}.`,
+  ];
   const dateWithheld =
     view?.hasOlder && !view.events.some(({ kind }) => kind === 'loan' || kind === 'earlier');
 
@@ -79,13 +84,13 @@ export function DebtForm({ view, defaults }: DebtFormStart) {
         name="walletId"
         label={lent ? 'From wallet' : 'Into wallet'}
         currency={fixedCurrency}
-        hint={fixedCurrency && `It has repayments, so it stays in ${fixedCurrency}.`}
+        hint={walletHints.filter(Boolean).join(' ')}
       />
       <RowCard>
         <SettingsRow
           icon="history"
           title="An earlier debt"
-          subtitle="Already counted in my balances, so no wallet changes"
+          subtitle="Already counted in my balances"
           value={earlier}
           onValueChange={(next) => form.setValue('earlier', next, { shouldDirty: true })}
         />

@@ -20,7 +20,7 @@ import { DebtRow } from './debt-row';
 import { OwedCard } from './owed-card';
 
 const LISTS = [
-  { value: 'unsettled', label: 'Outstanding' },
+  { value: 'unsettled', label: 'Open' },
   { value: 'settled', label: 'Settled' },
   { value: 'everyone', label: 'Everyone' },
 ] as const;
@@ -61,19 +61,20 @@ function Ending({ overview, list }: { overview: DebtOverview; list: ListName }) 
 }
 
 /** The chosen list, until a debt is added or reopened while Settled shows, where it would not be seen. */
-function useChosenList({ unsettled }: DebtOverview) {
-  const [chosen, setChosen] = useState<ListName>('unsettled');
-  const [count, setCount] = useState(unsettled.length);
-  if (unsettled.length !== count) {
-    setCount(unsettled.length);
-    if (unsettled.length > count && chosen === 'settled') setChosen('unsettled');
+function useChosenList(openCount: number | undefined) {
+  const [chosen, onChoose] = useState<ListName>('unsettled');
+  const [known, setKnown] = useState(0);
+  if (openCount !== undefined && openCount !== known) {
+    setKnown(openCount);
+    if (openCount > known && chosen === 'settled') onChoose('unsettled');
   }
-  return [chosen, setChosen] as const;
+  return { chosen, onChoose };
 }
 
-function Debts({ overview }: { overview: DebtOverview }) {
+type DebtsProps = { overview: DebtOverview; chosen: ListName; onChoose: (list: ListName) => void };
+
+function Debts({ overview, chosen, onChoose }: DebtsProps) {
   const catalog = useCatalog();
-  const [chosen, choose] = useChosenList(overview);
   const offered = {
     unsettled: true,
     settled: overview.settled.length > 0 || overview.hasOlder,
@@ -92,7 +93,7 @@ function Debts({ overview }: { overview: DebtOverview }) {
       header={
         <>
           <Totals overview={overview} />
-          {options.length > 1 && <Segment label="Show" options={options} value={list} onChange={choose} />}
+          {options.length > 1 && <Segment label="Show" options={options} value={list} onChange={onChoose} />}
         </>
       }
       footer={<Ending overview={overview} list={list} />}
@@ -102,13 +103,18 @@ function Debts({ overview }: { overview: DebtOverview }) {
 
 export function PeopleScreen() {
   const query = useLedgerQuery(['debts'], debtOverview);
+  const choice = useChosenList(query.data?.unsettled.length);
+  function add() {
+    choice.onChoose('unsettled');
+    addDebt();
+  }
   return (
     <Screen
       title="People"
-      actions={<IconButton icon="personAdd" label="Add debt" onPress={addDebt} />}
+      actions={<IconButton icon="personAdd" label="Add debt" onPress={add} />}
       scroll={query.isError || !query.data}
     >
-      <Loaded query={query}>{(overview) => <Debts overview={overview} />}</Loaded>
+      <Loaded query={query}>{(overview) => <Debts overview={overview} {...choice} />}</Loaded>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/controls/button';
 import { Loaded, NotHere } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
+import { OlderWithheld } from '@/features/history/components/older-withheld';
 import { PostingList } from '@/features/history/components/posting-list';
 import { LabelSheet } from '@/features/labels/components/label-sheet';
 import { goBack } from '@/hooks/go-back';
@@ -51,6 +52,7 @@ function PersonDetail({ view }: { view: PersonView }) {
       <PostingList
         filter={{ personIds: [person.id] }}
         extraRows={extraRows}
+        empty={view.hasOlder ? <OlderWithheld what="Settled debts" /> : undefined}
         header={<PersonSummary view={view} />}
       />
       {editing && (

@@ -31,7 +31,7 @@ function Standing({ unsettled }: { unsettled: readonly DebtBalance[] }) {
   const { baseCurrency } = useCatalog();
   const figures = useFigures();
   if (unsettled.length === 0) return <OwedCard lent={ZERO} borrowed={ZERO} currency={baseCurrency} />;
-  return byCurrency(unsettled).map(({ currency, lent, borrowed }) => {
+  return byCurrency(unsettled, baseCurrency).map(({ currency, lent, borrowed }) => {
     const net = totalRemaining(lent) - totalRemaining(borrowed);
     const who = figures.hidden || net === ZERO ? '' : net < ZERO ? ', I owe' : ', owes me';
     return (

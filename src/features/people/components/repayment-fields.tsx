@@ -42,7 +42,7 @@ type RepaymentFieldsProps = {
   /** What repaying in full comes to. */
   most: Money;
   onClose: () => void;
-  /** Shown under the amount. */
+  /** Shown under the amounts. */
   children?: ReactNode;
 };
 
@@ -96,7 +96,6 @@ export function RepaymentFields({
           onSubmitEditing={form.submit}
         />
       )}
-      {children}
       <WalletField control={control} name="walletId" label={repaidVia} />
       {converted && (
         <AmountField
@@ -108,6 +107,7 @@ export function RepaymentFields({
           onSubmitEditing={form.submit}
         />
       )}
+      {children}
       <DateField control={control} name="date" label="Date" />
       <NoteField control={control} name="note" label="Note" onSubmitEditing={form.submit} />
     </>

@@ -21,6 +21,6 @@ export const PEOPLE_STOPS = {
   person: [type('Amount', '100'), tap('Save')],
   'which-payment': [tap('Record payment')],
   payment: [choose('radio', /^Payment to Ben/), pick('Repay in full')],
-  'after-people': [dismiss, back, pick('Outstanding'), toHome],
+  'after-people': [dismiss, back, pick('Open'), toHome],
   ...LABELS_STOPS,
 };

@@ -116,14 +116,15 @@ test.each([
 });
 
 test('a person’s page has every currency, and their statement nothing of anyone else', async () => {
-  const { vault, lend, repay } = await books({ premium: true });
+  const { vault, lend } = await books({ premium: true });
   expect(await vault.read((reader) => readPerson(reader, ana.id))).toMatchObject({
     unsettled: [],
     dealings: [],
   });
-  const van = await lend('500', { date: '2024-03-03', dueDate: '2024-09-01', note: 'Do not tell Ben' });
-  await repay(van, '110', { date: '2024-05-10', walletId: euros.id, walletAmount: '100' });
+  await lend('500', { date: '2024-03-03', dueDate: '2024-09-01', note: 'Do not tell Ben' });
+  await lend('10', { date: '2024-03-04', dueDate: '2024-04-04' });
   await forgiveDebt(vault, await lend('40', { date: '2023-12-24', earlier: true }), '2024-04-01');
+  await pay(vault, '120', { date: '2024-05-10', walletId: euros.id, walletAmount: '100' });
   await lend('90', { date: '2024-06-01', direction: 'borrowed' });
   await lend('25', { date: '2024-07-01', walletId: euros.id });
   await lend('777', { personId: ben.id });
@@ -155,18 +156,19 @@ test('a person’s page has every currency, and their statement nothing of anyon
     'Statement for Ana',
     '31 Dec 2024',
     '',
-    '1 Jul 2024: I lent you +€25.00',
-    'You owe me: €25.00',
-    '',
-    '24 Dec 2023: You already owed +$40.00',
-    '3 Mar 2024: I lent you +$500.00 (due 1 Sep 2024)',
-    '1 Apr 2024: I forgave −$40.00',
-    '10 May 2024: You repaid −$110.00 (paid as €100.00)',
+    '24 Dec 2023: You already owed $40.00',
+    '3 Mar 2024: I lent you $500.00 (due 1 Sep 2024)',
+    '4 Mar 2024: I lent you $10.00',
+    '1 Apr 2024: I forgave $40.00',
+    '10 May 2024: You repaid $120.00 (paid as €100.00)',
     'You owe me: $390.00',
     '',
-    '1 Jun 2024: You lent me +$90.00',
+    '1 Jun 2024: You lent me $90.00',
     'I owe you: $90.00',
     '',
     'On balance you owe me: $300.00',
+    '',
+    '1 Jul 2024: I lent you €25.00',
+    'You owe me: €25.00',
   ]);
 });
