@@ -61,6 +61,8 @@ export function CardList<Row>({
 
   return (
     <FlashList
+      // Reused rows keep their old place for a screen reader, which would put a new section's heading after them.
+      key={quietTitles ? undefined : groups.map(({ rows }) => rows.length).join()}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

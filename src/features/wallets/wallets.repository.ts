@@ -1,8 +1,8 @@
-import { type PostingFilter, visibleRange } from '@/database/posting-filter';
-import { firstPostingDay } from '@/database/postings';
+import type { PostingFilter } from '@/database/posting-filter';
+import { firstPostingDay, hasOlderPostings } from '@/database/postings';
 import { wholeHistory, type Reader } from '@/database/reader';
-import { sumPostings } from '@/database/sums';
-import { type Day, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
+import { openingDays, sumPostings } from '@/database/sums';
+import type { Day } from '@/ledger/calendar';
 
 /** Whether a transaction or a debt takes its currency from this wallet. */
 export const hasEntries = async (reader: Reader, walletId: string): Promise<boolean> =>
@@ -11,10 +11,8 @@ export const hasEntries = async (reader: Reader, walletId: string): Promise<bool
 
 /** The day from which its opening balance counts: `FIRST_DAY` if always, and null if the free window cuts its list short of it. */
 export async function openingDay(reader: Reader, walletId: string): Promise<Day | null> {
-  const held = reader.catalog.wallets.get(walletId)?.heldSince ?? FIRST_DAY;
-  const first = (await firstPostingDay(reader, { walletIds: [walletId] })) ?? LAST_DAY;
-  if (first < visibleRange(reader).from) return null;
-  return first < held ? first : held;
+  if (await hasOlderPostings(reader, { walletIds: [walletId] })) return null;
+  return (await openingDays(reader)).get(walletId) ?? null;
 }
 
 /** Transactions that sync brought after their wallet was deleted. */

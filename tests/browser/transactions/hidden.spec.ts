@@ -20,7 +20,7 @@ const field = (page, name) => page.getByRole('textbox', { name });
 const everything = () =>
   [
     document.querySelector('#root')?.textContent,
-    ...[...document.querySelectorAll('[aria-label], input')].flatMap((node) => [
+    ...[...document.querySelectorAll('[aria-label], input, textarea')].flatMap((node) => [
       node.ariaLabel,
       node.placeholder,
       node.value,
@@ -40,7 +40,8 @@ test('no text, label or input holds an amount, and saving a masked form changes 
   await button(page, /^Cash, /).click();
   await button(page, 'Uncategorised, hidden, hidden for the deposit').click();
   await field(page, 'Amount, hidden').focus();
-  await expectNoDigits(page, page.getByPlaceholder('••••• for the deposit'));
+  await expect(field(page, 'Note')).toHaveValue('••••• for the deposit');
+  await expectNoDigits(page, field(page, 'Note'));
   await button(page, 'Save').click();
 
   await button(page, 'Edit').click();
@@ -56,7 +57,7 @@ test('no text, label or input holds an amount, and saving a masked form changes 
   await button(page, 'Rates').click();
   await button(page, /1 BTC = hidden/).click();
   await expectNoDigits(page, field(page, '1 BTC =, hidden'));
-  await page.getByRole('dialog').getByRole('button', { name: 'Show numbers' }).click();
+  await button(page, 'Show numbers').click();
   await expect(field(page, '1 BTC =')).toHaveValue('43219.50');
   await button(page, 'Save').click();
   await button(page, 'Back').click();
@@ -72,15 +73,21 @@ test('typing replaces a masked amount, and shows only while it is being typed', 
   await button(page, /^Cash, /).click();
   await button(page, /^Uncategorised/).click();
   const amount = field(page, /^Amount/);
+  await amount.click();
+  await expect.poll(() => amount.evaluate((input) => input.selectionEnd - input.selectionStart)).toBe(5);
   await amount.pressSequentially('12.5');
   await expect(amount).toHaveValue('12.5');
   await amount.blur();
-  await expect(amount).toHaveValue('');
-  await expect(amount).toHaveAttribute('placeholder', '•••••');
+  await expect(amount).toHaveValue('•••••');
+  await amount.click();
+  await amount.pressSequentially('5');
+  await field(page, 'Note').click();
+  await page.keyboard.press('End');
+  await page.keyboard.type(' - paid');
   await button(page, 'Save').click();
   await expect(amount).toBeHidden();
   await button(page, 'Show numbers').click();
-  await expect(button(page, /minus \$12\.50, 7391 for the deposit/)).toBeVisible();
+  await expect(button(page, /minus \$12\.55, 7391 for the deposit - paid/)).toBeVisible();
 });
 
 test('the eye moves nothing in a scrolled list', async ({ page }) => {

@@ -62,9 +62,11 @@ test('a failed save keeps what was typed, and two taps on a slow one make one tr
   await press('Add transaction');
   await type('Amount', '7');
   const { append } = SealedSlot.prototype;
-  const disk = jest.spyOn(SealedSlot.prototype, 'append').mockRejectedValueOnce(new Error('disk full'));
+  const disk = jest
+    .spyOn(SealedSlot.prototype, 'append')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
   await press('Save');
-  await findText(/could not be saved/);
+  await findText(/no free space left/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('7');
 
   let finish;

@@ -40,13 +40,7 @@ const NOTHING_YET = (
 );
 
 /** Transactions under day headings, newest first, a page at a time. Use it in `<Screen scroll={false}>`. */
-export function PostingList({
-  filter,
-  header,
-  extraRows = [],
-  empty = NOTHING_YET,
-  ticks,
-}: PostingListProps) {
+export function PostingList({ filter, header, extraRows = [], empty, ticks }: PostingListProps) {
   const today = useToday();
   const query = usePostings(filter);
   const pages = query.data?.pages ?? [];
@@ -63,7 +57,13 @@ export function PostingList({
   ];
   const amongWallets =
     filter.walletIds?.length !== 1 || filter.walletIds[0] === null || Boolean(filter.range);
-  const ending = pages.at(-1)?.withheld ? <OlderWithheld what="Transactions" /> : rows.length === 0 && empty;
+  const withheld = pages.at(-1)?.withheld;
+  const ending = (
+    <>
+      {rows.length === 0 && (empty ?? (!withheld && NOTHING_YET))}
+      {withheld && <OlderWithheld what="Transactions" />}
+    </>
+  );
   // The header waits for the rows, so that the list is laid out once.
   if (query.isPending) return <ListSkeleton />;
   return (

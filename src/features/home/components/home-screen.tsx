@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { RowCard } from '@/components/cards/card';
 import { CardList } from '@/components/cards/card-list';
 import { SettingsRow } from '@/components/cards/list-row';
-import { Button } from '@/components/controls/button';
+import { Button, IconButton } from '@/components/controls/button';
 import { AddTile } from '@/components/controls/tile';
 import { EmptyState, Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
@@ -23,7 +23,11 @@ import { LatestEntries } from './latest-entries';
 export function HomeScreen() {
   const query = useHome();
   return (
-    <Screen title="Home" scroll={query.isError || !query.data}>
+    <Screen
+      title="Home"
+      actions={<IconButton icon="search" label="Search" onPress={() => router.navigate('/search')} />}
+      scroll={query.isError || !query.data}
+    >
       <Loaded query={query}>{(home) => <Holdings home={home} />}</Loaded>
     </Screen>
   );

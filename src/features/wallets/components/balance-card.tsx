@@ -40,6 +40,7 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
           <Amount
             variant="hero"
             value={balance}
+            exact
             currency={wallet.currency}
             tone={balance < ZERO ? 'out' : 'strong'}
           />

@@ -4,11 +4,13 @@ import { EXCHANGE_STOPS } from './exchange';
 import { PEOPLE_STOPS } from './people';
 import { PRIVACY_STOPS } from './privacy';
 import { REPORTS_STOPS } from './reports';
+import { SEARCH_STOPS } from './search';
 import { SETTINGS_STOPS } from './settings';
 import { SYNC_STOPS } from './sync';
 
 const PARTS = {
   books: BOOKS_STOPS,
+  search: SEARCH_STOPS,
   people: PEOPLE_STOPS,
   reports: REPORTS_STOPS,
   settings: SETTINGS_STOPS,

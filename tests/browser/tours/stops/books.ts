@@ -1,4 +1,4 @@
-import { back, dismiss, first, tap, type } from './steps';
+import { back, dismiss, first, pick, tap, type } from './steps';
 
 export const BOOKS_STOPS = {
   home: [],
@@ -11,12 +11,14 @@ export const BOOKS_STOPS = {
   discard: [tap('Close')],
   'edit-transaction': [tap('Discard'), first(/^Groceries/)],
   'delete-transaction': [tap('Delete transaction')],
-  'crypto-wallet': [dismiss, tap('Close'), back, first(/^Cold storage/)],
+  refund: [dismiss, tap('Refund')],
+  'crypto-wallet': [tap('Close'), back, first(/^Cold storage/)],
   'edit-transfer': [first(/^From Everyday/)],
   'deleted-wallet': [tap('Close'), back, first(/^Deleted wallet/)],
   'new-wallet': [back, tap('Add wallet')],
   'currency-picker': [first(/^Currency/)],
-  'new-transaction': [dismiss, tap('Close'), tap('Add transaction')],
+  'wallet-with-rate': [dismiss, pick('Gold')],
+  'new-transaction': [tap('Close'), tap('Discard'), tap('Add transaction')],
   'wallet-picker': [first(/^Wallet,/)],
   'person-picker': [dismiss, first(/^Person,/)],
   'transaction-error': [dismiss, type('Amount', '1.2.3'), tap('Save')],
