@@ -12,7 +12,7 @@ export const STARTER_CATEGORIES = {
     'Leisure',
     'Gifts',
   ],
-  income: ['Wages', 'Side work', 'Gifts received', 'Refunds'],
+  income: ['Wages', 'Gifts received', 'Other income'],
 } as const satisfies Record<Category['kind'], readonly string[]>;
 
 /** What every new vault starts with. */
