@@ -1,69 +1,50 @@
-import { listChanges } from '@/database/changes';
-import { listPostings } from '@/database/postings';
-import { type Reader, wholeHistory } from '@/database/reader';
-import { walletBalances } from '@/database/sums';
-import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
-import { sum, toMoney } from '@/ledger/money';
-import { FREE_WALLETS, walletsInUse } from '@/ledger/wallet-rules';
+import { ALL_CHANGES, listChanges } from '@/database/changes';
+import type { Reader } from '@/database/reader';
+import { type Catalog, catalogOf } from '@/ledger/catalog';
+import { type Money, toMoney } from '@/ledger/money';
+import type { LedgerRecord, LiveRecord, Transaction } from '@/ledger/records';
 
-import type { Holdings } from './plan';
+/** All that the decoy holds, tombstones too. `revision` tells whether it has changed since. */
+export type Snapshot = { vaultId: string; revision: number; records: ReadonlyMap<string, LedgerRecord> };
 
-/** The latest date up to today that has an entry. */
-export async function lastEntryDay(reader: Reader): Promise<Day | null> {
-  const range = { from: FIRST_DAY, to: reader.today };
-  const [latest] = await listPostings(wholeHistory(reader), { range }, { limit: 1 });
-  return latest?.transaction.date ?? null;
-}
-
-/** When the vault was last written to; 0 if never. */
-export async function lastWriteTime({ books }: Reader): Promise<number> {
-  const [change] = await listChanges(books, { after: books.lastChange - 1, localOnly: false }, 1);
-  return change?.record.updatedAt ?? 0;
-}
-
-export async function readHoldings(reader: Reader): Promise<Holdings> {
-  const { catalog, today } = reader;
-  const lastDay = await lastEntryDay(reader);
-  const range = { from: shiftDay(lastDay ?? today, -1, 'year'), to: LAST_DAY };
-  const postings = (await listPostings(wholeHistory(reader), { range })).reverse();
-  const future = postings.filter(({ transaction }) => transaction.date > today);
-  const balances = await walletBalances(reader);
-  const open = walletsInUse(catalog);
+export async function takeSnapshot({ books }: Reader, vaultId: string): Promise<Snapshot> {
+  const changes = await listChanges(books, ALL_CHANGES, books.lastChange);
   return {
-    catalog,
-    lastDay,
-    // Premium may lapse, so the free limit holds either way.
-    room: FREE_WALLETS - open.length,
-    wallets: open.map(({ id, name, type, currency }) => ({
-      id,
-      name,
-      type,
-      currency,
-      start: balances.get(id) ?? 0n,
-      awaited: sum(
-        future.filter(({ walletId, amount }) => walletId === id && amount > 0n).map(({ amount }) => amount),
-      ),
-      origin: 'kept',
-    })),
-    unused: open
-      .filter(({ id }) => !lastDay && !future.some(({ walletId }) => walletId === id))
-      .map(({ id }) => id),
-    history: postings
-      .filter(({ flow, transaction }) => flow !== 'transfersIn' && transaction.date <= today)
-      .map(
-        ({
-          transaction: { walletId, toWalletId, direction, categoryId, personId, date, note, ...rest },
-        }) => ({
-          walletId,
-          toWalletId,
-          direction,
-          date,
-          note,
-          amount: toMoney(rest.amount),
-          categoryId: catalog.categories.has(categoryId ?? '') ? categoryId : null,
-          personId: catalog.people.has(personId ?? '') ? personId : null,
-          everyday: !rest.debtId && !rest.adjustment && !rest.toAmount,
-        }),
-      ),
+    vaultId,
+    revision: books.lastChange,
+    records: new Map(changes.map(({ record }) => [record.id, record])),
   };
+}
+
+export const isLive = (record?: LedgerRecord): record is LiveRecord =>
+  record !== undefined && !record.deleted && record.record !== 'unknown';
+
+export const isTransaction = (record: LiveRecord): record is Transaction => record.record === 'transaction';
+
+export const firstSavedAt = (record: LiveRecord): number =>
+  ('createdAt' in record ? record.createdAt : null) ?? record.updatedAt;
+
+/** What stays when the owner has a fill replace the decoy's books. */
+export const outlastsReplacing = ({ record }: LiveRecord): boolean =>
+  record === 'profile' || record === 'category' || record === 'merged';
+
+export function addTo(
+  balances: Map<string, Money>,
+  { walletId, toWalletId, direction, amount, toAmount }: Transaction,
+) {
+  const add = (id: string, change: Money) => balances.set(id, (balances.get(id) ?? 0n) + change);
+  add(walletId, direction === 'in' ? toMoney(amount) : -toMoney(amount));
+  if (toWalletId) add(toWalletId, toMoney(toAmount ?? amount));
+}
+
+export const openingBalances = ({ wallets }: Catalog) =>
+  new Map([...wallets.values()].map(({ id, openingBalance }) => [id, toMoney(openingBalance)]));
+
+/** Books that are not stored yet, as a preview needs them. */
+export function booksOf(records: readonly LiveRecord[]) {
+  const catalog = catalogOf(records.filter((record) => !isTransaction(record)));
+  const transactions = records.filter(isTransaction);
+  const balances = openingBalances(catalog);
+  for (const transaction of transactions) addTo(balances, transaction);
+  return { catalog, transactions, balances };
 }

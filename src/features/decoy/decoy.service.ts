@@ -1,160 +1,83 @@
-import dayjs from 'dayjs';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
-import type { Reader } from '@/database/reader';
-import { type Day, dayAt, daysFrom, shiftDay } from '@/ledger/calendar';
-import { toDecimal, toMoney } from '@/ledger/money';
+import { type Day, dayAt, daysFrom } from '@/ledger/calendar';
 import { Refusal } from '@/ledger/refusal';
-import type { Device } from '@/platform/device.types';
-import { type Gate, INSTALLED_AT } from '@/vault/gate';
+import { KEY_BYTES } from '@/platform/device.types';
+import type { Gate } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
 import type { WriteDraft } from '@/vault/records/stamping';
 
-import { lastEntryDay, lastWriteTime, readHoldings } from './decoy.repository';
-import { entryTimes } from './generator/entry-times';
-import { drawFill } from './generator/first-fill';
-import { seededRng, SEED_BYTES } from './generator/rng';
-import { drawTopUp } from './generator/top-up';
-import type { Holdings, Plan } from './plan';
+import { type Snapshot, takeSnapshot } from './decoy.repository';
+import { type Freshness, freshnessOf } from './freshness';
+import { readRecipe, type Recipe, saveRecipe } from './recipe';
 
-const STALE_DAYS = 14;
-/** Before this hour today is left out, since a whole day's shopping by breakfast would stand out. */
-const EVENING_HOUR = 18;
+/** A fill may leave the decoy stale, as a copy of quiet wallets does. Home then waits this long. */
+const QUIET_DAYS = 7;
 
-/** The days since the last entry; null if there is none. */
-export type Freshness = { age: number | null };
+export type DecoyStatus = {
+  freshness: Freshness;
+  /** The one step that brings it up to date, if there is one. */
+  upkeep: 'copy' | 'top-up' | null;
+  /** Whether Home should prompt. */
+  isDue: boolean;
+};
 
-export const isStale = ({ age }: Freshness): boolean => age === null || age >= STALE_DAYS;
+/** What a fill starts from. */
+export type Decoy = Snapshot & { recipe: Recipe; status: DecoyStatus };
 
-/** What a plan is drawn from. `revision` tells whether the vault has changed since. */
-export type Snapshot = Holdings & { revision: number; installed: Day };
+export const freshSeed = ({ device }: OpenVault) => bytesToHex(device.crypto.random(KEY_BYTES));
 
-const freshRng = ({ crypto }: Device) => seededRng(crypto.random(SEED_BYTES));
-
-async function installTime({ storage, clock }: Device) {
-  const now = clock.now();
-  return Math.min(now, Number(await storage.get(INSTALLED_AT)) || now);
-}
-
-function lastDayToFill({ device, today }: OpenVault): Day {
-  return dayjs(device.clock.now()).hour() < EVENING_HOUR ? shiftDay(today(), -1) : today();
+function statusOf(freshness: Freshness, { method, filledAt }: Recipe, today: Day): DecoyStatus {
+  const hasHistory = freshness === 'fresh' || freshness === 'stale';
+  const hasRested = Math.abs(daysFrom(dayAt(filledAt), today)) >= QUIET_DAYS;
+  return {
+    freshness,
+    upkeep: method === 'copied' ? 'copy' : hasHistory ? 'top-up' : null,
+    isDue: freshness === 'empty' || (freshness !== 'fresh' && hasRested),
+  };
 }
 
 /** Null when there is no decoy, as in the decoy itself. */
-export const readFreshness = (gate: Gate, vault: OpenVault): Promise<Freshness | null> =>
-  gate.withOtherVault(vault, async (other) => {
-    const lastDay = await other.read(lastEntryDay);
-    return { age: lastDay ? daysFrom(lastDay, other.today()) : null };
-  });
+export async function readDecoyStatus(gate: Gate, vault: OpenVault): Promise<DecoyStatus | null> {
+  const freshness = await gate.withOtherVault(vault, (other) => other.read(freshnessOf));
+  return freshness && statusOf(freshness, await readRecipe(vault), vault.today());
+}
 
-/** Null when there is no decoy, as in the decoy itself. */
-export const snapshotDecoy = (gate: Gate, vault: OpenVault): Promise<Snapshot | null> =>
-  gate.withOtherVault(vault, (other) =>
+export async function readDecoy(gate: Gate, vault: OpenVault): Promise<Decoy> {
+  const recipe = await readRecipe(vault);
+  const decoy = await gate.withOtherVault(vault, (other) =>
     other.read(async (reader) => ({
-      ...(await readHoldings(reader)),
-      revision: reader.books.lastChange,
-      installed: dayAt(await installTime(other.device)),
+      ...(await takeSnapshot(reader, other.keys.vaultId)),
+      status: statusOf(await freshnessOf(reader), recipe, reader.today),
     })),
   );
-
-export type FillChoice = { currency: string; total: string };
-
-/** The open vault lends its clock and its randomness, and nothing of what it holds. */
-export const planFill = (vault: OpenVault, snapshot: Snapshot, { currency, total }: FillChoice): Plan =>
-  drawFill({
-    currency,
-    total: toMoney(total),
-    holdings: snapshot,
-    installed: snapshot.installed,
-    through: lastDayToFill(vault),
-    rng: freshRng(vault.device),
-    newId: vault.newId,
-  });
-
-export const planTopUp = (vault: OpenVault, snapshot: Snapshot): Plan =>
-  drawTopUp(snapshot, lastDayToFill(vault), freshRng(vault.device));
-
-/** The least time in which an entry can be typed. */
-const TYPING_MS = 10_000;
-
-/** The plan as records, in the order and at the times at which a person would have entered them. */
-async function draftsOf(plan: Plan, reader: Reader, { device, newId }: OpenVault): Promise<WriteDraft[]> {
-  const { profile, wallets } = reader.catalog;
-  const firstDay = plan.entries[0]?.date ?? reader.today;
-  const steps: { date: Day; draft: (madeAt: number) => WriteDraft }[] = [];
-  if (plan.currency !== reader.catalog.baseCurrency) {
-    const id = profile?.id ?? newId();
-    steps.push({ date: firstDay, draft: () => ({ record: 'profile', id, baseCurrency: plan.currency }) });
-  }
-  for (const { id, name, type, currency, start } of plan.wallets.filter(({ origin }) => origin !== 'kept')) {
-    const blank = {
-      record: 'wallet',
-      id,
-      type,
-      currency,
-      unitNote: null,
-      locationPhotoId: null,
-      archived: false,
-    } as const;
-    const draft = (createdAt: number) => ({
-      ...blank,
-      createdAt,
-      ...wallets.get(id),
-      name,
-      openingBalance: toDecimal(start),
-    });
-    steps.push({ date: firstDay, draft });
-  }
-  for (const { key: _key, series: _series, amount, ...entry } of plan.entries) {
-    const blank = {
-      record: 'transaction',
-      toAmount: null,
-      receiptPhotoId: null,
-      debtId: null,
-      adjustment: false,
-    } as const;
-    steps.push({
-      date: entry.date,
-      draft: () => ({ ...blank, ...entry, id: newId(), amount: toDecimal(amount) }),
-    });
-  }
-
-  const now = device.clock.now();
-  const installed = await installTime(device);
-  const written = await lastWriteTime(reader);
-  // Following the last write keeps the times in the order of the rows, if that leaves time to type them.
-  const earliest = now - written > steps.length * TYPING_MS ? Math.max(installed, written) : installed;
-  const times = entryTimes(
-    steps.map(({ date }) => date),
-    earliest,
-    now,
-    freshRng(device),
-  );
-  return steps.map(({ draft }, index) => {
-    const madeAt = times[index] as number;
-    return { ...draft(madeAt), madeAt };
-  });
+  if (!decoy) throw new Error('There is no decoy.');
+  return { ...decoy, recipe };
 }
 
-/** Writes an approved plan into the decoy, whole or not at all. */
-export async function acceptPlan(
+/** The moment before which a fill stamps its records. It never goes back, whatever the clock does. */
+export const fillMoment = ({ device }: OpenVault, { recipe }: Decoy) =>
+  Math.max(device.clock.now(), recipe.filledAt + 2);
+
+/** Writes an approved fill into the decoy, whole or not at all. */
+export async function writeFill(
   gate: Gate,
   vault: OpenVault,
-  snapshot: Snapshot,
-  plan: Plan,
-): Promise<void> {
-  const outdated = new Refusal(
-    'That vault has changed since this was drawn. Close this screen and start again.',
-  );
+  { revision, recipe }: Decoy,
+  drafts: WriteDraft[],
+) {
   const written = await gate.withOtherVault(vault, async (other) => {
-    await other.write(
-      (reader) => {
-        if (reader.books.lastChange !== snapshot.revision) throw outdated;
-        return draftsOf(plan, reader, other);
-      },
-      // A log would show that the rows came in one batch.
-      { scrub: true },
-    );
+    if (other.state.getState().lastChange !== revision) return false;
+    const stop = () => void other.lock();
+    vault.signal.addEventListener('abort', stop);
+    try {
+      // The choices go first: were they lost, the next update would bring in what the owner left out.
+      await saveRecipe(vault, recipe);
+      await other.write(() => drafts);
+    } finally {
+      vault.signal.removeEventListener('abort', stop);
+    }
     return true;
   });
-  if (!written) throw outdated;
+  if (!written) throw new Refusal('The decoy has changed meanwhile. Close this screen and start again.');
 }

@@ -1,9 +1,10 @@
 import { type Money, proportion, toDecimal, toMoney } from '@/ledger/money';
 import { transactionSchema, walletSchema } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
+import { nameKey } from '@/ledger/text-match';
 
 import { pricesIn, scaled, toStep } from './generator/prices';
-import { currencyOf, lowestBalances, type Plan, type PlannedEntry, type PlannedWallet } from './plan';
+import { currencyOf, findOverdrawn, type Plan, type PlannedEntry, type PlannedWallet } from './plan';
 
 const entryChangeSchema = transactionSchema.pick({ amount: true, note: true });
 
@@ -20,8 +21,7 @@ export const unchanged = ({ amount, categoryId, note }: PlannedEntry): EntryChan
 });
 
 function solvent(plan: Plan, field?: string): Plan {
-  const lowest = lowestBalances(plan);
-  const overdrawn = plan.wallets.find(({ id }) => (lowest.get(id) ?? 0n) < 0n);
+  const overdrawn = findOverdrawn(plan);
   if (!overdrawn) return plan;
   throw new Refusal(
     `“${overdrawn.name}” would go below zero. Lower or remove some of its spending first.`,
@@ -63,7 +63,7 @@ export function removeEntry(plan: Plan, entry: PlannedEntry, reach: Reach): Plan
 
 export function renameWallet(plan: Plan, id: string, typed: { name: string }): Plan {
   const { name } = walletSchema.pick({ name: true }).parse(typed);
-  if (plan.wallets.some((other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase()))
+  if (plan.wallets.some((other) => other.id !== id && nameKey(other.name) === nameKey(name)))
     throw new Refusal('Another wallet has that name.', 'name');
   return {
     ...plan,
@@ -73,10 +73,10 @@ export function renameWallet(plan: Plan, id: string, typed: { name: string }): P
 
 /** The busiest other wallet, which would take over from a dropped one. Only one that the plan makes can be dropped. */
 export function heirOf({ wallets, entries }: Plan, id: string) {
-  if (wallets.find((wallet) => wallet.id === id)?.origin !== 'new') return undefined;
+  if (!wallets.find((wallet) => wallet.id === id)?.isNew) return undefined;
   const uses = (wallet: PlannedWallet) => entries.filter(({ walletId }) => walletId === wallet.id).length;
   return wallets
-    .filter((wallet) => wallet.id !== id && wallet.origin !== 'kept')
+    .filter((wallet) => wallet.id !== id && (wallet.isNew || uses(wallet) > 0))
     .sort((one, other) => uses(other) - uses(one))[0];
 }
 
@@ -90,7 +90,7 @@ export function dropWallet(plan: Plan, id: string): Plan {
     ...plan,
     wallets: plan.wallets
       .filter((wallet) => wallet !== dropped)
-      .map((wallet) => (wallet === heir ? { ...heir, start: heir.start + dropped.start } : wallet)),
+      .map((wallet) => (wallet === heir ? { ...heir, added: heir.added + dropped.added } : wallet)),
     entries: plan.entries
       .map((entry) => ({
         ...entry,

@@ -1,4 +1,4 @@
-import type { Day } from '@/ledger/calendar';
+import type { LabelKind } from '@/features/labels/labels.service';
 import type { Catalog } from '@/ledger/catalog';
 import type { Money } from '@/ledger/money';
 import type { Transaction, Wallet } from '@/ledger/records';
@@ -8,65 +8,72 @@ export type Entry = Pick<
   'walletId' | 'toWalletId' | 'direction' | 'categoryId' | 'personId' | 'date' | 'note'
 > & { amount: Money };
 
-/** Entries that come from one habit, such as the rent, share a `series`. It is never saved. */
-export type PlannedEntry = Entry & { key: number; series: string | null };
+/** An entry that happens if there is money for it. Those of one habit, such as the rent, share a `series`. */
+export type Wish = Entry & { series: string | null; refund?: boolean };
+
+export type PlannedEntry = Wish & { id: string };
 
 export type PlannedWallet = Pick<Wallet, 'id' | 'name' | 'type' | 'currency'> & {
-  /** Its balance without the planned entries. */
-  start: Money;
-  /** The part of `start` that is dated in the future, and so cannot be spent yet. */
-  awaited: Money;
-  /** `new` is made by the plan, `reopened` gets `start` as its opening balance, and `kept` is not written. */
-  origin: 'new' | 'reopened' | 'kept';
+  /** Its balance without the plan, and the part of that which the plan may not spend. */
+  held: Money;
+  reserved: Money;
+  /** What the plan adds to its opening balance. */
+  added: Money;
+  isNew: boolean;
 };
 
-/** What would be written, oldest entry first. It lives only on the screen until the owner accepts it. */
-export type Plan = { currency: string; wallets: PlannedWallet[]; entries: PlannedEntry[] };
+export type PlannedLabel = { id: string; kind: LabelKind; name: string };
 
-/** What a vault holds, as far as drawing needs it. */
+/** An invented history, oldest entry first. It lives only on the screen until the owner accepts it. */
+export type Plan = {
+  currency: string;
+  wallets: PlannedWallet[];
+  labels: PlannedLabel[];
+  entries: PlannedEntry[];
+  /** Whether a pay day was left out because the total could not hold it. */
+  lacksPay: boolean;
+};
+
+/** What a vault holds, as far as inventing needs it. */
 export type Holdings = {
   catalog: Catalog;
   /** Those that take new entries. */
   wallets: PlannedWallet[];
-  /** The ids of those that have no entry at all. */
-  unused: string[];
   /** How many more wallets may be made. */
   room: number;
-  /** The latest date up to today that has an entry. */
-  lastDay: Day | null;
-  /** The year up to `lastDay`, oldest first. `everyday` is false for loans, adjustments and exchanges. */
-  history: (Entry & { everyday: boolean })[];
+  /** Oldest first, without loans and adjustments. */
+  history: Entry[];
 };
 
 export const currencyOf = (plan: Plan, { walletId }: Entry): string =>
   plan.wallets.find(({ id }) => id === walletId)?.currency ?? plan.currency;
 
+/** What the entry does to its own wallet. */
+export const signed = ({ direction, amount }: Entry): Money => (direction === 'in' ? amount : -amount);
+
 export type Balances = Map<string, Money>;
 
-export function post(balances: Balances, { walletId, toWalletId, direction, amount }: Entry) {
+export function post(balances: Balances, entry: Entry) {
   const add = (id: string, change: Money) => balances.set(id, (balances.get(id) ?? 0n) + change);
-  add(walletId, direction === 'in' ? amount : -amount);
-  if (toWalletId) add(toWalletId, amount);
+  add(entry.walletId, signed(entry));
+  if (entry.toWalletId) add(entry.toWalletId, entry.amount);
 }
 
 export const spendable = (wallets: readonly PlannedWallet[]): Balances =>
-  new Map(wallets.map(({ id, start, awaited }) => [id, start - awaited]));
+  new Map(wallets.map(({ id, held, reserved, added }) => [id, held - reserved + added]));
 
-export function closingBalances({ wallets, entries }: Pick<Plan, 'wallets' | 'entries'>): Balances {
-  const balances = new Map(wallets.map(({ id, start }) => [id, start]));
+export function closingBalances({ wallets, entries }: Plan): Balances {
+  const balances = new Map(wallets.map(({ id, held, added }) => [id, held + added]));
   for (const entry of entries) post(balances, entry);
   return balances;
 }
 
-/** The least that each wallet holds just after paying something. One that never pays is left out. */
-export function lowestBalances({ wallets, entries }: Pick<Plan, 'wallets' | 'entries'>): Balances {
+/** The first wallet that would pay for something with money that it does not have. */
+export function findOverdrawn({ wallets, entries }: Plan): PlannedWallet | undefined {
   const balances = spendable(wallets);
-  const lowest: Balances = new Map();
-  for (const entry of entries) {
+  const unpaid = entries.find((entry) => {
     post(balances, entry);
-    const left = balances.get(entry.walletId) ?? 0n;
-    if (entry.direction !== 'in' && left <= (lowest.get(entry.walletId) ?? left))
-      lowest.set(entry.walletId, left);
-  }
-  return lowest;
+    return entry.direction !== 'in' && (balances.get(entry.walletId) ?? 0n) < 0n;
+  });
+  return wallets.find(({ id }) => id === unpaid?.walletId);
 }

@@ -3,18 +3,19 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAction } from '@/hooks/use-action';
 import { useGate } from '@/hooks/use-gate';
 import { useToday, useVault } from '@/hooks/use-vault';
+import { useKeepUnlocked } from '@/hooks/user-activity';
 
-import { acceptPlan, readFreshness, type Snapshot, snapshotDecoy } from './decoy.service';
-import type { Plan } from './plan';
+import { readDecoy, readDecoyStatus } from './decoy.service';
 
-const FRESHNESS_KEY = 'other-vault-age';
+const STATUS_KEY = 'decoy-status';
+const DISMISSED_KEY = 'prompt-dismissed';
 
 /** Read again at each mount, since the decoy may have been made or removed meanwhile. */
-export function useFreshness({ enabled = true } = {}) {
+export function useDecoyStatus({ enabled = true } = {}) {
   const [gate, vault] = [useGate(), useVault()];
   return useQuery({
-    queryKey: [FRESHNESS_KEY, useToday()],
-    queryFn: () => readFreshness(gate, vault),
+    queryKey: [STATUS_KEY, useToday()],
+    queryFn: () => readDecoyStatus(gate, vault),
     staleTime: 0,
     refetchOnWindowFocus: false,
     enabled,
@@ -22,21 +23,31 @@ export function useFreshness({ enabled = true } = {}) {
 }
 
 /** Kept only while its screen shows. */
-export function useSnapshot() {
+export function useDecoy() {
   const [gate, vault] = [useGate(), useVault()];
-  return useQuery({
-    queryKey: ['other-vault-snapshot'],
-    queryFn: () => snapshotDecoy(gate, vault),
-    gcTime: 0,
-  });
+  return useQuery({ queryKey: ['decoy'], queryFn: () => readDecoy(gate, vault), gcTime: 0 });
 }
 
-export function useAcceptance(snapshot: Snapshot, onAccepted: (plan: Plan) => void) {
-  const [gate, vault] = [useGate(), useVault()];
+/** Whether Home's prompt has been sent away, which lasts until the lock. */
+export function usePromptDismissal() {
   const queries = useQueryClient();
-  return useAction(async (plan: Plan) => {
-    await acceptPlan(gate, vault, snapshot, plan);
-    await queries.invalidateQueries({ queryKey: [FRESHNESS_KEY] });
-    if (!vault.signal.aborted) onAccepted(plan);
+  const { data } = useQuery({
+    queryKey: [DISMISSED_KEY],
+    queryFn: () => false,
+    initialData: false,
+    gcTime: Infinity,
   });
+  return { dismissed: data, dismiss: () => void queries.setQueryData([DISMISSED_KEY], true) };
+}
+
+export function useAcceptance(accept: () => Promise<void>, onAccepted: () => void) {
+  const vault = useVault();
+  const queries = useQueryClient();
+  const acceptance = useAction(async () => {
+    await accept();
+    await queries.resetQueries({ queryKey: [STATUS_KEY] });
+    if (!vault.signal.aborted) onAccepted();
+  });
+  useKeepUnlocked(acceptance.busy);
+  return acceptance;
 }

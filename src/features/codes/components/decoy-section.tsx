@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { RowCard, Section } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
 import { Notice } from '@/components/feedback/notice';
-import { DeleteDialog } from '@/components/overlays/delete-dialog';
 import { DecoyUpkeepRow } from '@/features/decoy/components/decoy-upkeep-row';
+import { RemoveDecoyDialog } from '@/features/decoy/components/remove-decoy-dialog';
 
 type DecoySectionProps = {
   /** A decoy has no code after the keychain was lost, or its setup or removal was cut short. */
@@ -61,11 +61,8 @@ export function DecoySection({ decoy, onAdd, onSetCode, onFill, onRemove }: Deco
         message="Reminders belong to the vault opened last. After the decoy is opened, this vault’s reminders pause until you open it again, so that none gives it away."
       />
       {confirming && (
-        <DeleteDialog
-          title="Remove the decoy?"
-          message="Its code stops working and everything in it is overwritten. This vault stays as it is."
-          confirmLabel="Remove"
-          onDelete={() => onRemove().then(() => setConfirming(false))}
+        <RemoveDecoyDialog
+          onRemove={() => onRemove().then(() => setConfirming(false))}
           onCancel={() => setConfirming(false)}
         />
       )}

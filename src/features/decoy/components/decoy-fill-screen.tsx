@@ -1,106 +1,72 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
-import { EmptyState, ErrorState } from '@/components/feedback/states';
-import { Screen } from '@/components/layout/screen';
-import { usePreference, useVault } from '@/hooks/use-vault';
-import { daysFrom } from '@/ledger/calendar';
+import { RowCard } from '@/components/cards/card';
+import { SettingsRow } from '@/components/cards/list-row';
+import { Loaded } from '@/components/feedback/states';
+import { Step } from '@/components/layout/step';
 
-import { type FillChoice, planFill, planTopUp, type Snapshot } from '../decoy.service';
-import type { Plan } from '../plan';
-import { useSnapshot } from '../use-decoy';
-import { FillChoiceForm } from './fill-choice-form';
-import { PlanPreview } from './plan-preview';
+import type { Decoy } from '../decoy.service';
+import { useDecoy } from '../use-decoy';
+import { CopyFlow } from './copy/copy-flow';
+import { InventFlow, TopUpFlow } from './invent/invent-flow';
+import { PromptNotice } from './prompt-notice';
 
-type FlowProps = { snapshot: Snapshot; onClose: () => void };
+const TITLE = 'Fill the decoy';
 
-function FirstFill({ snapshot, onClose }: FlowProps) {
-  const vault = useVault();
-  const [choice, setChoice] = useState<FillChoice>({ currency: snapshot.catalog.baseCurrency, total: '' });
-  const [plan, setPlan] = useState<Plan | null>(null);
-  if (!plan) {
-    const draw = (chosen: FillChoice) => {
-      setPlan(planFill(vault, snapshot, chosen));
-      setChoice(chosen);
-    };
-    return (
-      <FillChoiceForm
-        choice={choice}
-        hasWallets={snapshot.unused.length > 0}
-        onDraw={draw}
-        onClose={onClose}
-      />
-    );
-  }
+type Props = {
+  /** Opens the update at once, where there is one. */
+  startWithUpkeep?: boolean;
+  onClose: () => void;
+};
+
+function Ways({ decoy, startWithUpkeep, onClose }: Props & { decoy: Decoy }) {
+  const { upkeep } = decoy.status;
+  const [way, setWay] = useState<typeof upkeep | 'invent'>(startWithUpkeep ? upkeep : null);
+  const flow = { decoy, onBack: () => setWay(null), onAccepted: onClose };
+  if (way === 'copy') return <CopyFlow {...flow} />;
+  if (way === 'top-up') return <TopUpFlow {...flow} />;
+  if (way === 'invent') return <InventFlow {...flow} />;
+
   return (
-    <PlanPreview
-      title="Preview"
-      leading="back"
-      snapshot={snapshot}
-      drawn={plan}
-      onRedraw={() => setPlan(planFill(vault, snapshot, choice))}
-      onLeave={() => setPlan(null)}
-      onAccepted={onClose}
-    />
-  );
-}
-
-function TopUp({ snapshot, onClose }: FlowProps) {
-  const vault = useVault();
-  const [plan, setPlan] = useState(() => planTopUp(vault, snapshot));
-  const [isEmpty] = useState(plan.entries.length === 0);
-  const hidden = usePreference('hideNumbers');
-  if (isEmpty && !hidden) {
-    const isCurrent = daysFrom(snapshot.lastDay ?? vault.today(), vault.today()) <= 3;
-    return (
-      <Screen title="Missing days" leading="close" onLeave={onClose} lock>
-        <EmptyState
-          icon={isCurrent ? 'done' : 'wallet'}
-          title={isCurrent ? 'Up to date' : 'Nothing to go on'}
-          message={
-            isCurrent
-              ? 'The last entry is recent enough. Come back in a few days.'
-              : 'That vault has no everyday wallet with money in it. Unlock it and add one, then come back.'
+    <Step title={TITLE} intro="You see everything first. Nothing is saved until you accept." onBack={onClose}>
+      <RowCard>
+        {upkeep === 'top-up' && (
+          <SettingsRow
+            icon="history"
+            title="Add the missing days"
+            subtitle="Goes on with the same pay, bills and habits"
+            onPress={() => setWay('top-up')}
+          />
+        )}
+        <SettingsRow
+          icon="copy"
+          title={upkeep === 'copy' ? 'Bring up to date' : 'Copy everyday wallets'}
+          subtitle={
+            upkeep === 'copy'
+              ? 'Copies what is new, corrected or deleted'
+              : 'The safest way: true entries convince someone who knows you'
           }
-          action={{ label: 'Done', onPress: onClose }}
+          onPress={() => setWay('copy')}
         />
-      </Screen>
-    );
-  }
-  return (
-    <PlanPreview
-      title="Missing days"
-      leading="close"
-      snapshot={snapshot}
-      drawn={plan}
-      onRedraw={() => setPlan(planTopUp(vault, snapshot))}
-      onLeave={onClose}
-      onAccepted={onClose}
-    />
+        <SettingsRow
+          icon="edit"
+          title="Invent a history"
+          subtitle="For when you have none to copy yet"
+          onPress={() => setWay('invent')}
+        />
+      </RowCard>
+      <PromptNotice />
+    </Step>
   );
 }
 
-/**
- * Fills an empty decoy or tops up a used one. Where there is none it shows nothing and closes. An unlock
- * code alone can reach it, so it never uses the word.
- */
-export function DecoyFillScreen({ onClose }: { onClose: () => void }) {
-  const { data: snapshot, isError, refetch } = useSnapshot();
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    if (snapshot === null) close();
-  }, [snapshot]);
-
-  if (isError) {
-    return (
-      <Screen leading="close" onLeave={onClose} lock>
-        <ErrorState onRetry={() => void refetch()} />
-      </Screen>
-    );
-  }
-  if (!snapshot) return <Screen />;
-  return snapshot.lastDay ? (
-    <TopUp snapshot={snapshot} onClose={onClose} />
-  ) : (
-    <FirstFill snapshot={snapshot} onClose={onClose} />
+/** The ways to fill the decoy. Show it only after the decoy code, or on the Codes page. */
+export function DecoyFillScreen(props: Props) {
+  const query = useDecoy();
+  if (query.data) return <Ways decoy={query.data} {...props} />;
+  return (
+    <Step title={TITLE} onBack={props.onClose}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Step>
   );
 }

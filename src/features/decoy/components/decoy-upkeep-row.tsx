@@ -1,35 +1,25 @@
 import { SettingsRow } from '@/components/cards/list-row';
 
-import { isStale } from '../decoy.service';
-import { useFreshness } from '../use-decoy';
+import type { Freshness } from '../freshness';
+import { useDecoyStatus } from '../use-decoy';
 
-const ageText = (age: number) =>
-  age === 0 ? 'from today' : age === 1 ? 'from yesterday' : `${age} days old`;
+const STATES: Record<Freshness, string> = {
+  empty: 'It has no entries, which gives it away',
+  thin: 'It has too few entries to be believed',
+  stale: 'Its last 30 days are emptier than the rest',
+  fresh: 'Its last 30 days are as full as the rest',
+};
 
-/** For the Codes page: how old the decoy's last entry is, and the way to fill it or top it up. */
+/** For the Codes page: how the decoy looks, and the way to fill it or bring it up to date. */
 export function DecoyUpkeepRow({ onPress }: { onPress: () => void }) {
-  const { data: freshness, isError } = useFreshness();
-  if (!freshness) {
-    const subtitle = isError ? 'They could not be read' : 'Checking…';
-    return (
-      <SettingsRow
-        icon="history"
-        title="The decoy’s entries"
-        subtitle={subtitle}
-        disabled={!isError}
-        onPress={onPress}
-      />
-    );
-  }
-  const { age } = freshness;
+  const { data: status, isError } = useDecoyStatus();
+  const unknown = isError ? 'Its entries could not be read' : 'Checking…';
   return (
     <SettingsRow
-      icon={age === null ? 'edit' : 'history'}
-      tone={isStale(freshness) ? 'warning' : undefined}
-      title={age === null ? 'Fill the decoy' : 'Add the missing days'}
-      subtitle={
-        age === null ? 'It has no entries, which gives it away' : `The decoy’s last entry is ${ageText(age)}`
-      }
+      icon="history"
+      tone={status && status.freshness !== 'fresh' ? 'warning' : undefined}
+      title="Fill or update the decoy"
+      subtitle={status ? STATES[status.freshness] : unknown}
       onPress={onPress}
     />
   );

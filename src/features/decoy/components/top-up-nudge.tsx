@@ -3,40 +3,35 @@ import { useCallback, useState } from 'react';
 
 import { Notice } from '@/components/feedback/notice';
 
-import { isStale } from '../decoy.service';
-import { useFreshness } from '../use-decoy';
+import { useDecoyStatus, usePromptDismissal } from '../use-decoy';
+import { PROMPT_TITLE } from './prompt-notice';
 
 /** Opening the other vault waits until Home has drawn its own figures. */
 const HEAD_START_MS = 800;
 
-/** For Home, while the decoy is empty or two weeks stale. Others may see this screen, so its words name no second vault. */
+/** For Home, while the decoy is empty or stale. Others may see this screen, so it reads as a reminder about the code. */
 export function TopUpNudge() {
   const [settled, setSettled] = useState(false);
-  const [dismissed, setDismissed] = useState(false);
-  const { data: freshness } = useFreshness({ enabled: settled && !dismissed });
-  const stale = Boolean(freshness && isStale(freshness));
+  const { dismissed, dismiss } = usePromptDismissal();
+  const isDue = useDecoyStatus({ enabled: settled && !dismissed }).data?.isDue ?? false;
   useFocusEffect(
     useCallback(() => {
       const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
       return () => {
         clearTimeout(timer);
         // What it shows is checked again on the way back, and silence is not.
-        if (stale) setSettled(false);
+        if (isDue) setSettled(false);
       };
-    }, [stale]),
+    }, [isDue]),
   );
-  if (dismissed || !freshness || !stale) return null;
-  const empty = freshness.age === null;
+  if (dismissed || !isDue) return null;
   return (
     <Notice
-      icon="history"
-      title={empty ? 'One thing is left to set up' : 'Time for a top-up'}
-      message={empty ? 'It takes about a minute.' : `It has been ${freshness.age} days.`}
-      action={{
-        label: empty ? 'Add everyday entries' : 'Add the missing days',
-        onPress: () => router.push('/top-up'),
-      }}
-      onDismiss={() => setDismissed(true)}
+      icon="code"
+      title={PROMPT_TITLE}
+      message="Typing it now and then keeps it in your memory."
+      action={{ label: 'Practise now', onPress: () => router.push('/practice') }}
+      onDismiss={dismiss}
     />
   );
 }

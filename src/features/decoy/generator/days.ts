@@ -7,12 +7,8 @@ export const MONTH_DAYS = 30.4;
 export const daysOf = ({ from, to }: DayRange): Day[] =>
   Array.from({ length: Math.max(0, daysFrom(from, to) + 1) }, (_, index) => shiftDay(from, index));
 
-/** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
-
-export const restDays = (currency: string): number[] => (FRIDAY_OFF.includes(currency) ? [5, 6] : [6, 0]);
-
-export const isRestDay = (day: Day, currency: string): boolean => restDays(currency).includes(weekdayOf(day));
+export const isRestDay = (day: Day, currency: string): boolean =>
+  (FRIDAY_OFF.includes(currency) ? [5, 6] : [6, 0]).includes(new Date(day).getUTCDay());
 
 const HOLIDAYS = ['01-01', '12-25'];
 
@@ -20,11 +16,11 @@ const HOLIDAYS = ['01-01', '12-25'];
 export const workdayBy = (day: Day, currency: string): Day =>
   isRestDay(day, currency) || HOLIDAYS.includes(day.slice(5)) ? workdayBy(shiftDay(day, -1), currency) : day;
 
-/** A month, or a number of days. */
-export type Period = 'month' | 7 | 14;
+export const PERIOD_DAYS = { month: MONTH_DAYS, fortnight: 14, week: 7 };
+export type Period = keyof typeof PERIOD_DAYS;
 
 export const periodsOn = (day: Day, count: number, period: Period): Day =>
-  period === 'month' ? shiftDay(day, count, 'month') : shiftDay(day, count * period);
+  period === 'month' ? shiftDay(day, count, 'month') : shiftDay(day, count * PERIOD_DAYS[period]);
 
 /** The days after `anchor` on which something falls due, up to `last`. */
 export function dueDays(anchor: Day, period: Period, last: Day): Day[] {

@@ -1,150 +1,130 @@
-import { type Day, daysFrom, shiftDay } from '@/ledger/calendar';
-import { type Money, proportion, sum } from '@/ledger/money';
+import { shiftDay } from '@/ledger/calendar';
+import { MAX_WHOLE_DIGITS, type Money, ONE, proportion, sum, toMoney } from '@/ledger/money';
 import { Refusal } from '@/ledger/refusal';
+import { nameKey } from '@/ledger/text-match';
 
-import {
-  closingBalances,
-  type Holdings,
-  lowestBalances,
-  type Plan,
-  type PlannedWallet,
-  spendable,
-} from '../plan';
-import { MONTH_DAYS } from './days';
-import { inventRoutine } from './invented-routine';
-import { type Cast, drawParts, drawPersona, type Persona, type Role } from './persona';
+import { type Plan, type PlannedWallet, signed, spendable, type Wish } from '../plan';
+import { inventBills, inventIncome } from './commitments';
+import { daysOf, MONTH_DAYS } from './days';
+import { lifeOf, type Request, USUAL_LUNCHES } from './life';
 import { least, most, type Prices, pricesIn, scaled } from './prices';
-import type { Rng } from './rng';
-import { endsNear, keyed, liveThrough } from './routine';
+import { monthlyNet, occurrences } from './recurring';
+import { inOrder, settle } from './settle';
 
-export type FillRequest = {
-  currency: string;
-  total: Money;
-  holdings: Holdings;
-  /** The day of the install, and the last day to fill. */
-  installed: Day;
-  through: Day;
-  rng: Rng;
-  newId: () => string;
-};
+const PARTS = [
+  { type: 'bank', field: 'bankName', names: ['Bank', 'Card', 'Debit', 'Debit card', 'Bank account'] },
+  { type: 'cash', field: 'cashName', names: ['Cash', 'Cash', 'Wallet'] },
+  { type: 'savings', field: 'savingsName', names: ['Savings', 'Savings account'] },
+] as const;
 
-/** The bounds of a total, in lunches. */
-const SMALLEST = 3;
-const LARGEST = 1_000_000;
-const SHORTEST_DAYS = 70;
-/** As a share of income. */
-const LEAST_SPENT = 0.8;
-const ATTEMPTS = 200;
+/** In lunches: the total when none is given, and the least that a month's income can be without looking odd. */
+const USUAL_TOTAL = 110;
+const LEAST_INCOME = 22;
+const ATTEMPTS = 7;
+const LARGEST = ONE * 10n ** BigInt(MAX_WHOLE_DIGITS) - ONE;
 
-type CastWallet = PlannedWallet & { role: Role };
-
-const unusedIn = ({ wallets, unused }: Holdings, currency: string) =>
-  wallets.filter((wallet) => wallet.currency === currency && unused.includes(wallet.id));
-
-/** Wallets that the owner made by hand play the parts that suit them; the rest are new, while there is room. */
-function castWallets({ currency, holdings, rng, newId }: FillRequest, persona: Persona, wealth: number) {
-  const cast: CastWallet[] = [];
-  const taken = new Set([...holdings.catalog.wallets.values()].map(({ name }) => name.toLowerCase()));
+/** The wallets that the owner named, or else such as suit the total. Those that are there already play their parts. */
+function castWallets({ brief, holdings, rng, newId }: Request, wealth: number): PlannedWallet[] {
+  const named = PARTS.filter(({ field }) => brief[field]);
+  const usual = wealth < 8 ? PARTS.slice(1, 2) : PARTS.slice(0, wealth > rng.between(150, 400) ? 3 : 2);
+  const parts = named.some(({ type }) => type !== 'savings') ? named : [...new Set([...usual, ...named])];
+  const { currency } = brief;
+  const cast: PlannedWallet[] = [];
+  const free = () => holdings.wallets.filter((one) => one.currency === currency && !cast.includes(one));
   let { room } = holdings;
-  for (const { role, type, names } of drawParts(rng, persona, wealth)) {
-    const free = unusedIn(holdings, currency).filter((one) => !cast.some(({ id }) => id === one.id));
-    const own = free.find((one) => one.type === type) ?? (role === 'main' && room <= 0 ? free[0] : undefined);
-    const untaken = names.filter((name) => !taken.has(name.toLowerCase()));
-    if (own) cast.push({ ...own, role, start: 0n, origin: 'reopened' });
-    else if (room > 0 && untaken.length > 0) {
-      const name = persona.written(rng.pick(untaken));
-      cast.push({ id: newId(), name, type, currency, role, start: 0n, awaited: 0n, origin: 'new' });
-      room -= 1;
-    }
+  for (const { type, field, names } of parts) {
+    const name = brief[field] || rng.pick(names);
+    const isNamesake = (one: PlannedWallet) => nameKey(one.name) === nameKey(name);
+    if (brief[field] && cast.some(isNamesake)) throw new Refusal('Another wallet has that name.', field);
+    const there = free().find(isNamesake) ?? free().find((one) => !brief[field] && one.type === type);
+    if (there) cast.push(there);
+    else if (!cast.some(isNamesake) && room-- > 0)
+      cast.push({ id: newId(), name, type, currency, held: 0n, reserved: 0n, added: 0n, isNew: true });
   }
-  return cast;
+  return cast.length > 0 ? cast : free().slice(0, 1);
 }
 
-/** Spreads the money that the history does not need over the opening balances. */
-function shareOut(wallets: CastWallet[], spare: Money, monthly: Money, rng: Rng, prices: Prices) {
-  const has = (role: Role) => wallets.some((wallet) => wallet.role === role);
-  const last = (['savings', 'home', 'main'] as const).find(has);
-  const float = scaled(
-    monthly,
-    wallets[0]?.type === 'cash' ? rng.between(0.05, 0.3) : rng.between(0.15, 0.9),
-  );
-  const caps: Partial<Record<Role, Money>> = { main: float, home: prices.lunches(rng.between(15, 120)) };
-  const shares = wallets.map(({ role }) =>
-    role === last ? 0n : least(caps[role] ?? 0n, scaled(spare, rng.between(0.15, 0.45))),
-  );
-  return wallets.map((wallet, index) => {
-    const start = wallet.start + (wallet.role === last ? spare - sum(shares) : (shares[index] ?? 0n));
-    const counted = wallet.role === 'home' || (wallet.type !== 'bank' && rng.happens(0.6));
-    const rounded = counted ? prices.round(start, wallet.role === 'home' ? 14 : 40) : prices.exact(start);
-    return { ...wallet, start: most(rounded, wallet.start) };
+/** Walks back from today's total, and leaves out any income that would have had to be owed beforehand. */
+function endingOn(total: Money, wishes: readonly Wish[]) {
+  let [opening, lowest] = [total, total];
+  const kept = [...wishes].reverse().filter((wish) => {
+    if (signed(wish) > opening) return false;
+    opening -= signed(wish);
+    lowest = least(lowest, opening);
+    return true;
   });
+  return { wishes: kept.reverse(), opening, lowest, isWhole: kept.length === wishes.length };
 }
 
-/** One life, or null if it cannot end on the total, hoards or has gone quiet. */
-function attempt(request: FillRequest, prices: Prices, thrift: number): Plan | null {
-  const { currency, total, holdings, installed, through, rng } = request;
-  const wealth = proportion(total, prices.lunch);
-  const persona = drawPersona(rng, wealth, thrift);
-  const players = castWallets(request, persona, wealth);
-  const main = players.find(({ role }) => role === 'main');
-  if (!main) return null;
-  const cast: Cast = { ...Object.fromEntries(players.map(({ role, id }) => [role, id])), main: main.id };
-  const kept = holdings.wallets.filter(({ id }) => !players.some((player) => player.id === id));
-  const others = sum(kept.filter((one) => one.currency === currency).map(({ start }) => start));
-  if (others >= total) return null;
-
-  // Books that begin before the app was installed need explaining, so they do only when it is new.
-  const age = daysFrom(installed, through);
-  const length = rng.whole(SHORTEST_DAYS, age > SHORTEST_DAYS ? Math.min(age, 170) : 115);
-  const setting = { rng, prices, range: { from: shiftDay(through, -length), to: through } };
-  const routine = inventRoutine({ ...setting, persona, cast, categories: holdings.catalog.categories });
-
-  // The history is lived with deep pockets first; each wallet then opens with what it turned out to need.
-  const isRefilled = (id: string) => routine.refills.some(({ to }) => to === id);
-  const small = players.map((wallet) => ({
-    ...wallet,
-    start: isRefilled(wallet.id) ? prices.round(scaled(routine.monthly, rng.between(0.01, 0.05)), 12) : 0n,
-  }));
-  const deep = spendable(
-    small.map((one) => (isRefilled(one.id) ? one : { ...one, start: routine.monthly * 100n })),
-  );
-  const entries = keyed(liveThrough(routine, deep, sum([...deep.values()]), setting));
-  const spent = sum(entries.filter(({ direction }) => direction === 'out').map(({ amount }) => amount));
-  // Someone who spends far less than they earn would grow richer with every top-up.
-  if (spent < scaled(routine.monthly, (LEAST_SPENT * length) / MONTH_DAYS)) return null;
-  const lowest = lowestBalances({ wallets: small, entries });
-  const needy = small.map((one) => ({ ...one, start: one.start - least(0n, lowest.get(one.id) ?? 0n) }));
-
-  const spare =
-    scaled(total, rng.between(0.96, 1.04)) -
-    others -
-    sum([...closingBalances({ wallets: needy, entries }).values()]);
-  if (spare < 0n || !endsNear(entries, through)) return null;
-  const opened = shareOut(needy, spare, routine.monthly, rng, prices);
-  return { currency, wallets: [...kept, ...rng.shuffled(opened)], entries };
+function budgetFor(wealth: number, { rng }: Request, prices: Prices) {
+  const lunches = USUAL_LUNCHES * (wealth / USUAL_TOTAL) ** 0.22 * rng.factor(0.2);
+  return prices.lunches(Math.min(lunches, 2 * USUAL_LUNCHES, 3 + 6 * wealth));
 }
 
 /** A few wallets and some months of everyday entries that end near the total. */
-export function drawFill(request: FillRequest): Plan {
-  const { currency, total, holdings } = request;
+export function drawFill(request: Request): Plan {
+  const { brief, holdings, today, rng, newId } = request;
+  const { currency } = brief;
   const prices = pricesIn(currency);
   if (!prices) throw new Refusal('Choose a currency from the list.', 'currency');
-  if (total < prices.lunches(SMALLEST))
-    throw new Refusal(`That is too little to live on in ${currency}. Enter a larger total.`, 'total');
-  if (total > prices.lunches(LARGEST))
-    throw new Refusal(`That is too much to look everyday in ${currency}. Enter a smaller total.`, 'total');
-  if (holdings.room <= 0 && unusedIn(holdings, currency).length === 0)
+  const wanted = brief.total
+    ? toMoney(brief.total)
+    : most(prices.lunches(USUAL_TOTAL), toMoney(brief.pay || '0') * 2n);
+  const wealth = proportion(wanted, prices.lunch);
+  const there = sum(holdings.wallets.filter((one) => one.currency === currency).map(({ held }) => held));
+  const total = prices.exact(scaled(wanted, rng.between(0.97, 1.03)) - there);
+
+  const [main, ...others] = castWallets(request, wealth);
+  if (!main)
     throw new Refusal(
       'There is no room for another wallet. Choose the currency of one that is there.',
       'currency',
     );
-
-  for (let tried = 0; tried < ATTEMPTS; tried += 1) {
-    const plan = attempt(request, prices, Math.max(0.4, 0.96 ** tried));
-    if (plan) return plan;
-  }
-  throw new Refusal(
-    'The wallets that are there already hold about that much. Enter a larger total.',
-    'total',
+  const [pocket, savings] = ['cash', 'savings'].map((type) => others.find((one) => one.type === type));
+  const life = lifeOf(
+    request,
+    prices,
+    { main: main.id, pocket: pocket?.id, savings: savings?.id },
+    holdings.history,
   );
+  const range = { from: shiftDay(today, -rng.whole(96, 135)), to: today };
+  const days = daysOf(range);
+
+  const usual = budgetFor(wealth, request, prices);
+  const bills = inventBills(life, usual);
+  const givenPay = brief.pay ? inventIncome(life, usual, total) : [];
+  // A pay that the total cannot hold is tried again: a smaller one if the owner left it open, or else more spending.
+  function attempt(tried: number) {
+    const spare = scaled(monthlyNet([...givenPay, ...bills]), rng.between(0.97, 1.03) + tried / 20);
+    const everyday = life.everyday(days, givenPay.length > 0 ? most(spare, usual / 4n) : usual);
+    const outgoings = scaled(-sum(everyday.map(signed)), MONTH_DAYS / days.length) - monthlyNet(bills);
+    const income = scaled(outgoings, rng.between(1, 1.25) - tried / 10);
+    const pay =
+      brief.pay || outgoings > life.prices.lunches(LEAST_INCOME) ? inventIncome(life, income, total) : [];
+    return { outgoings, ...endingOn(total, inOrder(occurrences([...pay, ...bills], range, life), everyday)) };
+  }
+  let story = attempt(0);
+  for (let tried = 1; tried < ATTEMPTS && !story.isWhole; tried += 1) story = attempt(tried);
+
+  const share = (part: number, limit: Money) => {
+    const value = least(scaled(story.lowest, part), limit);
+    return value < prices.lunch ? 0n : prices.round(value, 8);
+  };
+  const inPocket = pocket ? share(0.15, prices.lunches(rng.between(1, 5))) : 0n;
+  const saved = savings
+    ? share(0.75, story.lowest) + share(0.2, story.lowest / 4n - story.outgoings * 2n)
+    : 0n;
+  const openings = new Map([
+    [pocket, inPocket],
+    [savings, saved],
+    [main, least(LARGEST - most(there, 0n), story.opening - inPocket - saved)],
+  ]);
+  // What was typed by hand adds up by itself, so the invented entries live on what is added alone.
+  const wallets = [...new Set([...holdings.wallets, main, ...others])].map((wallet) => ({
+    ...wallet,
+    reserved: wallet.held,
+    added: openings.get(wallet) ?? 0n,
+  }));
+  const entries = settle(story.wishes, spendable(wallets), life).map((entry) => ({ ...entry, id: newId() }));
+  return { currency, wallets, labels: life.labels.all, entries, lacksPay: !story.isWhole };
 }

@@ -1,55 +1,88 @@
+import { findNamesake, type LabelKind } from '@/features/labels/labels.service';
 import type { Day } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
-import type { Money } from '@/ledger/money';
-import { STARTER_CATEGORIES } from '@/ledger/starter-records';
+import { type Money, proportion } from '@/ledger/money';
 
-import type { Cast, Persona } from './persona';
-import type { CategoryName } from './purchases';
-import type { Setting, Wish } from './routine';
+import type { Entry, Holdings, PlannedLabel, Wish } from '../plan';
+import type { Brief } from './brief';
+import { foodHabits } from './food-habits';
+import { otherHabits } from './other-habits';
+import { drawPersona } from './persona';
+import type { Prices } from './prices';
+import { type Rng, seededRng } from './rng';
+import type { Cast } from './settle';
+import { shopperOf } from './shopper';
+import { drawSpending } from './spending';
 
-export type Circumstances = Setting & {
-  persona: Persona;
-  cast: Cast;
-  categories: Catalog['categories'];
+/** What a fill and each later top-up share, so that they tell of one person. */
+export type Character = { brief: Brief; seed: string; labels: PlannedLabel[] };
+
+export type Request = Character & {
+  holdings: Holdings;
+  /** The last day to fill. */
+  today: Day;
+  rng: Rng;
+  newId: () => string;
 };
 
-/** Circumstances, with the person's way of writing things down. */
-export function lifeOf(circumstances: Circumstances) {
-  const { rng, persona, cast, categories } = circumstances;
-  const named = (name: string) =>
-    [...categories.values()].find((one) => one.name.toLowerCase() === name.toLowerCase());
-  const mostlyRenamed = STARTER_CATEGORIES.expense.filter(named).length < 5;
-  const wordiness = rng.happens(0.35) ? 0 : rng.between(0.15, 0.6);
-  let habits = 0;
+/** A month's everyday spending of an average purse, in lunches. */
+export const USUAL_LUNCHES = 58;
+const MOST_MEANS = 60;
 
-  return {
-    ...circumstances,
-    /** A category that the owner removed stands for something they do not buy, unless most are gone. */
-    buys: (category: CategoryName) => mostlyRenamed || named(category) !== undefined,
+/** Finds a category or person by name, also after it was renamed in the vault, or plans a new one. */
+function labelsIn(catalog: Catalog, earlier: readonly PlannedLabel[], newId: () => string) {
+  const all = earlier.filter(({ id }) => catalog.categories.has(id) || catalog.people.has(id));
+  function idOf(kind: LabelKind, name: string): string {
+    const known = all.find((label) => label.kind === kind && label.name === name);
+    if (known) return known.id;
+    const id = findNamesake(catalog, kind, name)?.id ?? newId();
+    all.push({ id, kind, name });
+    return id;
+  }
+  return { all, idOf };
+}
 
-    /** Makes the entries of one habit. `noted` raises the odds that it carries a word. */
-    habit(direction: Wish['direction'], category: CategoryName | null, words = '', noted = 1) {
-      const word =
-        words && rng.happens(wordiness * noted) ? persona.written(rng.pick(words.split(' '))) : null;
-      const diligence = rng.between(0.2, 0.6) * noted;
-      const shared = {
-        direction,
-        categoryId: (category && named(category)?.id) ?? null,
-        personId: null,
-        walletId: cast.main,
+export function lifeOf(request: Request, prices: Prices, cast: Cast, history: readonly Entry[]) {
+  const { brief, seed, holdings, today, rng, newId } = request;
+  const persona = drawPersona(seededRng(`${seed} persona`), brief);
+  const labels = labelsIn(holdings.catalog, request.labels, newId);
+
+  const known = history.map(({ note }) => note?.toLowerCase()).join();
+
+  /** Someone whose tastes cost less than they have to spend grows dearer ones. */
+  function spend(days: readonly Day[], monthly: Money, means: number) {
+    const traits = seededRng(`${seed} habits`);
+    const shopper = shopperOf({ persona, prices, rng, traits, means: Math.min(means, MOST_MEANS), known });
+    const habits = [...foodHabits(shopper), ...otherHabits(shopper)]
+      .filter(({ takers = 1 }) => traits.happens(takers))
+      .map((habit) => ({ ...habit, perMonth: habit.perMonth * traits.factor(0.4) }));
+    const { purchases, isSpent } = drawSpending(habits, days, { monthly, currency: prices.currency, rng });
+    return isSpent || means >= MOST_MEANS ? purchases : null;
+  }
+
+  /** Everyday entries for about `monthly` a month, on those of these days that have none. */
+  function everyday(days: readonly Day[], monthly: Money): Wish[] {
+    let purchases = null;
+    for (let means = proportion(monthly, prices.lunches(USUAL_LUNCHES)); !purchases; means *= 1.7)
+      purchases = spend(days, monthly, means);
+    const taken = new Set(history.map(({ date }) => date));
+    return purchases
+      .filter(({ date }) => !taken.has(date))
+      .map(({ date, topic, amount, note, refund, person, series, inCash }) => ({
+        walletId: (inCash && amount < prices.lunch * 2n && cast.pocket) || cast.main,
         toWalletId: null,
-        series: String((habits += 1)),
-        whim: 0,
-      };
-      return (date: Day, amount: Money, more?: Partial<Wish>): Wish => ({
-        ...shared,
+        direction: refund ? 'in' : 'out',
+        categoryId: labels.idOf('expense', persona.categories[topic]),
+        personId: person ? labels.idOf('person', person) : null,
         date,
         amount,
-        note: rng.happens(diligence) ? word : null,
-        ...more,
-      });
-    },
-  };
+        note,
+        series,
+        refund,
+      }));
+  }
+
+  return { brief, persona, prices, cast, history, labels, today, rng, everyday };
 }
 
 export type Life = ReturnType<typeof lifeOf>;

@@ -1,78 +1,88 @@
-import type { WalletType } from '@/ledger/records';
-
+import { type Brief, namesIn } from './brief';
+import { GOODS } from './goods';
+import { regionOf, SHOP_KINDS, type ShopKind } from './regions';
 import type { Rng } from './rng';
+import { drawVoice } from './voice';
 
-/** Income arrives in `main`; `pocket` and `phone` are refilled from it; `savings` and `home` mostly rest. */
-export type Role = 'main' | 'pocket' | 'phone' | 'savings' | 'home';
+/** For each kind of spending: the starter category that it falls under, then those that people make for it. */
+const CATEGORIES = {
+  groceries: ['Groceries'],
+  meals: ['Eating out'],
+  coffee: ['Eating out', 'Coffee', 'Cafe'],
+  snacks: ['Groceries', 'Snacks', 'Treats'],
+  transport: ['Transport'],
+  rent: ['Rent'],
+  bills: ['Bills'],
+  phone: ['Bills', 'Phone', 'Mobile'],
+  subscriptions: ['Bills', 'Subscriptions', 'Subs'],
+  health: ['Health'],
+  toiletries: ['Health', 'Personal care', 'Toiletries', 'Personal'],
+  household: ['Shopping', 'Household', 'Home', 'House stuff'],
+  clothes: ['Shopping', 'Clothes', 'Clothing'],
+  gadgets: ['Shopping', 'Electronics', 'Tech'],
+  shopping: ['Shopping'],
+  leisure: ['Leisure'],
+  other: ['Shopping', 'Misc', 'Other', 'Random'],
+} as const;
 
-/** The wallet that plays each part. */
-export type Cast = { main: string } & Partial<Record<Role, string>>;
+export type Topic = keyof typeof CATEGORIES;
 
-export type Persona = {
-  /** Paid into an account, with bills to match; otherwise the books are of cash alone. */
-  salaried: boolean;
-  /** A month's income, in lunches. */
-  income: number;
-  /** How this person writes a name or a note. */
-  written: (word: string) => string;
-};
+/** `price` is in US dollars. What is `weighed` never costs the same twice. */
+export type Good = { name: string; price: number; weighed: boolean; lasts: boolean };
 
-/** The least that passes for a month's wages, in lunches. */
-const LOWEST_WAGE = 75;
+const mapValues = <Key extends string, From, To>(
+  table: Record<Key, From>,
+  change: (value: From, key: Key) => To,
+) =>
+  Object.fromEntries(
+    Object.entries<From>(table).map(([key, value]) => [key, change(value, key as Key)]),
+  ) as Record<Key, To>;
 
-/** Someone who might hold `wealth` lunches. `thrift` below 1 makes their life smaller. */
-export function drawPersona(rng: Rng, wealth: number, thrift = 1): Persona {
-  const wage = Math.min(150 * (wealth / 300) ** 0.25, 380) * rng.factor(0.18) * thrift;
-  const salaried = wealth > 45 && wage > LOWEST_WAGE && rng.happens(wealth > 2000 ? 0.9 : 0.65);
-  const allowance = Math.min(6 * wealth ** 0.45, 90) * rng.factor(0.22) * thrift;
-  const lowerCase = rng.happens(0.25);
+/** What stays the same about someone from month to month. The same `traits` give the same person again. */
+export function drawPersona(traits: Rng, brief: Brief) {
+  const own = mapValues(
+    { grocer: brief.grocers, cafe: brief.cafes, eatery: brief.eateries, other: brief.shops },
+    namesIn,
+  );
+  const ownShops = Object.values(own).flat();
+  // Beside the owner's true shops, a chain that they never visit would stand out.
+  const region = regionOf(brief.currency, { chains: ownShops.length === 0 });
+  const inDialect = (words: string) => words.split('/').at(region.northAmerican ? 0 : -1) ?? words;
+  const tidiness = traits.between(0.45, 0.9);
+
+  const lists = {
+    ...GOODS,
+    staples: [GOODS.staples, region.western ? GOODS.western : region.pantry].join(),
+    lunches: region.dishes ?? GOODS.lunches,
+    dinners: region.dishes ?? GOODS.dinners,
+  };
+  const parsed = (list: string) =>
+    [...list.matchAll(/\s*([^,]+) ([\d.]+)([~!]?)/g)].map(([, name = '', price, mark]): Good => ({
+      name: inDialect(name),
+      price: Number(price) * traits.factor(0.1),
+      weighed: mark === '~',
+      lasts: mark === '!',
+    }));
+  const shopsOf = (kind: ShopKind) => {
+    const given = (own as Partial<Record<ShopKind, string[]>>)[kind];
+    return given?.length ? given : traits.shuffled(region.shopsOf(kind)).slice(0, 4);
+  };
+
   return {
-    salaried,
-    income: salaried ? wage : allowance,
-    written: (word) => (lowerCase ? word.toLowerCase() : word.charAt(0).toUpperCase() + word.slice(1)),
+    ...region,
+    inDialect,
+    people: namesIn(brief.people),
+    otherShops: own.other,
+    travel: brief.travel,
+    voice: drawVoice(traits, ownShops, brief.english),
+    salesTax: region.northAmerican ? traits.between(1.055, 1.12) : 1,
+    /** Favourites first, as are the shops. */
+    goods: mapValues(lists, (list) => traits.shuffled(parsed(list))),
+    shops: new Map(SHOP_KINDS.map((kind) => [kind, shopsOf(kind)])),
+    categories: mapValues<Topic, readonly string[], string>(CATEGORIES, ([starter = '', ...made]) =>
+      made.length > 0 && traits.happens(tidiness) && brief.english ? traits.pick(made) : starter,
+    ),
   };
 }
 
-const CASH_NAMES = ['Cash', 'Cash', 'Cash', 'Wallet', 'Wallet', 'Pocket', 'My wallet', 'Spending'];
-const BANK_NAMES = [
-  'Bank',
-  'Bank',
-  'Card',
-  'Debit',
-  'Debit card',
-  'Account',
-  'Main',
-  'Bank account',
-  'Everyday',
-];
-const SAVINGS_NAMES = [
-  'Savings',
-  'Savings',
-  'Savings',
-  'Saving',
-  'Saved',
-  'Savings account',
-  'Emergency',
-  'Deposit',
-];
-const HOME_NAMES = ['Home', 'At home', 'House', 'Envelope', 'Drawer', 'Box', 'Spare', 'Extra', 'Home cash'];
-const PHONE_NAMES = ['Phone', 'Mobile', 'App', 'E-wallet', 'Online', 'Prepaid'];
-
-export type Part = { role: Role; type: WalletType; names: readonly string[] };
-
-/** The wallets that such a person keeps, the most needed first. */
-export function drawParts(rng: Rng, { salaried, income }: Persona, wealth: number): Part[] {
-  const months = wealth / income;
-  const saves = months > (salaried ? 3 : 8) || (months > 1.5 && rng.happens(salaried ? 0.75 : 0.25));
-  const keepsCash = salaried ? months > 1.5 && rng.happens(0.35) : !saves || rng.happens(0.6);
-  const parts: (Part | false)[] = [
-    salaried
-      ? { role: 'main', type: 'bank', names: BANK_NAMES }
-      : { role: 'main', type: 'cash', names: CASH_NAMES },
-    saves && { role: 'savings', type: 'savings', names: SAVINGS_NAMES },
-    salaried && { role: 'pocket', type: 'cash', names: CASH_NAMES },
-    keepsCash && { role: 'home', type: 'cash', names: HOME_NAMES },
-    wealth > 25 && rng.happens(0.3) && { role: 'phone', type: 'ewallet', names: PHONE_NAMES },
-  ];
-  return parts.filter((part) => part !== false);
-}
+export type Persona = ReturnType<typeof drawPersona>;

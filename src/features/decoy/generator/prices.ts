@@ -3,6 +3,7 @@ import { type Money, ONE, toMoney } from '@/ledger/money';
 import { PRICE_LEVELS } from './price-levels';
 
 const PRECISION = 1_000_000;
+const US_LUNCH = Number(PRICE_LEVELS.get('USD')?.lunch);
 
 export const scaled = (value: Money, factor: number): Money =>
   (value * BigInt(Math.round(factor * PRECISION))) / BigInt(PRECISION);
@@ -24,6 +25,7 @@ export function pricesIn(currency: string) {
   if (!level) return null;
   const lunch = toMoney(level.lunch);
   const step = toMoney(level.step);
+  const hasCents = step * 20n <= ONE;
   const steps = ROUND_STEPS.filter((candidate) => candidate % step === 0n);
 
   /** Rounded to a step that fits into it at least `parts` times: 47.30 is 50 in 4 parts, and 47 in 25. */
@@ -36,11 +38,17 @@ export function pricesIn(currency: string) {
     step,
     round,
     lunches: (count: number) => scaled(lunch, count),
+    /** What costs this much in the United States. */
+    dollars: (count: number) => scaled(lunch, count / US_LUNCH),
     /** As a till prints it. */
     exact: (value: Money) => toStep(value, step),
-    /** As a price tag has it: 12.99 where cents are counted. */
-    tagged: (value: Money) =>
-      step * 100n === ONE && value > 2n * ONE ? round(value, 9) - step : round(value, 12),
+    /** As a menu has it: 3.20, or 45 where cents are not counted. */
+    onMenu: (value: Money) => round(value, hasCents || lunch >= step * 1000n ? 22 : 5),
+    /** As a price tag has it: 2.49, 12.99 or 499. */
+    tagged(value: Money) {
+      const tag = round(value, hasCents ? 9 : 6);
+      return tag > step * (hasCents ? 50n : 190n) ? tag - (hasCents ? step : most(step, ONE)) : tag;
+    },
     /** The roundest step that an amount is a few of. */
     grainOf: (value: Money) =>
       steps.findLast((candidate) => value % candidate === 0n && candidate * 4n <= value) ?? step,

@@ -1,86 +1,82 @@
-import { type Day, daysFrom, shiftDay } from '@/ledger/calendar';
-import { proportion } from '@/ledger/money';
+import { type Day, type DayRange, daysFrom, shiftDay } from '@/ledger/calendar';
+import { monthText } from '@/ledger/day-text';
+import { magnitude, type Money, sum } from '@/ledger/money';
 
-import type { Entry } from '../plan';
-import { MONTH_DAYS, type Period, periodsOn } from './days';
+import type { Entry, Wish } from '../plan';
+import { dueDays, MONTH_DAYS, type Period, PERIOD_DAYS, periodsOn, workdayBy } from './days';
+import { type Prices, scaled } from './prices';
+import type { Rng } from './rng';
 
-/** Rows that come round on a schedule, newest first. `anchor` is when the newest was due. */
-export type Series = { rows: Entry[]; period: Period; anchor: Day; slips: number[] };
+/** Pay, rent or a bill: an entry that comes again every period after its date. `spread` is 0 for a fixed amount. */
+export type Recurring = Entry & { period: Period; spread: number };
 
-export const median = <Value extends number | bigint | string>(values: readonly Value[]): Value =>
-  [...values].sort((one, other) => (one < other ? -1 : Number(one > other)))[
-    Math.floor(values.length / 2)
-  ] as Value;
+const MONTH_NAME = /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/i;
+const SLACK_DAYS: Record<Period, number> = { month: 5, fortnight: 2, week: 1 };
 
-/** A series whose newest row is older than this has ended. */
-const ALIVE_DAYS = 65;
-const LOOKED_BACK = 6;
-/** How far the amounts of a varying series may lie apart, as a logarithm. */
-const VARYING = 0.8;
+/** What they add to a month's money, or take from it. */
+export const monthlyNet = (all: readonly Recurring[]): Money =>
+  sum(
+    all.map(({ direction, amount, period }) =>
+      scaled(direction === 'in' ? amount : -amount, MONTH_DAYS / PERIOD_DAYS[period]),
+    ),
+  );
 
-const unlikeness = (one: Entry, other: Entry) => Math.abs(Math.log(proportion(one.amount, other.amount)));
+/** A note that ends in a month's name moves on with the months. */
+const noteOn = (day: Day, note: string | null) =>
+  note?.replace(MONTH_NAME, (old) =>
+    old === old.toLowerCase() ? monthText(day, 'name').toLowerCase() : monthText(day, 'name'),
+  ) ?? null;
 
-/** Follows a row back through earlier periods. It may miss one, but stops at two in a row. */
-function follow(newest: Entry, rows: readonly Entry[], period: Period): Series {
-  // Pay on the last workday of the month moves furthest.
-  const slack = period !== 'month' ? 1 : newest.direction === 'in' ? 7 : 4;
-  const found = [{ row: newest, due: newest.date }];
-  for (let back = 1, missed = 0; missed < 2; back += 1) {
-    const expected = periodsOn(newest.date, -back, period);
-    const [from, to] = [shiftDay(expected, -slack), shiftDay(expected, slack)];
-    const [row] = rows
-      .filter((one) => one.date >= from && one.date <= to)
-      .sort((one, other) => unlikeness(one, newest) - unlikeness(other, newest));
-    missed = row ? 0 : missed + 1;
-    if (row) found.push({ row, due: periodsOn(row.date, back, period) });
-  }
-  const dues = found.slice(0, LOOKED_BACK).map(({ due }) => due);
-  const anchor = median(dues);
-  return {
-    rows: found.map(({ row }) => row),
-    period,
-    anchor,
-    slips: dues.map((due) => daysFrom(anchor, due)),
-  };
+/** Each time that one falls due in the range, unless `history` shows that it was entered by hand. */
+export function occurrences(
+  all: readonly Recurring[],
+  range: DayRange,
+  { history, prices, rng }: { history: readonly Entry[]; prices: Prices; rng: Rng },
+): Wish[] {
+  const isEntered = (due: Wish) =>
+    history.some(
+      ({ categoryId, amount, date }) =>
+        categoryId === due.categoryId &&
+        magnitude(amount - due.amount) * 8n < amount &&
+        Math.abs(daysFrom(date, due.date)) < 4,
+    );
+  return all
+    .flatMap(({ period, spread, ...entry }, number) =>
+      dueDays(entry.date, period, shiftDay(range.to, 3)).map((due) => ({
+        ...entry,
+        date: entry.direction === 'in' ? workdayBy(due, prices.currency) : due,
+        amount: spread ? prices.exact(scaled(entry.amount, rng.factor(spread))) : entry.amount,
+        note: noteOn(due, entry.note),
+        series: `due ${number}`,
+      })),
+    )
+    .filter((due) => due.date >= range.from && due.date <= range.to && !isEntered(due));
 }
 
-/** Whether the rows are about as many as the schedule would give, and few others are like them. */
-function isConvincing({ rows, period, anchor }: Series, alike: readonly Entry[], span: number) {
-  const days = period === 'month' ? MONTH_DAYS : period;
-  const oldest = rows.at(-1)?.date ?? anchor;
-  const possible = Math.floor(span / days);
-  const rivals = alike.filter(({ date }) => date >= oldest).length - rows.length;
-  // Pay that comes every other week also fits a weekly schedule with every other one missed.
-  if (rows.length < 0.75 * (1 + daysFrom(oldest, anchor) / days)) return false;
-  if (period !== 'month')
-    return rows.length >= Math.max(3, Math.min(6, possible - 1)) && rivals <= rows.length / 2;
-  // In the first weeks of a ledger a lone row of its kind, such as the rent, is taken to be monthly.
-  if (possible < 2 && rows.length === 1) return alike.length === 1;
-  return rows.length >= Math.max(2, Math.min(4, possible)) && rivals <= rows.length;
+function scheduleOf(rows: readonly Entry[]): Recurring[] {
+  const last = rows.slice(-3);
+  const newest = last.at(-1);
+  if (!newest || last.length < (newest.direction === 'in' ? 2 : 3)) return [];
+  const gaps = last.slice(1).map(({ date }, at) => daysFrom(last[at]?.date ?? date, date));
+  const period = (['month', 'fortnight', 'week'] as const).find((one) =>
+    gaps.every((gap) => Math.abs(gap - PERIOD_DAYS[one]) <= SLACK_DAYS[one]),
+  );
+  if (!period) return [];
+  // Pay is only ever early, and February is short, so the row that points furthest ahead has the true day.
+  const pointsTo = (row: Entry) => periodsOn(row.date, last.length - last.indexOf(row), period);
+  const { date } = last.reduce((one, other) => (pointsTo(other) > pointsTo(one) ? other : one));
+  const isFixed = newest.amount === last.at(-2)?.amount;
+  return [{ ...newest, date, period, spread: isFixed ? 0 : newest.direction === 'in' ? 0.02 : 0.1 }];
 }
 
-/** Finds the pay, rent and bills among rows of one kind, which cover `span` days up to `lastDay`. */
-export function findSeries(kind: readonly Entry[], lastDay: Day, span: number): Series[] {
-  const isIncome = kind[0]?.direction === 'in';
-  const periods: Period[] = isIncome ? [7, 14, 'month'] : ['month'];
-  const earliest = shiftDay(lastDay, -ALIVE_DAYS);
-  const found: Series[] = [];
-  let left = [...kind].reverse();
-  // Equal amounts are claimed first, so that a fixed bill is not mixed up with a varying one.
-  for (const tolerance of isIncome ? [VARYING] : [0, VARYING]) {
-    for (const newest of left.filter(({ date }) => date >= earliest)) {
-      if (!left.includes(newest)) continue;
-      const alike = left.filter((one) => unlikeness(one, newest) <= tolerance);
-      // Among everyday purchases, some are a month apart by chance.
-      const isEveryday = !isIncome && left.length > (3.5 * span) / MONTH_DAYS + 2;
-      if (tolerance === 0 ? alike.length < 2 : isEveryday) continue;
-      const series = periods
-        .map((period) => follow(newest, alike, period))
-        .find((one) => isConvincing(one, alike, span));
-      if (!series) continue;
-      found.push(series);
-      left = left.filter((row) => !series.rows.includes(row));
-    }
+/** Finds the pay, rent and bills among rows, oldest first, whoever wrote them. */
+export function findRecurring(rows: readonly Entry[]): Recurring[] {
+  const alike = new Map<string, Entry[]>();
+  for (const row of rows) {
+    const { walletId, direction, categoryId, note, amount } = row;
+    const mark = direction === 'in' ? '' : (note?.replace(MONTH_NAME, '').toLowerCase() ?? amount);
+    const key = [walletId, direction, categoryId, mark].join();
+    alike.set(key, [...(alike.get(key) ?? []).slice(-2), row]);
   }
-  return found;
+  return [...alike.values()].flatMap(scheduleOf);
 }

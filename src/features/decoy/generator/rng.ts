@@ -1,13 +1,12 @@
 import { shake256 } from '@noble/hashes/sha3.js';
-
-export const SEED_BYTES = 32;
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 /**
  * Repeatable randomness. The seed is long and the stream one-way, because finding a seed that
  * reproduces a ledger would prove that it was drawn.
  */
-export function seededRng(seed: Uint8Array) {
-  const stream = shake256.create().update(seed);
+export function seededRng(seed: string) {
+  const stream = shake256.create().update(utf8ToBytes(seed));
   const word = new DataView(new ArrayBuffer(4));
   const bytes = new Uint8Array(word.buffer);
 
@@ -23,6 +22,8 @@ export function seededRng(seed: Uint8Array) {
     whole,
     happens: (odds: number) => between(0, 1) < odds,
     pick: <Item>(items: readonly Item[]) => items[whole(0, items.length - 1)] as Item,
+    /** The earlier an item, the likelier. */
+    favourite: <Item>(items: readonly Item[]) => items[Math.floor(items.length * between(0, 1) ** 2)] as Item,
     shuffled: <Item>(items: readonly Item[]) =>
       items
         .map((item) => ({ item, turn: between(0, 1) }))

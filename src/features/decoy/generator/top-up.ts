@@ -1,86 +1,88 @@
 import { type Day, daysFrom, shiftDay } from '@/ledger/calendar';
-import { type Money, proportion, sum } from '@/ledger/money';
+import { sum } from '@/ledger/money';
 
-import { type Entry, type Holdings, type Plan, type PlannedWallet, spendable } from '../plan';
-import { byDate } from './days';
-import { inventRoutine } from './invented-routine';
-import { learnRoutine } from './learned-routine';
-import { drawPersona } from './persona';
-import { least, most, pricesIn } from './prices';
-import type { Rng } from './rng';
-import { endsNear, keyed, liveThrough, type Routine, type Setting, type UnkeyedEntry } from './routine';
+import { FRESH_SHARE } from '../freshness';
+import { type Entry, type Plan, type PlannedWallet, signed, spendable } from '../plan';
+import { daysOf, MONTH_DAYS } from './days';
+import { lifeOf, type Request } from './life';
+import { least, most, pricesIn, scaled } from './prices';
+import { findRecurring, monthlyNet, occurrences } from './recurring';
+import { type Cast, inOrder, settle } from './settle';
 
-/** Fewer purchases than this show no rhythm. */
-const ENOUGH_TO_LEARN = 8;
-const LEARNED_MONTHS = 6;
-const ATTEMPTS = 6;
+const LEARNED_DAYS = 130;
+const LONGEST_GAP_DAYS = 730;
 
-/** The wallets' average total over these rows' days, found by undoing entries from the present one. */
-function usualTotal(total: Money, rows: readonly Entry[], lastDay: Day): Money {
-  const days = daysFrom(rows[0]?.date ?? lastDay, lastDay) + 1;
-  const undone = rows.map(({ direction, amount, date }) => {
-    const daysBefore = BigInt(days - 1 - daysFrom(date, lastDay));
-    return direction === 'transfer' ? 0n : (direction === 'in' ? amount : -amount) * daysBefore;
+/** The last day up to which the books were kept as usual. A stray entry after it does not count. */
+function lastKeptDay(rows: readonly Entry[]): Day | undefined {
+  let start = 0;
+  const inFortnight = rows.map(({ date }, at) => {
+    const from = shiftDay(date, -13);
+    while ((rows[start]?.date ?? date) < from) start += 1;
+    return at + 1 - start;
   });
-  return total - sum(undone) / BigInt(days);
+  const usual = [...inFortnight].sort((one, other) => one - other)[Math.floor(rows.length / 2)] ?? 0;
+  return rows.findLast((_, at) => (inFortnight[at] ?? 0) >= usual * FRESH_SHARE)?.date;
 }
 
-/** For books too thin to learn from: a modest life, in the wallets that are there. */
-function startRoutine(
-  wallets: readonly PlannedWallet[],
-  { catalog }: Holdings,
-  setting: Setting,
-): Routine | null {
-  const ofType = (type: PlannedWallet['type']) => wallets.find((wallet) => wallet.type === type);
-  const main = ofType('bank') ?? ofType('cash') ?? ofType('ewallet') ?? ofType('other') ?? ofType('savings');
+function castOf(wallets: readonly PlannedWallet[], rows: readonly Entry[]): Cast | null {
+  const spentFrom = ({ id }: PlannedWallet) =>
+    sum(rows.filter((row) => row.walletId === id && row.direction === 'out').map(({ amount }) => amount));
+  const [main, ...others] = wallets
+    .filter((wallet) => spentFrom(wallet) > 0n)
+    .sort((one, other) => Number(spentFrom(other) - spentFrom(one)));
   if (!main) return null;
-  const wealth = Math.max(4, proportion(sum(wallets.map(({ start }) => start)), setting.prices.lunch));
-  const inBank = main.type === 'bank';
-  const persona = drawPersona(setting.rng, inBank ? wealth : Math.min(wealth, 45));
-  const cast = { main: main.id, pocket: inBank ? ofType('cash')?.id : undefined };
-  return inventRoutine({ ...setting, persona, cast, categories: catalog.categories });
+  const savings = wallets.find((one) => one.type === 'savings' && one !== main);
+  return { main: main.id, pocket: others.find(({ type }) => type === 'cash')?.id, savings: savings?.id };
 }
 
-function continueIn(holdings: Holdings, lastDay: Day, setting: Setting): UnkeyedEntry[] {
-  const { prices, range } = setting;
-  const { catalog, history } = holdings;
-  const wallets = holdings.wallets.filter(({ currency }) => currency === prices.currency);
-  const balances = spendable(wallets);
-  const rows = history.filter(
-    ({ everyday, walletId, toWalletId }) =>
-      everyday && balances.has(walletId) && balances.has(toWalletId ?? walletId),
-  );
-  const canLearn = rows.filter(({ direction }) => direction === 'out').length >= ENOUGH_TO_LEARN;
-  // Money in a second currency that lies still, or was last used on a trip, stays as it is.
-  const isInUse = canLearn && daysFrom(rows.at(-1)?.date ?? lastDay, lastDay) < 21;
-  const isHome =
-    prices.currency === catalog.baseCurrency ||
-    !holdings.wallets.some(({ currency }) => currency === catalog.baseCurrency);
-  if (!isInUse && !isHome) return [];
+/** Entries for the days since the books were last kept: the same pay and bills, and spending as before. */
+export function drawTopUp(request: Request): Plan {
+  const { brief, holdings, today, newId } = request;
+  const { currency } = brief;
+  const prices = pricesIn(currency);
+  const inCurrency = holdings.wallets.filter((wallet) => wallet.currency === currency);
+  const rows = holdings.history.filter(({ walletId }) => inCurrency.some(({ id }) => id === walletId));
+  const lastDay = lastKeptDay(rows) ?? today;
+  const learnedFrom = shiftDay(lastDay, -LEARNED_DAYS);
+  const past = rows.filter(({ date, toWalletId }) => !toWalletId && date > learnedFrom && date <= lastDay);
+  const cast = castOf(inCurrency, past);
+  const nothing = {
+    currency,
+    wallets: holdings.wallets,
+    labels: request.labels,
+    entries: [],
+    lacksPay: false,
+  };
+  if (!prices || !cast) return nothing;
 
-  const total = sum([...balances.values()]);
-  const usual = canLearn ? usualTotal(total, rows, lastDay) : total;
-  const since = shiftDay(rows.at(-1)?.date ?? lastDay, -LEARNED_MONTHS, 'month');
-  const recent = rows.filter(({ date }) => date > since);
-  let entries: UnkeyedEntry[] = [];
-  for (let tried = 0; tried < ATTEMPTS && !endsNear(entries, range.to); tried += 1) {
-    const routine = canLearn ? learnRoutine(recent, setting) : startRoutine(wallets, holdings, setting);
-    if (!routine) break;
-    // A windfall or a big purchase entered by hand moves the level, rather than starting a spree or a fast.
-    const level = most(total - routine.monthly, least(total + routine.monthly, usual));
-    entries = liveThrough(routine, balances, level, setting);
-  }
-  return entries;
-}
+  const life = lifeOf(request, prices, cast, rows);
+  const gap = Math.min(daysFrom(lastDay, today), LONGEST_GAP_DAYS);
+  const range = { from: shiftDay(today, 1 - gap), to: today };
+  const isRefund = ({ direction, categoryId }: Entry) =>
+    direction === 'in' && holdings.catalog.categories.get(categoryId ?? '')?.kind === 'expense';
+  const recurring = findRecurring(past.filter((row) => !isRefund(row)));
+  const bills = recurring.filter(({ direction }) => direction === 'out');
+  const months = Math.max(14, daysFrom(past[0]?.date ?? lastDay, lastDay)) / MONTH_DAYS;
+  const spent = -sum(past.filter(({ direction }) => direction === 'out').map(signed));
+  const before = most(prices.lunches(3), scaled(spent, 1 / months) + monthlyNet(bills));
+  // Spending leans towards what the income leaves, so that the total neither piles up nor runs dry.
+  const leaning = most(scaled(before, 0.85), least(monthlyNet(recurring), scaled(before, 1.2)));
+  const everyday = life.everyday(daysOf(range), bills.length < recurring.length ? leaning : before);
 
-/** Entries for the days after the last one, in the manner of those before. Nothing but the rows is consulted. */
-export function drawTopUp(holdings: Holdings, through: Day, rng: Rng): Plan {
-  const { catalog, wallets } = holdings;
-  const lastDay = holdings.lastDay ?? through;
-  const range = { from: shiftDay(lastDay, 1), to: through };
-  const entries = [...new Set(wallets.map(({ currency }) => currency))].flatMap((currency) => {
-    const prices = pricesIn(currency);
-    return prices && lastDay < through ? continueIn(holdings, lastDay, { rng, prices, range }) : [];
-  });
-  return { currency: catalog.baseCurrency, wallets, entries: keyed(entries.sort(byDate)) };
+  // Money that was typed in during the gap may not have been there yet.
+  const arrived = (id: string) =>
+    rows.filter(
+      (row) => row.date > lastDay && (row.toWalletId ?? (row.direction === 'in' && row.walletId)) === id,
+    );
+  const wallets = holdings.wallets.map((wallet) => ({
+    ...wallet,
+    reserved: sum(arrived(wallet.id).map(({ amount }) => amount)),
+  }));
+  const entries = settle(inOrder(occurrences(recurring, range, life), everyday), spendable(wallets), life);
+  return {
+    ...nothing,
+    wallets,
+    labels: life.labels.all,
+    entries: entries.map((entry) => ({ ...entry, id: newId() })),
+  };
 }

@@ -12,8 +12,8 @@ import { useEntryForm } from '@/hooks/use-entry-form';
 import type { Catalog } from '@/ledger/catalog';
 import { dayText } from '@/ledger/day-text';
 
-import { currencyOf, type Plan, type PlannedEntry } from '../plan';
-import { changeEntry, removeEntry, seriesOf, unchanged } from '../plan-edits';
+import { currencyOf, type Plan, type PlannedEntry } from '../../plan';
+import { changeEntry, removeEntry, seriesOf, unchanged } from '../../plan-edits';
 
 type Props = {
   plan: Plan;
@@ -37,9 +37,9 @@ export function PlannedEntrySheet({ plan, entry, categories, onEdit, onClose }: 
   });
 
   const alike = seriesOf(plan, entry).length;
-  const kind = entry.direction === 'in' ? 'income' : 'expense';
+  const kind = entry.direction === 'in' && !entry.refund ? 'income' : 'expense';
   return (
-    <FormSheet form={form} title={`Entry of ${dayText(entry.date)}`} saveLabel="Done" eye onClose={onClose}>
+    <FormSheet form={form} title={`Entry of ${dayText(entry.date)}`} saveLabel="Done" onClose={onClose}>
       {alike > 1 && (
         <Segment
           label="Applies to"

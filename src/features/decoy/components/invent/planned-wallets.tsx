@@ -13,8 +13,8 @@ import { useFigures } from '@/hooks/use-figures';
 import { rangeText } from '@/ledger/day-text';
 import { sum, ZERO } from '@/ledger/money';
 
-import { closingBalances, type Plan, type PlannedWallet } from '../plan';
-import { dropWallet, heirOf, renameWallet } from '../plan-edits';
+import { closingBalances, type Plan, type PlannedWallet } from '../../plan';
+import { dropWallet, heirOf, renameWallet } from '../../plan-edits';
 
 type Props = { plan: Plan; onEdit: (plan: Plan) => void };
 
@@ -63,12 +63,12 @@ export function PlannedWallets({ plan, onEdit }: Props) {
   const balanceOf = ({ id }: PlannedWallet) => closing.get(id) ?? ZERO;
   const counted = plan.wallets.filter(({ currency }) => currency === plan.currency);
   const [first, last] = [plan.entries[0], plan.entries.at(-1)];
-  const canEdit = plan.wallets.some(({ origin }) => origin !== 'kept');
+  const canEdit = plan.wallets.some(({ isNew }) => isNew);
   return (
     <>
       <Card hero raised>
         <Text variant="caption" tone="soft">
-          Your other vault would hold{counted.length < plan.wallets.length && `, in ${plan.currency}`}
+          The decoy would hold{counted.length < plan.wallets.length && `, in ${plan.currency}`}
         </Text>
         <Amount variant="hero" value={sum(counted.map(balanceOf))} currency={plan.currency} />
         <Text variant="caption" tone="soft">
@@ -88,7 +88,7 @@ export function PlannedWallets({ plan, onEdit }: Props) {
                 `Wallet ${wallet.name}, ${figures.amount(balanceOf(wallet), wallet.currency)}`,
               )}
               trailing={<Amount value={balanceOf(wallet)} currency={wallet.currency} />}
-              onPress={wallet.origin === 'kept' ? undefined : () => setEditing(wallet)}
+              onPress={wallet.isNew ? () => setEditing(wallet) : undefined}
             />
           ))}
         </RowCard>

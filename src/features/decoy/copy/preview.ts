@@ -1,0 +1,60 @@
+import { type Catalog, catalogOf } from '@/ledger/catalog';
+import type { Transaction } from '@/ledger/records';
+
+import { isTransaction } from '../decoy.repository';
+import { byDate } from '../generator/days';
+import { type CopyPlan, type CopySource, looksDifferent } from './copy-plan';
+import type { Candidate, Omission } from './selection';
+
+/** An entry as a preview lists it. `catalog` is that of the books whose ids it has. */
+export type PreviewRow = { transaction: Transaction; catalog: Catalog; tag?: string };
+
+export type CopyRow = PreviewRow & { candidate?: Candidate };
+
+const OMISSION_TAGS: Record<Omission, string> = {
+  entry: 'By you',
+  crossing: 'Other wallet',
+  loan: 'Loan',
+  category: 'Its category',
+  person: 'Its person',
+};
+
+/** The entries that the copy would change, hold and leave out, each oldest first. */
+export function rowsOf({ selection, held, result, removed, catalog }: CopyPlan, source: CopySource) {
+  const changes: CopyRow[] = [];
+  const copied: CopyRow[] = [];
+  const leftOut: CopyRow[] = [];
+  for (const candidate of selection.candidates) {
+    const { original, omitted } = candidate;
+    if (omitted) {
+      leftOut.push({
+        transaction: original,
+        catalog: source.catalog,
+        tag: OMISSION_TAGS[omitted],
+        candidate,
+      });
+      continue;
+    }
+    const row = { transaction: result.get(source.ids.of(original.id)) as Transaction, catalog, candidate };
+    const before = held.get(row.transaction.id);
+    copied.push(row);
+    if (!before || looksDifferent(before, row.transaction))
+      changes.push({ ...row, tag: before ? 'Changed' : 'New' });
+  }
+  const former = catalogOf([...held.values()].filter((record) => !isTransaction(record)));
+  for (const transaction of removed.filter(isTransaction))
+    changes.push({ transaction, catalog: former, tag: 'Removed' });
+  changes.sort((one, other) => byDate(one.transaction, other.transaction));
+  return { changes, copied, leftOut };
+}
+
+/** "Entries: 12 new, 1 removed." */
+export function summaryOf(changes: readonly CopyRow[]): string {
+  const counts = ['New', 'Changed', 'Removed'].flatMap((wanted) => {
+    const { length } = changes.filter(({ tag }) => tag === wanted);
+    return length > 0 ? `${length} ${wanted.toLowerCase()}` : [];
+  });
+  return counts.length > 0
+    ? `Entries: ${counts.join(', ')}. They are listed below.`
+    : 'A wallet, loan, name or rate has changed.';
+}
