@@ -4,23 +4,27 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
 import type { SqlConnection, SqlEngine, SqlValue } from '@/platform/device.types';
+import { statementCache } from '@/platform/storage/statement-cache';
 
 const asBuffer = (bytes: Uint8Array) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 // Whole numbers are bound as integers, as expo-sqlite binds them; better-sqlite3 would bind floats.
 const bindable = (value: SqlValue) => (Number.isInteger(value) ? BigInt(value as number) : value);
 
-const connectionTo = (database: Database.Database): SqlConnection => ({
-  exec: async (script) => void database.exec(script),
-  async rows<Row extends SqlValue[]>(source: string, parameters: SqlValue[] = []) {
-    const statement = database.prepare(source);
-    if (statement.reader) return statement.raw().all(parameters.map(bindable)) as Row[];
-    statement.run(parameters.map(bindable));
-    return [];
-  },
-  serialize: async () => database.serialize(),
-  close: async () => void database.close(),
-});
+function connectionTo(database: Database.Database): SqlConnection {
+  const statements = statementCache<Database.Statement>({ prepare: (source) => database.prepare(source) });
+  return {
+    exec: async (script) => void database.exec(script),
+    rows: <Row extends SqlValue[]>(source: string, parameters: SqlValue[] = []) =>
+      statements.run(source, (statement) => {
+        if (statement.reader) return statement.raw().all(parameters.map(bindable)) as Row[];
+        statement.run(parameters.map(bindable));
+        return [];
+      }),
+    serialize: async () => database.serialize(),
+    close: async () => void database.close(),
+  };
+}
 
 export const nodeSqlite = (folder: string): SqlEngine => ({
   openMemory: async (image) => connectionTo(new Database(image ? asBuffer(image) : ':memory:')),

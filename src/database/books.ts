@@ -27,8 +27,10 @@ const PUT_ENTITIES = `REPLACE INTO entities
 
 type EntityRow = [ref: number, id: string, change: number | null, local: number | null, body: string | null];
 
-/** If either throws, nothing is applied. */
+/** If either function throws, nothing is applied. */
 export type ApplyOptions = {
+  /** The caller knows that the books hold none of these transactions, so none is looked for. */
+  allNew?: boolean;
   onProgress?: (fraction: number) => void | Promise<void>;
   beforeCommit?: () => Promise<void>;
 };
@@ -88,7 +90,7 @@ export class Books {
   }
 
   /** The only way that rows change. No id may appear twice. */
-  async apply(changes: readonly Change[], { onProgress, beforeCommit }: ApplyOptions = {}) {
+  async apply(changes: readonly Change[], { allNew, onProgress, beforeCommit }: ApplyOptions = {}) {
     if (changes.length === 0) return;
     this.pristine = false;
     await this.connection.exec('BEGIN');
@@ -97,7 +99,9 @@ export class Books {
       const transactions = changes.filter(({ record }) => record.record === 'transaction');
       const putAll = async () => {
         for (let at = 0; at < transactions.length; at += ROWS_PER_STATEMENT) {
-          await this.putTransactions(transactions.slice(at, at + ROWS_PER_STATEMENT));
+          const some = transactions.slice(at, at + ROWS_PER_STATEMENT);
+          if (!allNew) await this.connection.rows(DELETE_POSTINGS, [JSON.stringify(some.map(({ record }) => record.id))]);
+          await this.insertTransactions(some);
           await onProgress?.(Math.min(1, (at + ROWS_PER_STATEMENT) / transactions.length));
         }
       };
@@ -147,7 +151,7 @@ export class Books {
       await realignRatePeriods(this.db, this.catalog, this.index);
   }
 
-  private async putTransactions(changes: readonly Change[]) {
+  private async insertTransactions(changes: readonly Change[]) {
     const awaited: [ref: number, id: string][] = [];
     const refOf = (id: string | null) => {
       if (id !== null && this.index.refOf(id) < 0) awaited.push([this.index.register(id), id]);
@@ -155,7 +159,6 @@ export class Books {
     };
     const rows = changes.flatMap((change) => rowsFor(change, refOf));
     if (awaited.length > 0) await this.connection.rows(PUT_ENTITIES, [JSON.stringify(awaited)]);
-    await this.connection.rows(DELETE_POSTINGS, [JSON.stringify(changes.map(({ record }) => record.id))]);
     await this.connection.rows(INSERT_POSTINGS, [JSON.stringify(rows)]);
   }
 

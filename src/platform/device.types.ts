@@ -21,6 +21,8 @@ export type Cryptography = {
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   /** HKDF-SHA-256, giving a 32-byte key. */
   hkdf(key: Uint8Array, info: string, salt?: Uint8Array): Promise<Uint8Array>;
+  /** HMAC-SHA-256. It does not wait, since an import signs each row. */
+  hmac(key: Uint8Array): { sign(text: string): Uint8Array; destroy(): void };
   /** Runs off the thread that draws the screen. */
   scrypt(secret: Uint8Array, salt: Uint8Array, cost: ScryptCost, length: number): Promise<Uint8Array>;
   cipher(key: Uint8Array): Promise<Cipher>;

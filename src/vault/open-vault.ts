@@ -132,7 +132,8 @@ export class OpenVault {
         };
       });
       await this.commit(stamped, async (records) => {
-        if (!backDated) return this.stored.save(records, true, onProgress);
+        const allNew = !stamped.some(({ record, replaces }) => replaces && record.record === 'transaction');
+        if (!backDated) return this.stored.save(records, true, { allNew, onProgress });
         const synced = this.sealed.manifest.preferences.syncLink !== null;
         return this.stored.rebuild(await asHistory(this.stored.books, records, { synced }));
       });

@@ -26,6 +26,7 @@ export class StagedVault {
   header: Partial<Header> = {};
   readonly dataKey: Uint8Array;
   readonly pictures: PhotoSpool;
+  private readonly ids = new Set<string>();
   private readonly exclusive = pLimit(1);
   private closing?: Promise<void>;
 
@@ -68,12 +69,15 @@ export class StagedVault {
     }
   }
 
-  /** Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
+  /** For `fill`. Takes validated records; the newest of each wins. `local` ones are pushed once sync is on. */
   async add(incoming: readonly IncomingRecord[], { local }: { local: boolean }) {
-    const { newer } = await keepNewer(this.books, incoming);
+    const known = this.ids.size;
+    for (const { record } of incoming) this.ids.add(record.id);
+    const allNew = this.ids.size === known + incoming.length;
+    const newer = allNew ? incoming : (await keepNewer(this.books, incoming)).newer;
     for (const { record, image } of newer) if (image) await this.pictures.put(record.id, image);
     const records = newer.map(({ record }) => record);
-    await this.books.apply(this.books.number(records, local));
+    await this.books.apply(this.books.number(records, local), { allNew });
   }
 
   /** Stores where these photos now lie, which is no change to sync. */

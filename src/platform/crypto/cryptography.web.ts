@@ -1,3 +1,5 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { type Cryptography, KEY_BYTES, NONCE_BYTES } from '../device.types';
@@ -24,6 +26,11 @@ export const cryptography: Cryptography = {
     const material = await crypto.subtle.importKey('raw', view(key), 'HKDF', false, ['deriveBits']);
     const algorithm = { name: 'HKDF', hash: 'SHA-256', salt: view(salt), info: utf8.encode(info) };
     return new Uint8Array(await crypto.subtle.deriveBits(algorithm, material, KEY_BYTES * 8));
+  },
+
+  hmac(key) {
+    const keyed = hmac.create(sha256, key);
+    return { sign: (text) => keyed.clone().update(utf8.encode(text)).digest(), destroy: () => keyed.destroy() };
   },
 
   scrypt(secret, salt, cost, length) {

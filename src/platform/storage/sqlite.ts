@@ -2,29 +2,32 @@ import {
   backupDatabaseAsync,
   deserializeDatabaseAsync,
   openDatabaseAsync,
-  type SQLiteDatabase,
+  type SQLiteDatabase, type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { SqlConnection, SqlEngine, SqlValue } from '../device.types';
 import { discardDatabase, listDatabases } from './database-files';
+import { statementCache } from './statement-cache';
 
 // Without this, opening ":memory:" hands back the vault that is already open.
 const OWN_CONNECTION = { useNewConnection: true };
 
-const connectionTo = (database: SQLiteDatabase): SqlConnection => ({
-  exec: (script) => database.execAsync(script),
-  async rows<Row extends SqlValue[]>(source: string, parameters: SqlValue[] = []) {
-    const statement = await database.prepareAsync(source);
-    try {
-      const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
-      return (await result.getAllAsync()) as unknown as Row[];
-    } finally {
-      await statement.finalizeAsync();
-    }
-  },
-  serialize: () => database.serializeAsync(),
-  close: () => database.closeAsync(),
-});
+function connectionTo(database: SQLiteDatabase): SqlConnection {
+  const statements = statementCache<SQLiteStatement>({
+    prepare: (source) => database.prepareAsync(source),
+    finalize: (statement) => statement.finalizeAsync(),
+  });
+  return {
+    exec: (script) => database.execAsync(script),
+    rows: <Row extends SqlValue[]>(source: string, parameters: SqlValue[] = []) =>
+      statements.run(source, async (statement) => {
+        const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
+        return (await result.getAllAsync()) as unknown as Row[];
+      }),
+    serialize: () => database.serializeAsync(),
+    close: () => statements.clear().then(() => database.closeAsync()),
+  };
+}
 
 export const sqlite: SqlEngine = {
   openMemory: async (image) =>

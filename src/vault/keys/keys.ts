@@ -1,5 +1,3 @@
-import { hmac } from '@noble/hashes/hmac.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { v4 } from 'uuid';
 
@@ -57,7 +55,7 @@ export async function keyringOf(crypto: Cryptography, key: Uint8Array): Promise<
     crypto.hkdf(dataKey, purpose('vault-id')),
     crypto.hkdf(dataKey, purpose('record-ids')),
   ]);
-  const ids = hmac.create(sha256, idKey);
+  const ids = crypto.hmac(idKey);
   idKey.fill(0);
   return {
     dataKey,
@@ -65,7 +63,7 @@ export async function keyringOf(crypto: Cryptography, key: Uint8Array): Promise<
     photos,
     sync,
     vaultId: bytesToHex(id),
-    idFor: (text) => v4({ random: ids.clone().update(utf8.encode(text)).digest() }),
+    idFor: (text) => v4({ random: ids.sign(text) }),
     destroy() {
       dataKey.fill(0);
       for (const keyed of [blocks, photos, sync, ids]) keyed.destroy();

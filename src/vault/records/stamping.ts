@@ -22,7 +22,8 @@ export async function stamp(books: Books, drafts: readonly WriteDraft[], now: nu
   const liveBefore = [...previous.values()].filter(({ record }) => !record.deleted).length;
   const liveAfter = drafts.filter((draft) => !('deleted' in draft && draft.deleted)).length;
   await assertRoomFor(books, liveAfter - liveBefore);
-  return drafts.map(({ image, madeAt = now, ...draft }) => {
+  return drafts.map((draft) => {
+    const { image, madeAt = now } = draft;
     const before = previous.get(draft.id)?.record;
     const updatedAt = Math.max(madeAt, (before?.updatedAt ?? 0) + 1);
     const { data: record, error } = recordSchema.safeParse({
@@ -38,6 +39,6 @@ export async function stamp(books: Books, drafts: readonly WriteDraft[], now: nu
       );
     if (record.record === 'transaction' && !record.deleted && before?.deleted === false)
       record.createdAt ??= before.updatedAt;
-    return { record, image };
+    return { record, image, replaces: before !== undefined };
   });
 }

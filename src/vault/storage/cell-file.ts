@@ -24,7 +24,7 @@ export type CellWriter = {
 // With these, in this order, and same-length updates only, no byte outside the cells tells which slot was used.
 // Pages are as large as they come, because a browser takes up to 2 ms for each read or write, whatever its size.
 const SETTINGS = `PRAGMA page_size = 65536; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;`;
+  PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -2000;`;
 const CREATE = `${SLOTS.map((slot) => `CREATE TABLE cells_${slot} (id INTEGER PRIMARY KEY, data BLOB NOT NULL);`).join(' ')}
   CREATE TABLE extras (name TEXT PRIMARY KEY, data BLOB NOT NULL);`;
 const BATCH_BYTES = 2 * 1024 * 1024;
@@ -169,9 +169,8 @@ export class CellFile {
     put: async (slot, start, bytes) => {
       const size = this.layout.cellBytes;
       await this.connection.rows(
-        `UPDATE cells_${slot} SET data = substr(?, (id - ${start}) * ${size} + 1, ${size})
-         WHERE id >= ${start} AND id < ${start + bytes.length / size}`,
-        [bytes],
+        `UPDATE cells_${slot} SET data = substr(?, (id - ?) * ${size} + 1, ${size}) WHERE id >= ? AND id < ?`,
+        [bytes, start, start, start + bytes.length / size],
       );
     },
     randomise: async (slot, start, count) => {
@@ -185,9 +184,9 @@ export class CellFile {
         for (let done = 0; done < count; done += this.batch) {
           const cells = Math.min(this.batch, count - done);
           await this.connection.rows(
-            `WITH RECURSIVE added (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM added WHERE n < ${cells - 1})
-             INSERT INTO cells_${slot} SELECT ${this.count + done} + n, substr(?, n * ${size} + 1, ${size}) FROM added`,
-            [this.noise(cells)],
+            `WITH RECURSIVE added (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM added WHERE n < ?)
+             INSERT INTO cells_${slot} SELECT ? + n, substr(?, n * ${size} + 1, ${size}) FROM added`,
+            [cells - 1, this.count + done, this.noise(cells)],
           );
         }
       }
@@ -230,7 +229,8 @@ export class CellFile {
 
   private async select(slot: Slot, from: number, end: number, column = 'data'): Promise<Cell[]> {
     const rows = await this.soundRows<[Uint8Array]>(
-      `SELECT ${column} FROM cells_${slot} WHERE id >= ${from} AND id < ${end} ORDER BY id`,
+      `SELECT ${column} FROM cells_${slot} WHERE id >= ? AND id < ? ORDER BY id`,
+      [from, end],
     );
     if (rows.length === end - from) return rows.map(([cell]) => cell);
     if (end - from === 1) return [null];
@@ -239,8 +239,8 @@ export class CellFile {
   }
 
   /** None if the query meets a damaged page. Any other error may pass, and is thrown. */
-  private soundRows = <Row extends SqlValue[]>(query: string) =>
-    this.connection.rows<Row>(query).catch((error: unknown) => {
+  private soundRows = <Row extends SqlValue[]>(query: string, parameters?: SqlValue[]) =>
+    this.connection.rows<Row>(query, parameters).catch((error: unknown) => {
       if (isCorruption(error)) return [];
       throw error;
     });

@@ -59,11 +59,11 @@ export class StoredBooks {
     return this.holdsDeletedName || this.sealed.manifest.logLength > LOG_LIMIT_BYTES;
   }
 
-  async save(records: readonly LedgerRecord[], local: boolean, onProgress?: ApplyOptions['onProgress']) {
+  async save(records: readonly LedgerRecord[], local: boolean, options: ApplyOptions = {}) {
     const changes = this.books.number(records, local);
     const line = changes.length <= MOST_CHANGES_LOGGED && utf8.encode(`${JSON.stringify(changes)}\n`);
-    if (!line || !this.sealed.hasRoomFor(line.length)) return this.saveAsImage(changes, { onProgress });
-    await this.books.apply(changes, { onProgress, beforeCommit: () => this.sealed.append(line) });
+    if (!line || !this.sealed.hasRoomFor(line.length)) return this.saveAsImage(changes, options);
+    await this.books.apply(changes, { ...options, beforeCommit: () => this.sealed.append(line) });
     this.outdated = true;
     this.holdsDeletedName ||= records.some(({ record, deleted }) => deleted && record !== 'transaction');
   }

@@ -5,18 +5,15 @@ export const defaultDatabaseDirectory = phone.folder;
 /** Bytes of blobs that queries have copied out of SQLite and not yet handed over, as NativeStatementBinding.cpp does. */
 export const nativeBlobs = { held: 0, peak: 0 };
 
-function statementOn(connection, source) {
-  let copied = 0;
-  return {
-    async executeForRawResultAsync(parameters) {
-      const rows = await connection.rows(source, parameters);
-      copied = rows.flat().reduce((sum, value) => sum + (value?.byteLength ?? 0), 0);
-      nativeBlobs.peak = Math.max(nativeBlobs.peak, (nativeBlobs.held += copied));
-      return { getAllAsync: async () => rows };
-    },
-    finalizeAsync: async () => void (nativeBlobs.held -= copied),
-  };
-}
+const statementOn = (connection, source) => ({
+  async executeForRawResultAsync(parameters) {
+    const rows = await connection.rows(source, parameters);
+    const copied = rows.flat().reduce((sum, value) => sum + (value?.byteLength ?? 0), 0);
+    nativeBlobs.peak = Math.max(nativeBlobs.peak, (nativeBlobs.held += copied));
+    return { getAllAsync: async () => ((nativeBlobs.held -= copied), rows) };
+  },
+  finalizeAsync: async () => {},
+});
 
 const databaseOn = (connection, name?) => ({
   name,
