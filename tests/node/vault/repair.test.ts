@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { stageArchive } from '@/features/backup/restore.service';
@@ -11,7 +11,7 @@ import { fileOf } from '../../../scripts/support/memory-file';
 import { CODE, DECOY_CODE, installed, relaunch, save, vaultOf } from '../../support/devices';
 import { aLedger, anEntry, aWallet } from '../../support/ledgers';
 import { addPhoto, archiveOf, keysOf } from '../../support/transfer';
-import { notesIn, withCells } from './support/cells';
+import { notesIn, ruinPage, withCells } from './support/cells';
 import { atEveryCrash, copyOf, openedBy } from './support/crashes';
 
 const wallet = aWallet({ name: 'Real' });
@@ -52,14 +52,6 @@ const flip = ({ folder }, positions, inSlot = slot) =>
     for (const at of positions) set(inSlot, at, cells[at].fill(cells[at][999] ^ 1, 999, 1000));
   });
 
-/** Overwrites the whole SQLite page that holds a block, and so three of its neighbours. */
-function ruinPage({ folder }, position) {
-  const cell = withCells(folder, 'store.db', ({ all }) => all(slot)[position]);
-  const file = readFileSync(join(folder, 'store.db'));
-  const page = Math.floor(file.indexOf(cell) / 65_536) * 65_536;
-  writeFileSync(join(folder, 'store.db'), file.fill(0x55, page, page + 65_536));
-}
-
 async function examined(spoil, role = 'real') {
   const copy = copyOf(killed);
   spoil(copy);
@@ -73,7 +65,7 @@ const stage = async ({ device }, bytes) => stageArchive(device, await keysOf(dev
 test.each([
   ['the manifest', (copy) => flip(copy, [0])],
   ['eight blocks of the image', (copy) => flip(copy, [1, 2, 3, 4, 5, 6, 7, 8])],
-  ['the page of the manifest and the first blocks', (copy) => ruinPage(copy, 0)],
+  ['the page of the manifest and the first blocks', (copy) => ruinPage(copy.folder, slot, 0)],
 ])('damage to %s loses nothing', async (_where, spoil) => {
   const { gate, access, damage } = await examined(spoil);
   expect(lossText(damage.loss)).toMatch(/^Nothing is lost/);
@@ -129,7 +121,7 @@ test('a vault beyond repair is replaced from a backup, which keeps the decoy and
 
 test('a crash between any two steps of a repair loses nothing more', async () => {
   const source = copyOf(killed);
-  ruinPage(source, 5);
+  ruinPage(source.folder, slot, 5);
   const outcomes = new Set();
   async function replace(gate, startDying) {
     const access = await gate.access(entropy);

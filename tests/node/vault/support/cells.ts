@@ -1,3 +1,4 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
@@ -18,6 +19,14 @@ export function withCells(folder, name, job) {
   } finally {
     db.close();
   }
+}
+
+/** Overwrites the whole SQLite page that holds a block, and so three of its neighbours. */
+export function ruinPage(folder, slot, position) {
+  const cell = withCells(folder, 'store.db', ({ all }) => all(slot)[position]);
+  const file = readFileSync(join(folder, 'store.db'));
+  const page = Math.floor(file.indexOf(cell) / 65_536) * 65_536;
+  writeFileSync(join(folder, 'store.db'), file.fill(0x55, page, page + 65_536));
 }
 
 export const notesIn = async (vault) =>
