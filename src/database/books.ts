@@ -11,6 +11,7 @@ import { type Change, EntityIndex } from './entity-index';
 import { migrate } from './migrations';
 import { INSERT_POSTINGS, rowsFor } from './posting-rows';
 import { realignRatePeriods } from './rate-periods';
+import { fileRefunds } from './refunds';
 import { entities, postings } from './schema';
 
 const ROWS_PER_STATEMENT = 4000;
@@ -100,10 +101,14 @@ export class Books {
       const putAll = async () => {
         for (let at = 0; at < transactions.length; at += ROWS_PER_STATEMENT) {
           const some = transactions.slice(at, at + ROWS_PER_STATEMENT);
-          if (!allNew) await this.connection.rows(DELETE_POSTINGS, [JSON.stringify(some.map(({ record }) => record.id))]);
+          if (!allNew)
+            await this.connection.rows(DELETE_POSTINGS, [
+              JSON.stringify(some.map(({ record }) => record.id)),
+            ]);
           await this.insertTransactions(some);
           await onProgress?.(Math.min(1, (at + ROWS_PER_STATEMENT) / transactions.length));
         }
+        await fileRefunds(this.db, this.index, changes);
       };
       const many = transactions.length > Math.max(ROWS_PER_STATEMENT, this.lastChange * BULK_SHARE);
       await (many && !this.inBulk ? this.loadInBulk(putAll) : putAll());

@@ -12,7 +12,18 @@ import type { VaultFiles } from './storage/vault-files';
 /** What is left of a damaged vault, if anything. Whoever is handed it closes `remains`. */
 export type Damage = { remains: StagedVault | null; loss: Loss | null };
 
-/** Null if the vault is sound. An error that is not damage may pass, and is thrown. */
+/** An error that is not damage may pass, and is thrown. */
+async function loads(sealed: SealedSlot) {
+  try {
+    for (const plain of Object.values(await sealed.load())) plain.fill(0);
+    return true;
+  } catch (error) {
+    if (error instanceof DamagedStore) return false;
+    throw error;
+  }
+}
+
+/** Null if the vault can be both read and written. */
 export async function examine(
   device: Device,
   files: VaultFiles,
@@ -20,11 +31,8 @@ export async function examine(
 ): Promise<Damage | null> {
   const keys = await keyringOf(device.crypto, dataKey);
   try {
-    const { image, log } = await new SealedSlot(device.crypto, files.blocks, slot, keys.blocks).load();
-    for (const plain of [image, log]) plain.fill(0);
-    return null;
-  } catch (error) {
-    if (!(error instanceof DamagedStore)) throw error;
+    const sealed = new SealedSlot(device.crypto, files.blocks, slot, keys.blocks);
+    if ((await loads(sealed)) && !(await files.blocks.hasDamagedPage())) return null;
     const found = await salvageSlot(files.blocks, slot, keys.blocks);
     if (!found) return { remains: null, loss: null };
     const { manifest, image, lines, loss } = found;

@@ -95,7 +95,7 @@ export class OwnerAccess {
       if (!held) throw new Error('There is no such vault.');
       const key = { slot: held.slot, dataKey: new Uint8Array(staged.dataKey) };
       try {
-        await this.files.blocks.mend();
+        if (await this.files.blocks.hasDamagedPage()) await this.files.blocks.mend();
         await this.install(role, key, staged, cellsOf(remains?.books.catalog.photos.values() ?? []));
         held.dataKey.set(key.dataKey);
       } finally {

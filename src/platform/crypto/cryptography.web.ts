@@ -30,7 +30,10 @@ export const cryptography: Cryptography = {
 
   hmac(key) {
     const keyed = hmac.create(sha256, key);
-    return { sign: (text) => keyed.clone().update(utf8.encode(text)).digest(), destroy: () => keyed.destroy() };
+    return {
+      sign: (text) => keyed.clone().update(utf8.encode(text)).digest(),
+      destroy: () => keyed.destroy(),
+    };
   },
 
   scrypt(secret, salt, cost, length) {

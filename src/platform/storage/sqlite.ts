@@ -2,7 +2,8 @@ import {
   backupDatabaseAsync,
   deserializeDatabaseAsync,
   openDatabaseAsync,
-  type SQLiteDatabase, type SQLiteStatement,
+  type SQLiteDatabase,
+  type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { SqlConnection, SqlEngine, SqlValue } from '../device.types';

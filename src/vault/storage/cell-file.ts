@@ -148,10 +148,12 @@ export class CellFile {
   /** Moves the file's date on without changing a cell, so that the date says nothing of the last save. */
   touch = () => this.write((writer) => writer.putExtra('touch', this.device.crypto.random(16)));
 
+  hasDamagedPage = () =>
+    this.exclusive(async () => (await this.soundRows<[string]>('PRAGMA quick_check(1)'))[0]?.[0] !== 'ok');
+
   /** A damaged page can take no write, so a file that has one is copied, with noise for what cannot be read. */
   mend = () =>
     this.exclusive(async () => {
-      if ((await this.soundRows<[string]>('PRAGMA quick_check(1)'))[0]?.[0] === 'ok') return;
       const copy = new CellFile(this.device, this.layout, await this.device.sql.openMemory());
       const image = await this.copyInto(copy).finally(copy.close);
       await this.connection.close();

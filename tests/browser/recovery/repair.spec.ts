@@ -29,13 +29,20 @@ async function plantSpoiled(page, spoil) {
     await gate.stop();
     spoil(path, vault.slot);
   }
-  const { entropy } = await plantVault(page, { ledger: named('Tin'), decoy: { ledger: named('Purse') }, prepare });
+  const { entropy } = await plantVault(page, {
+    ledger: named('Tin'),
+    decoy: { ledger: named('Purse') },
+    prepare,
+  });
   return { entropy, backup: { name: 'file', mimeType: 'application/octet-stream', buffer: file.bytes() } };
 }
 
-const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+const expectAccessible = async (page) =>
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
-test('a vault with a ruined page is offered a repair, or replaced from a backup, and the decoy stays', async ({ page }) => {
+test('a vault with a ruined page is offered a repair, or replaced from a backup, and the decoy stays', async ({
+  page,
+}) => {
   const { entropy, backup } = await plantSpoiled(page, (path, slot) => ruinPage(dirname(path), slot, 1));
   await page.goto('/');
   await typeCode(page, CODE);
@@ -58,7 +65,9 @@ test('files that are no longer databases are set aside until the owner erases th
   const { entropy, backup } = await plantSpoiled(page, (path) => writeFileSync(path, randomBytes(100_000)));
   const oldFiles = () =>
     page.evaluate(async () =>
-      (await Array.fromAsync((await navigator.storage.getDirectory()).keys())).filter((name) => name.includes('.old')),
+      (await Array.fromAsync((await navigator.storage.getDirectory()).keys())).filter((name) =>
+        name.includes('.old'),
+      ),
     );
   await startRestore(page, 'Use the Recovery Code', entropy);
   await button(page, RESTORE).click();
@@ -74,11 +83,16 @@ test('files that are no longer databases are set aside until the owner erases th
   expect(await oldFiles()).toEqual([]);
 });
 
-test('a restore without enough space says how much it needs, leaves nothing, and works with that much', async ({ page, browser, baseURL }) => {
+test('a restore without enough space says how much it needs, leaves nothing, and works with that much', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   const { entropy, backup } = await plantSpoiled(page, () => {});
   const blank = await anotherDevice(browser);
   const devtools = await blank.context().newCDPSession(blank);
-  const allow = (megabytes) => devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: megabytes * 1e6 });
+  const allow = (megabytes) =>
+    devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: megabytes * 1e6 });
   await startRestore(blank, RESTORE, entropy);
   await allow(60);
   await chooseFile(blank, backup);
@@ -87,7 +101,9 @@ test('a restore without enough space says how much it needs, leaves nothing, and
   await button(blank, 'Open my vault').click();
   const refusal = blank.getByRole('alert');
   await expect(refusal).toContainText(/needs about \d+\sMB of free space/);
-  await expect.poll(async () => (await devtools.send('Storage.getUsageAndQuota', { origin: baseURL })).usage).toBeLessThan(10e6);
+  await expect
+    .poll(async () => (await devtools.send('Storage.getUsageAndQuota', { origin: baseURL })).usage)
+    .toBeLessThan(10e6);
 
   await allow(Number(/\d+/.exec(await refusal.innerText())[0]));
   await button(blank, 'Open my vault').click();

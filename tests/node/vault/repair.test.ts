@@ -66,6 +66,7 @@ test.each([
   ['the manifest', (copy) => flip(copy, [0])],
   ['eight blocks of the image', (copy) => flip(copy, [1, 2, 3, 4, 5, 6, 7, 8])],
   ['the page of the manifest and the first blocks', (copy) => ruinPage(copy.folder, slot, 0)],
+  ['a page that the log would grow into', (copy) => ruinPage(copy.folder, slot, log + 12)],
 ])('damage to %s loses nothing', async (_where, spoil) => {
   const { gate, access, damage } = await examined(spoil);
   expect(lossText(damage.loss)).toMatch(/^Nothing is lost/);

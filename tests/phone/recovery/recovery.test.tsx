@@ -7,7 +7,19 @@ import { closeFiles, openFiles } from '@/vault/storage/vault-files';
 
 import { ruinPage } from '../../node/vault/support/cells';
 import { aLedger, aWallet } from '../../support/ledgers';
-import { CODE, DECOY_CODE, find, findText, launch, newCode, plantVault, press, type, typeCode, unlock } from '../support/app';
+import {
+  CODE,
+  DECOY_CODE,
+  find,
+  findText,
+  launch,
+  newCode,
+  plantVault,
+  press,
+  type,
+  typeCode,
+  unlock,
+} from '../support/app';
 import { undecryptable } from '../support/fakes/expo-secure-store';
 import { nativeBlobs } from '../support/fakes/expo-sqlite';
 import { phone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { RowCard } from '@/components/cards/card';
+import { RowCard, Section } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
 import { Button } from '@/components/controls/button';
 import { Explainer } from '@/components/feedback/explainer';
@@ -80,7 +80,9 @@ export function RepairFlow({ access, role, damage, keys, onBack, onRepaired }: R
         title={remains ? `Part of your ${name} is damaged` : `Your ${name} cannot be read`}
         message={remains ? lossText(loss) : 'You can bring it back from a backup or from sync.'}
       />
-      <Sources onChoose={setSource} />
+      <Section title={remains ? 'Or replace it' : 'Replace it'}>
+        <Sources onChoose={setSource} />
+      </Section>
       {chosen && (
         <DeleteDialog
           title={fetched ? `Replace your ${name}?` : `Repair your ${name}?`}
