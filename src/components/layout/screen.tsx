@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: size.target },
   end: { justifyContent: 'flex-end' },
   underControls: { width: VAULT_CONTROLS_WIDTH },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginHorizontal: space.xs },
   content: { flexGrow: 1, padding: space.md, paddingTop: space.sm, gap: space.lg },
   clearOfPlus: { paddingBottom: space.xxl },
   footer: { paddingHorizontal: space.md, paddingVertical: 12, gap: space.sm, borderTopWidth: 1 },

@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   title: { flex: 1, minWidth: 0 },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centred: { justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: CLEAR_OF_HEADER },
+  centred: { justifyContent: 'center', padding: space.lg, paddingTop: 0 },
   panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, borderTopWidth: 1 },
   dialog: { borderRadius: radius.hero, borderWidth: 1 },

@@ -86,18 +86,14 @@ export function watchAbsence(gate: Gate, onAway: (away: boolean) => void) {
   };
 }
 
-/** Locks when nothing has been touched for the chosen time. */
+/** Locks when nothing has been touched for the chosen time, counted from now. */
 export function watchIdleness(gate: Gate) {
   noteActivity();
-  const unsubscribe = gate.state.subscribe((now, before) => now.visit === before.visit || noteActivity());
   const timer = setInterval(() => {
     const overdue = idleMs() - (preferencesOf(gate)?.idleLockMinutes ?? SETUP_IDLE_MINUTES) * 60_000;
     const handOver = pendingHandOver();
     // A job that waits on a sheet which nobody answers is not at work.
     if (overdue >= 0 && (handOver || !isWorking())) lockOverdue(gate, overdue, handOver);
   }, IDLE_CHECK_MS);
-  return () => {
-    unsubscribe();
-    clearInterval(timer);
-  };
+  return () => clearInterval(timer);
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import { AppState } from 'react-native';
 
 import { wordsOf } from '@/vault/keys/recovery-words';
 
@@ -20,6 +19,7 @@ import {
   typeCode,
   unlock,
 } from '../support/app';
+import { moveApp } from '../support/app-state';
 import { accelerate } from '../support/fakes/expo-sensors';
 import { phone } from '../support/phone';
 
@@ -85,22 +85,16 @@ test('10. Recovery: during a wait the 24 words set a new code, and the data is i
 });
 
 test('the cover goes up when the app is not active, and over 30 s away locks it', async () => {
-  const listeners = new Set();
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  const become = (status) => act(async () => listeners.forEach((listener) => listener(status)));
   await openApp({ ledger });
 
-  await become('inactive');
+  await moveApp('inactive');
   expect(screen.getByTestId('cover')).toBeOnTheScreen();
-  await become('active');
+  await moveApp('active');
   expect(screen.queryByTestId('cover')).toBeNull();
   await findText('Floorboard stash');
 
-  await become('background');
+  await moveApp('background');
   phone.uptimeAhead += 30_001;
-  await become('active');
+  await moveApp('active');
   expect(await find('button', 'Forgot')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { Notice } from '@/components/feedback/notice';
 import { Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { Step } from '@/components/layout/step';
+import { OldFilesNotice } from '@/features/backup/components/old-files-notice';
 import { DecoyFillScreen } from '@/features/decoy/components/decoy-fill-screen';
 import { useVault } from '@/hooks/use-vault';
 import type { Role } from '@/vault/keys/keys';
@@ -93,6 +94,7 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
   return (
     <Screen title={CODES_TITLE} leading="back">
       {done ? <Notice kind="success" message={done} /> : null}
+      <OldFilesNotice />
       <Loaded query={codes}>
         {({ decoy, hasDecoy }) => (
           <>
@@ -114,7 +116,7 @@ export function CodesPage({ access }: { access: OwnerAccess }) {
                 <SettingsRow
                   icon="shield"
                   title="Staying safe"
-                  subtitle="What the app can hide, and what it cannot"
+                  subtitle="What to do, and what can show"
                   onPress={start('safety')}
                 />
               </RowCard>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { Step } from '@/components/layout/step';
@@ -23,7 +22,6 @@ export function CodesScreen() {
   async function enter(granted: OwnerAccess) {
     if (granted.real.slot === vault.slot) return setAccess(granted);
     await gate.openReal(granted);
-    router.dismissTo('/');
   }
   if (!vault.header.entropy) return <AccessByWords title={CODES_TITLE} onBack={goBack} onAccess={enter} />;
 

@@ -31,9 +31,9 @@ export function GuardAdvice({ guard }: { guard: Guard }) {
   return (
     <Notice
       icon="key"
-      title="Recommended: ask for the Recovery Code here"
+      title="Recommended: ask for the 24 words"
       message={WHY_THE_WORDS}
-      action={{ label: 'Ask for it', onPress: () => guard.setConfirming(true) }}
+      action={{ label: 'Ask for them', onPress: () => guard.setConfirming(true) }}
     />
   );
 }

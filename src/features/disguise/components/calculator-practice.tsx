@@ -11,11 +11,11 @@ import { Calculator } from './calculator';
 
 const TYPE_THE_CODE = {
   title: '1 of 2: type your code, then =',
-  message: 'That opens the app. The digits show as you type, and a wrong code just stays on the display.',
+  message: 'That opens the app. A wrong code just stays on the display.',
 };
 const HOLD_EQUALS = {
   title: '2 of 2: now hold = down',
-  message: 'That shows the usual pad, with Forgot and any wait after wrong codes.',
+  message: 'That shows the usual pad, with Forgot and any wait.',
 };
 
 type CalculatorPracticeProps = { onPassed: () => Promise<void>; onBack: () => void };

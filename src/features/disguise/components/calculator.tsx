@@ -101,9 +101,11 @@ export function Calculator({ onCode, onHoldEquals }: CalculatorProps) {
   return (
     <View style={styles.calculator}>
       <View style={styles.display}>
-        <FittedText tone="faint" maxFontSizeMultiplier={1.2} style={styles.working}>
-          {working}
-        </FittedText>
+        {working ? (
+          <FittedText tone="faint" maxFontSizeMultiplier={1.2} style={styles.working}>
+            {working}
+          </FittedText>
+        ) : null}
         <FittedText role="status" aria-live="polite" maxFontSizeMultiplier={1} style={styles.number}>
           {number}
         </FittedText>
@@ -120,7 +122,7 @@ export function Calculator({ onCode, onHoldEquals }: CalculatorProps) {
 const styles = StyleSheet.create({
   calculator: { flexGrow: 1, gap: 10 },
   display: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end', paddingHorizontal: space.sm },
-  working: { fontSize: 22, lineHeight: 28, minHeight: 28 },
+  working: { fontSize: 22, lineHeight: 28 },
   number: { fontSize: 64, lineHeight: 76, letterSpacing: -1.5 },
   row: { flexGrow: 1, maxHeight: 82, flexDirection: 'row', gap: 10 },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

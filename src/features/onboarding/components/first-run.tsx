@@ -24,9 +24,9 @@ export function FirstRun() {
   if (path.value) return <RestoreFlow source={path.value} onBack={back} />;
 
   const outcome = entropy.interrupted
-    ? 'Throw away any that you wrote down: you will be given new ones.'
+    ? 'A new vault will get different ones, so write those down instead.'
     : 'Nothing was saved on this device. Start again when you are ready.';
-  const notice = path.interrupted && (
+  const notice = (path.interrupted || entropy.interrupted) && (
     <Notice
       kind="warning"
       icon="lock"

@@ -25,9 +25,25 @@ import { queriesOf } from '../vault-queries';
 /** With its figures read beforehand, Home is drawn once, and without a skeleton. */
 const prepareHome = (vault: OpenVault) => queriesOf(vault).prefetchQuery(homeQuery(vault));
 
+/** True for a moment when one vault takes another's place, so that the routes go as at a lock and it opens on Home. */
+function useChangingVaults(gate: Gate) {
+  const [changing, setChanging] = useState(false);
+  useEffect(
+    () =>
+      gate.state.subscribe((now, before) => {
+        if (now.phase !== 'open' || before.phase !== 'open' || now.vault === before.vault) return;
+        setChanging(true);
+        setTimeout(() => setChanging(false));
+      }),
+    [gate],
+  );
+  return changing;
+}
+
 function GatedApp() {
   const [gate] = useState(() => new Gate(thisDevice(), prepareHome));
   const { phase, visit } = useStore(gate.state);
+  const inVault = !useChangingVaults(gate) && phase === 'open';
   const fontsReady = useAppFonts();
   const { page } = usePalette();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -46,10 +62,10 @@ function GatedApp() {
           <AppFrame>
             {/* A guarded route leaves the history when its guard falls, and a link to one is dropped. */}
             <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
-              <Stack.Protected guard={phase === 'open'}>
+              <Stack.Protected guard={inVault}>
                 <Stack.Screen name="(vault)" />
               </Stack.Protected>
-              <Stack.Protected guard={phase !== 'open'}>
+              <Stack.Protected guard={!inVault}>
                 <Stack.Screen name="start" />
               </Stack.Protected>
             </Stack>

@@ -32,7 +32,7 @@ function Entrance({ state }: { state: GateState & { visit: number } }) {
     <Notice
       icon="lock"
       title="Recovery was closed while you were away"
-      message="The words that you typed were cleared, so that nobody else could read them. Stay in the app until all 24 are in."
+      message="The words that you typed were cleared, so that nobody else could read them."
       action={{ label: 'Start again', onPress: recover }}
       onDismiss={() => recovering.set(null)}
     />
