@@ -69,8 +69,6 @@ export const editLabel = (vault: OpenVault, id: string, change: Partial<Pick<Cat
     { undo: 'Saved' },
   );
 
-export const renameLabel = (vault: OpenVault, id: string, name: string) => editLabel(vault, id, { name });
-
 /** Its transactions stay, and read as having no category or person. */
 export const deleteLabel = (vault: OpenVault, label: Label) =>
   vault.write(

@@ -1,15 +1,10 @@
-import type { DebtBalance, DebtEvent } from '@/database/debts';
+import type { DebtBalance } from '@/database/debts';
 import type { Day } from '@/ledger/calendar';
-import type { Catalog } from '@/ledger/catalog';
 import { dayText } from '@/ledger/day-text';
-import type { Debt } from '@/ledger/records';
-
-export const DIRECTIONS = ['lent', 'borrowed'] as const;
 
 /** The words and colour of each side. The colour is that of the money when it is repaid. */
 export const SIDES = {
   lent: {
-    group: 'Owed to me',
     owing: 'Owes me',
     opening: 'Lent',
     repaidVia: 'Into wallet',
@@ -17,7 +12,6 @@ export const SIDES = {
     tone: 'in',
   },
   borrowed: {
-    group: 'I owe',
     owing: 'I owe',
     opening: 'Borrowed',
     repaidVia: 'From wallet',
@@ -37,9 +31,6 @@ const STATUS_DISPLAY = {
 export const statusDisplay = ({ debt, status, remaining }: DebtBalance) =>
   STATUS_DISPLAY[debt.forgivenOn ? 'forgiven' : remaining < 0n ? 'overpaid' : status];
 
-export const personOf = ({ people }: Catalog, { personId }: Debt): string =>
-  people.get(personId)?.name ?? 'Deleted person';
-
 /** Tells a debt from the person's others: "Lent 3 Mar". */
 export const debtTitle = ({ debt, firstDay }: DebtBalance, today: Day): string =>
   [SIDES[debt.direction].opening, firstDay && dayText(firstDay, today)].filter(Boolean).join(' ');
@@ -50,11 +41,3 @@ export function timingOf({ debt, status, lastDay }: DebtBalance, today: Day): st
     return lastDay && `${debt.forgivenOn ? 'Forgiven' : 'Repaid'} ${dayText(lastDay, today)}`;
   return debt.dueDate && `Due ${debt.dueDate === today ? 'today' : dayText(debt.dueDate, today)}`;
 }
-
-const EVENT_TITLES = { earlier: 'Earlier debt', repayment: 'Repayment', forgiven: 'Forgiven' };
-
-export const eventTitle = ({ debt, kind }: DebtEvent): string =>
-  kind === 'loan' ? SIDES[debt.direction].opening : EVENT_TITLES[kind];
-
-/** For `<Amount>`: a currency that is no longer known has no sign. */
-export const inCurrency = (currency?: string | null) => ({ currency: currency ?? '', bare: !currency });

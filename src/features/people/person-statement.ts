@@ -1,5 +1,6 @@
 import { type DebtEvent, debtEvents, debtHistories, type DebtHistory, debtsWith } from '@/database/debts';
 import type { Reader } from '@/database/reader';
+import { DIRECTIONS, inCurrency } from '@/features/reports/debt-wording';
 import type { Figures } from '@/hooks/use-figures';
 import type { Day } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
@@ -8,7 +9,6 @@ import { magnitude, type Money } from '@/ledger/money';
 import type { Debt, Person } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
-import { DIRECTIONS, inCurrency } from './debt-display';
 import { inWindow } from './debt-views';
 import { compareDays, totalRemaining } from './payment-split';
 import { byCurrency } from './person.repository';

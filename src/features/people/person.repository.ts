@@ -2,7 +2,7 @@ import { type DebtBalance, debtEvents, debtHistories, debtsWith } from '@/databa
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { incomeAndSpending } from '@/features/reports/flows.repository';
-import { hasRate } from '@/features/reports/selection';
+import { reportCurrencies } from '@/features/reports/selection';
 import { readTimeline } from '@/features/reports/views.repository';
 import type { DayRange } from '@/ledger/calendar';
 
@@ -24,11 +24,9 @@ export function byCurrency<Balance extends DebtBalance>(balances: readonly Balan
 
 /** Spent with and received from a person: in the base currency, and apart for each currency that has no rate. */
 async function dealingsWith(reader: Reader, personId: string, period?: DayRange) {
-  const { catalog } = reader;
-  const unrated = [...catalog.wallets.values()].filter((wallet) => !hasRate(catalog, wallet));
   const { from, to } = period ? visibleRange(reader, period) : await readTimeline(reader);
   const dealings = [];
-  for (const currency of new Set([undefined, ...unrated.map((wallet) => wallet.currency)])) {
+  for (const currency of reportCurrencies(reader.catalog, {})) {
     const selection = { range: { from, to }, personIds: [personId], currency };
     const sides = await incomeAndSpending(reader, selection);
     if (sides.income.count + sides.expense.count > 0) dealings.push({ selection, ...sides });

@@ -8,12 +8,13 @@ import { ShareBar } from '@/components/text/masked';
 import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import type { DebtBalance } from '@/database/debts';
+import { inCurrency } from '@/features/reports/debt-wording';
 import { useNarrow } from '@/hooks/use-room';
 import { useToday } from '@/hooks/use-vault';
 import { dayText } from '@/ledger/day-text';
 import { magnitude, ZERO } from '@/ledger/money';
 
-import { inCurrency, SIDES, statusDisplay } from '../debt-display';
+import { SIDES, statusDisplay } from '../debt-display';
 
 export function DebtCard({ balance }: { balance: DebtBalance }) {
   const { debt, status, principal, repaid, remaining } = balance;

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { EmptyState, Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import type { Reader } from '@/database/reader';
+import { DIRECTIONS } from '@/features/reports/debt-wording';
 import { usualWalletId } from '@/features/transactions/transactions.repository';
 import { useLedgerQuery } from '@/hooks/use-vault';
 import { walletsInUse } from '@/ledger/wallet-rules';
 
-import { DIRECTIONS } from '../debt-display';
 import { blankDebt, debtAsInput } from '../debt-plan';
 import { debtView } from '../debt-views';
 import { DebtAbsent } from './debt-absent';

@@ -5,10 +5,11 @@ import { StatusPill } from '@/components/feedback/notice';
 import { Amount } from '@/components/text/amount';
 import { ShareBar } from '@/components/text/masked';
 import type { DebtBalance } from '@/database/debts';
+import { inCurrency } from '@/features/reports/debt-wording';
 import { useFigures } from '@/hooks/use-figures';
 import { useToday } from '@/hooks/use-vault';
 
-import { inCurrency, SIDES, statusDisplay, timingOf } from '../debt-display';
+import { SIDES, statusDisplay, timingOf } from '../debt-display';
 
 /** What remains of a debt, or what it was once it is settled. */
 export function DebtRow({ balance, title }: { balance: DebtBalance; title: string }) {

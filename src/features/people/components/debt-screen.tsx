@@ -11,6 +11,8 @@ import { Screen } from '@/components/layout/screen';
 import { DeleteButton } from '@/components/overlays/delete-dialog';
 import type { DebtEvent } from '@/database/debts';
 import { OlderWithheld } from '@/features/history/components/older-withheld';
+import { EventRow } from '@/features/reports/components/event-row';
+import { personOf } from '@/features/reports/debt-wording';
 import { goBack } from '@/hooks/go-back';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
@@ -18,13 +20,11 @@ import { dayText } from '@/ledger/day-text';
 import { ZERO } from '@/ledger/money';
 import { walletName } from '@/ledger/wallet-rules';
 
-import { personOf } from '../debt-display';
 import { type DebtView, debtView } from '../debt-views';
 import { deleteDebt } from '../debts.service';
 import { ButtonPair } from './button-pair';
 import { DebtAbsent } from './debt-absent';
 import { DebtCard } from './debt-card';
-import { EventRow } from './event-row';
 import { ForgiveSheet, UnforgiveDialog } from './forgiving';
 import { RepaymentSheet } from './repayment-sheet';
 

@@ -1,4 +1,5 @@
 import { FigureCard } from '@/components/cards/figure-card';
+import { DEBT_SIDES } from '@/features/reports/debt-wording';
 import type { Money } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
@@ -7,8 +8,8 @@ import { SIDES } from '../debt-display';
 /** What is owed each way. */
 export function OwedCard({ currency, ...owed }: Record<Debt['direction'], Money> & { currency: string }) {
   const column = (direction: Debt['direction']) => {
-    const { group, tone } = SIDES[direction];
-    return { label: group, icon: tone, tone, value: owed[direction], currency };
+    const { tone } = SIDES[direction];
+    return { label: DEBT_SIDES[direction], icon: tone, tone, value: owed[direction], currency };
   };
   return <FigureCard left={column('lent')} right={column('borrowed')} />;
 }

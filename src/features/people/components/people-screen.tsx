@@ -11,10 +11,11 @@ import { Text } from '@/components/text/text';
 import { OlderWithheld } from '@/features/history/components/older-withheld';
 import { LabelList } from '@/features/labels/components/label-list';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
+import { DEBT_SIDES, DIRECTIONS, personOf } from '@/features/reports/debt-wording';
 import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
 import { codeText } from '@/ledger/currency';
 
-import { DIRECTIONS, personOf, SIDES } from '../debt-display';
+import { SIDES } from '../debt-display';
 import { type DebtOverview, debtOverview } from '../debt-views';
 import { DebtRow } from './debt-row';
 import { OwedCard } from './owed-card';
@@ -85,7 +86,7 @@ function Debts({ overview, chosen, onChoose }: DebtsProps) {
   return (
     <CardList
       groups={DIRECTIONS.map((direction) => ({
-        title: SIDES[direction][list === 'settled' ? 'opening' : 'group'],
+        title: list === 'settled' ? SIDES[direction].opening : DEBT_SIDES[direction],
         rows: list === 'everyone' ? [] : overview[list].filter(({ debt }) => debt.direction === direction),
       }))}
       keyOf={({ debt }) => debt.id}

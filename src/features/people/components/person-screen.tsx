@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/screen';
 import { OlderWithheld } from '@/features/history/components/older-withheld';
 import { PostingList } from '@/features/history/components/posting-list';
 import { LabelSheet } from '@/features/labels/components/label-sheet';
+import { EventRow } from '@/features/reports/components/event-row';
 import { goBack } from '@/hooks/go-back';
 import { useFigures } from '@/hooks/use-figures';
 import { useLedgerQuery, useVault } from '@/hooks/use-vault';
@@ -15,7 +16,6 @@ import { daySchema } from '@/ledger/records';
 
 import { SIDES } from '../debt-display';
 import { type PersonView, readPerson } from '../person.repository';
-import { EventRow } from './event-row';
 import { PersonSummary } from './person-summary';
 import { RecordPayment } from './record-payment';
 

@@ -10,6 +10,7 @@ import { FormSheet } from '@/components/forms/form';
 import { PickerSheet } from '@/components/forms/picker-sheet';
 import { Amount, FigureText } from '@/components/text/amount';
 import type { DebtBalance } from '@/database/debts';
+import { inCurrency } from '@/features/reports/debt-wording';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useToday, useVault } from '@/hooks/use-vault';
@@ -18,7 +19,7 @@ import { type Money, toMoney, ZERO } from '@/ledger/money';
 import type { Person } from '@/ledger/records';
 import { DELETED_WALLET } from '@/ledger/wallet-rules';
 
-import { debtTitle, inCurrency, SIDES, timingOf } from '../debt-display';
+import { debtTitle, SIDES, timingOf } from '../debt-display';
 import { savePayment } from '../debts.service';
 import { payableDebts, splitPayment, totalRemaining } from '../payment-split';
 import { newRepayment, RepaymentFields, type RepaymentValues } from './repayment-fields';

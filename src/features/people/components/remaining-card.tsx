@@ -1,9 +1,8 @@
 import { Card } from '@/components/cards/card';
 import { Amount } from '@/components/text/amount';
 import { Text } from '@/components/text/text';
+import { inCurrency } from '@/features/reports/debt-wording';
 import type { Money } from '@/ledger/money';
-
-import { inCurrency } from '../debt-display';
 
 /** Stands in a form where there is no amount to type. */
 export const RemainingCard = ({ value, currency }: { value: Money; currency: string | null }) => (
