@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Day, Month } from '@/ledger/calendar';
 import { MAX_PLACES, type Money } from '@/ledger/money';
@@ -27,6 +28,26 @@ export function fromLimbs(l0: number, l1: number, l2: number, l3: number): Money
   if (l1) value += BigInt(l1) * UNIT1;
   if (l3) value += BigInt(l3) * UNIT3;
   return value;
+}
+
+/** A rate as the whole number by which each limb of an amount is multiplied. */
+export const limbWeight = (rate: Money): bigint => rate / UNIT0;
+
+/** The amount times the rate, exactly. */
+export const fromWeightedLimbs = (w0: bigint, w1: bigint, w2: bigint, w3: bigint): Money =>
+  ((w3 * BASE + w2) * BASE + w1) * BASE + w0;
+
+/** A query's rows as one JSON text, since singly each value would cross between SQLite and JavaScript. */
+export async function selectRows<Row extends unknown[]>(
+  db: SqliteRemoteDatabase,
+  width: Row['length'],
+  query: SQL,
+): Promise<Row[]> {
+  const columns = sql.raw(Array.from({ length: width }, (_, at) => `c${at}`).join());
+  const [json] = await db.get<[string]>(
+    sql`WITH found (${columns}) AS (${query}) SELECT json_group_array(json_array(${columns})) FROM found`,
+  );
+  return JSON.parse(json) as Row[];
 }
 
 /** 2026-05-01 as 20260501, and 2026-05 as 202605. */

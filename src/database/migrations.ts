@@ -48,6 +48,8 @@ const MIGRATIONS = [
    END;`,
   `ALTER TABLE postings ADD COLUMN rest TEXT;
    ALTER TABLE postings ADD COLUMN note_key TEXT;
+   DROP INDEX postings_by_debt;
+   CREATE INDEX postings_by_debt ON postings (debt, flow, wallet, rest, date, ${LIMBS.join(', ')}) WHERE debt > 0;
    CREATE TRIGGER posting_refiled AFTER UPDATE OF flow ON postings BEGIN ${feed('OLD', -1)}; ${feed('NEW', 1)}; END;
    UPDATE postings SET flow = 1 WHERE flow = 0 AND category IN
      (SELECT ref FROM entities WHERE body ->> 'record' = 'category' AND body ->> 'kind' = 'expense');`,

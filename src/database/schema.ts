@@ -46,12 +46,12 @@ export const postings = sqliteTable(
     /** See `noteKeyOf`. */
     noteKey: text('note_key'),
   },
-  ({ id, date, wallet, debt, flow, l0, l1, l2, l3 }) => [
+  ({ id, date, wallet, debt, flow, rest, l0, l1, l2, l3 }) => [
     index('postings_by_id').on(id),
     index('postings_by_date').on(date),
     index('postings_by_wallet').on(wallet, date),
     index('postings_by_debt')
-      .on(debt, flow, wallet, date, l0, l1, l2, l3)
+      .on(debt, flow, wallet, rest, date, l0, l1, l2, l3)
       .where(sql`debt > 0`),
   ],
 );

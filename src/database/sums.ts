@@ -7,54 +7,23 @@ import {
   earlierOf,
   FIRST_DAY,
   LAST_DAY,
-  type Month,
   monthEnd,
   monthOf,
   monthStart,
   shiftDay,
 } from '@/ledger/calendar';
-import { EARNED_AND_SPENT, type Flow, FLOWS } from '@/ledger/flows';
+import type { Catalog } from '@/ledger/catalog';
+import { EARNED_AND_SPENT } from '@/ledger/flows';
 import { memoized } from '@/ledger/memoized';
 import { type Money, toMoney } from '@/ledger/money';
 
-import { fromLimbs, LIMB_SUMS, type Limbs, packDate, unpackDate } from './columns';
+import { LIMB_SUMS, packDate, selectRows, unpackDate } from './columns';
 import { dateWithin, matching, needsRows, type PostingFilter, visibleRange } from './posting-filter';
 import { type Reader, wholeHistory } from './reader';
 import { AXES, postings, rollups } from './schema';
+import { type Grouping, type Sum, type SumRow, sumsFrom } from './sums-from-rows';
 
-export type Grouping = {
-  /** `net` adds all of a wallet's flows together, and then `Sum.flow` means nothing. */
-  by: 'net' | 'flow' | 'category' | 'person';
-  /**
-   * `all` merges every month, so its sums cannot be converted. `rate` merges those that share a rate, and `year`
-   * does so within each year. `Sum.when` is then one of the months.
-   */
-  per: 'all' | 'rate' | 'year' | 'month' | 'day';
-};
-
-/** A signed sum in the wallet's own currency. Several may share a group, so add them up. */
-export type Sum = {
-  /** May name a deleted wallet. */
-  walletId: string;
-  flow: Flow;
-  /** The category or person; null for none or a deleted one. */
-  key: string | null;
-  when: Month | Day;
-  count: number;
-  amount: Money;
-};
-
-const ERA = rollups.ratePeriod.name;
-const ROLLUP_SPANS = {
-  all: '',
-  rate: `, ${ERA}`,
-  year: `, ${ERA}, month / 100`,
-  month: `, ${ERA}, month`,
-  day: '',
-};
-const SUM_COLUMNS = sql.raw('wallet, flow, key, date, count, l0, l1, l2, l3');
-
-type SumRow = [wallet: number, flow: number, key: number, when: number, count: number, ...Limbs];
+const DENSE_RATE_DAYS = 61;
 
 /** The rollup that can answer, if one can: none holds both the category and the person. */
 function axisFor(filter: PostingFilter, { by, per }: Grouping) {
@@ -89,50 +58,54 @@ function sourceFor({ walletIds, debtIds }: PostingFilter, { from, to }: DayRange
   return broad ? sql`${postings} NOT INDEXED` : sql`${postings}`;
 }
 
+function fromPostings(reader: Reader, filter: PostingFilter, range: DayRange, { by, per }: Grouping): SQL {
+  const flow = by === 'net' ? 0 : 'flow';
+  const key = by === 'category' || by === 'person' ? by : 0;
+  return sql`SELECT wallet, ${sql.raw(`${flow}, ${key}, date / ${per === 'day' ? 1 : 100}`)}, count(*), ${LIMB_SUMS}
+    FROM ${sourceFor(filter, range)} WHERE ${dateWithin(range)} AND ${matching(reader, filter)} GROUP BY 1, 2, 3, 4`;
+}
+
+/** Whether most months have a rate of their own, so that merging the others would cost more than it saves. */
+function ratesAreDense({ wallets, rateSteps }: Catalog, { from, to }: DayRange): boolean {
+  const changesOf = memoized(
+    (currency: string) =>
+      rateSteps.get(currency)?.filter(({ month }) => month > from && month < to).length ?? 0,
+  );
+  let changes = 0;
+  for (const { currency } of wallets.values()) changes += changesOf(currency);
+  return changes * DENSE_RATE_DAYS > wallets.size * daysFrom(from, to);
+}
+
+function fromRollups(
+  reader: Reader,
+  filter: PostingFilter,
+  range: DayRange,
+  { by, per }: Grouping,
+  axis: number,
+): SQL {
+  const source = sql`${rollups} WHERE axis = ${axis} AND ${matching(reader, filter, 'key')}
+    AND month BETWEEN ${packDate(monthOf(range.from))} AND ${packDate(monthOf(range.to))}`;
+  const converts = by !== 'net';
+  if (per === 'month' || (converts && ratesAreDense(reader.catalog, range)))
+    return sql`SELECT wallet, flow, key, month, count, l0, l1, l2, l3 FROM ${source}`;
+  const groups = ['wallet, flow, key', converts && rollups.ratePeriod.name, per === 'year' && 'month / 100'];
+  return sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${source}
+    GROUP BY ${sql.raw(groups.filter(Boolean).join())}`;
+}
+
 /** Sums what `listPostings` would list, within the free window. Whole months come from the rollups. */
 export async function sumPostings(reader: Reader, filter: PostingFilter, grouping: Grouping): Promise<Sum[]> {
-  const { by, per } = grouping;
   const range = visibleRange(reader, filter.range);
   const axis = axisFor(filter, grouping);
   const { whole, ends } = split(range);
-  const keyed = by === 'category' || by === 'person';
-
-  const queries: SQL[] = (axis === null ? [range] : ends)
+  const queries = (axis === null ? [range] : ends)
     .filter(({ from, to }) => from <= to)
-    .map(
-      (
-        part,
-      ) => sql`SELECT wallet, ${sql.raw(`${by === 'net' ? 0 : 'flow'}, ${keyed ? by : 0}, date / ${per === 'day' ? 1 : 100}`)},
-                      count(*), ${LIMB_SUMS}
-                    FROM ${sourceFor(filter, part)} WHERE ${dateWithin(part)} AND ${matching(reader, filter)} GROUP BY 1, 2, 3, 4`,
-    );
-  if (axis !== null && whole.from <= whole.to) {
-    queries.push(
-      sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${rollups}
-          WHERE axis = ${axis} AND month BETWEEN ${packDate(monthOf(whole.from))} AND ${packDate(monthOf(whole.to))}
-            AND ${matching(reader, filter, 'key')}
-          GROUP BY wallet, flow, key ${sql.raw(ROLLUP_SPANS[per])}`,
-    );
-  }
+    .map((part) => fromPostings(reader, filter, part, grouping));
+  if (axis !== null && whole.from <= whole.to)
+    queries.push(fromRollups(reader, filter, whole, grouping, axis));
   if (queries.length === 0) return [];
-
-  // One JSON text, since singly each value would cross between SQLite and JavaScript.
-  const [json] = await reader.books.db.get<[string]>(
-    sql`WITH sums (${SUM_COLUMNS}) AS (${sql.join(queries, sql` UNION ALL `)})
-        SELECT json_group_array(json_array(${SUM_COLUMNS})) FROM sums`,
-  );
-  const { idOf } = reader.books.index;
-  const live = by === 'category' ? reader.catalog.categories : reader.catalog.people;
-  const keyOf = memoized((ref: number) => (live.has(idOf(ref) ?? '') ? idOf(ref) : null));
-  const dateOf = memoized(unpackDate);
-  return (JSON.parse(json) as SumRow[]).map((row) => ({
-    walletId: idOf(row[0]) as string,
-    flow: FLOWS[row[1]] as Flow,
-    key: keyOf(row[2]),
-    when: dateOf(row[3]),
-    count: row[4],
-    amount: fromLimbs(row[5], row[6], row[7], row[8]),
-  }));
+  const rows = await selectRows<SumRow>(reader.books.db, 9, sql.join(queries, sql` UNION ALL `));
+  return sumsFrom(reader, rows, grouping);
 }
 
 /**
@@ -157,7 +130,7 @@ export async function openingDays({ books, catalog }: Reader): Promise<Map<strin
 export async function walletBalances(reader: Reader, through: Day = LAST_DAY): Promise<Map<string, Money>> {
   const [opened, moved] = await Promise.all([
     through < LAST_DAY ? openingDays(reader) : null,
-    sumPostings(wholeHistory(reader), { range: { from: FIRST_DAY, to: through } }, { by: 'net', per: 'all' }),
+    sumPostings(wholeHistory(reader), { range: { from: FIRST_DAY, to: through } }, { by: 'net' }),
   ]);
   const balances = new Map<string, Money>();
   for (const { id, openingBalance } of reader.catalog.wallets.values()) {

@@ -36,3 +36,5 @@ export const last30Days = (today: Day): DayRange => ({ from: shiftDay(today, -29
 export const earlierOf = (one: Day, other: Day): Day => (one < other ? one : other);
 
 export const laterOf = (one: Day, other: Day): Day => (one > other ? one : other);
+
+export const compareDays = (one: Day, other: Day): number => Number(one > other) - Number(one < other);

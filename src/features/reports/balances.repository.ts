@@ -1,6 +1,7 @@
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
-import { openingDays, type Sum, sumPostings, walletBalances } from '@/database/sums';
+import { openingDays, sumPostings, walletBalances } from '@/database/sums';
+import type { Sum } from '@/database/sums-from-rows';
 import { earlierOf, FIRST_DAY } from '@/ledger/calendar';
 import { type Flow, FLOWS } from '@/ledger/flows';
 import { type Money, sum, toMoney } from '@/ledger/money';
@@ -49,10 +50,12 @@ export const movesOf = ({ opened, flows, ahead }: Statement): Money =>
 /** The opening balance of each wallet that was first held within the range. */
 export async function walletsOpened(reader: Reader, { range, walletIds }: Holdings): Promise<Part[]> {
   const days = await openingDays(reader);
+  const { worth } = valuationOf(reader.catalog, { range });
   return chosenWallets(reader.catalog, { walletIds }).flatMap(({ id, openingBalance }) => {
     const when = days.get(id) ?? FIRST_DAY;
     const within = when !== FIRST_DAY && when >= range.from && when <= range.to;
-    return within ? { walletId: id, when, count: 1, amount: toMoney(openingBalance) } : [];
+    const amount = toMoney(openingBalance);
+    return within ? { walletId: id, when, count: 1, amount, worth: worth(amount, id, when) } : [];
   });
 }
 
@@ -67,10 +70,8 @@ export async function walletStatements(
   const [openings, opened, moved, ahead] = await Promise.all([
     walletBalances(reader, eve),
     walletsOpened(reader, { range, walletIds }),
-    sumPostings(reader, { range, walletIds }, { by: 'flow', per: 'rate' }),
-    range.to < today
-      ? []
-      : sumPostings(reader, { range: daysAfter(range), walletIds }, { by: 'net', per: 'rate' }),
+    sumPostings(reader, { range, walletIds }, { by: 'flow' }),
+    range.to < today ? [] : sumPostings(reader, { range: daysAfter(range), walletIds }, { by: 'flow' }),
   ]);
 
   const { worth } = valuationOf(catalog, { range });
@@ -89,7 +90,7 @@ export async function walletStatements(
       if (!row) continue;
       const [own, converted] = [lineOf(row.own, part), lineOf(row.converted, part)];
       own.value += part.amount;
-      converted.value += worth(part.amount, part.walletId, part.when);
+      converted.value += part.worth ?? 0n;
       converted.count = own.count += part.count;
     }
   }

@@ -22,14 +22,12 @@ export type OwedDetail = OwedSelection & { kind: 'owed'; title: string; currency
 
 export type LoanSelection = { range: DayRange; currency: string };
 
-export type WalletDetail = { kind: 'wallet'; walletId: string; range: DayRange };
-
 export type ByWalletDetail = { kind: 'rates' | 'opened'; holdings: Holdings };
 
-export type ReportPage = FigureDetail | OwedDetail | WalletDetail | ByWalletDetail;
+export type ReportPage = FigureDetail | OwedDetail | ByWalletDetail;
 
-/** What a figure opens: a page of Reports, or a person's own. */
-export type Detail = ReportPage | { kind: 'person'; personId: string; range: DayRange };
+/** What a figure opens: the entries behind it, a wallet's statement or a person's page. */
+export type Detail = ReportPage | { kind: 'wallet' | 'person'; id: string; range: DayRange };
 
 export const SIDE_NAMES = { income: 'Income', expense: 'Spending' };
 

@@ -1,6 +1,6 @@
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
-import { type Sum, sumPostings, walletBalances } from '@/database/sums';
+import { sumPostings, walletBalances } from '@/database/sums';
 import { type Day, earlierOf } from '@/ledger/calendar';
 import { type Money, sum } from '@/ledger/money';
 
@@ -15,17 +15,14 @@ import { totalOf } from './tally';
  * carried is the opening balances, with whatever lies before the free window. A part that cannot arise is null.
  */
 export async function readFigure(reader: Reader, { kind, selection, outgoing }: FigureDetail) {
-  const { wallets, currency, filter, worth } = valuationOf(reader.catalog, selection);
-  const tally = (parts: Omit<Sum, 'flow' | 'key'>[]) =>
-    totalOf(
-      parts.map(({ amount, walletId, when, count }) => ({ value: worth(amount, walletId, when), count })),
-    );
+  const { wallets, currency, filter, valued, worth } = valuationOf(reader.catalog, selection);
   async function heldOn(day: Day) {
     const balances = await walletBalances(reader, day);
     return sum(wallets.map(({ id }) => worth(balances.get(id) ?? 0n, id, earlierOf(day, reader.today))));
   }
 
-  const listed = tally(await sumPostings(reader, filter, { by: 'flow', per: 'rate' }));
+  const parts = await sumPostings(reader, filter, { by: 'flow' });
+  const listed = totalOf(parts.map((part) => ({ value: valued(part), count: part.count })));
   if (outgoing) listed.value = -listed.value;
   let value = listed.value;
   let carried: Money | null = null;
@@ -33,7 +30,8 @@ export async function readFigure(reader: Reader, { kind, selection, outgoing }: 
   if (kind === 'balance') {
     const range = visibleRange(reader, selection.range);
     value = await heldOn(range.to);
-    carried = (await heldOn(eveOf(range))) + tally(await walletsOpened(reader, { ...filter, range })).value;
+    const opened = await walletsOpened(reader, { ...filter, range });
+    carried = (await heldOn(eveOf(range))) + sum(opened.map(valued));
     if (wallets.some((wallet) => wallet.currency !== currency)) rates = value - carried - listed.value;
   }
   return { value, currency, carried, listed, rates, filter };

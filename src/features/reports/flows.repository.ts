@@ -1,5 +1,6 @@
 import type { Reader } from '@/database/reader';
-import { type Grouping, type Sum, sumPostings } from '@/database/sums';
+import { sumPostings } from '@/database/sums';
+import type { Grouping, Sum } from '@/database/sums-from-rows';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
 import { memoized } from '@/ledger/memoized';
 import type { Money } from '@/ledger/money';
@@ -23,14 +24,14 @@ async function sidesBy<Key>(
   grouping: Grouping,
   keyOf: (part: Sum) => Key,
 ): Promise<Map<Key, Sides>> {
-  const { filter, worth } = valuationOf(reader.catalog, { flows: EARNED_AND_SPENT, ...selection });
+  const { filter, valued } = valuationOf(reader.catalog, { flows: EARNED_AND_SPENT, ...selection });
   const groups = new Map<Key, Sides>();
   for (const part of await sumPostings(reader, filter, grouping)) {
     const key = keyOf(part);
     let sides = groups.get(key);
     if (!sides) groups.set(key, (sides = noSides()));
     const tally = part.flow === 'income' ? sides.income : sides.expense;
-    tally.value += worth(part.amount, part.walletId, part.when);
+    tally.value += valued(part);
     tally.count += part.count;
   }
   for (const { expense } of groups.values()) expense.value = -expense.value;
@@ -38,11 +39,11 @@ async function sidesBy<Key>(
 }
 
 export const incomeAndSpending = async (reader: Reader, selection: Selection): Promise<Sides> =>
-  (await sidesBy(reader, selection, { by: 'flow', per: 'rate' }, () => null)).get(null) ?? noSides();
+  (await sidesBy(reader, selection, { by: 'flow' }, () => null)).get(null) ?? noSides();
 
 /** Income and spending by category, person or wallet. The key is null for no category or person. */
 export const breakdown = (reader: Reader, selection: Selection, axis: Axis) =>
-  sidesBy(reader, selection, { by: axis === 'wallet' ? 'flow' : axis, per: 'rate' }, (part) =>
+  sidesBy(reader, selection, { by: axis === 'wallet' ? 'flow' : axis }, (part) =>
     axis === 'wallet' ? part.walletId : part.key,
   );
 

@@ -1,7 +1,7 @@
 import { debtBalances, type DebtEvent, debtEvents, debtHistories, debtSums } from '@/database/debts';
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
-import { type Day, type DayRange, earlierOf, FIRST_DAY } from '@/ledger/calendar';
+import { compareDays, type Day, type DayRange, earlierOf, FIRST_DAY } from '@/ledger/calendar';
 import { type Money, sum, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
@@ -92,7 +92,7 @@ export async function readOwed(reader: Reader, { debtIds, range, only }: OwedSel
   const all = (await debtHistories(reader, debts))
     .flatMap(debtEvents)
     .filter((event) => event.day >= range.from && event.day <= range.to && (!only || lineOf(event) === only))
-    .sort((one, other) => Number(one.day < other.day) - Number(one.day > other.day));
+    .sort((one, other) => compareDays(other.day, one.day));
   return {
     value: sum(all.map(({ owed }) => owed)),
     carried: from > range.from ? sum(all.filter(({ day }) => day < from).map(({ owed }) => owed)) : null,

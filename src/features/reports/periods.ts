@@ -2,6 +2,7 @@ import {
   type Day,
   type DayRange,
   daysFrom,
+  earlierOf,
   FIRST_DAY,
   LAST_DAY,
   last30Days,
@@ -108,6 +109,11 @@ export function stretchBefore(period: Period, timeline: Timeline): DayRange | nu
 export const needsPremium = (period: Period, timeline: Timeline): boolean =>
   rangeOf(period, timeline).from < (timeline.visibleFrom ?? FIRST_DAY);
 
+export const untilToday = ({ from, to }: DayRange, today: Day): DayRange => ({
+  from,
+  to: earlierOf(to, today),
+});
+
 export const daysAfter = ({ to }: DayRange): DayRange => ({ from: shiftDay(to, 1), to: LAST_DAY });
 
 /** The day on whose end a range's opening figures are read. The free window may have emptied the range. */
@@ -116,6 +122,11 @@ export const eveOf = ({ from, to }: DayRange): Day => (from > to ? to : shiftDay
 export function customPeriod(range: DayRange): Period & { kind: 'custom' } {
   if (range.from > range.to) throw new Refusal('The last day is before the first day.', 'to');
   return { kind: 'custom', range, steps: 0 };
+}
+
+/** The period that a report's days came from. Months that were cut short at today step by months again. */
+export function periodOf({ from, to }: DayRange, today: Day): Period {
+  return customPeriod({ from, to: to === today && from === monthStart(from) ? monthEnd(to) : to });
 }
 
 /** "2026", "March 2026", "Jan – Mar 2026" or "2 Mar – 31 Mar 2026". */

@@ -1,4 +1,5 @@
 import type { PostingFilter } from '@/database/posting-filter';
+import type { Sum } from '@/database/sums-from-rows';
 import { type Day, type DayRange, LAST_DAY, type Month, monthOf } from '@/ledger/calendar';
 import { type Catalog, rateIn } from '@/ledger/catalog';
 import { memoized } from '@/ledger/memoized';
@@ -42,6 +43,7 @@ export function valuationOf(catalog: Catalog, { currency, ...selection }: Select
     wallets,
     currency: currency ?? catalog.baseCurrency,
     filter: { ...selection, walletIds: wallets.map(({ id }) => id) } satisfies PostingFilter,
+    valued: (sum: Pick<Sum, 'amount' | 'worth'>): Money => (currency ? sum.amount : (sum.worth ?? 0n)),
     /** Zero for a wallet that needs a rate and has none. */
     worth: (amount: Money, walletId: string, when: Day | Month): Money =>
       convert(amount, ratesFor(walletId)(when)),

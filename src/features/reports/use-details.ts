@@ -5,15 +5,17 @@ import { useVault } from '@/hooks/use-vault';
 
 import type { Detail, ReportPage } from './details';
 
+const ROUTES = { person: '/person/[id]', wallet: '/report/wallet/[id]' } as const;
+
 const keyOf = (id: string) => ['report-detail', id];
 
-/** A page's subject waits in the vault's memory, so that its address says nothing. */
+/** A figure's selection waits in the vault's memory, since it would not fit in an address. */
 export function useOpenDetail() {
   const vault = useVault();
   const queries = useQueryClient();
   return (detail: Detail) => {
-    if (detail.kind === 'person')
-      return router.push({ pathname: '/person/[id]', params: { id: detail.personId, ...detail.range } });
+    if ('id' in detail)
+      return router.push({ pathname: ROUTES[detail.kind], params: { id: detail.id, ...detail.range } });
     const id = vault.newId();
     queries.setQueryData(keyOf(id), detail);
     router.push({ pathname: '/report/[id]', params: { id } });

@@ -7,11 +7,11 @@ import { postings } from '@/database/schema';
 import { type DayRange, earlierOf, laterOf } from '@/ledger/calendar';
 
 import { balanceLine, firstHolding } from './balance-line.repository';
-import { combined, type Holdings, walletStatements } from './balances.repository';
+import { combined, type Holdings, statedIn, walletStatements } from './balances.repository';
 import { barGrain, lineGrain } from './buckets';
 import { type Axis, breakdown, incomeAndSpending, type Sides, trend } from './flows.repository';
 import { loansIn } from './loans.repository';
-import type { Timeline } from './periods';
+import { type Timeline, untilToday } from './periods';
 import { type Filters, reportCurrencies, type Selection } from './selection';
 import { totalOf } from './tally';
 
@@ -44,7 +44,7 @@ export async function readTimeline({
 
 /** Nothing after today counts, and a comparison is made whole or not at all, so the free window drops it. */
 function coverageOf(reader: Reader, { previous, filters, ...scope }: Scope): Coverage {
-  const range = visibleRange(reader, { from: scope.range.from, to: earlierOf(scope.range.to, reader.today) });
+  const range = visibleRange(reader, untilToday(scope.range, reader.today));
   const [currency] = reportCurrencies(reader.catalog, filters);
   const comparable = previous && visibleRange(reader, previous).from === previous.from;
   return {
@@ -103,11 +103,20 @@ export async function readPeople(reader: Reader, scope: Scope) {
 }
 
 export async function readWallets(reader: Reader, scope: Scope) {
-  const [ranking, statements] = await Promise.all([
-    readRanking(reader, scope, 'wallet'),
-    walletStatements(reader, coverageOf(reader, scope).holdings),
+  const coverage = coverageOf(reader, scope);
+  const { selection, earlier, holdings } = coverage;
+  const [statements, narrowed, before] = await Promise.all([
+    walletStatements(reader, holdings),
+    (selection.categoryIds ?? selection.personIds) && breakdown(reader, selection, 'wallet'),
+    earlier && breakdown(reader, earlier, 'wallet'),
   ]);
-  return { ...ranking, statements };
+  const stated = statedIn(statements, holdings.currency).map(
+    ({ wallet, statement }): [string | null, Sides] => {
+      const { income, expense } = statement.flows;
+      return [wallet.id, { income, expense: { ...expense, value: -expense.value } }];
+    },
+  );
+  return { ...coverage, axis: 'wallet' as const, now: narrowed ?? new Map(stated), before, statements };
 }
 
 /** Income and spending in each currency that a report leaves out for want of a rate. */

@@ -25,12 +25,20 @@ test('9. Free report window: a transaction of 60 days ago is not in Reports, and
   await button(page, 'Back').click();
 
   await view(page, 'Category');
-  await expect(button(page, 'Food, $12.00, share 100%, 1 transaction')).toBeVisible();
-  await expect(page.getByText(/615|Rent|against/)).toHaveCount(0);
+  await expect(button(page, 'Food, $12.00, 100% of spending, 1 transaction')).toBeVisible();
+  await expect(page.getByText(/615|Rent|vs /)).toHaveCount(0);
 
+  await button(page, /^Period,/).click();
+  await view(page, 'Custom');
+  await page.getByLabel('First day').fill(daysAgo(5));
+  await page.getByLabel('Last day').fill(daysAgo(1));
+  await button(page, 'Show').click();
+  await expect(page.getByText('No spending in this period')).toBeVisible();
+
+  await button(page, /^Period,/).click();
   await view(page, 'All time');
   await button(page, /^Buy for/).click();
   await button(page, 'Continue').click();
-  await button(page, 'Rent, $615.00, share 98.1%, 1 transaction').click();
+  await button(page, 'Rent, $615.00, 98.1% of spending, 1 transaction').click();
   await expect(button(page, /^Rent, minus \$615\.00, Autumn rent/)).toBeVisible();
 });

@@ -1,14 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { aCategory, aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo } from '../../support/ledgers';
+import { last30Days } from '@/ledger/calendar';
+import { rangeText } from '@/ledger/day-text';
+
+import { aCategory, aLedger, aLoan, anEntry, aPerson, aWallet, daysAgo, TODAY } from '../../support/ledgers';
 import { button, openApp, openTab } from '../support/app';
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+async function choosePeriod(page, name) {
+  await button(page, /^Period,/).click();
+  await choose(page, name);
+}
 const figure = (page) => page.getByRole('group', { name: 'Figure' });
 const back = (page) => button(page, 'Back').click();
 
-const cash = aWallet({ openingBalance: '1000' });
+const cash = aWallet({ openingBalance: '1000', heldSince: daysAgo(70) });
 const euros = aWallet({ name: 'Euros', currency: 'EUR', openingBalance: '100' });
 const gold = aWallet({ name: 'Coins', type: 'gold', currency: 'XAU-G', openingBalance: '10' });
 const [food, rent, ana] = [aCategory('Food'), aCategory('Rent'), aPerson('Ana')];
@@ -39,17 +46,20 @@ const ledgerWith = ({ wages = '900', housing = '300' } = {}) =>
 async function openReports(page, seed = {}) {
   await openApp(page, { ledger: ledgerWith(), premium: true, ...seed });
   await openTab(page, 'Reports');
-  await choose(page, 'Last 30 days');
+  await choosePeriod(page, 'Last 30 days');
 }
 
 async function expectAccessible(page) {
   expect((await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id)).toEqual([]);
 }
 
-test('every view gives its figures, and each opens the transactions behind it', async ({ page }) => {
+test('every view gives its figures, and each opens the transactions behind it', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openReports(page);
-  await expect(button(page, 'Spending, $400.00, change +400%')).toBeVisible();
-  await expect(button(page, 'Not in total: Coins. Add a rate')).toBeVisible();
+  await expect(button(page, 'Spending, $400.00, +400% vs before')).toBeVisible();
+  await expect(button(page, /^Report in XAU-G, Coins/)).toBeVisible();
+  const controls = await page.getByRole('group', { name: 'Report controls' }).boundingBox();
+  expect(controls.y + controls.height).toBeLessThanOrEqual(844 / 4);
   const chart = page.getByRole('slider', { name: /^Balance chart\. Starts at \$870\.00/ });
   await chart.click({ position: { x: 14, y: 60 } });
   await expect(button(page, /^Balance, .*\$870\.00$/)).toBeVisible();
@@ -62,17 +72,19 @@ test('every view gives its figures, and each opens the transactions behind it', 
     page.getByRole('img', { name: 'Spending by category chart. Rent 75%, Food 25%.' }),
   ).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Food, $100.00, share 25%, 2 transactions, change +25%').click();
+  await button(page, 'Food, $100.00, 25% of spending, 2 transactions, +25% vs before').click();
   await expect(figure(page)).toContainText('$100.00');
   await expect(button(page, /^Food, minus/)).toHaveText([/−€30\.00−\$60\.00/, /−\$40\.00/]);
   await expectAccessible(page);
   await back(page);
-  for (const name of ['Category', 'Last 30 days'])
-    await expect(page.getByRole('radio', { name })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Category' })).toBeChecked();
+  await expect(button(page, /^Period,/)).toContainText(rangeText(last30Days(TODAY)));
 
   await choose(page, 'Person');
-  await expect(button(page, /^Ana, \$40\.00, share 100%/)).toBeVisible();
-  await button(page, 'Ana, Owed to me, $150.00').click();
+  await button(page, /^Ana, \$40\.00, 100% of total/).click();
+  await expect(button(page, 'Spent with, $40.00')).toBeVisible();
+  await back(page);
+  await expect(button(page, 'Ana, Owed to me, $150.00')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Owed to me' }).getByRole('button')).toHaveText([
     /\$250\.00/,
     /\$0\.00/,
@@ -81,7 +93,7 @@ test('every view gives its figures, and each opens the transactions behind it', 
     /\$150\.00/,
   ]);
   await button(page, 'Overdue to me, $150.00').click();
-  await expect(figure(page)).toContainText(/\$150\.00.*2 transactions/);
+  await expect(figure(page)).toContainText(/\$150\.00.*2 changes/);
   await back(page);
   await back(page);
 
@@ -93,6 +105,14 @@ test('every view gives its figures, and each opens the transactions behind it', 
     /−€30\.00/,
     /€70\.00/,
   ]);
+  await button(page, 'Share statement').click();
+  await button(page, 'Copy').click();
+  await expect(page.getByRole('alert')).toContainText('Copied');
+  await expectAccessible(page);
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toContain('Closing balance: €70.00');
+  await expect(page.getByRole('group', { name: 'Preview' })).toHaveText(copied);
+  await button(page, 'Close').click();
   await button(page, 'Rate changes, $0.00').click();
   await expect(button(page, 'Euros, $0.00')).toBeVisible();
 });
@@ -109,11 +129,11 @@ test('periods step, filters combine, and a reversed range is refused', async ({ 
   await choose(page, 'Categories');
   await page.getByRole('checkbox', { name: 'Food, Spending' }).click();
   await button(page, 'Done').click();
-  await expect(button(page, 'Spending, $40.00, change minus 50%')).toBeVisible();
+  await expect(button(page, 'Spending, $40.00, minus 50% vs before')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Cash', exact: true }).click();
-  await expect(button(page, 'Spending, $100.00, change +25%')).toBeVisible();
+  await expect(button(page, 'Spending, $100.00, +25% vs before')).toBeVisible();
 
-  await choose(page, 'Custom');
+  await choosePeriod(page, 'Custom');
   await page.getByLabel('First day').fill(daysAgo(5));
   await page.getByLabel('Last day').fill(daysAgo(45));
   await button(page, 'Show').click();

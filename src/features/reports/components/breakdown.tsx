@@ -31,7 +31,7 @@ function iconOf({ categories, wallets }: Catalog, axis: Axis, id: string | null)
 /** A person's page knows no filters, so under one the row opens its transactions instead. */
 function rowDetail({ axis, selection }: Ranking, side: Side, id: string | null, name: string): Detail {
   if (axis === 'person' && id && !selection.walletIds && !selection.categoryIds)
-    return { kind: 'person', personId: id, range: selection.range };
+    return { kind: 'person', id, range: selection.range };
   return sideDetail(side, { ...selection, [AXIS_DISPLAY[axis].filter]: [id] }, name);
 }
 

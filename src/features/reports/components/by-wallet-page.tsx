@@ -37,7 +37,7 @@ function linesOf(
     .map(({ wallet, statement }): StatementLine => ({
       label: wallet.name,
       value: kind === 'rates' ? statement.rates : statement.opened.value,
-      opens: { kind: 'wallet', walletId: wallet.id, range: holdings.range },
+      opens: { kind: 'wallet', id: wallet.id, range: holdings.range },
     }));
   return [
     ...lines,

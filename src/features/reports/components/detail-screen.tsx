@@ -4,15 +4,12 @@ import { useDetail } from '../use-details';
 import { ByWalletPage } from './by-wallet-page';
 import { FigurePage } from './figure-page';
 import { OwedPage } from './owed-page';
-import { WalletPage } from './wallet-page';
 
 /** Whatever a figure of a report opens. */
 export function DetailScreen({ id }: { id: string }) {
   const detail = useDetail(id);
   if (!detail) return <Redirect href="/reports" />;
   switch (detail.kind) {
-    case 'wallet':
-      return <WalletPage {...detail} />;
     case 'rates':
     case 'opened':
       return <ByWalletPage {...detail} />;

@@ -79,7 +79,7 @@ export function LoansSection({ loans, range }: { loans: readonly Loan[]; range: 
           // A person's page says what is owed today, which is not the figure of an earlier period.
           const opens: Detail =
             range.to >= today && catalog.people.has(personId)
-              ? { kind: 'person', personId, range }
+              ? { kind: 'person', id: personId, range }
               : owedDetail(name, 'closing', theirs, selection);
           return (
             <ListRow

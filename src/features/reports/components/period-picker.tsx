@@ -8,9 +8,17 @@ import { FittedText } from '@/components/text/fitted-text';
 import { radius, space } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
 import { usePremiumFirst } from '@/hooks/use-premium-first';
-import { type DayRange, earlierOf } from '@/ledger/calendar';
+import type { DayRange } from '@/ledger/calendar';
 
-import { needsPremium, type Period, periodText, rangeOf, stepped, type Timeline } from '../periods';
+import {
+  needsPremium,
+  type Period,
+  periodText,
+  rangeOf,
+  stepped,
+  type Timeline,
+  untilToday,
+} from '../periods';
 import { PeriodSheet, RangeSheet } from './period-sheets';
 
 type PeriodPickerProps = {
@@ -78,7 +86,7 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
       )}
       {sheet === 'custom' && (
         <RangeSheet
-          range={{ from: range.from, to: earlierOf(range.to, timeline.today) }}
+          range={untilToday(range, timeline.today)}
           timeline={timeline}
           onChoose={choose}
           onUpgrade={upgrade}

@@ -1,54 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Section } from '@/components/cards/card';
 import { Loaded } from '@/components/feedback/states';
 import { Screen } from '@/components/layout/screen';
 import { ShareTextButton } from '@/components/overlays/share-text-sheet';
 import { NotInTotal } from '@/features/rates/components/not-in-total';
 import { WalletGone } from '@/features/wallets/components/wallet-gone';
-import { useCatalog, useLedgerQuery } from '@/hooks/use-vault';
+import { usePremium } from '@/hooks/use-gate';
+import { useCatalog, useLedgerQuery, useToday } from '@/hooks/use-vault';
+import type { DayRange } from '@/ledger/calendar';
 import { codeText } from '@/ledger/currency';
+import type { Wallet } from '@/ledger/records';
 
 import { walletStatements } from '../balances.repository';
-import type { WalletDetail } from '../details';
-import { periodText } from '../periods';
+import { periodOf, untilToday } from '../periods';
+import { usePeriod } from '../use-period';
 import { readLine } from '../views.repository';
 import { walletStatementText } from '../wallet-statement-text';
 import { BalanceChart } from './balance-chart';
 import { BalanceStatement } from './balance-statement';
+import { PeriodPicker } from './period-picker';
 
-/** One wallet's balance line and statement, in its own currency and then in the base currency. */
-export function WalletPage({ walletId, range }: WalletDetail) {
-  const { wallets, baseCurrency } = useCatalog();
-  const wallet = wallets.get(walletId);
-  const inBase = { range, walletIds: [walletId] };
-  const inOwn = { ...inBase, currency: wallet?.currency };
-  const query = useLedgerQuery(['report', 'one-wallet', inOwn], async (reader) => ({
-    line: await readLine(reader, inOwn),
-    statement: (await walletStatements(reader, inBase))[0],
-  }));
+function Statements({ wallet, range }: { wallet: Wallet; range: DayRange }) {
+  const { baseCurrency } = useCatalog();
+  const inBase = { range, walletIds: [wallet.id] };
+  const query = useLedgerQuery(
+    ['report', 'one-wallet', inBase, wallet.currency],
+    async (reader) => {
+      const holdings = { ...inBase, currency: wallet.currency };
+      const [line, [statement]] = await Promise.all([
+        readLine(reader, holdings),
+        walletStatements(reader, holdings),
+      ]);
+      return { holdings, line, statement };
+    },
+    { keepPrevious: true },
+  );
+  return (
+    <Loaded query={query}>
+      {({ holdings, line, statement }) =>
+        statement && (
+          <>
+            <View style={styles.stack}>
+              <BalanceStatement statement={statement.own} holdings={holdings} />
+              <ShareTextButton
+                title="Share statement"
+                compose={(reader, figures) =>
+                  walletStatementText(reader, figures, { walletId: wallet.id, range })
+                }
+              />
+            </View>
+            <Section title="Balance">
+              <BalanceChart points={line} holdings={holdings} ahead={statement.own.ahead} />
+            </Section>
+            {!statement.converted && <NotInTotal wallets={[wallet]} />}
+            {statement.converted && wallet.currency !== baseCurrency && (
+              <Section title={`In ${codeText(baseCurrency)}`} caption="Each transaction at its month’s rate">
+                <BalanceStatement
+                  statement={statement.converted}
+                  holdings={{ ...holdings, currency: undefined }}
+                />
+              </Section>
+            )}
+          </>
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** One wallet's statement and balance line, in its own currency and then in the base currency. */
+export function WalletPage({ walletId, range: first }: { walletId: string; range?: DayRange }) {
+  const wallet = useCatalog().wallets.get(walletId);
+  const premium = usePremium();
+  const today = useToday();
+  const { period, choose, query, timeline, range } = usePeriod(first ? periodOf(first, today) : 'thisMonth');
   if (!wallet) return <WalletGone />;
   return (
     <Screen title={wallet.name} leading="back">
       <Loaded query={query}>
-        {({ line, statement }) =>
-          statement && (
+        {() =>
+          timeline &&
+          range && (
             <>
-              <BalanceChart points={line} holdings={inOwn} ahead={statement.own.ahead} />
-              <Section title="Statement" caption={periodText(range)}>
-                <BalanceStatement statement={statement.own} holdings={inOwn} />
-                <ShareTextButton
-                  title="Share statement"
-                  compose={(reader, figures) => walletStatementText(reader, figures, { walletId, range })}
-                />
-              </Section>
-              {!statement.converted && <NotInTotal wallets={[wallet]} />}
-              {statement.converted && wallet.currency !== baseCurrency && (
-                <Section
-                  title={`In ${codeText(baseCurrency)}`}
-                  caption="Each transaction at its month’s rate"
-                >
-                  <BalanceStatement statement={statement.converted} holdings={inBase} />
-                </Section>
-              )}
+              <View style={styles.controls}>
+                <PeriodPicker period={period} timeline={timeline} onChoose={choose} />
+              </View>
+              <Statements key={String(premium)} wallet={wallet} range={untilToday(range, today)} />
             </>
           )
         }
@@ -56,3 +94,5 @@ export function WalletPage({ walletId, range }: WalletDetail) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: 12 }, controls: { marginBottom: -12 } });

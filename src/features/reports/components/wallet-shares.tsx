@@ -33,7 +33,7 @@ export function WalletShares({ statements, holdings, earlier, currency }: Wallet
     note: wallet.archived ? 'Archived' : WALLET_DISPLAY[wallet.type].label,
     value: statement.closing,
     own: wallet.currency === currency ? undefined : ownBalances.get(wallet),
-    opens: { kind: 'wallet', walletId: wallet.id, range },
+    opens: { kind: 'wallet', id: wallet.id, range },
   }));
 
   const totals = (
@@ -72,7 +72,7 @@ export function WalletShares({ statements, holdings, earlier, currency }: Wallet
                 `${wallet.name}, ${figures.amount(own.closing, wallet.currency)}, not in total`,
               )}
               trailing={<Amount value={own.closing} currency={wallet.currency} />}
-              onPress={() => open({ kind: 'wallet', walletId: wallet.id, range })}
+              onPress={() => open({ kind: 'wallet', id: wallet.id, range })}
             />
           ))}
         </GrowingCard>
