@@ -16,10 +16,11 @@ import { withLedgerVault } from '../support/install-ledger';
 export async function importPath(vault: OpenVault, path: string, answers: Answers) {
   const read = async () => readFileSync(path);
   const [table, ...others] = await openFile(vault, { name: basename(path), size: statSync(path).size, read });
-  const { file, problem, questions } = await previewImport(vault, { table, answers, choices: {} });
+  const preview = await previewImport(vault, { table, answers, choices: {} });
+const { file, problem, questions } = preview;
   const open = questions.filter(({ answer }) => !answer).map(({ id, text }) => `${text} (${id})`);
   if (!file) throw new Refusal(problem ?? open.join(' '));
-  const { leftOut } = await applyImport(vault, file);
+  const { leftOut } = await applyImport(vault, preview);
   const otherTables = others.length > 0 ? others.map(({ name }) => name) : undefined;
   return { ...file.range, leftOut, otherTables };
 }

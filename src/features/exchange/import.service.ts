@@ -1,4 +1,5 @@
 import type { OnProgress } from '@/ledger/progress';
+import { Refusal } from '@/ledger/refusal';
 import type { OpenVault } from '@/vault/open-vault';
 import { roomLeft } from '@/vault/records/incoming';
 
@@ -9,7 +10,7 @@ import type { Answers } from './mapping/interview';
 import { findTables, type Table } from './mapping/tables';
 import { draftsOf } from './plan/drafts';
 import { type Identified, identify, LOOKING } from './plan/identities';
-import { changesNothing, type ImportPlan, planImport } from './plan/plan-import';
+import { basisOf, changesNothing, type ImportPlan, planImport } from './plan/plan-import';
 import type { WalletChoices } from './plan/wallet-plans';
 import { type NamedFile, readSheets } from './sheets/read-sheets';
 
@@ -32,8 +33,8 @@ async function readTable(vault: OpenVault, { table, answers }: Settings, report:
   const { history, ...reading } = await readHistory(table, answers, vault.today(), report);
   if (!history) return { ...reading, file: undefined };
   const source = fitted(reading.layout?.name ?? table.name, 'wallet').text || UNNAMED;
-  const ids = await identify(history, vault.derivedId, report);
-  return { ...reading, file: { ...history, source, ids, deriveId: vault.derivedId } };
+  await identify(history, vault.derivedId, report);
+  return { ...reading, file: { ...history, source, deriveId: vault.derivedId } };
 }
 
 /** Writes nothing. The table is read again only if the settings differ from `last` in more than their wallets. */
@@ -52,24 +53,17 @@ export async function previewImport(
   return { ...read, table, answers, choices, plan };
 }
 
-/** Plans again, since sync may have changed the books behind the preview, and writes all of it or nothing. */
-export async function applyImport(
-  vault: OpenVault,
-  file: Identified,
-  choices: WalletChoices = {},
-  report = unwatched,
-) {
-  let plan!: ImportPlan;
+/** Writes all of a preview or nothing. It is planned again if sync has changed the books behind it. */
+export async function applyImport(vault: OpenVault, { file, plan: shown, choices }: Preview, report = unwatched) {
+  if (!file || !shown) throw new Refusal('Answer the questions first.');
+  let plan = shown;
   const onProgress = (fraction: number) => report({ label: 'Saving', fraction });
   await vault.write(
     async (reader) => {
-      plan = await planImport(reader, file, choices, report);
+      if (plan.basis !== basisOf(reader)) plan = await planImport(reader, file, choices, report);
       if (changesNothing(plan)) return [];
       await onProgress(0);
-      const importedAt = Math.max(
-        vault.device.clock.now(),
-        ...importsIn(reader).map(({ createdAt }) => createdAt + 1),
-      );
+      const importedAt = Math.max(vault.device.clock.now(), ...importsIn(reader).map(({ createdAt }) => createdAt + 1));
       return draftsOf(reader, file, plan, { importedAt, newId: vault.newId });
     },
     { onProgress },

@@ -80,16 +80,15 @@ export function ImportScreen() {
       </Screen>
     );
 
-  const { file, plan, answers, choices } = preview;
+  const { plan, answers, choices } = preview;
   const answered = Object.keys({ ...answers, ...choices }).length > 0;
   const slow = tables.some(({ rows }) => rows.length > SLOW_ROWS);
   const revise = (change: Partial<Settings>) =>
     void job.run(async (report) =>
       setPreview(await previewImport(vault, { ...preview, ...change }, slow ? report : undefined, preview)),
     );
-  async function accept(report: OnProgress) {
-    if (!file) return;
-    setImported((await applyImport(vault, file, choices, report)).entries.length);
+  const accept = async (report: OnProgress) => {
+    setImported((await applyImport(vault, preview, report)).entries.length);
     close();
   }
 

@@ -2,6 +2,7 @@ import type { Day, DayRange } from '@/ledger/calendar';
 import type { Money } from '@/ledger/money';
 import type { Category, Debt, Rate, Transaction, Wallet } from '@/ledger/records';
 
+import type { OwnDetails } from '../mapping/fields';
 import type { Place } from '../sheets/sheet';
 import type { Moment } from '../values/dates';
 
@@ -16,6 +17,8 @@ export type Account = {
 
 /** What one row did to one account. */
 export type Leg = Moment & {
+/** Empty until `identify` has run, since it depends on the vault. */
+id: string;
   place: Place;
   account: Account;
   /** Signed, and rounded to its currency. */
@@ -29,8 +32,11 @@ export type Leg = Moment & {
   arrival?: Leg;
   otherAccount?: string;
   link?: string;
-  own?: Pick<Transaction, 'id' | 'debtAmount' | 'origin'> & { debt: string };
+  own?: OwnDetails;
+debtAmount: Transaction['debtAmount'];
 };
+
+export const legsOf = (entry: Leg): Leg[] => (entry.arrival ? [entry, entry.arrival] : [entry]);
 
 export type LeftOut = Place & { why: string };
 

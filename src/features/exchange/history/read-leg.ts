@@ -2,7 +2,7 @@ import type { Day } from '@/ledger/calendar';
 import { magnitude, toDecimal } from '@/ledger/money';
 
 import type { Fields } from '../mapping/fields';
-import { isBlankAmount, splitAmount } from '../values/amounts';
+import { isBlankAmount } from '../values/amounts';
 import { UNREADABLE_AMOUNT } from './forms';
 import { type Leg, RowError } from './history.types';
 import type { Readers } from './readers';
@@ -20,7 +20,7 @@ function arrivalOf(sent: Leg, { toAccount, toAmount, toCurrency }: Fields, read:
 /** Throws a `RowError` for a row that is no entry. `latest` is the last day that it may have. */
 export function readLeg(fields: Fields, read: Readers, latest: Day): Leg {
   const { date, second } = read.moment(fields.date);
-  const written = splitAmount(fields.amount);
+  const written = read.split(fields.amount);
   if (!written) throw new RowError(isBlankAmount(fields.amount) ? 'It has no amount.' : UNREADABLE_AMOUNT);
   if (date > latest) throw new RowError('It is dated after today.');
 
@@ -31,7 +31,8 @@ export function readLeg(fields: Fields, read: Readers, latest: Day): Leg {
 
   const { own } = fields;
   const leg: Leg = {
-    place: fields.row,
+    id: '',
+place: fields.row,
     date,
     second,
     account: read.account(fields.account, currency),
@@ -43,10 +44,9 @@ export function readLeg(fields: Fields, read: Readers, latest: Day): Leg {
     note: read.text(fields.note, 'note'),
     otherAccount: fields.otherAccount ?? fields.toAccount,
     link: fields.link,
-    own: own && {
-      ...own,
-      debtAmount: own.debtAmount ? toDecimal(magnitude(read.amount(own.debtAmount))) : null,
-    },
+    own,
+debtAmount: own?.debtAmount ? toDecimal(magnitude(read.amount(own.debtAmount))) : null,
+arrival: undefined,
   };
   if (kind === 'transfer' && out && fields.toAccount) leg.arrival = arrivalOf(leg, fields, read);
   return leg;

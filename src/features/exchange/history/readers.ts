@@ -1,6 +1,6 @@
 import type { Day } from '@/ledger/calendar';
 import { placesOf } from '@/ledger/currency';
-import { MAX_PLACES, type Money, roundTo } from '@/ledger/money';
+import { MAX_PLACES, type Money, ONE, roundTo } from '@/ledger/money';
 import { categorySchema, personSchema, transactionSchema, walletSchema } from '@/ledger/records';
 import { nameKey } from '@/ledger/text-match';
 
@@ -11,7 +11,7 @@ import type { Table } from '../mapping/tables';
 import { MONEY_ROLES } from '../mapping/vocabulary';
 import { OWN_LAYOUT } from '../own-format/layout';
 import type { Cell } from '../sheets/sheet';
-import { splitAmount } from '../values/amounts';
+import { splitAmount, type WrittenAmount } from '../values/amounts';
 import { unitInHeading } from '../values/currencies';
 import { memoized } from '../values/words';
 import { directionReader, type Priced } from './directions';
@@ -52,6 +52,7 @@ export function studyColumns(
 ) {
   const own = mapping.layout === OWN_LAYOUT;
   const changed = { rounded: 0, cut: 0 };
+  const split = memoized(splitAmount);
   const wanted = rows.filter(({ skip }) => !skip);
   const momentIn = memoized(
     dateReader(
@@ -61,19 +62,21 @@ export function studyColumns(
     ),
   );
   // Totals and summary tables have no date, and so no say in how the entries are read.
-  const priced = wanted.flatMap((fields): Priced[] => {
-    const written = momentIn(fields.date) && splitAmount(fields.amount);
-    return written ? [{ fields, written }] : [];
-  });
+  const priced: Priced[] = [];
+  const amounts = new Set<WrittenAmount | null>();
+  for (const fields of wanted) {
+    const [dated, written] = [momentIn(fields.date), split(fields.amount)];
+    if (dated && written) priced.push({ fields, written });
+    if (dated || own) amounts.add(written).add(split(fields.toAmount ?? ''));
+  }
 
   const heading = table.headings[mapping.roles.findIndex((role) => MONEY_ROLES.includes(role))] ?? '';
   const { currency, currencies } = currencyReader(priced, interview, {
     unit: unitInHeading(heading),
     exact: own,
   });
-  const others = wanted.flatMap(({ amount, toAmount }) => (own ? [amount, toAmount] : [toAmount]));
   const size = sizeReader(
-    [...priced.map(({ written }) => written), ...others.flatMap((cell) => (cell && splitAmount(cell)) || [])],
+[...amounts].filter((written) => written !== null),
     interview,
     { currencies, expected: own && table.delimiter === ',' ? '.' : undefined },
   );
@@ -86,10 +89,11 @@ export function studyColumns(
   }
 
   const placesIn = memoized((code?: string) => (code && !own ? placesOf(code) : MAX_PLACES));
+  const stepOf = memoized((places: number) => ONE / 10n ** BigInt(places));
   function rounded(exact: Money, code?: string) {
-    const kept = roundTo(exact, placesIn(code));
-    changed.rounded += Number(kept !== exact);
-    return kept;
+    if (exact % stepOf(placesIn(code)) === 0n) return exact;
+changed.rounded++;
+return roundTo(exact, placesIn(code));
   }
 
   const accounts = new Map<string, Account>();
@@ -105,14 +109,15 @@ export function studyColumns(
   return {
     changed,
     currency,
-    size,
+    split,
+    size: memoized(size),
     text,
     rounded,
     direction: directionReader(priced, interview, mapping.layout?.signed ?? false),
     account: (name: string, code: string) => accountsIn(code)(name),
     /** With the sign that it is written with. */
     amount(cell: Cell, code?: string) {
-      const written = splitAmount(cell);
+      const written = split(cell);
       return rounded(written?.sign === '-' ? -size(written) : size(written), code);
     },
     moment(cell: Cell) {

@@ -14,6 +14,13 @@ const OVERFULL = 'It has more cells than there are columns. Put text that holds 
 
 const isNothing = (cell: Cell) => isBlankAmount(cell) || /^[0.,]+$/.test(splitAmount(cell)?.digits ?? '');
 
+function cellAt({ cells }: Row, column?: number): Cell {
+  const cell = column === undefined ? '' : (cells[column] ?? '');
+  return cell === 'null' ? '' : cell;
+}
+
+const textAt = (row: Row, column?: number) => String(cellAt(row, column));
+
 /** Takes rows apart by their mapping. A row with amounts in several columns gives an entry for each. */
 export function fieldsReader(table: Table, { layout, roles, named }: Mapping, answers: Answers) {
   const columnsOf = memoized((wanted: Role) =>
@@ -26,9 +33,8 @@ export function fieldsReader(table: Table, { layout, roles, named }: Mapping, an
       category: (all.length > 1 && table.headings[column]) || '',
     })),
   );
-  const cellAt = ({ cells }: Row, column = -1) => (cells[column] === 'null' ? '' : (cells[column] ?? ''));
-  const textOf = (row: Row, role: Role) => String(cellAt(row, columnsOf(role)[0]));
-  const accounts = new Set([...new Set(table.rows.map((row) => textOf(row, 'account')))].map(nameKey));
+  const at: Partial<Record<Role, number>> = Object.fromEntries(roles.map((role, column) => [role, column]));
+  const accounts = new Set([...new Set(table.rows.map((row) => textAt(row, at.account)))].map(nameKey));
   const isAccount = memoized((name: string) => name !== '' && accounts.has(nameKey(name)));
   const meaningFor = memoized(
     (word: string) => (answers[meaningQuestion(word)] as Meaning) ?? meaningOf(word),
@@ -36,8 +42,13 @@ export function fieldsReader(table: Table, { layout, roles, named }: Mapping, an
   const opens = memoized(saysOpening);
 
   /** A note in the last column may run over. Anywhere else, a stray separator has shifted the cells or cut a number. */
-  const isShifted = ({ cells }: Row) =>
-    roles.at(-1) !== 'note' || money.some(({ column }) => /^\d+(\.\d+)?$/.test(String(cells[column + 1])));
+  function takeOverflow(fields: Fields) {
+    const { cells } = fields.row;
+    const overflow = cells.slice(roles.length).filter(Boolean);
+    const cutNumber = money.some(({ column }) => /^\d+(\.\d+)?$/.test(String(cells[column + 1])));
+    if (overflow.length > 0 && (cutNumber || roles.at(-1) !== 'note')) fields.skip = OVERFULL;
+    fields.note = [fields.note, ...overflow].join(`${table.delimiter?.trim()} `);
+  }
 
   /** What any sheet may say in words. */
   function markOf({ category, note }: Fields): Fields['mark'] {
@@ -45,33 +56,39 @@ export function fieldsReader(table: Table, { layout, roles, named }: Mapping, an
     return ['sent', 'received'].includes(meaningFor(category)) ? 'transfer' : undefined;
   }
 
+  function noteOf(row: Row) {
+    let note = '';
+    for (const column of columnsOf('note')) {
+      const part = String(cellAt(row, column));
+      if (part && part !== note) note = note ? `${note} · ${part}` : part;
+    }
+    return note;
+  }
+
+  function fieldsOf(row: Row, { column, side, category }: (typeof money)[number]): Fields {
+    const fields: Fields = {
+      row,
+      date: cellAt(row, at.date),
+      amount: cellAt(row, column),
+      side,
+      direction: textAt(row, at.direction),
+      account: textAt(row, at.account),
+      toAccount: textAt(row, at.toAccount),
+      currency: textAt(row, at.currency),
+      category: category || textAt(row, at.category),
+      person: textAt(row, at.person),
+      note: noteOf(row),
+      mark: undefined,
+    };
+    if (table.delimiter && row.cells.length > roles.length) takeOverflow(fields);
+    fields.mark = markOf(fields);
+    if (!layout?.read) return fields;
+    const { cell, text } = named(row);
+    return Object.assign(fields, layout.read(fields, { cell, text, meaning: meaningFor(fields.direction), isAccount }));
+  }
+
   return (row: Row): Fields[] => {
-    const overflow = table.delimiter ? row.cells.slice(roles.length).filter(Boolean) : [];
-    const notes = new Set(
-      columnsOf('note')
-        .map((column) => cellAt(row, column))
-        .filter(Boolean),
-    );
-    const filled = money.length > 1 ? money.filter(({ column }) => !isNothing(cellAt(row, column))) : [];
-    return (filled.length > 0 ? filled : money.slice(0, 1)).map(({ column, side, category }) => {
-      const fields: Fields = {
-        row,
-        date: cellAt(row, columnsOf('date')[0]),
-        amount: cellAt(row, column),
-        side,
-        direction: textOf(row, 'direction'),
-        account: textOf(row, 'account'),
-        toAccount: textOf(row, 'toAccount'),
-        currency: textOf(row, 'currency'),
-        category: category || textOf(row, 'category'),
-        person: textOf(row, 'person'),
-        note: [[...notes].join(' · '), ...overflow].join(`${table.delimiter?.trim()} `),
-        mark: undefined,
-        skip: overflow.length > 0 && isShifted(row) ? OVERFULL : undefined,
-      };
-      fields.mark = markOf(fields);
-      const meaning = meaningFor(fields.direction);
-      return Object.assign(fields, layout?.read?.(fields, { ...named(row), meaning, isAccount }));
-    });
+    const filled = money.length > 1 ? money.filter(({ column }) => !isNothing(cellAt(row, column))) : money;
+    return (filled.length > 0 ? filled : money.slice(0, 1)).map((column) => fieldsOf(row, column));
   };
 }

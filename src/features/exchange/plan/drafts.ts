@@ -115,7 +115,7 @@ export function draftsOf(
       adjustment: !arrival && !debtId && !earnedOrSpent,
       // Keeps the file's order within each day.
       createdAt: importedAt - plan.entries.length + at,
-      debtAmount: (debtId && leg.own?.debtAmount) || null,
+      debtAmount: debtId && leg.debtAmount,
       origin: leg.own?.origin ?? null,
       importedAt,
     };

@@ -3,10 +3,13 @@ import { findChanges } from '@/database/changes';
 import type { OnProgress } from '@/ledger/progress';
 import type { LedgerRecord, Transaction } from '@/ledger/records';
 
-import type { Account, Leg } from '../history/history.types';
+import { type Account, type Leg, legsOf } from '../history/history.types';
 import { type Identified, LOOKING } from './identities';
 
-const IDS_PER_QUERY = 10_000;
+const ENTRIES_PER_QUERY = 1000;
+
+/** An export of this very vault knows its entries by their own ids. */
+const idsOf = ({ id, arrival, own }: Leg) => [id, arrival?.id, own?.id];
 
 const isLive = (record: LedgerRecord): record is Transaction =>
   record.record === 'transaction' && !record.deleted;
@@ -23,17 +26,15 @@ export function nextInLine(books: Books, idAt: (turn: string) => string) {
 }
 
 /** What the vault has, or once had, of a file's entries. */
-export async function findHeld(books: Books, { entries, ids }: Identified, report: OnProgress) {
-  const idsOf = (entry: Leg) => [entry, entry.arrival].flatMap((leg) => (leg && ids.get(leg)) ?? []);
-  const wanted = [...ids.values(), ...entries.flatMap(({ own }) => own?.id || [])];
+export async function findHeld(books: Books, { entries }: Identified, report: OnProgress) {
   const records = new Map<string | undefined, LedgerRecord>();
-  for (let at = 0; at < wanted.length; at += IDS_PER_QUERY) {
-    await report({ label: LOOKING, fraction: at / wanted.length });
-    for (const [id, { record }] of await findChanges(books, wanted.slice(at, at + IDS_PER_QUERY)))
-      records.set(id, record);
+  for (let at = 0; at < entries.length; at += ENTRIES_PER_QUERY) {
+    await report({ label: LOOKING, fraction: at / entries.length });
+    const wanted: string[] = [];
+    for (const entry of entries.slice(at, at + ENTRIES_PER_QUERY)) for (const id of idsOf(entry)) if (id) wanted.push(id);
+    for (const [id, { record }] of await findChanges(books, wanted)) records.set(id, record);
   }
-  const recordsOf = (entry: Leg) =>
-    records.size === 0 ? [] : [...idsOf(entry), entry.own?.id].flatMap((id) => records.get(id) ?? []);
+  const recordsOf = (entry: Leg) => idsOf(entry).map((id) => records.get(id)).filter((record) => record !== undefined);
 
   /** Where each account's latest entry is now, whatever that wallet has since been named. */
   const walletIds = new Map<Account, string>();
@@ -55,14 +56,15 @@ export async function findHeld(books: Books, { entries, ids }: Identified, repor
   /** The legs of an entry that are still to be written, and the id for them. */
   function missing(entry: Leg): { legs: Leg[]; id: string } | 'held' | 'deleted' {
     const found = recordsOf(entry);
-    const live = found.filter(isLive);
+    if (found.length === 0) return { legs: legsOf(entry), id: entry.id };
+const live = found.filter(isLive);
     // If the whole wallet was deleted, importing its file again can only mean that it is wanted back.
     if (live.length === 0 && found.some(deletedByOwner) && walletIds.has(entry.account)) return 'deleted';
     // One leg of a transfer may be here as an adjustment, from a file that lacked the other.
     const covers = (leg: Leg) => (record: Transaction) =>
       !entry.arrival || !record.adjustment || (record.direction === 'in') === leg.amount > 0n;
-    const legs = [entry, entry.arrival].flatMap((leg) => (leg && !live.some(covers(leg)) ? [leg] : []));
-    const id = idsOf(entry).find((free) => !live.some((record) => record.id === free));
+    const legs = legsOf(entry).filter((leg) => !live.some(covers(leg)));
+    const id = legsOf(entry).find((leg) => !live.some((record) => record.id === leg.id))?.id;
     return id && legs.length > 0 ? { legs, id } : 'held';
   }
 

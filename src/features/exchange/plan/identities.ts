@@ -1,6 +1,6 @@
 import type { OnProgress } from '@/ledger/progress';
 
-import type { History, Leg } from '../history/history.types';
+import { type History, type Leg, legsOf } from '../history/history.types';
 import { forEachPaced } from '../paced';
 
 export const LOOKING = 'Looking for what is new';
@@ -9,7 +9,7 @@ export const LOOKING = 'Looking for what is new';
 export type DeriveId = (...parts: string[]) => string;
 
 /** `source` names the import, and the wallet of a file that names none. */
-export type Identified = History & { source: string; ids: Map<Leg, string>; deriveId: DeriveId };
+export type Identified = History & { source: string; deriveId: DeriveId };
 
 /** It leaves out the time and the line, which change when a file is saved or exported again. */
 const contentOf = ({ own, account, date, amount, category, person, note }: Leg) =>
@@ -17,15 +17,15 @@ const contentOf = ({ own, account, date, amount, category, person, note }: Leg) 
 
 /** A row's id follows from what it says and from how many rows before it say the same, so it counts once. */
 export async function identify({ entries }: History, deriveId: DeriveId, report: OnProgress) {
-  const ids = new Map<Leg, string>();
+  
   const counts = new Map<string, number>();
   await forEachPaced(entries, LOOKING, report, (entry) => {
-    for (const leg of entry.arrival ? [entry, entry.arrival] : [entry]) {
-      const first = deriveId('imported entry', contentOf(leg));
+    for (const leg of legsOf(entry)) {
+      const first = deriveId('row', contentOf(leg));
       const before = counts.get(first) ?? 0;
       counts.set(first, before + 1);
-      ids.set(leg, before === 0 ? first : deriveId('imported twin', first, String(before)));
+      leg.id = before === 0 ? first : deriveId('twin', first, String(before));
     }
   });
-  return ids;
+  
 }

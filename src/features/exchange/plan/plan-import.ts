@@ -24,7 +24,8 @@ export type PlannedEntry = { id: string; leg: Leg; arrival?: Leg };
 
 /** All that an import will do. The preview shows it, and `draftsOf` turns it into one write. */
 export type ImportPlan = Pick<Listed, 'baseCurrency' | 'rates' | 'labels'> & {
-  wallets: WalletPlan[];
+  basis: string;
+wallets: WalletPlan[];
   /** By their ids in the file. A debt that the vault holds has no `listed`. */
   debts: Map<string, { id: string; listed?: ListedDebt }>;
   entries: PlannedEntry[];
@@ -32,6 +33,9 @@ export type ImportPlan = Pick<Listed, 'baseCurrency' | 'rates' | 'labels'> & {
   known: number;
   leftOut: LeftOut[];
 };
+
+/** A plan holds for as long as this stays the same. */
+export const basisOf = ({ books, premium }: Reader) => `${books.lastChange} ${premium}`;
 
 export const labelKey = (kind: LabelKind, name: string) => `${kind} ${nameKey(name)}`;
 
@@ -137,10 +141,7 @@ export async function planImport(
   const debtors = [...debts.values()].flatMap(({ listed }) =>
     listed ? [{ kind: 'person' as const, name: listed.person, icon: null }] : [],
   );
-  return {
-    wallets,
-    debts,
-    entries,
+  return { basis: basisOf(reader), wallets, debts, entries,
     known,
     leftOut,
     labels: newLabels(catalog, [...file.labels, ...debtors], entries),

@@ -70,13 +70,7 @@ export function looksLikeAmount(cell: Cell): boolean {
 
 /** The decimal marks that a whole column may have, and its amounts such as 1,200, whose size turns on that. */
 export function decimalMarks(amounts: readonly WrittenAmount[]) {
-  const marked = [
-    ...new Map(
-      amounts
-        .filter(({ digits, typed }) => !typed && /[.,]/.test(digits))
-        .map((amount) => [amount.digits, amount]),
-    ).values(),
-  ];
+  const marked = amounts.filter(({ digits, typed }) => !typed && /[.,]/.test(digits));
   const doubtful = marked.filter((amount) => decimalOf(amount, '.') && decimalOf(amount, ','));
   const both: DecimalMark[] = ['.', ','];
   // One 12.5 among many like 25.000 does not make decimals of them all.

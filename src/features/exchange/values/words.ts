@@ -14,7 +14,8 @@ export const wordsIn = (text: string): string[] => foldText(text).match(/[\p{L}\
 export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
   return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as Value;
+    let value = known.get(key);
+if (value === undefined && !known.has(key)) known.set(key, (value = compute(key)));
+return value as Value;
   };
 }

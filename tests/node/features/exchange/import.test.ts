@@ -54,7 +54,7 @@ async function preview(text, choices = {}) {
 }
 
 const importText = (text, choices) =>
-  later(async () => applyImport(vault, (await preview(text)).file, choices));
+  later(async () => applyImport(vault, await preview(text, choices)));
 
 async function balances() {
   const byId = await vault.read(walletBalances);
@@ -65,7 +65,8 @@ async function balances() {
 
 test('the preview writes nothing, and the import does what it showed', async () => {
   const { lastChange } = vault.state.getState();
-  const { file, plan } = await preview(MARCH);
+  const shown = await preview(MARCH);
+const { plan } = shown;
   expect(vault.state.getState().lastChange).toBe(lastChange);
   expect(plan.wallets.map(({ name, balance }) => `${name} ${toDecimal(balance)}`)).toEqual([
     'Bank 900',
@@ -73,7 +74,7 @@ test('the preview writes nothing, and the import does what it showed', async () 
   ]);
   expect(plan.labels.map(({ name }) => name)).toEqual(['Pets']);
 
-  await applyImport(vault, file);
+  await applyImport(vault, shown);
   expect(await balances()).toEqual({ Bank: '900', Cash: '70' });
   expect(walletNamed('Bank')).toMatchObject({
     type: 'bank',
@@ -179,10 +180,10 @@ test('on the free tier the wallets used longest ago arrive archived, and two cur
 });
 
 test('cancelling while it saves changes nothing', async () => {
-  const { file } = await preview(`Date,Amount,Currency\n${'2026-03-14,-1,EUR\n'.repeat(4500)}`);
+  const shown = await preview(`Date,Amount,Currency\n${'2026-03-14,-1,EUR\n'.repeat(4500)}`);
   const report = ({ label, fraction }) => {
     if (label === 'Saving' && fraction > 0) throw new Error('Cancelled');
   };
-  await expect(applyImport(vault, file, {}, report)).rejects.toThrow('Cancelled');
+  await expect(applyImport(vault, shown, report)).rejects.toThrow('Cancelled');
   expect([await balances(), await postings()]).toEqual([{}, []]);
 });

@@ -140,8 +140,8 @@ test.each(SEEDS)(
     const { vault: empty } = await installed({ premium: true });
     const bytes = await exported(vault);
 
-    const { file, questions } = await preview(empty, bytes);
-    expect([questions, (await applyImport(empty, file)).leftOut]).toEqual([[], []]);
+    const shown = await preview(empty, bytes);
+    expect([shown.questions, (await applyImport(empty, shown)).leftOut]).toEqual([[], []]);
     expect(await contentsOf(empty)).toEqual(await contentsOf(vault));
     for (const holder of [vault, empty])
       expect(changesNothing((await preview(holder, bytes)).plan)).toBe(true);
