@@ -17,7 +17,7 @@ export async function importPath(vault: OpenVault, path: string, answers: Answer
   const read = async () => readFileSync(path);
   const [table, ...others] = await openFile(vault, { name: basename(path), size: statSync(path).size, read });
   const preview = await previewImport(vault, { table, answers, choices: {} });
-const { file, problem, questions } = preview;
+  const { file, problem, questions } = preview;
   const open = questions.filter(({ answer }) => !answer).map(({ id, text }) => `${text} (${id})`);
   if (!file) throw new Refusal(problem ?? open.join(' '));
   const { leftOut } = await applyImport(vault, preview);

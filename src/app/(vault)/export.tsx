@@ -1,1 +1,1 @@
-export { ExportRoute as default } from '@/features/exchange/components/lazy-screens';
+export { ExportRoute as default } from '@/features/exchange/components/routes';

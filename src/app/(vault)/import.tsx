@@ -1,1 +1,1 @@
-export { ImportRoute as default } from '@/features/exchange/components/lazy-screens';
+export { ImportRoute as default } from '@/features/exchange/components/routes';

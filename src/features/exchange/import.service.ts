@@ -10,11 +10,14 @@ import type { Answers } from './mapping/interview';
 import { findTables, type Table } from './mapping/tables';
 import { draftsOf } from './plan/drafts';
 import { type Identified, identify, LOOKING } from './plan/identities';
-import { basisOf, changesNothing, type ImportPlan, planImport } from './plan/plan-import';
+import { basisOf, changesNothing, countAdded, type ImportPlan, planImport } from './plan/plan-import';
 import type { WalletChoices } from './plan/wallet-plans';
 import { type NamedFile, readSheets } from './sheets/read-sheets';
 
-const UNNAMED = 'Imported';
+/** An import's record lists what it added besides entries, and must stay small enough to sync. */
+const MOST_ADDED = 8000;
+const TOO_MANY =
+  'This would add thousands of wallets, categories or people. Check what each column is read as.';
 
 const unwatched: OnProgress = () => {};
 
@@ -32,9 +35,10 @@ export type Preview = Settings & Omit<Reading, 'history'> & { file?: Identified;
 async function readTable(vault: OpenVault, { table, answers }: Settings, report: OnProgress) {
   const { history, ...reading } = await readHistory(table, answers, vault.today(), report);
   if (!history) return { ...reading, file: undefined };
-  const source = fitted(reading.layout?.name ?? table.name, 'wallet').text || UNNAMED;
+  const source = reading.layout?.name ?? 'A spreadsheet';
+  const walletName = fitted(table.name.replace(/^sheet ?\d*$/i, ''), 'wallet').text || 'Imported';
   await identify(history, vault.derivedId, report);
-  return { ...reading, file: { ...history, source, deriveId: vault.derivedId } };
+  return { ...reading, file: { ...history, source, walletName, deriveId: vault.derivedId } };
 }
 
 /** Writes nothing. The table is read again only if the settings differ from `last` in more than their wallets. */
@@ -50,11 +54,16 @@ export async function previewImport(
   const { file } = read;
   const plan = file && (await vault.read((reader) => planImport(reader, file, choices, report)));
   await report({ label: LOOKING });
-  return { ...read, table, answers, choices, plan };
+  const outcome = plan && countAdded(plan) > MOST_ADDED ? { plan: undefined, problem: TOO_MANY } : { plan };
+  return { ...read, table, answers, choices, ...outcome };
 }
 
 /** Writes all of a preview or nothing. It is planned again if sync has changed the books behind it. */
-export async function applyImport(vault: OpenVault, { file, plan: shown, choices }: Preview, report = unwatched) {
+export async function applyImport(
+  vault: OpenVault,
+  { file, plan: shown, choices }: Preview,
+  report = unwatched,
+) {
   if (!file || !shown) throw new Refusal('Answer the questions first.');
   let plan = shown;
   const onProgress = (fraction: number) => report({ label: 'Saving', fraction });
@@ -63,7 +72,10 @@ export async function applyImport(vault: OpenVault, { file, plan: shown, choices
       if (plan.basis !== basisOf(reader)) plan = await planImport(reader, file, choices, report);
       if (changesNothing(plan)) return [];
       await onProgress(0);
-      const importedAt = Math.max(vault.device.clock.now(), ...importsIn(reader).map(({ createdAt }) => createdAt + 1));
+      const importedAt = Math.max(
+        vault.device.clock.now(),
+        ...importsIn(reader).map(({ createdAt }) => createdAt + 1),
+      );
       return draftsOf(reader, file, plan, { importedAt, newId: vault.newId });
     },
     { onProgress },

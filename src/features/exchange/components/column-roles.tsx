@@ -5,7 +5,8 @@ import { GrowingCard } from '@/components/cards/growing-card';
 import { ListRow } from '@/components/cards/list-row';
 import { PickerSheet } from '@/components/forms/picker-sheet';
 import { Text } from '@/components/text/text';
-import { MASK, useFigures } from '@/hooks/use-figures';
+import { useFigures } from '@/hooks/use-figures';
+import { MASK } from '@/ledger/masked-text';
 
 import { sampleColumns } from '../mapping/guess-roles';
 import type { Table } from '../mapping/tables';

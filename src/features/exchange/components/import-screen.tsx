@@ -90,11 +90,11 @@ export function ImportScreen() {
   const accept = async (report: OnProgress) => {
     setImported((await applyImport(vault, preview, report)).entries.length);
     close();
-  }
+  };
 
   return (
     <Step
-      title="Check the import"
+      title="Preview"
       onBack={answered ? () => setLeaving(true) : close}
       footer={
         <JobFooter

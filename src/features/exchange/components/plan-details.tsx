@@ -14,7 +14,7 @@ import { dayText } from '@/ledger/day-text';
 import { FREE_WALLETS } from '@/ledger/wallet-rules';
 
 import type { History, LeftOut } from '../history/history.types';
-import type { ImportPlan, PlannedEntry } from '../plan/plan-import';
+import { changesNothing, type ImportPlan, type PlannedEntry } from '../plan/plan-import';
 import { counted, placeText } from '../wording';
 
 const LATEST = 5;
@@ -35,6 +35,7 @@ export function PlanNotices({ plan, history }: { plan: ImportPlan; history: Hist
     history.cut > 0 &&
       `${counted(history.cut, 'long name or note is', 'long names or notes are')} cut short.`,
     baseCurrency && `Your total will be in ${baseCurrency}.`,
+    changesNothing(plan) && 'There is nothing new to import.',
     wallets.some(({ archived, existing, account }) => archived && !existing && !account.own?.archived) &&
       `Without Premium, wallets past ${FREE_WALLETS} arrive archived.`,
     entries[0] &&
@@ -49,7 +50,7 @@ export function PlanNotices({ plan, history }: { plan: ImportPlan; history: Hist
           message={`${counted(leftOut.length, 'row is', 'rows are')} left out. See why below.`}
         />
       )}
-      {facts.length > 0 && <Notice message={facts.join('\n')} />}
+      {facts.length > 0 && <Notice message={facts.join('\n\n')} />}
     </>
   );
 }

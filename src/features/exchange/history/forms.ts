@@ -1,7 +1,7 @@
 import type { Day } from '@/ledger/calendar';
 import { placesOf } from '@/ledger/currency';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
-import { MAX_WHOLE_DIGITS, type Money, ONE, toMoney } from '@/ledger/money';
+import { type Money, toMoney } from '@/ledger/money';
 import { currencySchema } from '@/ledger/records';
 
 import type { Fields } from '../mapping/fields';
@@ -27,7 +27,6 @@ const CURRENCY_OPTIONS = Object.fromEntries(
   [...CURRENCY_NAMES].map(([code, name]) => [code, `${code} · ${name}`]),
 );
 const YEARS_OFFERED = 8;
-const TOO_LARGE = ONE * 10n ** BigInt(MAX_WHOLE_DIGITS);
 
 export const UNREADABLE_AMOUNT = 'Its amount is not a number.';
 
@@ -107,10 +106,13 @@ function likelyMark(
   doubtful: readonly WrittenAmount[],
   currencies: readonly string[],
 ): DecimalMark | undefined {
-  const places = Math.max(0, ...new Set(currencies.map(placesOf)));
-  if (places >= 3) return undefined;
-  if (doubtful.every(({ digits }) => digits.includes(','))) return '.';
-  return places === 0 || doubtful.every(({ digits }) => digits.endsWith('0')) ? ',' : undefined;
+  const places = currencies.map(placesOf);
+  const allHave = (mark: string) => doubtful.every(({ digits }) => digits.includes(mark));
+  if (places.some((count) => count >= 3))
+    return allHave('.') && places.every((count) => count >= 3) ? '.' : undefined;
+  if (allHave(',')) return '.';
+  if (!allHave('.')) return undefined;
+  return !places.some(Boolean) || doubtful.every(({ digits }) => digits.endsWith('0')) ? ',' : undefined;
 }
 
 /** `expected` is the mark to take where the amounts fit either. */
@@ -137,8 +139,6 @@ export function sizeReader(
     // A slip such as 80,00 among points can be read in one way only.
     const decimal = written && (decimalOf(written, mark) ?? decimalOf(written, mark === '.' ? ',' : '.'));
     if (!decimal) throw new RowError(UNREADABLE_AMOUNT);
-    const size = toMoney(decimal);
-    if (size >= TOO_LARGE) throw new RowError('Its amount is too large.');
-    return size;
+    return toMoney(decimal);
   };
 }

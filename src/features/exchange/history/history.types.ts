@@ -17,8 +17,8 @@ export type Account = {
 
 /** What one row did to one account. */
 export type Leg = Moment & {
-/** Empty until `identify` has run, since it depends on the vault. */
-id: string;
+  /** Empty until `identify` has run, since it depends on the vault. */
+  id: string;
   place: Place;
   account: Account;
   /** Signed, and rounded to its currency. */
@@ -33,7 +33,7 @@ id: string;
   otherAccount?: string;
   link?: string;
   own?: OwnDetails;
-debtAmount: Transaction['debtAmount'];
+  debtAmount: Transaction['debtAmount'];
 };
 
 export const legsOf = (entry: Leg): Leg[] => (entry.arrival ? [entry, entry.arrival] : [entry]);

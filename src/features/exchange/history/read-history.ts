@@ -77,7 +77,11 @@ export async function readHistory(
   const reading = { layout, roles, questions: interview.questions };
   if (!roles.includes('date')) return { ...reading, problem: 'Choose the column that holds the date.' };
   if (!roles.some((role) => MONEY_ROLES.includes(role)))
-    return { ...reading, problem: 'Choose the column that holds the amount.' };
+    return {
+      ...reading,
+      problem:
+        'Choose the column that holds the amount. If there are several, read each as Money out or Money in.',
+    };
 
   const rows: Fields[] = [];
   const fieldsOf = fieldsReader(table, mapping, answers);

@@ -32,7 +32,7 @@ export function readLeg(fields: Fields, read: Readers, latest: Day): Leg {
   const { own } = fields;
   const leg: Leg = {
     id: '',
-place: fields.row,
+    place: fields.row,
     date,
     second,
     account: read.account(fields.account, currency),
@@ -45,8 +45,8 @@ place: fields.row,
     otherAccount: fields.otherAccount ?? fields.toAccount,
     link: fields.link,
     own,
-debtAmount: own?.debtAmount ? toDecimal(magnitude(read.amount(own.debtAmount))) : null,
-arrival: undefined,
+    debtAmount: own?.debtAmount ? toDecimal(magnitude(read.amount(own.debtAmount))) : null,
+    arrival: undefined,
   };
   if (kind === 'transfer' && out && fields.toAccount) leg.arrival = arrivalOf(leg, fields, read);
   return leg;

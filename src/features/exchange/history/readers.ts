@@ -1,6 +1,6 @@
 import type { Day } from '@/ledger/calendar';
 import { placesOf } from '@/ledger/currency';
-import { MAX_PLACES, type Money, ONE, roundTo } from '@/ledger/money';
+import { magnitude, MAX_PLACES, MAX_WHOLE_DIGITS, type Money, ONE, roundTo } from '@/ledger/money';
 import { categorySchema, personSchema, transactionSchema, walletSchema } from '@/ledger/records';
 import { nameKey } from '@/ledger/text-match';
 
@@ -18,6 +18,7 @@ import { directionReader, type Priced } from './directions';
 import { currencyReader, dateReader, sizeReader } from './forms';
 import { type Account, RowError } from './history.types';
 
+const TOO_LARGE = ONE * 10n ** BigInt(MAX_WHOLE_DIGITS);
 const LENGTHS = {
   wallet: walletSchema.shape.name.maxLength,
   category: categorySchema.shape.name.maxLength,
@@ -76,7 +77,7 @@ export function studyColumns(
     exact: own,
   });
   const size = sizeReader(
-[...amounts].filter((written) => written !== null),
+    [...amounts].filter((written) => written !== null),
     interview,
     { currencies, expected: own && table.delimiter === ',' ? '.' : undefined },
   );
@@ -91,9 +92,10 @@ export function studyColumns(
   const placesIn = memoized((code?: string) => (code && !own ? placesOf(code) : MAX_PLACES));
   const stepOf = memoized((places: number) => ONE / 10n ** BigInt(places));
   function rounded(exact: Money, code?: string) {
-    if (exact % stepOf(placesIn(code)) === 0n) return exact;
-changed.rounded++;
-return roundTo(exact, placesIn(code));
+    const kept = exact % stepOf(placesIn(code)) === 0n ? exact : roundTo(exact, placesIn(code));
+    if (magnitude(kept) >= TOO_LARGE) throw new RowError('Its amount is too large.');
+    changed.rounded += Number(kept !== exact);
+    return kept;
   }
 
   const accounts = new Map<string, Account>();

@@ -4,9 +4,17 @@ import { currenciesFor } from '../values/currencies';
 import { lacksYear, looksLikeDate } from '../values/dates';
 import { looksLikeMoney } from '../values/shapes';
 import { shareOf } from '../values/tally';
-import { keyword } from '../values/words';
+import { keyword, wordsIn } from '../values/words';
 import type { Table } from './tables';
-import { meaningOf, MONEY_ROLES, PARTIAL, type Role, rolesFor, saysWayToPay } from './vocabulary';
+import {
+  hintedMeaning,
+  meaningOf,
+  MONEY_ROLES,
+  PARTIAL,
+  type Role,
+  rolesFor,
+  saysWayToPay,
+} from './vocabulary';
 
 const SAMPLE_ROWS = 200;
 
@@ -31,15 +39,20 @@ const isEmpty = ({ values }: Column) => values.length === 0;
 const isNumeric = (column: Column) => mostly(column, (cell) => isBlankAmount(cell) || looksLikeAmount(cell));
 const isText = (column: Column) => !mostly(column, (cell) => looksLikeMoney(cell) || looksLikeDate(cell));
 const isCurrency = (column: Column) => mostly(column, (cell) => currenciesFor(String(cell)).length, 0.8);
-const saysInOrOut = (cell: Cell) => ['in', 'out'].includes(meaningOf(String(cell)) ?? '');
+const saysInOrOut = (cell: Cell) => ['in', 'out'].includes(hintedMeaning(String(cell)) ?? '');
 
 /** "Credit", "Debit" and "Transfer" are also ways to pay. */
 const isWayToPay = ({ values }: Column) =>
-  values.some((cell) => saysWayToPay(String(cell))) ||
-  (!values.some(saysInOrOut) && values.some((cell) => meaningOf(String(cell))));
+  values.some((cell) => wordsIn(String(cell)).some(saysWayToPay) && !meaningOf(String(cell))) ||
+  (!values.some(saysInOrOut) && values.some((cell) => hintedMeaning(String(cell))));
 
-const hasMeanings = (column: Column, share: number) =>
-  mostly(column, (cell) => meaningOf(String(cell)), share) && !isWayToPay(column);
+/** Whatever its heading: a column of words for in and out, or of yes and no under "Is expense". */
+function holdsDirections(column: Column): boolean {
+  const sided = column.suggested.some(({ key }) => key === 'outflow' || key === 'inflow');
+  const tells = (cell: Cell) =>
+    meaningOf(String(cell)) ?? (sided && /^(true|false|yes|no|[yn01])$/i.test(String(cell)));
+  return column.filled > 0.8 && mostly(column, tells, sided ? 1 : 0.8) && !isWayToPay(column);
+}
 
 /** Row numbers, quantities and years are numbers too. */
 const isCounter = ({ values }: Column) =>
@@ -60,7 +73,7 @@ export function fits(column: Column, role: Role): boolean {
     case 'inflow':
       return isEmpty(column) || isNumeric(column);
     case 'direction':
-      return hasMeanings(column, 0.5);
+      return mostly(column, (cell) => hintedMeaning(String(cell))) && !isWayToPay(column);
     case 'currency':
       return isCurrency(column) || mostly(column, (cell) => /^\D{1,10}$/.test(String(cell)));
     default:
@@ -117,10 +130,7 @@ export function guessRoles(table: Table): Role[] {
   } else give('amount', amount);
 
   if (!has('outflow') || !has('inflow'))
-    give(
-      'direction',
-      best('direction') ?? unclaimed((column) => hasMeanings(column, 0.8) && column.filled > 0.8)[0],
-    );
+    give('direction', best('direction') ?? unclaimed(holdsDirections)[0]);
   for (const role of ['currency', 'toAccount', 'account', 'category', 'person'] as const)
     give(role, best(role));
   give('currency', unclaimed((column) => isCurrency(column) && column.filled > 0.8)[0]);
@@ -136,8 +146,11 @@ export function guessRoles(table: Table): Role[] {
     );
 
   if (!has(...MONEY_ROLES)) {
-    const numbers = unclaimed((column) => mostly(column, looksLikeMoney, 0.7) && column.filled > 0.7);
-    give('amount', numbers.find((column) => !isCounter(column)) ?? numbers.at(-1));
+    const numbers = unclaimed((column) => mostly(column, looksLikeMoney, 0.7));
+    const [first = numbers.at(-1), ...others] = numbers.filter((column) => !isCounter(column));
+    // Several may be one for each category, or money out and in. Only a running balance, always filled, is passed over.
+    if (others.every(({ at, filled }) => !table.headings[at] && filled === first?.filled))
+      give('amount', first);
   }
 
   for (const column of headed('note'))

@@ -1,6 +1,5 @@
 import { OWN_LAYOUT } from '../own-format/layout';
 import { keyword } from '../values/words';
-import type { Fields } from './fields';
 import type { Layout } from './layout.types';
 
 const PLANNED = { skip: 'It is planned, and was never paid.' };
@@ -10,6 +9,21 @@ const OPENING = { mark: 'opening' } as const;
 
 const FIREFLY_WALLET = /^(asset|default|debt|loan|mortgage|liabilities)/i;
 
+/** Its signs changed between versions, so go by which end of a row is one of the owner's accounts. */
+const readFirefly: Layout['read'] = ({ account, toAccount, note }, { cell, text }) => {
+  const [leaves, arrives] = ['source-type', 'destination-type'].map((end) => FIREFLY_WALLET.test(text(end)));
+  if (!leaves && !arrives) return { skip: 'It names no account of yours.' };
+  const toCurrency = text('foreign-currency-code');
+  if (leaves && arrives)
+    return { ...TRANSFER, flow: 'out', toCurrency, toAmount: toCurrency && cell('foreign-amount') };
+
+  const [own, payee] = arrives ? [toAccount, account] : [account, toAccount];
+  const side = { flow: arrives ? 'in' : 'out', account: own, toAccount: '' } as const;
+  if (/^opening/i.test(text('type'))) return { ...side, ...OPENING };
+  if (/^(reconc|liab)/i.test(text('type'))) return { ...side, ...ADJUSTMENT };
+  return /^(cash account|\(.*\))?$/i.test(payee) ? side : { ...side, note: `${payee} · ${note}` };
+};
+
 /** The first whose headings are all there is taken, so the more particular come first. */
 export const LAYOUTS: Layout[] = [
   OWN_LAYOUT,
@@ -18,7 +32,7 @@ export const LAYOUTS: Layout[] = [
     headings: 'period|date account|accounts category note income/expense amount',
     inOrder:
       'date account category subcategory note converted income/expense description amount currency number',
-    columns: { direction: 'income/expense', note: 'note description note1' },
+    columns: { direction: 'income/expense', note: 'subcategory note description note1' },
 
     read({ direction, category }, { meaning }) {
       if (meaning === 'sent') return { ...TRANSFER, flow: 'out', toAccount: category };
@@ -40,7 +54,12 @@ export const LAYOUTS: Layout[] = [
   {
     name: 'Cashew',
     headings: 'account amount currency date category-name income',
-    columns: { amount: 'amount', direction: '', category: 'category-name', note: 'title note' },
+    columns: {
+      amount: 'amount',
+      direction: '',
+      category: 'category-name',
+      note: 'title note subcategory-name',
+    },
     signed: true,
     read({ amount, category }, { text }) {
       if (amount === '') return PLANNED;
@@ -50,7 +69,7 @@ export const LAYOUTS: Layout[] = [
   },
   {
     name: 'Ivy Wallet',
-    headings: 'date title category account amount currency type to-account',
+    headings: 'date title category account amount currency type transfer-amount|to-account',
     columns: { date: 'date', amount: 'amount', direction: 'type', note: 'title description' },
     read({ date, amount, currency, direction }, { cell, text }) {
       if (date === '' && direction) return PLANNED;
@@ -93,21 +112,7 @@ export const LAYOUTS: Layout[] = [
     },
     signed: true,
     sharedCategories: true,
-    read({ account, toAccount }, { cell, text }) {
-      const [leaves, arrives] = ['source-type', 'destination-type'].map((end) =>
-        FIREFLY_WALLET.test(text(end)),
-      );
-      const toCurrency = text('foreign-currency-code');
-      const foreign = toCurrency ? { toCurrency, toAmount: cell('foreign-amount') } : {};
-      if (leaves && arrives) return { ...TRANSFER, flow: 'out', ...foreign };
-      const side: Partial<Fields> = arrives ? { flow: 'in', account: toAccount } : { flow: 'out' };
-      const mark = /^opening/i.test(text('type'))
-        ? OPENING
-        : /^(reconc|liab)/i.test(text('type')) && ADJUSTMENT;
-      return leaves || arrives
-        ? { ...side, ...mark, toAccount: '' }
-        : { skip: 'It names no account of yours.' };
-    },
+    read: readFirefly,
   },
   {
     name: 'Wallet by BudgetBakers',

@@ -84,7 +84,10 @@ export function fieldsReader(table: Table, { layout, roles, named }: Mapping, an
     fields.mark = markOf(fields);
     if (!layout?.read) return fields;
     const { cell, text } = named(row);
-    return Object.assign(fields, layout.read(fields, { cell, text, meaning: meaningFor(fields.direction), isAccount }));
+    return Object.assign(
+      fields,
+      layout.read(fields, { cell, text, meaning: meaningFor(fields.direction), isAccount }),
+    );
   }
 
   return (row: Row): Fields[] => {

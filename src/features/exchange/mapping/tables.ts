@@ -5,7 +5,7 @@ import { looksLikeDate } from '../values/dates';
 import { monthReader } from '../values/month-names';
 import { looksLikeEntry, looksLikeMoney } from '../values/shapes';
 import { groupBy } from '../values/tally';
-import { keyword, wordsIn } from '../values/words';
+import { keyword, keywords, wordsIn } from '../values/words';
 import { MONEY_ROLES, rolesFor } from './vocabulary';
 
 /** `headings` has a place for every column, empty where the file gives none. `above` is the rows before the header. */
@@ -45,6 +45,30 @@ function tableIn(sheet: Sheet): Table {
     above: sheet.rows.slice(0, Math.max(at, 0)),
     rows: sheet.rows.slice(at + 1),
   };
+}
+
+const DATE_PARTS = [
+  'year año ano année jahr anno jaar rok yıl tahun год 年 년',
+  'month mes mois monat mese maand miesiąc ay bulan месяц 月 월',
+  'day día jour tag giorno dag dzień gün tanggal день 日 일',
+].map(keywords);
+
+/** Where the year, month and day have a column each, the day's becomes the whole date. */
+function joinDateParts(table: Table): Table {
+  const columns = DATE_PARTS.map((words) =>
+    table.headings.findIndex((heading) => words.includes(keyword(heading))),
+  );
+  const day = columns.at(-1) ?? -1;
+  if (columns.includes(-1) || table.rows[0]?.cells.some((cell) => looksLikeDate(cell))) return table;
+  const replaced = <Value>(cells: Value[], value: Value) =>
+    cells.map((cell, at) => (at === day ? value : cell));
+  const dateIn = ({ cells }: Row) =>
+    columns
+      .map((at) => cells[at])
+      .join(' ')
+      .trim();
+  const rows = table.rows.map((row) => ({ ...row, cells: replaced<Cell>(row.cells, dateIn(row)) }));
+  return { ...table, headings: replaced(table.headings, 'Date'), rows };
 }
 
 /** Budget templates set spending and income side by side, each starting with the same heading. */
@@ -92,7 +116,7 @@ const holdsEntries = ({ headings, rows }: Table) =>
 export function findTables(sheets: readonly Sheet[]): [Table, ...Table[]] {
   const found = sheets
     .filter(({ rows }) => rows.length > 0)
-    .flatMap((sheet) => splitSideBySide(tableIn(sheet)))
+    .flatMap((sheet) => splitSideBySide(joinDateParts(tableIn(sheet))))
     .filter((table) => table.rows.length > 0 && holdsEntries(table));
   const series = groupBy(found, (table) =>
     isPeriod(table.name) ? table.headings.map(keyword).join(' ').trimEnd() : table,

@@ -139,6 +139,14 @@ export function meaningOf(value: string): Meaning | undefined {
   return MEANING_WORDS.get(wordsIn(value).join(''))?.key;
 }
 
+/** What a phrase such as "Fixed expense" probably means. "Income tax" shows why the owner is asked. */
+export const hintedMeaning = (value: string): Meaning | undefined =>
+  meaningOf(value) ??
+  wordsIn(value)
+    .filter((word) => word.length > 4)
+    .map(meaningOf)
+    .find(Boolean);
+
 const oneOf = (list: string) => {
   const known = new Set(keywords(list));
   return (text: string) => text !== '' && text.length < 30 && known.has(keyword(text));
@@ -155,3 +163,7 @@ export const saysTotal =
 export const saysWayToPay =
   oneOf(`cash card credit-card debit-card cheque upi pix paypal efectivo tarjeta dinheiro cartão
   espèces carte karte contanti carta gotówka karta tunai nakit наличные карта 现金 現金 현금 카드`);
+
+export const saysIncome =
+  oneOf(`${IN} salary wages paycheck salario sueldo salaire gehalt lohn stipendio wynagrodzenie maaş
+  gaji lương зарплата 工资 給料 給与 급여 월급`);

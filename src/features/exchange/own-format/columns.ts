@@ -43,4 +43,5 @@ export type RowType =
 /** An apostrophe keeps a spreadsheet from running text as a formula. Text that looks guarded is guarded again. */
 export const guardText = (text: string) => (/^'*[=+\-@＝＋－＠]/.test(text) ? `'${text}` : text);
 
-export const unguardText = (text: string) => (text[0] === "'" && guardText(text.slice(1)) === text ? text.slice(1) : text);
+export const unguardText = (text: string) =>
+  text[0] === "'" && guardText(text.slice(1)) === text ? text.slice(1) : text;

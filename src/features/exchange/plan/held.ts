@@ -31,10 +31,14 @@ export async function findHeld(books: Books, { entries }: Identified, report: On
   for (let at = 0; at < entries.length; at += ENTRIES_PER_QUERY) {
     await report({ label: LOOKING, fraction: at / entries.length });
     const wanted: string[] = [];
-    for (const entry of entries.slice(at, at + ENTRIES_PER_QUERY)) for (const id of idsOf(entry)) if (id) wanted.push(id);
+    for (const entry of entries.slice(at, at + ENTRIES_PER_QUERY))
+      for (const id of idsOf(entry)) if (id) wanted.push(id);
     for (const [id, { record }] of await findChanges(books, wanted)) records.set(id, record);
   }
-  const recordsOf = (entry: Leg) => idsOf(entry).map((id) => records.get(id)).filter((record) => record !== undefined);
+  const recordsOf = (entry: Leg) =>
+    idsOf(entry)
+      .map((id) => records.get(id))
+      .filter((record) => record !== undefined);
 
   /** Where each account's latest entry is now, whatever that wallet has since been named. */
   const walletIds = new Map<Account, string>();
@@ -57,7 +61,7 @@ export async function findHeld(books: Books, { entries }: Identified, report: On
   function missing(entry: Leg): { legs: Leg[]; id: string } | 'held' | 'deleted' {
     const found = recordsOf(entry);
     if (found.length === 0) return { legs: legsOf(entry), id: entry.id };
-const live = found.filter(isLive);
+    const live = found.filter(isLive);
     // If the whole wallet was deleted, importing its file again can only mean that it is wanted back.
     if (live.length === 0 && found.some(deletedByOwner) && walletIds.has(entry.account)) return 'deleted';
     // One leg of a transfer may be here as an adjustment, from a file that lacked the other.

@@ -8,8 +8,8 @@ export const LOOKING = 'Looking for what is new';
 /** Gives the same id for the same parts on every device of one vault, and no other. */
 export type DeriveId = (...parts: string[]) => string;
 
-/** `source` names the import, and the wallet of a file that names none. */
-export type Identified = History & { source: string; deriveId: DeriveId };
+/** `source` is kept, so it never holds the file's name. `walletName` is for a file that names no account. */
+export type Identified = History & { source: string; walletName: string; deriveId: DeriveId };
 
 /** It leaves out the time and the line, which change when a file is saved or exported again. */
 const contentOf = ({ own, account, date, amount, category, person, note }: Leg) =>
@@ -17,7 +17,6 @@ const contentOf = ({ own, account, date, amount, category, person, note }: Leg) 
 
 /** A row's id follows from what it says and from how many rows before it say the same, so it counts once. */
 export async function identify({ entries }: History, deriveId: DeriveId, report: OnProgress) {
-  
   const counts = new Map<string, number>();
   await forEachPaced(entries, LOOKING, report, (entry) => {
     for (const leg of legsOf(entry)) {
@@ -27,5 +26,4 @@ export async function identify({ entries }: History, deriveId: DeriveId, report:
       leg.id = before === 0 ? first : deriveId('twin', first, String(before));
     }
   });
-  
 }

@@ -25,7 +25,7 @@ export type PlannedEntry = { id: string; leg: Leg; arrival?: Leg };
 /** All that an import will do. The preview shows it, and `draftsOf` turns it into one write. */
 export type ImportPlan = Pick<Listed, 'baseCurrency' | 'rates' | 'labels'> & {
   basis: string;
-wallets: WalletPlan[];
+  wallets: WalletPlan[];
   /** By their ids in the file. A debt that the vault holds has no `listed`. */
   debts: Map<string, { id: string; listed?: ListedDebt }>;
   entries: PlannedEntry[];
@@ -141,7 +141,11 @@ export async function planImport(
   const debtors = [...debts.values()].flatMap(({ listed }) =>
     listed ? [{ kind: 'person' as const, name: listed.person, icon: null }] : [],
   );
-  return { basis: basisOf(reader), wallets, debts, entries,
+  return {
+    basis: basisOf(reader),
+    wallets,
+    debts,
+    entries,
     known,
     leftOut,
     labels: newLabels(catalog, [...file.labels, ...debtors], entries),
@@ -153,7 +157,12 @@ export async function planImport(
 export const changesOpening = ({ existing, opening }: WalletPlan) =>
   existing !== undefined && toMoney(existing.openingBalance) !== opening;
 
-export const changesNothing = ({ entries, wallets, debts, labels, rates }: ImportPlan) =>
-  entries.length + labels.length + rates.length === 0 &&
-  !wallets.some((wallet) => (wallet.id && !wallet.existing) || changesOpening(wallet)) &&
-  ![...debts.values()].some(({ listed }) => listed);
+/** The new records that are not entries. */
+export const countAdded = ({ wallets, debts, labels, rates }: ImportPlan) =>
+  wallets.filter(({ id, existing }) => id && !existing).length +
+  [...debts.values()].filter(({ listed }) => listed).length +
+  labels.length +
+  rates.length;
+
+export const changesNothing = (plan: ImportPlan) =>
+  plan.entries.length + countAdded(plan) === 0 && !plan.wallets.some(changesOpening);

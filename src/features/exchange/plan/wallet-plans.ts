@@ -26,7 +26,7 @@ export type WalletPlan = Destination & { archived: boolean; legs: Leg[]; opening
 /** Unless the owner says otherwise, an account goes where it went before, or to the wallet of its name. */
 export function findDestinations(
   { books, catalog: { wallets } }: Reader,
-  { accounts, deriveId, source }: Identified,
+  { accounts, deriveId, walletName }: Identified,
   held: Held,
   choices: WalletChoices,
 ): Destination[] {
@@ -34,7 +34,7 @@ export function findDestinations(
     [...wallets.values()].reverse().map(({ id, name, currency }) => [accountKey(name, currency), id]),
   );
   return accounts.map((account) => {
-    const { into, name = account.name || source } = choices[account.key] ?? {};
+    const { into, name = account.name || walletName } = choices[account.key] ?? {};
     if (into === LEAVE_OUT) return { account, id: null, name };
     const { id } = nextInLine(books, (turn) => deriveId('imported wallet', account.key, turn));
     const candidates = into

@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 
 import { looksLikeEntry } from '../values/shapes';
-import { addRow, READING, type ReadOptions, type Row, type Sheet } from './sheet';
+import { memoized } from '../values/words';
+import { addRow, MOST_COLUMNS, READING, type ReadOptions, type Row, type Sheet } from './sheet';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROWS = 100;
+const SHORT_CELL = 12;
 /** The text is parsed a window at a time, and no row is longer than one. */
 const WINDOW = 64 * 1024;
 
@@ -31,11 +33,14 @@ export async function readCsv(name: string, source: string, { room, report }: Re
   const text = source.replace(/\r\n?/g, '\n').replaceAll('\ufeff', '');
   const delimiter = delimiterOf(text);
   const rows: Row[] = [];
+  // Short cells repeat, so one copy of each serves every row.
+  const shared = memoized((cell: string) => cell.trim());
+  const trimmed = (cell: string) => (cell && cell.length <= SHORT_CELL ? shared(cell) : cell.trim());
   let line = 1;
   let done = 0;
 
   function take(cells: string[], end: number) {
-    addRow(rows, { line, cells: cells.map((cell) => cell.trim()) }, room);
+    addRow(rows, { line, cells: cells.slice(0, MOST_COLUMNS).map(trimmed) }, room);
     for (; done < end; line++) done = text.indexOf('\n', done) + 1 || end;
   }
 

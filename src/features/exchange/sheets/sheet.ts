@@ -12,6 +12,8 @@ export type Row = Place & { cells: Cell[] };
 /** Its rows without the blank ones. A workbook's sheet has no delimiter. */
 export type Sheet = { name: string; rows: Row[]; delimiter?: string };
 
+export const MOST_COLUMNS = 200;
+
 export const READING = 'Reading the file';
 
 /** `room` is how many more records the vault takes. Reading stops as soon as a sheet has more rows. */

@@ -5,10 +5,9 @@ import { Refusal } from '@/ledger/refusal';
 
 import { MEGABYTE, UNPACKED_LIMIT_MB } from '../limits';
 import { serialDateText } from '../values/dates';
-import { addRow, type Cell, type ReadOptions, type Row, type Sheet } from './sheet';
+import { addRow, type Cell, MOST_COLUMNS, type ReadOptions, type Row, type Sheet } from './sheet';
 import { damagedWorkbook, walkXml } from './xml';
 
-const MOST_COLUMNS = 200;
 const DAYS_FROM_1900_TO_1904 = 1462;
 /** The built-in number formats that show a day. */
 const DATE_FORMATS = [14, 15, 16, 17, 22, 27, 28, 29, 30, 31, 34, 35, 36, 50, 51, 52, 53, 54, 55, 56, 57, 58];

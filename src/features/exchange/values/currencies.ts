@@ -1,61 +1,44 @@
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
+import { currencyWords } from '@/ledger/currency-words';
 
-import { keyword, keywords } from './words';
+import { groupBy } from './tally';
+import { keyword } from './words';
 
-/** Signs and short names, by the currencies that they may stand for. */
-const SIGNS = {
-  'USD CAD AUD NZD MXN ARS CLP COP UYU SGD HKD TWD': '$ dollar dollars',
-  'JPY CNY': '¥',
-  'CNY TWD': '元',
-  'SEK NOK DKK ISK': 'kr',
-  'INR PKR LKR NPR': 'Rs',
-  USD: 'US$ U$S',
-  CAD: 'CA$',
-  AUD: 'A$ AU$',
-  NZD: 'NZ$',
-  MXN: 'MX$',
-  SGD: 'S$',
-  HKD: 'HK$',
-  TWD: 'NT$ NTD',
-  BRL: 'R$ reais',
-  EUR: '€ euros',
-  GBP: '£',
-  INR: '₹',
-  JPY: '円 yen',
-  CNY: 'RMB 人民币',
-  KRW: '₩ 원',
-  RUB: '₽ руб',
-  UAH: '₴ грн',
-  KZT: '₸',
-  PLN: 'zł',
-  CZK: 'Kč',
-  HUF: 'Ft',
-  RON: 'lei',
-  TRY: '₺ TL',
-  ILS: '₪',
-  IDR: 'Rp',
-  MYR: 'RM',
-  PHP: '₱',
-  THB: '฿ บาท',
-  VND: '₫ VNĐ',
-  NGN: '₦',
-  BDT: '৳',
-  KES: 'Ksh',
-  BTC: '₿ BTC',
+/** Signs that stand for one currency unless the owner says otherwise. */
+const USUAL = {
+  '£': 'GBP',
+  '₽': 'RUB',
+  руб: 'RUB',
+  rmb: 'CNY',
+  a$: 'AUD',
+  s$: 'SGD',
+  nt$: 'TWD',
+  '₿': 'BTC',
+  btc: 'BTC',
 };
 
-const MEANINGS = new Map<string, string[]>([
-  ...[...CURRENCY_NAMES].flatMap(([code, name]) =>
-    [code, name].map((word) => [keyword(word), [code]] as [string, string[]]),
-  ),
-  ...Object.entries(SIGNS).flatMap(([codes, signs]) =>
-    keywords(signs).map((sign) => [sign, codes.split(' ')] as [string, string[]]),
-  ),
-]);
+/** In a file, a lone letter beside a number is more often a reference than a currency. */
+const spellingsOf = (code: string, name: string) =>
+  [...new Set([code, name, `${code.slice(0, 2)}$`, ...currencyWords(code)].map(keyword))].filter(
+    (word) => !/^[a-z]$/.test(word),
+  );
+
+const SPELLINGS = groupBy(
+  [
+    ...Object.entries(USUAL),
+    ...[...CURRENCY_NAMES].flatMap(([code, name]) =>
+      spellingsOf(code, name).flatMap((word): [string, string][] => (word in USUAL ? [] : [[word, code]])),
+    ),
+  ],
+  ([word]) => word,
+);
 
 /** The currencies that a code, name or sign may mean: one for "€", many for "$", none for other text. */
-export const currenciesFor = (unit: string): string[] => MEANINGS.get(keyword(unit)) ?? [];
+export const currenciesFor = (unit: string): string[] =>
+  SPELLINGS.get(keyword(unit))?.map(([, code]) => code) ?? [];
 
-/** The unit in a heading such as "Amount (EUR)" or "Betrag in €". */
-export const unitInHeading = (heading: string): string =>
-  heading.split(/[\s()（）[\],_]+/).findLast((word) => currenciesFor(word).length > 0) ?? '';
+/** The unit in a heading such as "Kwota (zł)", "amount_eur" or "Betrag in €", but not in "Gasto real". */
+export function unitInHeading(heading: string): string {
+  const candidates = heading.match(/(?<=[(（[,_]\s?)[^()（）[\],_]+|\b[A-Z]{3}\b|\p{L}*\p{Sc}/gu) ?? [];
+  return candidates.findLast((word) => currenciesFor(word).length > 0) ?? '';
+}

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { Day } from '@/ledger/calendar';
+import { type Day, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
 import { westernDigits } from '@/ledger/number-style';
 import { daySchema } from '@/ledger/records';
 
@@ -15,6 +15,7 @@ export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 export type Moment = { date: Day; second: number };
 
 type DateParts = { numbers: string[]; words: string[] };
+type Spread = { span: number; recent: boolean };
 type MonthReader = ReturnType<typeof monthReader>;
 
 const ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];
@@ -22,8 +23,9 @@ const DAY_MS = 86_400_000;
 const YEAR_MS = 365 * DAY_MS;
 const SERIAL_OF_1970 = 25_569;
 const BUDDHIST_ERA = 543;
+/** A time of day, with any half of the day, zone, or closing word such as "Uhr". */
 const TIME =
-  /T?(오전|오후|上午|下午|午前|午後)? ?(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*([ap]\.?\s?m\b\.?)?\s*(Z\b|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?/i;
+  /(?:(?<=\d)T)?(오전|오후|上午|下午|午前|午後)? ?(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*([ap]\.?\s?m\b\.?)?\s*(Z\b|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?(?:[a-z]{1,4}\.?(?= \d{4}$|$))?/i;
 const AFTERNOON = /p|오후|下午|午後/i;
 
 /** A spreadsheet's count of days as an ISO date and time, or null if it is no day of a living person's books. */
@@ -37,7 +39,8 @@ function textOf(cell: Cell): string {
   const text = /^[ -~]*$/.test(String(cell)) ? String(cell) : westernDigits(String(cell).normalize('NFKC'));
   if (/^\d{5}([.,]\d+)?$/.test(text)) return serialDateText(Number(text.replace(',', '.'))) ?? '';
   if (/^1\d{9}(\d{3})?$/.test(text)) return new Date(Number(text.padEnd(13, '0'))).toISOString();
-  return text;
+  // Some regions write a time as 10.30 or 10h30.
+  return text.replace(/(\d{4},? \d\d?)[.h](\d\d)(?:\.\d\d)?$/, '$1:$2');
 }
 
 function partsOf(text: string): DateParts {
@@ -109,8 +112,6 @@ function likelyOrders(orders: DateOrder[], daysIn: (order: DateOrder) => Day[], 
   return !last.recent || scattered(last, first) ? ['ymd'] : orders;
 }
 
-type Spread = { span: number; recent: boolean };
-
 /** Studies a whole column: the orders that it may be in, and a reader for the one that is chosen. */
 export function dateColumn(cells: readonly Cell[], today: Day) {
   const written = [...new Set(cells.map((cell) => textOf(cell).replace(TIME, ' ')))].map(partsOf);
@@ -129,7 +130,8 @@ export function dateColumn(cells: readonly Cell[], today: Day) {
       return (cell: Cell): Moment | null => {
         const text = textOf(cell);
         const date = dayIn(text.replace(TIME, ' '));
-        return date ? momentOf(date, TIME.exec(text)) : null;
+        const moment = date && momentOf(date, TIME.exec(text));
+        return moment && moment.date >= FIRST_DAY && moment.date <= LAST_DAY ? moment : null;
       };
     },
   };

@@ -53,8 +53,7 @@ async function preview(text, choices = {}) {
   return previewImport(vault, { table, answers: {}, choices });
 }
 
-const importText = (text, choices) =>
-  later(async () => applyImport(vault, await preview(text, choices)));
+const importText = (text, choices) => later(async () => applyImport(vault, await preview(text, choices)));
 
 async function balances() {
   const byId = await vault.read(walletBalances);
@@ -66,7 +65,7 @@ async function balances() {
 test('the preview writes nothing, and the import does what it showed', async () => {
   const { lastChange } = vault.state.getState();
   const shown = await preview(MARCH);
-const { plan } = shown;
+  const { plan } = shown;
   expect(vault.state.getState().lastChange).toBe(lastChange);
   expect(plan.wallets.map(({ name, balance }) => `${name} ${toDecimal(balance)}`)).toEqual([
     'Bank 900',
@@ -177,6 +176,22 @@ test('on the free tier the wallets used longest ago arrive archived, and two cur
       .map(({ name }) => name)
       .sort(),
   ]).toEqual([10, ['W0', 'W1']]);
+});
+
+test('a preview that sync has overtaken is planned again', async () => {
+  const stale = await preview(TO_APRIL);
+  await importText(MARCH);
+  expect((await applyImport(vault, stale)).entries).toHaveLength(2);
+  expect(await balances()).toEqual({ Bank: '900', Cash: '64' });
+});
+
+test('a column that would make thousands of categories is sent back', async () => {
+  const rows = Array.from({ length: 8001 }, (_, at) => `2026-03-14,-1,EUR,Item ${at}`);
+  const shown = await preview(`Date,Amount,Currency,Category\n${rows.join('\n')}`);
+  expect([shown.plan, shown.problem]).toEqual([
+    undefined,
+    expect.stringMatching(/^This would add thousands/),
+  ]);
 });
 
 test('cancelling while it saves changes nothing', async () => {

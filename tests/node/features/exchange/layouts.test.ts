@@ -129,6 +129,15 @@ const EXPORTS = [
     ['7: It is marked as void.'],
   ],
   [
+    'Money Lover',
+    `ID,Note,Amount,Category,Account,Currency,Date
+    1,Soup,-12.5,Food,Cash,EUR,14/03/2026
+    2,,-100,Outgoing Transfer,Bank,EUR,15/03/2026
+    3,,100,Incoming Transfer,Cash,EUR,15/03/2026
+    4,Adjust Balance,-3,Others,Cash,EUR,17/03/2026`,
+    [FOOD, MOVED, CORRECTED],
+  ],
+  [
     'Mint',
     `Date,Description,Original Description,Amount,Transaction Type,Category,Account Name,Labels,Notes
     3/14/2026,Market,MARKET 12,12.50,debit,Food,Cash,,

@@ -1,5 +1,6 @@
 import { readSheets } from '@/features/exchange/sheets/read-sheets';
 import { dayAt } from '@/ledger/calendar';
+import { toMoney } from '@/ledger/money';
 
 import { aDateCell, aWorkbook, read, tablesIn } from './support/files';
 
@@ -29,6 +30,9 @@ describe('dates', () => {
     '19/9/2561',
     '١٩/٠٩/٢٠١٨',
     '43362',
+    '19/09/2018 10.30.15',
+    'Wed Sep 19 10:30:00 CEST 2018',
+    '19.09.2018 10:30 Uhr',
     '9/19/2018 11:59 PM',
   ])('%s is read', async (date) => {
     expect(days(await read(withDates(date), { ...SPENT, dates: 'dmy' }))).toEqual(['2018-09-19']);
@@ -109,7 +113,13 @@ describe('amounts', () => {
     expect(amounts(await read(withAmounts('1.200', '3,50'), SPENT))).toEqual(['-1200', '-3.5']);
     expect(amounts(await read(withAmounts('1.200', '3.50'), SPENT))).toEqual(['-1.2', '-3.5']);
     expect(amounts(await read(withAmounts('1.200', '350'), SPENT))).toEqual(['-1200', '-350']);
-    expect((await read(withAmounts('1.200'), { ...SPENT, currency: 'KWD' })).open).toEqual(['decimal']);
+    expect(amounts(await read(withAmounts('1.200'), { ...SPENT, currency: 'KWD' }))).toEqual(['-1.2']);
+    expect((await read(withAmounts('1,200'), { ...SPENT, currency: 'KWD' })).open).toEqual(['decimal']);
+    expect(
+      (await read(withAmounts('1.000', '2.000', '3.000', '4.000', '5.000', '1.5'), SPENT)).history.entries[0]
+        .amount,
+    ).toBe(toMoney('-1000'));
+    expect(amounts(await read(withAmounts('2.50', '80,00'), SPENT))).toEqual(['-2.5', '-80']);
     expect((await read(withAmounts('1.234'), SPENT)).open).toEqual(['decimal']);
   });
 
@@ -146,6 +156,8 @@ describe('columns', () => {
     'Ngày,Danh mục,Loại,Số tiền\n14/3/2026,Food,Chi,12\n15/3/2026,Pay,Thu,900',
     'No,Expense date,Expense category,Qty,Price,Total\n1,2026-03-14,Food,2,-6,-12\n2,2026-03-15,Pay,1,900,900',
     'Date,Category,Debit amount,Credit amount\n2026-03-14,Food,-12,-\n2026-03-15,Pay,-,900',
+    '年,月,日,分類,金額\n2026,3,14,Food,-12\n2026,3,15,Pay,900',
+    'Date,Type,Category,Amount\n2026-03-14,Fixed expense,Food,12\n2026-03-15,💰 Income,Pay,900',
     'When, Type, Amount\n2026-03-14, "Food", 12\n2026-03-15, "Pay", +900',
   ])('are guessed in %j', async (sheet) => {
     expect((await read(sheet, { currency: 'EUR' })).entries).toEqual(BOTH);
@@ -162,6 +174,26 @@ describe('columns', () => {
       expect(result.history.entries[0].note).toBe('3 eggs');
     },
   );
+
+  test('pay in a list of spending can be told apart', async () => {
+    const sheet = 'Date,Category,Amount\n2026-03-14,Food,12\n2026-03-15,Salary,900';
+    expect(amounts(await read(sheet, { ...SPENT, 'meaning:salary': 'in' }))).toEqual(['-12', '900']);
+  });
+
+  test('a column for each category is not guessed at, and can be mapped', async () => {
+    const sheet = 'Date,Food,Rent\n2026-03-14,12,500\n2026-03-15,8,';
+    expect((await read(sheet, SPENT)).history).toBeUndefined();
+    expect((await read(sheet, { ...SPENT, 'column:1': 'outflow', 'column:2': 'outflow' })).entries).toEqual([
+      '2026-03-14 -12 EUR Food',
+      '2026-03-14 -500 EUR Rent',
+      '2026-03-15 -8 EUR Food',
+    ]);
+  });
+
+  test('yes and no under "is_expense" are asked about', async () => {
+    const sheet = 'date,amount,is_expense\n2026-03-14,3,yes\n2026-03-15,400,no';
+    expect((await read(sheet, { currency: 'EUR' })).open).toEqual(['meaning:yes', 'meaning:no']);
+  });
 
   test('a way to pay is no direction', async () => {
     const sheet = 'Data,Tipo,Valor\n14/03/2026,Crédito,5\n15/03/2026,Débito,6\n16/03/2026,Pix,7';

@@ -1,0 +1,1 @@
+export { ExportScreen as ExportRoute, ImportScreen as ImportRoute } from './screens';
