@@ -1,5 +1,6 @@
 import { amounts } from './amounts';
 import { backup } from './backup';
+import { decoy } from './decoy';
 import { importFile } from './import';
 import { receipts } from './receipts';
 import { report } from './report';
@@ -8,6 +9,7 @@ import { report } from './report';
 const VERBS: Record<string, { usage: string; run: (...input: string[]) => unknown }> = {
   amounts: { usage: 'FILE', run: amounts },
   backup: { usage: 'LEDGER OUT', run: backup },
+  decoy: { usage: 'CURRENCY TOTAL SEED', run: decoy },
   import: { usage: 'FILE ANSWERS', run: importFile },
   receipts: { usage: 'FILE', run: receipts },
   report: { usage: 'LEDGER FROM TO', run: report },

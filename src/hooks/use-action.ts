@@ -15,7 +15,9 @@ export function asRefusal(error: unknown): Refusal {
       'This device has no free space left, so nothing was changed. Free some and try again.',
     );
   if (error instanceof DamagedStore || isCorruption(error))
-    return new Refusal('Some data on this device is damaged, so nothing was changed.');
+    return new Refusal(
+      'Some data on this device is damaged, so nothing was changed. To repair it, lock, choose Forgot and enter your Recovery Code.',
+    );
   const { name = 'Error', code } = Object(error) as { name?: string; code?: unknown };
   return new Refusal(
     `Something unexpected went wrong (${typeof code === 'string' ? code : name}), and nothing was changed. Try again.`,

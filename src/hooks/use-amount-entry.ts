@@ -84,7 +84,7 @@ export function useAmountEntry<Values extends FieldValues>({
     if (last) report(last);
   }, [last]);
 
-  const understood = typed?.amount ? figures.amount(amount, currency, { exact: true }) : undefined;
+  const understood = amount ? figures.amount(amount, currency, { exact: true }) : undefined;
   return {
     ref,
     masked: field.masked,

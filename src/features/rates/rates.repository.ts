@@ -1,6 +1,7 @@
 import { firstPostingDay } from '@/database/postings';
 import type { Reader } from '@/database/reader';
-import { dayAt, monthOf, shiftDay, type Month } from '@/ledger/calendar';
+import { openingDays } from '@/database/sums';
+import { earlierOf, FIRST_DAY, monthOf, shiftDay, type Month } from '@/ledger/calendar';
 import { type Catalog, rateIn } from '@/ledger/catalog';
 import { type Money, quotient, toDecimal } from '@/ledger/money';
 import { rateSchema, type Rate } from '@/ledger/records';
@@ -20,14 +21,14 @@ export function ratesByCurrency(catalog: Catalog): { currency: string; rates: Ra
     });
 }
 
-/** The month from which the books hold this currency. A wallet that was always held predates its own month. */
+/** The month from which the books hold this currency. What was always held counts from their start, or from last month. */
 export async function firstHeldMonth(reader: Reader, currency: string): Promise<Month> {
-  const wallets = [...reader.catalog.wallets.values()].filter((wallet) => wallet.currency === currency);
-  const first = await firstPostingDay(reader, { walletIds: wallets.map(({ id }) => id) });
-  const held = wallets.map(
-    ({ heldSince, createdAt }) => heldSince ?? shiftDay(dayAt(createdAt), -1, 'month'),
-  );
-  return monthOf([reader.today, first ?? reader.today, ...held].sort()[0] as string);
+  const { catalog, today } = reader;
+  const first = [...(await openingDays(reader))]
+    .filter(([id]) => catalog.wallets.get(id)?.currency === currency)
+    .reduce((earliest, [, day]) => earlierOf(earliest, day), today);
+  if (first !== FIRST_DAY) return monthOf(first);
+  return monthOf(earlierOf((await firstPostingDay(reader, {})) ?? today, shiftDay(today, -1, 'month')));
 }
 
 /**
@@ -53,7 +54,8 @@ export function convertedRates(
           return { currency, month, rate: own && unit ? toDecimal(quotient(own, unit)) : '' };
         })
         .filter(
-          ({ rate }, at, all) => rate !== all[at - 1]?.rate && rateSchema.shape.rate.safeParse(rate).success,
+          ({ rate }, at, all) =>
+            rate !== (all[at - 1] ?? entered)?.rate && rateSchema.shape.rate.safeParse(rate).success,
         );
     });
 }

@@ -178,7 +178,7 @@ function Fields({
         {transaction ? (
           <TransactionActions transaction={transaction} onDeleted={() => form.leave()} />
         ) : (
-          <LoanLinks walletId={walletId} personId={personId} />
+          !values.amount && <LoanLinks walletId={walletId} personId={personId} />
         )}
       </BelowFold>
     </FormScreen>
