@@ -26,9 +26,6 @@ export type ScreenProps = {
   onLeave?: () => void;
   /** An icon button. It stands at the left of a header that has no leading control. */
   actions?: ReactNode;
-  /** These have no effect. */
-  eye?: boolean;
-  lock?: boolean;
   /** False for content that scrolls itself, which then gets no padding. */
   scroll?: boolean;
   /** Pinned under the content and above the keyboard. */

@@ -78,8 +78,6 @@ function Raised(props: PanelProps) {
 export type SheetProps = {
   title: string;
   onClose: () => void;
-  /** Has no effect. */
-  eye?: boolean;
   /** Fills the screen, and leaves scrolling and padding to its content. */
   tall?: boolean;
   footer?: ReactNode;
