@@ -74,8 +74,8 @@ test('the Codes page changes the code, shows the words, and sets, changes and re
   await button(page, /^Set a decoy code/).click();
   await button(page, /^Start a new decoy/).click();
   await newCode(page, '918274');
-  await expect(page.getByRole('heading', { name: 'Everyday entries' })).toBeVisible();
-  await button(page, /^(Back|Close)$/).click();
+  await expect(page.getByRole('heading', { name: 'Fill the decoy' })).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, /^Change the decoy code/).click();
   await typeCode(page, '918274');
   await expect(page.getByText('That is the code already')).toBeVisible();

@@ -6,7 +6,7 @@ import { tour } from '../support/tour';
 import { MODEST, staleDecoy, tourLedger, withPhoto } from '../support/tour-ledger';
 import { STOPS } from './stops/all';
 import { TOP_UP_STOP } from './stops/decoy';
-import { LOCK_STOPS } from './stops/privacy';
+import { CODES_STOPS, LOCK_STOPS } from './stops/privacy';
 
 test('axe finds no serious violation on any route, and the page reaches no other origin', async ({
   page,
@@ -28,16 +28,20 @@ test('axe finds no serious violation on any route, and the page reaches no other
   page.on('pageerror', (error) => found.push(error.stack));
   let dark = false;
 
-  const unvisited = await tour([page], { ...STOPS, ...TOP_UP_STOP, ...LOCK_STOPS }, async (stop) => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical')
-        found.push(`${stop}: ${id}: ${nodes[0].html.slice(0, 200)}`);
-    }
-    // The two palettes take turns.
-    dark = !dark;
-    await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
-  });
+  const unvisited = await tour(
+    [page],
+    { ...STOPS, ...TOP_UP_STOP, ...CODES_STOPS, ...LOCK_STOPS },
+    async (stop) => {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      for (const { id, impact, nodes } of violations) {
+        if (impact === 'serious' || impact === 'critical')
+          found.push(`${stop}: ${id}: ${nodes[0].html.slice(0, 200)}`);
+      }
+      // The two palettes take turns.
+      dark = !dark;
+      await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
+    },
+  );
 
   expect(found).toEqual([]);
   expect(unvisited).toEqual([]);

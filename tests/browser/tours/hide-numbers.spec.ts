@@ -29,7 +29,12 @@ test('two vaults that differ only in amounts look and read the same on every rou
       decoy: staleDecoy(amounts),
       prepare: withPhoto(at ? 'green' : 'brown'),
     };
-    await openApp(pages[at], { ...seed, premium: true, preferences: { hideNumbers: true } });
+    await openApp(pages[at], {
+      ...seed,
+      premium: true,
+      keepWords: false,
+      preferences: { hideNumbers: true },
+    });
   }
   const both = (job) => Promise.all(pages.map(job));
   const eye = (name) => (page) => page.getByRole('button', { name }).last().click();
@@ -45,6 +50,8 @@ test('two vaults that differ only in amounts look and read the same on every rou
       expect(pixels[1].equals(pixels[0]), `the pixels of ${stop}`).toBe(true);
       [tree] = trees;
     }).toPass({ timeout: 10_000 });
+    // The words guard Codes here, so only what lies behind the decoy code may speak of another vault.
+    if (!stop.startsWith('decoy-')) expect(tree, stop).not.toMatch(/decoy|other vault/i);
     if (!/(img|textbox) "([^"]*, )?hidden"/.test(tree)) return;
     await both(eye('Show numbers'));
     if (new Set(await both(treeOf)).size === 2) differing.push(stop);

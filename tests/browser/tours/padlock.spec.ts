@@ -4,6 +4,7 @@ import { button, emptyPad, openApp, unlock } from '../support/app';
 import { tour } from '../support/tour';
 import { MODEST, staleDecoy, tourLedger, withPhoto } from '../support/tour-ledger';
 import { STOPS } from './stops/all';
+import { TOP_UP_STOP } from './stops/decoy';
 import { CODES_STOPS } from './stops/privacy';
 import { first, tap, type } from './stops/steps';
 
@@ -38,7 +39,7 @@ test('at every stop one tap presses the padlock, and one the eye', async ({ page
     return state;
   }, names);
 
-  await tour([page], { ...STOPS, ...CODES_STOPS }, async (stop) => {
+  await tour([page], { ...STOPS, ...TOP_UP_STOP, ...CODES_STOPS }, async (stop) => {
     await trap.evaluate((state) => (state.pressed = []));
     for (const tapOnce of fingers) await tapOnce();
     const pressed = await trap.evaluate((state) => {

@@ -42,7 +42,7 @@ test('a decoy reads the same on every route as an ordinary vault that asks for t
     }).toPass({ timeout: 10_000 }),
   );
 
-  // Only a stale decoy's nudge leads to /top-up. The phone tests follow a link to it from a decoy.
-  expect(unvisited).toEqual(['/top-up']);
+  // Only a stale decoy's prompt leads to /practice. The phone tests follow a link to it from a decoy.
+  expect(unvisited).toEqual(['/practice']);
   expect(logged.join()).not.toMatch(/zanzibar/i);
 });

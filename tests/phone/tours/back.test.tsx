@@ -5,6 +5,7 @@ import { wordsOf } from '@/vault/keys/recovery-words';
 
 import { MODEST, staleDecoy, tourLedger } from '../../browser/support/tour-ledger';
 import { STOPS } from '../../browser/tours/stops/all';
+import { TOP_UP_STOP } from '../../browser/tours/stops/decoy';
 import { CODES_STOPS, LOCK_STOPS } from '../../browser/tours/stops/privacy';
 import { find, launch, openApp, press, type } from '../support/app';
 import { phonePage, viewsInFront } from './page';
@@ -34,7 +35,7 @@ const textInFront = () =>
     const page = phonePage((view, name) =>
       WAYS_OUT.includes(name) ? goBack() : act(async () => fireEvent.press(view)),
     );
-    for (const [stop, steps] of Object.entries({ ...STOPS, ...CODES_STOPS, ...LOCK_STOPS })) {
+    for (const [stop, steps] of Object.entries({ ...STOPS, ...TOP_UP_STOP, ...CODES_STOPS, ...LOCK_STOPS })) {
       for (const step of steps)
         await step(page).catch((cause) =>
           Promise.reject(new Error(`On the way to ${stop}: ${cause.message}\n${textInFront()}`)),
