@@ -2,9 +2,8 @@ import type { PostingFilter } from '@/database/posting-filter';
 import { listPostings } from '@/database/postings';
 import type { Reader } from '@/database/reader';
 import { sumPostings } from '@/database/sums';
-import { rateIn } from '@/ledger/catalog';
 import { FLOWS, type Flow } from '@/ledger/flows';
-import { convert, type Money } from '@/ledger/money';
+import type { Money } from '@/ledger/money';
 import { currencyOf } from '@/ledger/wallet-rules';
 
 /** The most that one bulk change takes. */
@@ -42,13 +41,12 @@ export async function readMatches(
   }
   const base = sumsIn(catalog.baseCurrency);
   let count = 0;
-  for (const sum of await sumPostings(reader, filter, { by: 'flow', per: 'rate' })) {
+  for (const sum of await sumPostings(reader, filter, { by: 'flow' })) {
     count += sum.count;
     const [side, currency] = [SIDES[sum.flow], currencyOf(catalog, sum.walletId)];
     if (!side || !currency) continue;
-    const rate = rateIn(catalog, currency, sum.when);
-    if (rate === null) sumsIn(currency)[side] += sum.amount;
-    else base[side] += convert(sum.amount, rate);
+    if (sum.worth === null) sumsIn(currency)[side] += sum.amount;
+    else base[side] += sum.worth;
   }
   return { count, sums: [...byCurrency.values()] };
 }

@@ -9,7 +9,7 @@ import { walletsInUse } from '@/ledger/wallet-rules';
 export async function categoryUses(reader: Reader): Promise<Map<string | null, number>> {
   const filter = { flows: EARNED_AND_SPENT, range: last30Days(reader.today) };
   const uses = new Map<string | null, number>();
-  for (const { key, count } of await sumPostings(reader, filter, { by: 'category', per: 'rate' })) {
+  for (const { key, count } of await sumPostings(reader, filter, { by: 'category' })) {
     uses.set(key, (uses.get(key) ?? 0) + count);
   }
   return uses;

@@ -19,4 +19,4 @@ export async function openingDay(reader: Reader, walletId: string): Promise<Day 
 export const ORPHANS: PostingFilter = { walletIds: [null] };
 
 export const hasOrphans = async (reader: Reader): Promise<boolean> =>
-  (await sumPostings(wholeHistory(reader), ORPHANS, { by: 'net', per: 'rate' })).length > 0;
+  (await sumPostings(wholeHistory(reader), ORPHANS, { by: 'net' })).length > 0;

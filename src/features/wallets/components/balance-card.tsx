@@ -34,6 +34,12 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
           {walletCaption(catalog, wallet)}
         </Text>
         {wallet.archived && <StatusPill label="Archived" />}
+        <Button
+          variant="quiet"
+          label="Statement"
+          onPress={() => router.navigate(`/report/wallet/${wallet.id}`)}
+          style={styles.link}
+        />
       </View>
       <Loaded query={query} skeleton={<Text variant="hero"> </Text>}>
         {() => (
@@ -66,7 +72,7 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
             variant="quiet"
             label={rate === null ? 'Add a rate' : 'Rates'}
             onPress={() => router.navigate('/rates')}
-            style={styles.rates}
+            style={styles.link}
           />
         </View>
       )}
@@ -82,5 +88,5 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   grow: { flex: 1 },
-  rates: { marginVertical: -12, marginRight: -space.sm },
+  link: { marginVertical: -12, marginRight: -space.sm },
 });
