@@ -8,7 +8,7 @@ import { walletBalances } from '@/database/sums';
 import { writeExport } from '@/features/exchange/export.service';
 import { applyImport, openFile, previewImport } from '@/features/exchange/import.service';
 import { changesNothing } from '@/features/exchange/plan/plan-import';
-import { balanceLine } from '@/features/reports/balances.repository';
+import { balanceLine } from '@/features/reports/balance-line.repository';
 import { breakdown, incomeAndSpending } from '@/features/reports/flows.repository';
 import { shiftDay } from '@/ledger/calendar';
 import { asTicker } from '@/ledger/currency';
@@ -18,6 +18,7 @@ import { generateLedger } from '../../../../scripts/support/generate-ledger';
 import { memoryFile } from '../../../../scripts/support/memory-file';
 import { installed } from '../../../support/devices';
 import { daysAgo, TODAY } from '../../../support/ledgers';
+import { expectBooksToAddUp } from '../reports/adds-up';
 import { aFile } from './support/files';
 
 const SEEDS = Array.from({ length: Number(process.env.RUNS ?? 2) }, (_, at) => at + 1);
