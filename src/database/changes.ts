@@ -52,7 +52,8 @@ export async function findChanges(books: Books, ids: readonly string[]): Promise
   const entities = ids.flatMap((id) => books.index.changes.get(id) ?? []);
   const transactions = await transactionChanges(
     books,
-    sql`id IN (SELECT unhex(value, '-') FROM json_each(${JSON.stringify(ids)}))`,
+    // Given `id IN`, SQLite would first sort all the ids, most of which an import does not find.
+    sql`seq IN (SELECT seq FROM json_each(${JSON.stringify(ids)}) CROSS JOIN postings ON postings.id = unhex(value, '-'))`,
   );
   return new Map([...entities, ...transactions].map((change) => [change.record.id, change]));
 }
