@@ -13,9 +13,6 @@ import type { VaultKey } from './keys/recovery-wraps';
 import { OpenVault } from './open-vault';
 import { OwnerAccess } from './owner-access';
 
-/** The key in `device.storage` of the moment of setup, in milliseconds. */
-export const INSTALLED_AT = 'installedAt';
-
 type Failure = 'unreadable' | 'in-use' | 'newer-format';
 
 export type GateState =

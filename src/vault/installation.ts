@@ -11,6 +11,9 @@ import { isSpool } from './storage/photo-spool';
 import { megabytesNeeded } from './storage/space';
 import { closeFiles, discardFiles, openFiles, type VaultFiles } from './storage/vault-files';
 
+/** Release 1.0 kept this in the clear, where it would contradict a decoy's history. */
+const SETUP_TIME = 'installedAt';
+
 export type NewVault = {
   entropy: Uint8Array;
   code: string;
@@ -47,7 +50,7 @@ export class Installation {
     // Setup erases the slots first and writes them last, so with slots an empty file has been emptied since.
     if (blocks.count === 0) throw new DamagedStore();
     // A full disk must not keep the owner from reading.
-    await Promise.allSettled([blocks.touch(), photos.touch()]);
+    await Promise.allSettled([blocks.touch(), photos.touch(), this.device.storage.remove(SETUP_TIME)]);
   }
 
   files = () => this.opening ?? Promise.reject<VaultFiles>(new DamagedStore());

@@ -39,7 +39,6 @@ type WriteOptions = Pick<ApplyOptions, 'onProgress'> & {
   undo?: string;
   /** Stands in for the clock. With 0, each change is stamped just past the version that it replaces. */
   now?: number;
-  scrub?: boolean;
 };
 
 /** Everything that belongs to one unlocked vault. Made at unlock, destroyed at lock. */

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { Refusal } from '@/ledger/refusal';
 import { type Device, KEY_BYTES } from '@/platform/device.types';
 
-import { type Damage, examine } from './damage';
+import { assessDamage, type Damage, loads } from './damage';
 import { VaultLocked } from './errors';
 import { otherSlot } from './format';
 import { CodeSlots } from './keys/code-slots';
@@ -82,7 +82,11 @@ export class OwnerAccess {
   damageTo = (role: Role) =>
     this.step(async () => {
       const key = this[role];
-      return key ? examine(this.device, this.files, key) : null;
+      if (!key) return null;
+      // A damaged page that neither vault uses yet would still fail a later save.
+      const blocked = role === 'real' && (await this.files.blocks.hasDamagedPage());
+      if (!blocked && (await loads(this.device, this.files, key))) return null;
+      return assessDamage(this.device, this.files, key);
     });
 
   /**

@@ -21,7 +21,7 @@ export async function recordsIn(vault) {
 
 /** A fixture's record, with null in each field that came after its release. */
 export const withLaterFields = (record) =>
-  record.deleted
+  record.deleted || record.record === 'unknown'
     ? record
     : { ...Object.fromEntries(RECORD_FIELDS.get(record.record).map(([name]) => [name, null])), ...record };
 

@@ -1,7 +1,7 @@
 import { createDecipheriv, hash, hkdfSync } from 'node:crypto';
 
 import { countChanges } from '@/database/changes';
-import { turnSyncOn } from '@/features/sync/sync.service';
+import { freshLink } from '@/features/sync/sync.service';
 import { removal } from '@/ledger/records';
 import { Gate } from '@/vault/gate';
 
@@ -56,7 +56,7 @@ test('text that was deleted or edited is gone from the files after a lock, and a
 
 test('back-dated batches leave the same bytes as the same records typed one by one', async () => {
   const start = Date.now();
-  const typist = await installed({ now: start, premium: true });
+  const typist = await installed({ now: start });
   await typist.gate.stop();
   const filler = copyOf(typist);
   const [tin, mira] = [aWallet({ name: 'Tin' }), aPerson('Mira')];
@@ -99,7 +99,7 @@ test('back-dated batches leave the same bytes as the same records typed one by o
   expect(await atRest(filled)).toEqual(await atRest(typed));
 
   const vault = vaultOf(filled);
-  await turnSyncOn(vault, 'https://sync.example');
+  await vault.setPreferences({ syncLink: freshLink(vault, 'http://127.0.0.1') });
   const after = vault.state.getState().lastChange;
   await vault.write(() => [{ ...drafts.at(-1), id: vault.newId(), madeAt: drafts.at(-2).madeAt + 1 }]);
   expect(await vault.read(({ books }) => countChanges(books, { after, localOnly: true }))).toBe(2);
