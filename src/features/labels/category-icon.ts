@@ -44,5 +44,3 @@ export const CATEGORY_ICONS: readonly (readonly [icon: IconName, label: string, 
 export const categoryIcon = ({ name, icon }: { name: string; icon?: string | null }): IconName =>
   (CATEGORY_ICONS.find(([own]) => own === icon) ??
     CATEGORY_ICONS.find(([, , words]) => words?.test(name)))?.[0] ?? 'category';
-
-export const iconForCategory = (name: string): IconName => categoryIcon({ name });

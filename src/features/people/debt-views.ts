@@ -9,12 +9,12 @@ import {
 import { visibleRange } from '@/database/posting-filter';
 import { correctableEntries } from '@/database/postings';
 import type { Reader } from '@/database/reader';
-import { type Day, dayAt, daysFrom, monthOf } from '@/ledger/calendar';
+import { compareDays, type Day, dayAt, daysFrom, monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
 import { convert, type Money } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
-import { byDueDate, compareDays } from './payment-split';
+import { byDueDate } from './payment-split';
 
 export type DebtLists = {
   /** By due date, and so overdue first. */

@@ -1,12 +1,10 @@
 import type { DebtBalance } from '@/database/debts';
-import { type Day, LAST_DAY } from '@/ledger/calendar';
+import { compareDays, type Day, LAST_DAY } from '@/ledger/calendar';
 import { type Money, ONE, roundTo, sum } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 
 /** The debts that one payment can go to. */
 export type PaymentTarget = Pick<Debt, 'personId' | 'direction'> & { currency: string | null };
-
-export const compareDays = (one: Day, other: Day) => Number(one > other) - Number(one < other);
 
 export const byDueDate = (one: DebtBalance, other: DebtBalance) =>
   compareDays(one.debt.dueDate ?? LAST_DAY, other.debt.dueDate ?? LAST_DAY);

@@ -2,7 +2,7 @@ import { type DebtEvent, debtEvents, debtHistories, type DebtHistory, debtsWith 
 import type { Reader } from '@/database/reader';
 import { DIRECTIONS, inCurrency } from '@/features/reports/debt-wording';
 import type { Figures } from '@/hooks/use-figures';
-import type { Day } from '@/ledger/calendar';
+import { compareDays, type Day } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
 import { dayText } from '@/ledger/day-text';
 import { magnitude, type Money } from '@/ledger/money';
@@ -10,7 +10,7 @@ import type { Debt, Person } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
 import { inWindow } from './debt-views';
-import { compareDays, totalRemaining } from './payment-split';
+import { totalRemaining } from './payment-split';
 import { byCurrency } from './person.repository';
 
 const WORDING = {

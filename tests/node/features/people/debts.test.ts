@@ -49,7 +49,7 @@ test('loans move wallets and are never income or spending; totals convert and na
     unrated: ['XAU-G'],
   });
   const earnedAndSpent = await vault.read((reader) =>
-    sumPostings(reader, { flows: EARNED_AND_SPENT }, { by: 'flow', per: 'rate' }),
+    sumPostings(reader, { flows: EARNED_AND_SPENT }, { by: 'flow' }),
   );
   expect(earnedAndSpent).toEqual([]);
 });
