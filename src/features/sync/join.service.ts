@@ -1,7 +1,7 @@
 import type { OnProgress } from '@/ledger/progress';
 import { Refusal } from '@/ledger/refusal';
 import type { Device } from '@/platform/device.types';
-import { keyringOf, type RestoreKeys } from '@/vault/keys/keys';
+import { keyringOf, type SourceKeys } from '@/vault/keys/keys';
 import { StagedVault } from '@/vault/staged-vault';
 import type { IncomingRecord } from '@/vault/storage/photo-pool';
 import { syncLinkSchema } from '@/vault/sync-link';
@@ -46,17 +46,22 @@ async function fill(staged: StagedVault, device: Device, { address, signal, repo
   staged.preferences = { ...staged.preferences, syncOn: true, syncLink, syncSkipped };
 }
 
-/** Finds the vault that these keys listed last, and builds it in memory with sync on. The caller closes it. */
-export async function stageSynced(device: Device, keys: RestoreKeys, options: JoinOptions) {
+/** Finds the vault that these keys listed last, and stages it with sync on. The caller closes it. */
+export async function stageSynced(device: Device, keys: SourceKeys, options: JoinOptions) {
   const address = readServerAddress(options.address);
   if (!(await device.entitlement.isPremium()).premium)
     throw new Refusal('Sync needs Premium. Restore your purchase or buy it first.');
   await options.report?.({ label: 'Looking for your vault' });
-  const dataKey = await findPublishedKey(device.crypto, keys, address, options.signal);
-  if (!dataKey) throw new Refusal(NOT_FOUND);
-  return StagedVault.filled(
-    device,
-    (staged) => fill(staged, device, { ...options, address }),
-    dataKey,
-  ).finally(() => dataKey.fill(0));
+  for (const tried of keys.others ? [keys, keys.others.standalone] : [keys]) {
+    const dataKey = await findPublishedKey(device.crypto, tried, address, options.signal);
+    if (!dataKey) continue;
+    const staged = await StagedVault.filled(
+      device,
+      (empty) => fill(empty, device, { ...options, address }),
+      dataKey,
+    ).finally(() => dataKey.fill(0));
+    if (tried !== keys) staged.header = { ...tried };
+    return staged;
+  }
+  throw new Refusal(NOT_FOUND);
 }

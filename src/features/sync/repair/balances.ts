@@ -15,10 +15,10 @@ const turnOf = ({ transaction }: Posting) => transaction.balanceTurn ?? 0;
 const targetOf = ({ transaction }: Posting) => toMoney(transaction.balanceSet ?? '0');
 
 /** The adjustments from the first turn that two devices both took, in the order in which they were made. */
-async function clashingIn(books: Books, wallet: Wallet): Promise<Posting[]> {
+async function clashingIn(books: Books, walletId: string): Promise<Posting[]> {
   const rows = await selectPostings(
     books.db,
-    sql`${naming(books, 'wallet', [wallet.id])} AND ${SETS_BALANCE} ORDER BY ${FIRST_SAVED_AT}, id`,
+    sql`${naming(books, 'wallet', [walletId])} AND ${SETS_BALANCE} ORDER BY ${FIRST_SAVED_AT}, id`,
   );
   const all = rows.map((row) => postingFrom(row, books.index));
   const turns = all.map(turnOf).sort((a, b) => a - b);
@@ -42,17 +42,17 @@ function adjusted({ transaction }: Posting, change: Money, balanceTurn: number):
   return { ...transaction, amount, direction: change > 0n ? 'in' : 'out', balanceTurn };
 }
 
-async function reconcile(books: Books, wallet: Wallet): Promise<Draft[]> {
-  const clashing = await clashingIn(books, wallet);
+async function reconcile({ books, catalog }: Reader, walletId: string): Promise<Draft[]> {
+  const clashing = await clashingIn(books, walletId);
   const [first, ...later] = clashing;
   if (!first) return [];
-  if (
-    later.every(
-      (next) =>
-        next.amount === first.amount && targetOf(next) === targetOf(first) && turnOf(next) === turnOf(first),
-    )
-  )
-    return later.map(({ transaction }) => removal(transaction));
+  const isTwin = (next: Posting) =>
+    next.amount === first.amount && targetOf(next) === targetOf(first) && turnOf(next) === turnOf(first);
+  if (later.every(isTwin)) return later.map(({ transaction }) => removal(transaction));
+
+  const wallet = catalog.wallets.get(walletId);
+  // A deleted wallet has no balance to work from.
+  if (!wallet) return clashing.slice(0, -1).map(({ transaction }) => removal(transaction));
 
   const firstTurn = Math.min(...clashing.map(turnOf));
   const drafts = turnOf(first) === firstTurn ? [] : [adjusted(first, first.amount, firstTurn)];
@@ -69,11 +69,13 @@ async function reconcile(books: Books, wallet: Wallet): Promise<Draft[]> {
  * A balance that two devices set alike counts once. Otherwise each adjustment becomes what it would have been on one
  * device, so the balance that was set last is the one that holds.
  */
-export async function reconcileSetBalances({ books, catalog }: Reader, since: number): Promise<Draft[]> {
+export async function reconcileSetBalances(reader: Reader, since: number): Promise<Draft[]> {
   const drafts: Draft[] = [];
-  for (const id of await idsNamed(books, 'wallet', sql`${changedSince(since)} AND ${SETS_BALANCE}`)) {
-    const wallet = catalog.wallets.get(id);
-    if (wallet) drafts.push(...(await reconcile(books, wallet)));
-  }
+  for (const walletId of await idsNamed(
+    reader.books,
+    'wallet',
+    sql`${changedSince(since)} AND ${SETS_BALANCE}`,
+  ))
+    drafts.push(...(await reconcile(reader, walletId)));
   return drafts;
 }

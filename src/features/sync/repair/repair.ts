@@ -29,6 +29,6 @@ const RULES: Rule[] = [
  */
 export async function repair(vault: OpenVault, since: number): Promise<number> {
   const { lastChange } = vault.state.getState();
-  for (const rule of RULES) await vault.write((reader) => rule(reader, since));
+  for (const rule of RULES) await vault.write((reader) => rule(reader, since), { now: 0 });
   return lastChange;
 }

@@ -1,6 +1,7 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { v4 } from 'uuid';
 
+import { readHome } from '@/features/home/home.repository';
 import { repair } from '@/features/sync/repair/repair';
 import { SyncError } from '@/features/sync/sync-error';
 import { syncRound } from '@/features/sync/sync-round';
@@ -12,6 +13,7 @@ import { aCategory, aLoan, anEntry, aPerson, aWallet, daysAgo, TODAY } from '../
 import { deviceFarm } from '../../../support/sync-devices';
 import { startStandIn } from '../../../support/sync-stand-in';
 import { pendingIn, preferencesOf, recordsIn } from '../../../support/transfer';
+import { expectBooksToAddUp } from '../reports/adds-up';
 import { actionsOn } from './support/actions';
 import { witness } from './support/witness';
 
@@ -139,6 +141,12 @@ async function run(seed, done) {
   for (const { vault } of devices)
     expect([await pendingIn(vault), preferencesOf(vault).syncSkipped]).toEqual([0, 0]);
   await watch.expectRulesToHold(first, records);
+  await expectBooksToAddUp(first);
+  // Sums are kept as records arrive, so equal records alone would not prove equal figures.
+  const homes = await Promise.all(
+    devices.map(({ vault }) => vault.read((reader) => readHome({ ...reader, today: daysAgo(385) }))),
+  );
+  expect(new Set(homes.map(({ total, income, spending }) => `${total} ${income} ${spending}`)).size).toBe(1);
   await repair(first, 0);
   expect(await pendingIn(first)).toBe(0);
 }

@@ -288,6 +288,24 @@ test('the words find the vault listed last, whatever the clocks say, and other w
   await expect(joined(first.entropy, server.url, { role: 'decoy' })).rejects.toThrow('no vault');
 });
 
+test('a decoy restored by itself is found by the words, unless the real vault is on that server', async () => {
+  const owner = await installed({ premium: true, decoy: {} });
+  const alone = await restored(
+    owner.entropy,
+    await owner.gate.withOtherVault(owner.vault, (decoy) => archiveOf(decoy)),
+  );
+  await alone.device.entitlement.purchase();
+  for (const { vault } of [alone, owner]) {
+    await turnSyncOn(vault, server.url);
+    await syncRound(vault);
+    const found = (await joined(owner.entropy, server.url)).vault;
+    expect([found.keys.vaultId, found.header.directoryToken]).toEqual([
+      vault.keys.vaultId,
+      vault.header.directoryToken,
+    ]);
+  }
+});
+
 test('addresses are read as people type them, and must be HTTPS except on loopback', () => {
   expect(
     [' Sync.Example.com/ ', 'HTTPS://example.com:443/alcove//', 'localhost:8420', 'http://127.0.0.1:1'].map(

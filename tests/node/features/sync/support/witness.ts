@@ -6,10 +6,13 @@ const catalogOf = (vault) => vault.state.getState().catalog;
 const repeated = (values) => values.filter((value, at) => values.indexOf(value) !== at);
 
 /** What a transaction's figure means: how much of which currency, which way, and what it does to a debt. */
-function meaningOf(catalog, { id, walletId, direction, amount, debtId }) {
-  const money = `${id} ${direction} ${amount} ${currencyOf(catalog, walletId)}`;
+function meaningOf(catalog, transaction) {
+  const { id, walletId, toWalletId, direction, amount, toAmount, debtId, balanceSet } = transaction;
+  const money = (way, figure, wallet = walletId) => `${id} ${way} ${figure} ${currencyOf(catalog, wallet)}`;
+  if (balanceSet) return [money('set to', balanceSet)];
+  if (toWalletId) return [money('out', amount), money('in', toAmount ?? amount, toWalletId)];
   const debt = catalog.debts.get(debtId);
-  return debt ? [money, `${money} ${debt.direction}`] : [money];
+  return [money(direction, amount), ...(debt ? [money(`${debt.direction} ${direction}`, amount)] : [])];
 }
 
 /** Watches what the owner does on every device, and then holds the shared books to sync's rules. */
