@@ -1,9 +1,10 @@
+import { memoized } from '@/ledger/memoized';
+
 import type { Fields } from '../mapping/fields';
 import { type Interview, meaningQuestion } from '../mapping/interview';
 import { hintedMeaning, type Meaning, meaningOf, MEANINGS, saysIncome } from '../mapping/vocabulary';
 import type { WrittenAmount } from '../values/amounts';
 import { countEach, shareOf } from '../values/tally';
-import { memoized } from '../values/words';
 import { RowError } from './history.types';
 
 /** A row that has an amount. */

@@ -1,6 +1,7 @@
 import type { Day } from '@/ledger/calendar';
 import { placesOf } from '@/ledger/currency';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
+import { memoized } from '@/ledger/memoized';
 import { type Money, toMoney } from '@/ledger/money';
 import { currencySchema } from '@/ledger/records';
 
@@ -18,7 +19,6 @@ import {
 import { currenciesFor } from '../values/currencies';
 import { dateColumn, type DateOrder, lacksYear, looksLikeDate } from '../values/dates';
 import { commonest, shareOf } from '../values/tally';
-import { memoized } from '../values/words';
 import type { Priced } from './directions';
 import { RowError } from './history.types';
 

@@ -1,5 +1,6 @@
 import type { Day } from '@/ledger/calendar';
 import { placesOf } from '@/ledger/currency';
+import { memoized } from '@/ledger/memoized';
 import { magnitude, MAX_PLACES, MAX_WHOLE_DIGITS, type Money, ONE, roundTo } from '@/ledger/money';
 import { categorySchema, personSchema, transactionSchema, walletSchema } from '@/ledger/records';
 import { nameKey } from '@/ledger/text-match';
@@ -13,7 +14,6 @@ import { OWN_LAYOUT } from '../own-format/layout';
 import type { Cell } from '../sheets/sheet';
 import { splitAmount, type WrittenAmount } from '../values/amounts';
 import { unitInHeading } from '../values/currencies';
-import { memoized } from '../values/words';
 import { directionReader, type Priced } from './directions';
 import { currencyReader, dateReader, sizeReader } from './forms';
 import { type Account, RowError } from './history.types';

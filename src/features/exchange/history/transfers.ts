@@ -1,8 +1,8 @@
+import { memoized } from '@/ledger/memoized';
 import { magnitude } from '@/ledger/money';
 import { nameKey } from '@/ledger/text-match';
 
 import { groupBy } from '../values/tally';
-import { memoized } from '../values/words';
 import type { Leg } from './history.types';
 
 /** Apps write the two legs one after the other. */

@@ -1,7 +1,9 @@
+import { memoized } from '@/ledger/memoized';
+
 import type { Row } from '../sheets/sheet';
 import { currenciesFor } from '../values/currencies';
 import { shareOf } from '../values/tally';
-import { keyword, memoized } from '../values/words';
+import { keyword } from '../values/words';
 import { fits, guessRoles, sampleColumns } from './guess-roles';
 import { type Answers, columnQuestion } from './interview';
 import type { Layout, NamedCells } from './layout.types';

@@ -1,8 +1,8 @@
+import { memoized } from '@/ledger/memoized';
 import { nameKey } from '@/ledger/text-match';
 
 import type { Cell, Row } from '../sheets/sheet';
 import { isBlankAmount, splitAmount } from '../values/amounts';
-import { memoized } from '../values/words';
 import type { Fields } from './fields';
 import { type Answers, meaningQuestion } from './interview';
 import type { Mapping } from './mapping';

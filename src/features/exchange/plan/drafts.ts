@@ -2,11 +2,12 @@ import type { Reader } from '@/database/reader';
 import type { LabelKind } from '@/features/labels/labels.service';
 import type { Day } from '@/ledger/calendar';
 import { isIsoCurrency } from '@/ledger/currency';
+import { memoized } from '@/ledger/memoized';
 import { magnitude, toDecimal } from '@/ledger/money';
 import type { Draft, WalletType } from '@/ledger/records';
 
 import type { Account } from '../history/history.types';
-import { memoized, wordsIn } from '../values/words';
+import { wordsIn } from '../values/words';
 import type { Identified } from './identities';
 import {
   categoryKind,

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
+import { memoized } from '@/ledger/memoized';
+
 import { looksLikeEntry } from '../values/shapes';
-import { memoized } from '../values/words';
 import { addRow, MOST_COLUMNS, READING, type ReadOptions, type Row, type Sheet } from './sheet';
 
 const DELIMITERS = ['\t', ';', ',', '|'];

@@ -1,13 +1,14 @@
 import dayjs from 'dayjs';
 
 import { type Day, FIRST_DAY, LAST_DAY } from '@/ledger/calendar';
+import { memoized } from '@/ledger/memoized';
 import { westernDigits } from '@/ledger/number-style';
 import { daySchema } from '@/ledger/records';
 
 import type { Cell } from '../sheets/sheet';
 import { monthReader } from './month-names';
 import { possibleForms } from './tally';
-import { memoized, wordsIn } from './words';
+import { wordsIn } from './words';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 

@@ -1,5 +1,7 @@
+import { memoized } from '@/ledger/memoized';
+
 import { groupBy } from './tally';
-import { memoized, wordsIn } from './words';
+import { wordsIn } from './words';
 
 const LANGUAGES =
   'en es pt fr de it nl pl ru uk tr id ms vi sv da nb fi cs sk hu ro el hr sl sr bg he hi th fil ko ja zh';

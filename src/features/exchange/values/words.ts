@@ -9,13 +9,3 @@ export const keyword = (cell: Cell = ''): string => foldText(String(cell)).repla
 export const keywords = (list: string): string[] => list.trim().split(/\s+/).map(keyword);
 
 export const wordsIn = (text: string): string[] => foldText(text).match(/[\p{L}\p{M}]+/gu) ?? [];
-
-/** A column repeats its values, so each is worked out once. The memory goes with the function, and so with the file. */
-export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
-  return (key) => {
-    let value = known.get(key);
-    if (value === undefined && !known.has(key)) known.set(key, (value = compute(key)));
-    return value as Value;
-  };
-}
