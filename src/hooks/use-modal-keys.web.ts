@@ -1,9 +1,12 @@
+import { useBackButton } from './use-back-button';
+
 function takeFocus(panel: HTMLElement | null) {
   if (!panel?.contains(document.activeElement)) panel?.focus({ preventScroll: true });
 }
 
-/** Props for a dialog's panel, which takes the focus and closes on Escape. */
+/** Props for a dialog's panel, which takes the focus and closes on Escape or Back. */
 export function useModalKeys(onClose: () => void): object {
+  useBackButton(onClose);
   return {
     ref: takeFocus,
     tabIndex: -1,

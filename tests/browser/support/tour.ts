@@ -20,6 +20,21 @@ async function settle(page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
+/** The file in src/app of the screen in front. The page shows no sign of it, so this asks the router in React's tree. */
+const routeFile = (page) =>
+  page
+    .locator('#root > *')
+    .first()
+    .evaluate((node) => {
+      let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))];
+      while (!fiber.memoizedProps.value?.getRootState) fiber = fiber.return;
+      const names = (state) => {
+        const route = state?.routes.at(state.index ?? -1);
+        return route ? [route.name, ...names(route.state)] : [];
+      };
+      return `${names(fiber.memoizedProps.value.getRootState()).slice(1).join('/')}.tsx`;
+    });
+
 /** Takes the pages through the stops in step, calling `look` at each. Returns the routes that were not visited. */
 export async function tour(pages, stops, look) {
   const visited = new Set();
@@ -29,15 +44,16 @@ export async function tour(pages, stops, look) {
         page.setDefaultTimeout(15_000);
         for (const step of steps) await step(page);
         await settle(page);
-        visited.add(new URL(page.url()).pathname.replace(/[0-9a-f-]{36}/, '[id]'));
+        visited.add(await routeFile(page));
       }),
     );
     await look(name);
   }
   return readdirSync(join(__dirname, '../../../src/app'), { recursive: true })
     .filter((file) => /\.tsx$/.test(file) && !/(^|[\\/])[_+]/.test(file))
-    .map((file) => `/${file.replaceAll('\\', '/').replace(/\(\w+\)\/|(index)?\.tsx$/g, '')}`)
-    .filter((route) => !visited.has(route));
+    .map((file) => file.replaceAll('\\', '/'))
+    .filter((file) => !visited.has(file))
+    .map((file) => `/${file.replace(/\(\w+\)\/|(index)?\.tsx$/g, '')}`);
 }
 
 export const treeOf = (page) => page.locator('body').ariaSnapshot();
