@@ -31,6 +31,8 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Each test has a new profile, which would fetch the whole build again. tests/browser/web allows them.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

@@ -11,11 +11,18 @@
     <meta name="google" content="notranslate" />
     <title></title>
     <link rel="icon" type="image/svg+xml" />
-    <script src="/icon.js"></script>
+    <link rel="apple-touch-icon" />
+    <link rel="manifest" />
+    <script src="boot.js"></script>
+    <link rel="preload" as="font" crossorigin href="fonts/Inter-Regular.woff2" />
+    <link rel="preload" as="font" crossorigin href="fonts/Inter-SemiBold.woff2" />
+    <link rel="preload" as="font" crossorigin href="fonts/Inter-Bold.woff2" />
+    <link rel="preload" as="font" crossorigin href="fonts/Icons.woff2" />
     <style>
       html,
       body {
         height: 100%;
+        margin: 0;
         overflow: hidden;
         background: #f4f7fc;
       }
@@ -23,6 +30,36 @@
         display: flex;
         flex: 1;
         height: 100%;
+      }
+      #starting {
+        margin: auto;
+        animation:
+          appear 0.2s 0.3s backwards,
+          turn 1s linear infinite;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0.01;
+        }
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
+      #insecure,
+      .insecure #root {
+        display: none;
+      }
+      .insecure #insecure {
+        display: block;
+        max-width: 22rem;
+        margin: auto;
+        padding: 35vh 24px 0;
+        font:
+          1rem/1.4 system-ui,
+          sans-serif;
+        text-align: center;
       }
       /* A screen under another. One under a sheet is inert instead, and still shows. */
       [aria-hidden='true']:not([inert]) [data-screen] {
@@ -38,6 +75,14 @@
   </head>
   <body>
     <noscript>This page needs JavaScript.</noscript>
-    <div id="root"></div>
+    <p id="insecure" role="alert">
+      <strong>HTTPS is needed</strong><br />
+      This page works only at an address that starts with https://, or on localhost.
+    </p>
+    <div id="root">
+      <svg id="starting" role="img" aria-label="Starting" width="32" height="32" fill="none">
+        <path d="M16 2a14 14 0 1 1-14 14" stroke="#7f8ca6" stroke-width="3" stroke-linecap="round" />
+      </svg>
+    </div>
   </body>
 </html>

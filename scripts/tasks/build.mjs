@@ -1,11 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { copyOcrAssets } from '../ocr-assets.mjs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import './build-server.mjs';
-import { applyPatches, expo, root } from './shell.mjs';
+import { applyPatches, filesUnder, root } from './shell.mjs';
 
 process.chdir(root);
 
@@ -16,17 +13,14 @@ const SOURCES = [
   'assets',
   'public',
   'patches',
-  'scripts/ocr-assets.mjs',
-  'scripts/tasks/build.mjs',
+  'scripts/web',
+  'server/web.routes.ts',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',
   'tsconfig.json',
   'package-lock.json',
 ];
-
-const filesUnder = (path) =>
-  statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
 
 function digest(paths, text = '') {
   const hash = createHash('sha256').update(text);
@@ -36,7 +30,7 @@ function digest(paths, text = '') {
   return hash.digest('hex');
 }
 
-function buildWeb() {
+async function buildWeb() {
   const variables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const envFiles = readdirSync('.').filter((name) => name.startsWith('.env'));
   const now = { source: digest(SOURCES), settings: digest(envFiles, JSON.stringify(variables.sort())) };
@@ -48,9 +42,9 @@ function buildWeb() {
   applyPatches();
   // Metro inlines settings into files that it then caches by their source alone.
   const clear = last.settings === now.settings ? [] : ['--clear'];
-  expo(['export', '--platform', 'web', '--output-dir', WEB, ...clear]);
-  copyOcrAssets(WEB);
+  const { exportWeb } = await import('../web/export.mjs');
+  await exportWeb(WEB, clear);
   writeFileSync(STAMP, JSON.stringify(now));
 }
 
-buildWeb();
+await buildWeb();

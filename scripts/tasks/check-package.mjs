@@ -21,12 +21,11 @@ async function read(url, init) {
 }
 
 async function checkApp(origin) {
-  const page = await read(`${origin}/settings`, { headers: { accept: 'text/html' } });
-  const bundle = await read(origin + /<script src="([^"]*entry[^"]*)"/.exec(page)[1]);
-  // Fonts and WebAssembly lie under a folder named node_modules, which packing could drop.
-  const assets = [...bundle.matchAll(/"(\/assets\/[^"]+\.(?:ttf|wasm))"/g)].map(([, path]) => path);
-  assert.ok(assets.length > 0, 'The bundle names no assets.');
-  for (const path of assets) await read(origin + path);
+  assert.match(await read(origin), /<script src="[^"]*entry/);
+  const files = [...(await read(`${origin}/sw.js`)).matchAll(/\burl:"([^"]+)"/g)].map(([, path]) => path);
+  // SQLite lies under a folder named node_modules, which packing could drop.
+  assert.match(files.join(), /node_modules[^,]+\.wasm/);
+  for (const path of files) await read(`${origin}/${path}`);
 }
 
 async function checkSync(origin) {

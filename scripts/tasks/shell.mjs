@@ -1,10 +1,18 @@
 import { spawnSync } from 'node:child_process';
+import { readdirSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
+const { resolve } = require;
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
+
+export const filesUnder = (path) =>
+  statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+
+export const importTypeScript = (path) => require('tsx/cjs/api').require(join(root, path), import.meta.url);
 
 /** Runs a script under this Node, with no shell between, and throws if it fails. */
 export function node(args, options = {}) {
@@ -18,9 +26,9 @@ export function npm(args, options) {
   node([process.env.npm_execpath, ...args], options);
 }
 
-export function expo(args) {
+export function expo(args, env = {}) {
   node([resolve('expo/bin/cli'), ...args], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
 

@@ -1,11 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { radius, space, typeface } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -14,11 +8,12 @@ import { CODE_LENGTH } from '@/vault/keys/code-slots';
 
 import { Icon } from '../icons/icon';
 import { Text } from '../text/text';
+import { Shaking } from './shaking';
+import type { Shaker } from './shaking.types';
 import { Touchable } from './touchable';
 
 const ROWS = ['123', '456', '789'];
 const TYPED_KEYS = [...'0123456789', 'Backspace'];
-const SHAKE_OFFSETS = [-14, 12, -9, 6, -3, 0];
 const SHORT_SCREEN = 700;
 
 type CodePadProps = {
@@ -39,8 +34,7 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
   // Kept out of state, so that fast typing cannot outrun a render and no digit sits in the component tree.
   const digits = useRef('');
   const [count, setCount] = useState(0);
-  const offset = useSharedValue(0);
-  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const pad = useRef<Shaker>(null);
   const checking = count === CODE_LENGTH;
 
   function show(next: string) {
@@ -54,7 +48,7 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
     if (digits.current.length < CODE_LENGTH) return;
     const accepted = await onCode(digits.current);
     show('');
-    if (!accepted) offset.set(withSequence(...SHAKE_OFFSETS.map((to) => withTiming(to, { duration: 55 }))));
+    if (!accepted) pad.current?.shake();
   }
 
   useKeyboard(TYPED_KEYS, (key, held) => {
@@ -77,7 +71,7 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
   );
 
   return (
-    <Animated.View testID="code-pad" style={[styles.pad, shaken]}>
+    <Shaking ref={pad} testID="code-pad" style={styles.pad}>
       <View
         accessible
         role="img"
@@ -131,7 +125,7 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
           <Icon name="backspace" size={26} />
         </Touchable>
       </View>
-    </Animated.View>
+    </Shaking>
   );
 }
 

@@ -6,9 +6,6 @@ import { usePalette } from '@/hooks/use-palette';
 
 import type { GlyphProps } from './glyph.types';
 
-/** SF Symbols come with the system. */
-export const GLYPH_FONT: Record<string, number> = {};
-
 export function Glyph({ name, tone, size }: GlyphProps) {
   const palette = usePalette();
   return (

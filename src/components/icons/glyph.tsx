@@ -1,12 +1,10 @@
-import material from 'expo-symbols/androidWeights/regular';
 import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { ICONS } from '@/constants/icons';
+import { ICON_FAMILY } from '@/constants/web-fonts';
 import { usePaint } from '@/hooks/use-palette';
 
 import type { GlyphProps } from './glyph.types';
-
-export const GLYPH_FONT: Record<string, number> = { [material.name]: material.font };
 
 const squares = new Map<number, TextStyle>();
 
@@ -28,4 +26,4 @@ export function Glyph({ name, tone, size }: GlyphProps) {
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: material.name, flexShrink: 0, userSelect: 'none' } });
+const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FAMILY, flexShrink: 0, userSelect: 'none' } });

@@ -3,7 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 
-import { GLYPH_FONT } from '@/components/icons/glyph';
+import { GLYPH_FONT } from '@/components/icons/glyph-font';
 import { typeface } from '@/constants/theme';
 
 /** True once text and icons can be drawn. A font that fails to load never keeps the owner out. */

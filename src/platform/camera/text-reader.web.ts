@@ -2,11 +2,11 @@ import type { Worker } from 'tesseract.js';
 
 import type { ReadText, TextBox } from './text-reader-shared';
 
-// Left unset, each of these paths points at a public CDN. scripts/ocr-assets.mjs puts the files in place.
+// Left unset, each of these paths points at a public CDN. scripts/web/ocr-assets.mjs puts the files in place.
 const OWN_FILES = {
-  workerPath: '/ocr/worker.min.js',
-  corePath: '/ocr/tesseract-core-simd-lstm.wasm.js',
-  langPath: '/ocr',
+  workerPath: 'ocr/worker.min.js',
+  corePath: 'ocr/tesseract-core-simd-lstm.wasm.js',
+  langPath: 'ocr',
   workerBlobURL: false,
   // A model cached in IndexedDB would show that a receipt was once scanned.
   cacheMethod: 'none',

@@ -1,8 +1,9 @@
 import { APP_ICON_NAMES, type AppIcon, appIconNamed } from './app-icon-names';
 
-export const DISGUISE_REACH = 'The picture and name on this browser’s tab. The address stays the same.';
+export const DISGUISE_REACH =
+  'The picture and name on this browser’s tab, and on the home screen if you install the app after choosing. The address stays the same.';
 
-// public/icon.js reads the same item, to dress the tab before the app has loaded.
+// public/boot.js reads the same item, to dress the tab before the app has loaded.
 const STORAGE_KEY = 'icon';
 
 export const currentAppIcon = (): AppIcon => appIconNamed(localStorage.getItem(STORAGE_KEY));

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { StorageInUse } from '../device.types';
+import { requestPersistentStorage } from '../system/storage-eviction';
 
 // expo-sqlite keeps each database in a randomly named file of this folder, behind a header that starts with its path.
 const POOL_FOLDER = 'expo-sqlite';
@@ -15,7 +16,7 @@ const claimStorage = () =>
     navigator.locks
       .request('storage', { signal: AbortSignal.timeout(RELOAD_GRACE_MS) }, () => {
         claimed = true;
-        void navigator.storage.persist();
+        void requestPersistentStorage();
         resolve();
         return new Promise(() => {});
       })

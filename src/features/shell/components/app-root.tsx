@@ -3,7 +3,6 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router/react-naviga
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { AppFrame } from '@/components/layout/app-frame';
@@ -16,9 +15,11 @@ import { usePalette, useScheme } from '@/hooks/use-palette';
 import { thisDevice } from '@/platform/device';
 import { sweepScratchFiles } from '@/platform/files/scratch-files';
 import { blockScreenCapture } from '@/platform/privacy/screen-privacy';
+import { GestureRoot } from '@/platform/ui/gesture-root';
 import { Gate } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
 
+import { watchUpdates } from '../browser-updates';
 import { useAppFonts } from '../use-app-fonts';
 import { queriesOf } from '../vault-queries';
 
@@ -54,11 +55,12 @@ function GatedApp() {
     return () => void gate.stop();
   }, [gate]);
   useEffect(sweepScratchFiles, [visit]);
+  useEffect(() => watchUpdates(gate), [gate]);
 
   return (
     <GateContext value={gate}>
       <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
-        <GestureHandlerRootView style={styles.fill}>
+        <GestureRoot style={styles.fill}>
           <AppFrame>
             {/* A guarded route leaves the history when its guard falls, and a link to one is dropped. */}
             <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
@@ -73,7 +75,7 @@ function GatedApp() {
           </AppFrame>
           <Cover starting={!fontsReady || phase === 'starting'} />
           <StatusBar style="auto" />
-        </GestureHandlerRootView>
+        </GestureRoot>
       </ThemeProvider>
     </GateContext>
   );
