@@ -7,7 +7,7 @@ import { magnitude, type Money, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
-import { fromLimbs, LIMB_SUMS, type Limbs, unpackDate } from './columns';
+import { fromLimbs, LIMB_SUMS, type Limbs, selectRows, unpackDate } from './columns';
 import { dateWithin, matching } from './posting-filter';
 import type { Posting } from './posting-rows';
 import { listPostings } from './postings';
@@ -54,19 +54,22 @@ export async function debtSums(
   const sums = new Map<string, DebtSum>();
   // SQLite reduces an empty list to false, and then cannot use the index that it is told to.
   if (only?.length === 0) return sums;
-  const rows = await books.db.values<SumRow>(
+  // Grouped in the order of the index, which then answers alone and without sorting.
+  const rows = await selectRows<SumRow>(
+    books.db,
+    11,
     sql`SELECT debt, flow, wallet, rest ->> 'debtAmount', count(*), min(date), max(date), ${LIMB_SUMS}
         FROM ${postings} INDEXED BY postings_by_debt
         WHERE debt > 0 AND ${dateWithin(range)} AND ${matching(reader, { debtIds: only?.map(({ id }) => id) })}
-        GROUP BY 1, 2, 3, 4`,
+        GROUP BY debt, flow, wallet, rest`,
   );
-  for (const [ref, flow, wallet, debtAmount, count, firstDate, lastDate, ...limbs] of rows) {
+  for (const [ref, flow, wallet, debtAmount, count, firstDate, lastDate, l0, l1, l2, l3] of rows) {
     const debt = catalog.debts.get(books.index.idOf(ref) ?? '');
     if (!debt) continue;
     const [firstDay, lastDay] = [unpackDate(firstDate), unpackDate(lastDate)];
     const total = sums.get(debt.id) ?? { advanced: 0n, repaid: 0n, firstDay, lastDay, currency: undefined };
     sums.set(debt.id, total);
-    const counted = debtAmount ? toMoney(debtAmount) * BigInt(count) : magnitude(fromLimbs(...limbs));
+    const counted = debtAmount ? toMoney(debtAmount) * BigInt(count) : magnitude(fromLimbs(l0, l1, l2, l3));
     total[FLOWS[flow] === openingFlow(debt) ? 'advanced' : 'repaid'] += counted;
     if (firstDay < total.firstDay) total.firstDay = firstDay;
     if (lastDay > total.lastDay) total.lastDay = lastDay;

@@ -17,11 +17,11 @@ import { EARNED_AND_SPENT } from '@/ledger/flows';
 import { memoized } from '@/ledger/memoized';
 import { type Money, toMoney } from '@/ledger/money';
 
-import { LIMB_SUMS, packDate, selectRows, unpackDate } from './columns';
+import { LIMB_SUMS, packDate, unpackDate } from './columns';
 import { dateWithin, matching, needsRows, type PostingFilter, visibleRange } from './posting-filter';
 import { type Reader, wholeHistory } from './reader';
 import { AXES, postings, rollups } from './schema';
-import { type Grouping, type Sum, type SumRow, sumsFrom } from './sums-from-rows';
+import { type Grouping, readSums, type Sum } from './sums-reading';
 
 const DENSE_RATE_DAYS = 61;
 
@@ -86,11 +86,10 @@ function fromRollups(
   const source = sql`${rollups} WHERE axis = ${axis} AND ${matching(reader, filter, 'key')}
     AND month BETWEEN ${packDate(monthOf(range.from))} AND ${packDate(monthOf(range.to))}`;
   const converts = by !== 'net';
-  if (per === 'month' || (converts && ratesAreDense(reader.catalog, range)))
+  if (per || (converts && ratesAreDense(reader.catalog, range)))
     return sql`SELECT wallet, flow, key, month, count, l0, l1, l2, l3 FROM ${source}`;
-  const groups = ['wallet, flow, key', converts && rollups.ratePeriod.name, per === 'year' && 'month / 100'];
-  return sql`SELECT wallet, flow, key, min(month), sum(count), ${LIMB_SUMS} FROM ${source}
-    GROUP BY ${sql.raw(groups.filter(Boolean).join())}`;
+  return sql`SELECT wallet, flow, key, month, sum(count), ${LIMB_SUMS} FROM ${source}
+    GROUP BY wallet, flow, key ${converts ? sql`, ${rollups.ratePeriod}` : undefined}`;
 }
 
 /** Sums what `listPostings` would list, within the free window. Whole months come from the rollups. */
@@ -103,16 +102,14 @@ export async function sumPostings(reader: Reader, filter: PostingFilter, groupin
     .map((part) => fromPostings(reader, filter, part, grouping));
   if (axis !== null && whole.from <= whole.to)
     queries.push(fromRollups(reader, filter, whole, grouping, axis));
-  if (queries.length === 0) return [];
-  const rows = await selectRows<SumRow>(reader.books.db, 9, sql.join(queries, sql` UNION ALL `));
-  return sumsFrom(reader, rows, grouping);
+  return queries.length > 0 ? readSums(reader, sql.join(queries, sql` UNION ALL `), grouping) : [];
 }
 
 /**
  * The day from which each live wallet's opening balance counts: `heldSince`, or its first transaction if that is
- * earlier. `FIRST_DAY` for a wallet that has always been held.
+ * earlier. `FIRST_DAY` for a wallet that has always been held, and today for one that sync brought from tomorrow.
  */
-export async function openingDays({ books, catalog }: Reader): Promise<Map<string, Day>> {
+export async function openingDays({ books, catalog, today }: Reader): Promise<Map<string, Day>> {
   const wallets = [...catalog.wallets.values()];
   const refs = JSON.stringify(wallets.map(({ id }) => books.index.refOf(id)));
   const firstDates = await books.db.values<[number | null]>(
@@ -121,7 +118,7 @@ export async function openingDays({ books, catalog }: Reader): Promise<Map<strin
   return new Map(
     wallets.map(({ id, heldSince }, at) => {
       const first = firstDates[at]?.[0];
-      return [id, earlierOf(heldSince ?? FIRST_DAY, first ? unpackDate(first) : LAST_DAY)];
+      return [id, earlierOf(heldSince ?? FIRST_DAY, first ? earlierOf(unpackDate(first), today) : today)];
     }),
   );
 }

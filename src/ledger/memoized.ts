@@ -3,7 +3,7 @@ export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) =
   const known = new Map<Key, Value>();
   return (key) => {
     let value = known.get(key);
-    if (value === undefined) known.set(key, (value = compute(key)));
-    return value;
+    if (value === undefined && !known.has(key)) known.set(key, (value = compute(key)));
+    return value as Value;
   };
 }

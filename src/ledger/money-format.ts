@@ -45,12 +45,6 @@ export function formatMoney(
   return shown === 0n ? `${sign}<${written(LEAST_LISTED)}` : `≈${sign}${written(shown)}`;
 }
 
-/** Without grouping, so that the amount reader takes it back unchanged in any region. */
-export function formatForEditing(value: Money, currency: string, style: NumberStyle): string {
-  const leastPlaces = value % ONE === 0n ? 0 : fixedPlaces(currency);
-  return (value < 0n ? '-' : '') + digitsOf(value, { ...style, group: '' }, leastPlaces);
-}
-
 /** About three significant digits, for a chart's axis. */
 export function formatCompact(value: Money, style: NumberStyle): string {
   const [whole = '', fraction = ''] = toDecimal(magnitude(value)).split('.');

@@ -1,7 +1,7 @@
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { openingDays, sumPostings, walletBalances } from '@/database/sums';
-import type { Sum } from '@/database/sums-from-rows';
+import type { Sum } from '@/database/sums-reading';
 import { earlierOf, FIRST_DAY } from '@/ledger/calendar';
 import { type Flow, FLOWS } from '@/ledger/flows';
 import { type Money, sum, toMoney } from '@/ledger/money';
@@ -59,10 +59,14 @@ export async function walletsOpened(reader: Reader, { range, walletIds }: Holdin
   });
 }
 
-/** The opening balance is read on the day before the range, so it is the previous period's closing balance. */
+/**
+ * The opening balance is read on the day before the range, so it is the previous period's closing balance.
+ * A caller that has the range's sums by flow may pass them.
+ */
 export async function walletStatements(
   reader: Reader,
   { walletIds, ...holdings }: Pick<Holdings, 'range' | 'walletIds'>,
+  sums?: Promise<Sum[]>,
 ): Promise<WalletStatement[]> {
   const { catalog, today } = reader;
   const range = visibleRange(reader, holdings.range);
@@ -70,7 +74,7 @@ export async function walletStatements(
   const [openings, opened, moved, ahead] = await Promise.all([
     walletBalances(reader, eve),
     walletsOpened(reader, { range, walletIds }),
-    sumPostings(reader, { range, walletIds }, { by: 'flow' }),
+    sums ?? sumPostings(reader, { range, walletIds }, { by: 'flow' }),
     range.to < today ? [] : sumPostings(reader, { range: daysAfter(range), walletIds }, { by: 'flow' }),
   ]);
 

@@ -69,6 +69,18 @@ export function owedDetail(
 ): OwedDetail {
   const debtIds = loans.filter((loan) => loan[line] !== 0n).map(({ debt }) => debt.id);
   const detail = { kind: 'owed', title, currency, debtIds } as const;
-  if (line !== 'opening' && line !== 'closing' && line !== 'overdue') return { ...detail, range, only: line };
-  return { ...detail, range: { from: FIRST_DAY, to: line === 'opening' ? eveOf(range) : range.to } };
+  switch (line) {
+    case 'opening':
+      return { ...detail, range: { from: FIRST_DAY, to: eveOf(range) } };
+    case 'ahead':
+      return { ...detail, range: daysAfter(range) };
+    case 'closing':
+    case 'overdue':
+      return {
+        ...detail,
+        range: { from: FIRST_DAY, to: loans.some(({ ahead }) => ahead) ? LAST_DAY : range.to },
+      };
+    default:
+      return { ...detail, range, only: line };
+  }
 }

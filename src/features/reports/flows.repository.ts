@@ -1,6 +1,7 @@
 import type { Reader } from '@/database/reader';
 import { sumPostings } from '@/database/sums';
-import type { Grouping, Sum } from '@/database/sums-from-rows';
+import type { Grouping, Sum } from '@/database/sums-reading';
+import type { Catalog } from '@/ledger/catalog';
 import { EARNED_AND_SPENT } from '@/ledger/flows';
 import { memoized } from '@/ledger/memoized';
 import type { Money } from '@/ledger/money';
@@ -18,15 +19,18 @@ const noSides = (): Sides => ({ income: noTally(), expense: noTally() });
 
 export const netOf = ({ income, expense }: Sides): Money => income.value - expense.value;
 
-async function sidesBy<Key>(
-  reader: Reader,
+/** The income and spending among some sums, leaving out wallets that the selection does not count. */
+function sidesBy<Key>(
+  catalog: Catalog,
   selection: Selection,
-  grouping: Grouping,
+  sums: readonly Sum[],
   keyOf: (part: Sum) => Key,
-): Promise<Map<Key, Sides>> {
-  const { filter, valued } = valuationOf(reader.catalog, { flows: EARNED_AND_SPENT, ...selection });
+): Map<Key, Sides> {
+  const { filter, valued } = valuationOf(catalog, selection);
+  const counted = new Set(filter.walletIds);
   const groups = new Map<Key, Sides>();
-  for (const part of await sumPostings(reader, filter, grouping)) {
+  for (const part of sums) {
+    if (!counted.has(part.walletId) || !EARNED_AND_SPENT.includes(part.flow)) continue;
     const key = keyOf(part);
     let sides = groups.get(key);
     if (!sides) groups.set(key, (sides = noSides()));
@@ -38,21 +42,47 @@ async function sidesBy<Key>(
   return groups;
 }
 
-export const incomeAndSpending = async (reader: Reader, selection: Selection): Promise<Sides> =>
-  (await sidesBy(reader, selection, { by: 'flow' }, () => null)).get(null) ?? noSides();
+const sumSides = (reader: Reader, selection: Selection, grouping: Grouping) =>
+  sumPostings(
+    reader,
+    valuationOf(reader.catalog, { flows: EARNED_AND_SPENT, ...selection }).filter,
+    grouping,
+  );
+
+export async function incomeAndSpending(reader: Reader, selection: Selection): Promise<Sides> {
+  const sums = await sumSides(reader, selection, { by: 'flow' });
+  return sidesBy(reader.catalog, selection, sums, () => null).get(null) ?? noSides();
+}
 
 /** Income and spending by category, person or wallet. The key is null for no category or person. */
-export const breakdown = (reader: Reader, selection: Selection, axis: Axis) =>
-  sidesBy(reader, selection, { by: axis === 'wallet' ? 'flow' : axis }, (part) =>
-    axis === 'wallet' ? part.walletId : part.key,
-  );
+export async function breakdown(reader: Reader, selection: Selection, axis: Axis) {
+  const sums = await sumSides(reader, selection, { by: axis === 'wallet' ? 'flow' : axis });
+  return breakdownOf(reader.catalog, selection, axis, sums);
+}
+
+export const breakdownOf = (catalog: Catalog, selection: Selection, axis: Axis, sums: readonly Sum[]) =>
+  sidesBy(catalog, selection, sums, (part) => (axis === 'wallet' ? part.walletId : part.key));
 
 export type TrendPoint = Sides & { bucket: Bucket };
 
 /** Income and spending in each day, month or year of the range, the empty ones included. */
 export async function trend(reader: Reader, selection: Selection, grain: Grain): Promise<TrendPoint[]> {
+  return trendOf(
+    reader.catalog,
+    selection,
+    grain,
+    await sumSides(reader, selection, { by: 'flow', per: grain }),
+  );
+}
+
+export function trendOf(
+  catalog: Catalog,
+  selection: Selection,
+  grain: Grain,
+  sums: readonly Sum[],
+): TrendPoint[] {
   const bucketAt = memoized((when: string) => bucketOf(when, grain));
-  const groups = await sidesBy(reader, selection, { by: 'flow', per: grain }, ({ when }) => bucketAt(when));
+  const groups = sidesBy(catalog, selection, sums, ({ when }) => bucketAt(when));
   return bucketsOf(selection.range, grain).map((bucket) => ({
     bucket,
     ...(groups.get(bucket) ?? noSides()),

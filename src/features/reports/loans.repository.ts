@@ -1,4 +1,4 @@
-import { debtBalances, type DebtEvent, debtEvents, debtHistories, debtSums } from '@/database/debts';
+import { type DebtEvent, debtEvents, debtHistories, type DebtSum, debtSums } from '@/database/debts';
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { compareDays, type Day, type DayRange, earlierOf, FIRST_DAY } from '@/ledger/calendar';
@@ -6,12 +6,12 @@ import { type Money, sum, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
-import { eveOf } from './periods';
+import { daysAfter, eveOf } from './periods';
 import type { Selection } from './selection';
 
 /**
- * opening + earlier + loan + repayment + forgiven = closing. What is owed is positive whichever way the debt runs,
- * so the last two lines are negative. The four between are named for the kinds of `DebtEvent` that they add up.
+ * The lines before `closing` add up to it. What is owed is positive whichever way the debt runs. Four lines are
+ * named for the kinds of `DebtEvent` that they add up, and `ahead` is what is dated after a period that reaches today.
  */
 export const LOAN_LINES = [
   'opening',
@@ -19,6 +19,7 @@ export const LOAN_LINES = [
   'loan',
   'repayment',
   'forgiven',
+  'ahead',
   'closing',
   'overdue',
 ] as const;
@@ -26,6 +27,11 @@ export type LoanLine = (typeof LOAN_LINES)[number];
 
 /** One debt within a period, in its own currency. `overdue` is as of the period's end, or today if that is sooner. */
 export type Loan = { debt: Debt; currency: string } & Record<LoanLine, Money>;
+
+const netOf = (moved?: DebtSum) => (moved ? moved.advanced - moved.repaid : 0n);
+
+const remainderOf = (row: Loan) =>
+  row.opening + row.earlier + row.loan + row.repayment + row.forgiven + row.ahead;
 
 /**
  * The debts that were unsettled at some time in the period. A wallet filter keeps the debts made from those
@@ -39,15 +45,13 @@ export async function loansIn(reader: Reader, { walletIds, personIds, ...rest }:
     ({ walletId, personId }) =>
       (walletIds?.includes(walletId) ?? true) && (personIds?.includes(personId) ?? true),
   );
-  const [before, within, forgiven] = await Promise.all([
+  const [before, within, after] = await Promise.all([
     debtSums(reader, { range: { from: FIRST_DAY, to: eve } }),
     debtSums(reader, { range }),
-    debtBalances(
-      reader,
-      debts.filter(({ forgivenOn }) => forgivenOn),
-    ),
+    debtSums(reader, { range: daysAfter(range) }),
   ]);
-  const writtenOff = new Map(forgiven.map((balance) => [balance.debt, balance.forgiven]));
+
+  const lineOn = (day: Day, line: LoanLine) => (day <= eve ? 'opening' : day <= range.to ? line : 'ahead');
 
   return debts.flatMap((debt) => {
     const [past, present] = [before.get(debt.id), within.get(debt.id)];
@@ -56,22 +60,21 @@ export async function loansIn(reader: Reader, { walletIds, personIds, ...rest }:
     const row: Loan = {
       debt,
       currency,
-      opening: past ? past.advanced - past.repaid : 0n,
+      opening: netOf(past),
       earlier: 0n,
       loan: present?.advanced ?? 0n,
       repayment: -(present?.repaid ?? 0n),
       forgiven: 0n,
+      ahead: netOf(after.get(debt.id)),
       closing: 0n,
       overdue: 0n,
     };
-    function enter(line: LoanLine, day: Day, owed: Money) {
-      if (day <= range.to) row[day <= eve ? 'opening' : line] += owed;
-    }
-    if (debt.owedSince) enter('earlier', debt.owedSince, toMoney(debt.principal));
-    if (debt.forgivenOn) enter('forgiven', debt.forgivenOn, -(writtenOff.get(debt) ?? 0n));
-    row.closing = row.opening + row.earlier + row.loan + row.repayment + row.forgiven;
+    if (debt.owedSince) row[lineOn(debt.owedSince, 'earlier')] += toMoney(debt.principal);
+    if (debt.forgivenOn) row[lineOn(debt.forgivenOn, 'forgiven')] -= remainderOf(row);
+    if (range.to < today) row.ahead = 0n;
+    row.closing = remainderOf(row);
     if (debt.dueDate && debt.dueDate < earlierOf(range.to, today)) row.overdue = row.closing;
-    return present || row.opening || row.earlier || row.forgiven ? row : [];
+    return present || row.opening || row.earlier || row.forgiven || row.ahead ? row : [];
   });
 }
 

@@ -1,5 +1,5 @@
 import type { PostingFilter } from '@/database/posting-filter';
-import type { Sum } from '@/database/sums-from-rows';
+import type { Sum } from '@/database/sums-reading';
 import { type Day, type DayRange, LAST_DAY, type Month, monthOf } from '@/ledger/calendar';
 import { type Catalog, rateIn } from '@/ledger/catalog';
 import { memoized } from '@/ledger/memoized';
@@ -13,6 +13,9 @@ export type Filters = Pick<PostingFilter, 'walletIds' | 'categoryIds' | 'personI
  * converted; without, every wallet that has a rate counts, in the base currency.
  */
 export type Selection = PostingFilter & { range: DayRange; currency?: string };
+
+/** Whether it keeps only a part of its wallets' transactions. */
+export const isNarrowed = ({ categoryIds, personIds }: Filters) => Boolean(categoryIds ?? personIds);
 
 export const hasRate = (catalog: Catalog, { currency }: Wallet) =>
   rateIn(catalog, currency, monthOf(LAST_DAY)) !== null;

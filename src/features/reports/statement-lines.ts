@@ -77,6 +77,7 @@ const LOAN_LABELS: Record<Debt['direction'], Record<LoanLine, string>> = {
     loan: 'Lent',
     repayment: 'Repaid to me',
     forgiven: 'Forgiven by me',
+    ahead: 'Dated ahead',
     closing: 'Owed to me at the end',
     overdue: 'Overdue to me',
   },
@@ -86,10 +87,13 @@ const LOAN_LABELS: Record<Debt['direction'], Record<LoanLine, string>> = {
     loan: 'Borrowed',
     repayment: 'Repaid by me',
     forgiven: 'I was forgiven',
+    ahead: 'Dated ahead',
     closing: 'I owe at the end',
     overdue: 'Overdue from me',
   },
 };
+const RARE_LINES: LoanLine[] = ['earlier', 'forgiven', 'ahead'];
+const LEVELS: LoanLine[] = ['opening', 'closing', 'overdue'];
 
 /** The statement of loans that share a currency and a direction. */
 export function loanLines(
@@ -100,8 +104,8 @@ export function loanLines(
   return LOAN_LINES.flatMap((line) => {
     const [label, value] = [LOAN_LABELS[direction][line], loanTotal(loans, line)];
     const opens = owedDetail(label, line, loans, selection);
-    if ((line === 'earlier' || line === 'forgiven') && opens.debtIds.length === 0) return [];
+    if (RARE_LINES.includes(line) && opens.debtIds.length === 0) return [];
     const tone = line !== 'overdue' ? undefined : value > 0n ? 'warning' : 'soft';
-    return { label, value, opens, tone, level: !opens.only, result: line === 'closing' };
+    return { label, value, opens, tone, level: LEVELS.includes(line), result: line === 'closing' };
   });
 }

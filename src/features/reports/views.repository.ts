@@ -4,15 +4,24 @@ import { unpackDate } from '@/database/columns';
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
+import { sumPostings } from '@/database/sums';
 import { type DayRange, earlierOf, laterOf } from '@/ledger/calendar';
 
 import { balanceLine, firstHolding } from './balance-line.repository';
-import { combined, type Holdings, statedIn, walletStatements } from './balances.repository';
+import { combined, type Holdings, walletStatements } from './balances.repository';
 import { barGrain, lineGrain } from './buckets';
-import { type Axis, breakdown, incomeAndSpending, type Sides, trend } from './flows.repository';
+import {
+  type Axis,
+  breakdown,
+  breakdownOf,
+  incomeAndSpending,
+  type Sides,
+  trend,
+  trendOf,
+} from './flows.repository';
 import { loansIn } from './loans.repository';
 import { type Timeline, untilToday } from './periods';
-import { type Filters, reportCurrencies, type Selection } from './selection';
+import { type Filters, isNarrowed, reportCurrencies, type Selection } from './selection';
 import { totalOf } from './tally';
 
 /** What the controls above a report have chosen. */
@@ -67,16 +76,21 @@ export async function readLine(reader: Reader, holdings: Holdings) {
   return balanceLine(reader, { ...holdings, range }, lineGrain(range));
 }
 
-// Queries are asked together, because each crosses to another thread and back.
+// Queries are asked together, because each crosses to another thread and back. Unless a filter narrows income and
+// spending, they come from the sums that the statements need.
 
 export async function readOverview(reader: Reader, scope: Scope) {
   const coverage = coverageOf(reader, scope);
   const { selection, earlier, holdings } = coverage;
+  const grain = barGrain(holdings.range);
+  const sums = sumPostings(reader, holdings, { by: 'flow', per: grain });
   const [before, bars, line, statements] = await Promise.all([
     earlier && incomeAndSpending(reader, earlier),
-    readBars(reader, selection),
+    isNarrowed(selection)
+      ? trend(reader, selection, grain)
+      : sums.then((read) => trendOf(reader.catalog, selection, grain, read)),
     readLine(reader, holdings),
-    walletStatements(reader, holdings),
+    walletStatements(reader, holdings, sums),
   ]);
   const now: Sides = {
     income: totalOf(bars.map(({ income }) => income)),
@@ -105,18 +119,15 @@ export async function readPeople(reader: Reader, scope: Scope) {
 export async function readWallets(reader: Reader, scope: Scope) {
   const coverage = coverageOf(reader, scope);
   const { selection, earlier, holdings } = coverage;
-  const [statements, narrowed, before] = await Promise.all([
-    walletStatements(reader, holdings),
-    (selection.categoryIds ?? selection.personIds) && breakdown(reader, selection, 'wallet'),
+  const sums = sumPostings(reader, holdings, { by: 'flow' });
+  const [statements, now, before] = await Promise.all([
+    walletStatements(reader, holdings, sums),
+    isNarrowed(selection)
+      ? breakdown(reader, selection, 'wallet')
+      : sums.then((read) => breakdownOf(reader.catalog, selection, 'wallet', read)),
     earlier && breakdown(reader, earlier, 'wallet'),
   ]);
-  const stated = statedIn(statements, holdings.currency).map(
-    ({ wallet, statement }): [string | null, Sides] => {
-      const { income, expense } = statement.flows;
-      return [wallet.id, { income, expense: { ...expense, value: -expense.value } }];
-    },
-  );
-  return { ...coverage, axis: 'wallet' as const, now: narrowed ?? new Map(stated), before, statements };
+  return { ...coverage, axis: 'wallet' as const, now, before, statements };
 }
 
 /** Income and spending in each currency that a report leaves out for want of a rate. */

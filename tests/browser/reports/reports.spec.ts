@@ -95,7 +95,6 @@ test('every view gives its figures, and each opens the transactions behind it', 
   await button(page, 'Overdue to me, $150.00').click();
   await expect(figure(page)).toContainText(/\$150\.00.*2 changes/);
   await back(page);
-  await back(page);
 
   await choose(page, 'Wallet');
   await button(page, /^Euros, \$140\.00, €70\.00/).click();
@@ -172,7 +171,7 @@ test('hidden, reports of different amounts look and read the same, under the fin
       await look(button(page, row));
     }
     await button(page, /^Rent, hidden/).click();
-    await look(page.getByText('••••• for the deposit'));
+    await look(page.getByText('••••• for the deposit · Cash', { exact: true }));
     await page.close();
     return seen;
   }

@@ -39,7 +39,7 @@ export const WILD = {
 const wallets = {
   cash: aWallet({ name: 'Cash at home' }),
   bank: aWallet({ name: 'Everyday account', type: 'bank' }),
-  coins: aWallet({ name: 'Cold storage', type: 'crypto', currency: 'BTC' }),
+  coins: aWallet({ name: 'Cold storage', type: 'crypto', currency: 'BTC', heldSince: daysAgo(15) }),
   grams: aWallet({ name: 'Gold coins', type: 'gold', currency: 'GOLD-G' }),
 };
 const deletedElsewhere = aWallet();
@@ -89,6 +89,7 @@ export function tourLedger(amounts) {
         date: daysAgo(8),
       }),
       anEntry(cash, 'out', amounts.counted, { adjustment: true, date: daysAgo(11) }),
+      anEntry(coins, 'out', amounts.bought, { date: daysAgo(-40) }),
       anEntry(deletedElsewhere, 'out', amounts.fares, { date: daysAgo(3) }),
       lent.entry,
       borrowed.entry,

@@ -80,7 +80,7 @@ export function LoansSection({ loans, range }: { loans: readonly Loan[]; range: 
           const opens: Detail =
             range.to >= today && catalog.people.has(personId)
               ? { kind: 'person', id: personId, range }
-              : owedDetail(name, 'closing', theirs, selection);
+              : owedDetail(DEBT_SIDES[direction], 'closing', theirs, selection);
           return (
             <ListRow
               key={key}

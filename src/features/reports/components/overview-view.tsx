@@ -11,6 +11,7 @@ import { useLedgerQuery } from '@/hooks/use-vault';
 import { netDetail, SIDE_NAMES, sideDetail } from '../details';
 import { netOf } from '../flows.repository';
 import { periodText } from '../periods';
+import { isNarrowed } from '../selection';
 import { type Overview, readOverview, type Scope } from '../views.repository';
 import { BalanceChart } from './balance-chart';
 import { BalanceStatement } from './balance-statement';
@@ -73,8 +74,7 @@ function PeriodBefore({ overview: { before, earlier: selection, currency } }: Pr
 
 function Figures({ overview, unrated }: Props & { unrated: ReactNode }) {
   const { selection, holdings, now, line, bars, statement } = overview;
-  const narrowed = selection.categoryIds ?? selection.personIds;
-  const caption = narrowed && 'Whole wallets, whatever the category or person';
+  const caption = isNarrowed(selection) ? 'Whole wallets, whatever the category or person' : undefined;
   return (
     <>
       <Summary overview={overview} />

@@ -5,20 +5,14 @@ import { IconButton } from '@/components/controls/button';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
 import { FittedText } from '@/components/text/fitted-text';
+import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
 import { usePremiumFirst } from '@/hooks/use-premium-first';
+import { useCramped } from '@/hooks/use-room';
 import type { DayRange } from '@/ledger/calendar';
 
-import {
-  needsPremium,
-  type Period,
-  periodText,
-  rangeOf,
-  stepped,
-  type Timeline,
-  untilToday,
-} from '../periods';
+import { type Period, periodText, rangeOf, stepped, type Timeline, untilToday } from '../periods';
 import { PeriodSheet, RangeSheet } from './period-sheets';
 
 type PeriodPickerProps = {
@@ -29,9 +23,10 @@ type PeriodPickerProps = {
   onChoose: (period: Period) => void;
 };
 
-/** One row: the period, between its arrows. One that needs Premium is chosen on the way back from buying. */
+/** One row: the period, between its arrows. */
 export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPickerProps) {
   const { fill, edge } = usePaint();
+  const Line = useCramped() ? Text : FittedText;
   const withPremium = usePremiumFirst();
   const [sheet, setSheet] = useState<'periods' | 'custom' | null>(null);
   const close = () => setSheet(null);
@@ -40,8 +35,7 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
 
   function choose(next: Period) {
     close();
-    if (needsPremium(next, timeline)) withPremium(() => onChoose(next));
-    else onChoose(next);
+    onChoose(next);
   }
 
   function upgrade() {
@@ -65,13 +59,15 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
         style={styles.choice}
       >
         <View aria-live="polite" style={styles.name}>
-          <FittedText variant="bodyBold">{periodText(range)}</FittedText>
+          <Line variant="bodyBold" centered style={styles.shrinks}>
+            {periodText(range)}
+          </Line>
           <Icon name="expand" tone="accent" size={20} />
         </View>
         {comparison && (
-          <FittedText variant="label" tone="faint">
+          <Line variant="label" tone="faint" centered>
             {comparison}
-          </FittedText>
+          </Line>
         )}
       </Touchable>
       {arrow(1, 'next', 'Later period')}
@@ -101,4 +97,5 @@ const styles = StyleSheet.create({
   pill: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.round },
   choice: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
 });

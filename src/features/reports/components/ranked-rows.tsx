@@ -41,6 +41,7 @@ function Row({ row, rank, currency, whole }: Measure & { row: RankedRow & { shar
   const figures = useFigures();
   const open = useOpenDetail();
   const narrow = useNarrow();
+  const stacked = useCramped();
   const { name, icon, note, value, own, change, opens } = row;
   const tone = figures.hidden ? 'soft' : (SLICE_TONES[rank] ?? 'faint');
   const share = `${figures.share(row.share, WHOLE_SHARE)} of ${whole}`;
@@ -68,11 +69,11 @@ function Row({ row, rank, currency, whole }: Measure & { row: RankedRow & { shar
         </>
       }
     >
-      <View style={[styles.share, !narrow && styles.underName]}>
-        <View style={styles.bar}>
+      <View style={[stacked ? styles.shareBelow : styles.share, !narrow && styles.underName]}>
+        <View style={!stacked && styles.bar}>
           <ShareBar part={row.share} whole={WHOLE_SHARE} tone={tone} />
         </View>
-        <FigureText variant="label" tone="soft" style={styles.percent}>
+        <FigureText variant="label" tone="soft" style={!stacked && styles.percent}>
           {share}
         </FigureText>
       </View>
@@ -122,6 +123,7 @@ const styles = StyleSheet.create({
   totals: { gap: 12 },
   above: { alignSelf: 'stretch' },
   share: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -2 },
+  shareBelow: { gap: space.xs },
   underName: { marginLeft: 56 },
   grow: { flex: 1 },
   bar: { width: '52%' },

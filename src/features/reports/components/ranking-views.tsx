@@ -40,8 +40,8 @@ export function PersonView({ scope, unrated, ...choice }: ViewProps) {
         <>
           <Breakdown ranking={people} {...choice} />
           <BelowFold>
-            {unrated}
             <LoansSection loans={people.loans} range={people.selection.range} />
+            {unrated}
           </BelowFold>
         </>
       )}

@@ -13,7 +13,7 @@ import { useCatalog } from '@/hooks/use-vault';
 
 import type { Side } from '../flows.repository';
 import { stretchBefore } from '../periods';
-import type { Filters } from '../selection';
+import { type Filters, reportCurrencies } from '../selection';
 import { usePeriod } from '../use-period';
 import { liveFilters } from '../wording';
 import { FilterChips, FilterSheet } from './filter-sheet';
@@ -39,7 +39,6 @@ export function ReportsScreen() {
   const Figures = VIEWS[view];
   const scope = timeline && range && { range, previous: stretchBefore(period, timeline), filters };
 
-  // Made here rather than in `Loaded`'s callback, so that a tap redraws only what it changes.
   const report = timeline && scope && (
     <>
       <View role="group" aria-label="Report controls" style={styles.controls}>
@@ -77,12 +76,15 @@ export function ReportsScreen() {
     <IconButton icon="filter" label="Filters" tone={tone} onPress={() => setFiltering(true)} />
   );
   return (
-    <Screen title="Reports" actions={filterButton}>
-      <Loaded query={query}>{() => report}</Loaded>
+    <>
+      {/* A report in another currency starts from its top. */}
+      <Screen key={reportCurrencies(catalog, filters)[0]} title="Reports" actions={filterButton}>
+        {report ?? <Loaded query={query}>{() => null}</Loaded>}
+      </Screen>
       {filtering && (
         <FilterSheet filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />
       )}
-    </Screen>
+    </>
   );
 }
 

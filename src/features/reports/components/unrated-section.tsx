@@ -25,11 +25,7 @@ export function UnratedSection({ scope, onFilter }: { scope: Scope; onFilter: (f
   );
   if (!rows?.length) return null;
   return (
-    <Section
-      title="Not in total"
-      caption="Reported in their own currency"
-      action={<Button variant="quiet" label="Add a rate" onPress={() => router.navigate('/rates')} />}
-    >
+    <Section title="Not in total" caption="Reported in their own currency">
       <GrowingCard first={3}>
         {rows.map(({ selection, income, expense }) => {
           const { wallets, currency, filter } = valuationOf(catalog, selection);
@@ -57,6 +53,7 @@ export function UnratedSection({ scope, onFilter }: { scope: Scope; onFilter: (f
           );
         })}
       </GrowingCard>
+      <Button variant="secondary" icon="rate" label="Add a rate" onPress={() => router.navigate('/rates')} />
     </Section>
   );
 }

@@ -78,19 +78,16 @@ export function WalletPage({ walletId, range: first }: { walletId: string; range
   if (!wallet) return <WalletGone />;
   return (
     <Screen title={wallet.name} leading="back">
-      <Loaded query={query}>
-        {() =>
-          timeline &&
-          range && (
-            <>
-              <View style={styles.controls}>
-                <PeriodPicker period={period} timeline={timeline} onChoose={choose} />
-              </View>
-              <Statements key={String(premium)} wallet={wallet} range={untilToday(range, today)} />
-            </>
-          )
-        }
-      </Loaded>
+      {timeline && range ? (
+        <>
+          <View style={styles.controls}>
+            <PeriodPicker period={period} timeline={timeline} onChoose={choose} />
+          </View>
+          <Statements key={String(premium)} wallet={wallet} range={untilToday(range, today)} />
+        </>
+      ) : (
+        <Loaded query={query}>{() => null}</Loaded>
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ export const REPORTS_STOPS = {
   overview: [tab('Reports')],
   'drill-down': [first(/^Net,/)],
   'rate-changes': [back, first(/^Rate changes/)],
+  opened: [back, first(/^Wallet opened/)],
+  ahead: [back, first(/^Dated ahead/)],
   filters: [back, tap('Filters')],
   periods: [dismiss, first(/^Period,/)],
   'custom-period': [pick('Custom')],

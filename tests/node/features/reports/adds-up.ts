@@ -53,8 +53,8 @@ async function expectPeriodToAddUp(reader, kind) {
   }
 
   const { loans } = await readPeople(reader, scope);
-  for (const { debt, remaining, lastDay } of await debtBalances(reader)) {
-    if (!catalog.wallets.has(debt.walletId) || lastDay > today) continue;
+  for (const { debt, remaining } of await debtBalances(reader)) {
+    if (!catalog.wallets.has(debt.walletId)) continue;
     expect(
       total(
         loans.filter((loan) => loan.debt === debt),

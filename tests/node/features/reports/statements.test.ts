@@ -95,6 +95,19 @@ describe('a wallet counts from the day that it was first held', () => {
   );
 });
 
+test('a wallet or a debt that sync brought from tomorrow counts as it does on Home and in People', async () => {
+  const [cash, ana] = [aWallet({ openingBalance: '45', heldSince: '2026-06-21' }), aPerson('Ana')];
+  const { debt } = aLoan(cash, ana, 'lent', '30', { owedSince: '2026-06-21' });
+  const repaid = entry(cash, 'in', '10', { debtId: debt.id, date: '2026-08-01' });
+  const read = await books({ wallets: [cash], people: [ana], debts: [debt], transactions: [repaid] });
+  expect(said(await read(statementOf, JUNE))).toContain('Closing balance 55');
+
+  const { loans, selection } = await read(readPeople, JUNE);
+  const lines = loanLines(loans, 'lent', { ...selection, currency: 'USD' });
+  expect(said(lines.slice(3, 5))).toEqual(['Dated ahead 20', 'Owed to me at the end 20']);
+  for (const { value, opens } of lines) expect((await read(readOwed, opens)).value).toBe(value);
+});
+
 test('a refund lowers the spending of its category, person and wallet on its own date', async () => {
   const [cash, shoes, ana] = [aWallet(), aCategory('Shoes'), aPerson('Ana')];
   const labels = { categoryId: shoes.id, personId: ana.id };
