@@ -106,7 +106,7 @@ const forbidSyntax = (selectors) => ({
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', 'public/ocr'] },
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

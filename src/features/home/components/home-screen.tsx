@@ -16,6 +16,7 @@ import { DELETED_WALLET, hasRoomForWallet } from '@/ledger/wallet-rules';
 
 import type { HomeFigures } from '../home.repository';
 import { useHome } from '../use-home';
+import { EvictionNotice } from './eviction-notice';
 import { HoldingRow } from './holding-row';
 import { HomeTotal, RecentFlows } from './home-total';
 import { LatestEntries } from './latest-entries';
@@ -68,6 +69,7 @@ function Holdings({ home }: { home: HomeFigures }) {
           <SyncBadge />
           {holdings.length > 0 && <RecentFlows home={home} />}
           <DueNotice />
+          {holdings.length > 0 && <EvictionNotice />}
           {home.orphans && <OrphansRow />}
           <TopUpNudge />
         </>
