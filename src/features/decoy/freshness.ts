@@ -15,7 +15,7 @@ export type Freshness = 'empty' | 'thin' | 'stale' | 'fresh';
 export async function freshnessOf(reader: Reader): Promise<Freshness> {
   const { today } = reader;
   const countOf = (sums: readonly { count: number }[]) => sums.reduce((total, { count }) => total + count, 0);
-  const ever = countOf(await sumPostings(wholeHistory(reader), {}, { by: 'net', per: 'rate' }));
+  const ever = countOf(await sumPostings(wholeHistory(reader), {}, { by: 'net' }));
   if (ever < FEWEST_ENTRIES) return ever === 0 ? 'empty' : 'thin';
 
   const range = { from: shiftDay(today, 1 - COMPARED_DAYS), to: today };

@@ -32,14 +32,24 @@ export function holdingsOf(records: readonly LiveRecord[]): Holdings {
     // Premium may lapse, so the free limit holds either way.
     room: FREE_WALLETS - open.length,
     wallets: open.map(({ id, name, type, currency }) => ({
-      ...{ id, name, type, currency },
-      ...{ held: balances.get(id) ?? 0n, reserved: 0n, added: 0n, isNew: false },
+      id,
+      name,
+      type,
+      currency,
+      held: balances.get(id) ?? 0n,
+      reserved: 0n,
+      added: 0n,
+      isNew: false,
     })),
     history: transactions
       .filter(({ debtId, adjustment, toAmount }) => !debtId && !adjustment && !toAmount)
       .sort((one, other) => byDate(one, other) || firstSavedAt(one) - firstSavedAt(other))
       .map(({ walletId, toWalletId, direction, categoryId, personId, date, note, amount }) => ({
-        ...{ walletId, toWalletId, direction, date, note },
+        walletId,
+        toWalletId,
+        direction,
+        date,
+        note,
         amount: toMoney(amount),
         categoryId: catalog.categories.has(categoryId ?? '') ? categoryId : null,
         personId: catalog.people.has(personId ?? '') ? personId : null,

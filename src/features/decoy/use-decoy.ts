@@ -25,7 +25,12 @@ export function useDecoyStatus({ enabled = true } = {}) {
 /** Kept only while its screen shows. */
 export function useDecoy() {
   const [gate, vault] = [useGate(), useVault()];
-  return useQuery({ queryKey: ['decoy'], queryFn: () => readDecoy(gate, vault), gcTime: 0 });
+  return useQuery({
+    queryKey: ['decoy'],
+    queryFn: () => readDecoy(gate, vault),
+    staleTime: 'static',
+    gcTime: 0,
+  });
 }
 
 /** Whether Home's prompt has been sent away, which lasts until the lock. */

@@ -19,6 +19,8 @@ export const copyChoicesSchema = z.object({
   edits: z
     .record(z.string(), z.object({ categoryId: optionalId, note: z.string().nullable() }).partial())
     .default({}),
+  /** Names that notes were dropped for, so that deleting or renaming their owners brings no note back. */
+  withheld: z.array(z.string()).default([]),
   /** Records whose copies were changed inside the decoy, and stay so. */
   kept: ids,
 });

@@ -7,7 +7,7 @@ import type { CopyIds } from './copy-ids';
 import type { Selection } from './selection';
 
 /**
- * Turns real records into the decoy's, still with their originals' times. Every field is named here and nothing is
+ * Turns real records into the decoy's, still with their originals' times. Every field is named here and no original is
  * spread, so a new one fails the type check until someone has decided what a copy may hold.
  */
 export function copierFor(real: Catalog, own: Catalog, ids: CopyIds) {
@@ -36,7 +36,11 @@ export function copierFor(real: Catalog, own: Catalog, ids: CopyIds) {
     }),
 
     transaction: (one: Transaction): Transaction => ({
-      ...envelope(one),
+      // Spelt out, since a spread here makes a long history three times slower to preview.
+      record: 'transaction',
+      id: ids.of(one.id),
+      updatedAt: one.updatedAt,
+      deleted: false,
       walletId: ids.of(one.walletId),
       toWalletId: idOf(one.toWalletId),
       direction: one.direction,

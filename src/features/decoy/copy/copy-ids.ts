@@ -29,9 +29,11 @@ export function copyIdsFor({ derivedId }: OpenVault, { vaultId, records }: Snaps
   }
 
   function find(originalId: string) {
-    const found = traces.get(originalId) ?? trace(originalId);
-    traces.set(originalId, found);
-    known.set(found.id, true);
+    let found = traces.get(originalId);
+    if (!found) {
+      traces.set(originalId, (found = trace(originalId)));
+      known.set(found.id, true);
+    }
     return found;
   }
 

@@ -1,7 +1,6 @@
-import { cursorAfter, listPostings, type PostingCursor } from '@/database/postings';
+import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
-import type { Transaction } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 import { FREE_WALLETS, walletsInUse } from '@/ledger/wallet-rules';
 import { DamagedStore } from '@/vault/errors';
@@ -11,42 +10,38 @@ import type { OpenVault } from '@/vault/open-vault';
 import { type Decoy, fillMoment, freshSeed, writeFill } from '../decoy.service';
 import { seededRng } from '../generator/rng';
 import { type CopyChoices, NO_CHOICES, withLabels } from './choices';
-import { type CopyIds, copyIdsFor } from './copy-ids';
+import { copyIdsFor } from './copy-ids';
 import { type CopyPlan, type CopySource, planCopy } from './copy-plan';
 import { timedDrafts } from './copy-times';
 
-const PAGE_ROWS = 2000;
+const IDS_BETWEEN_FRAMES = 1000;
 
-/** Reads the wallets a page at a time, so that the padlock still answers while a long history is loaded. */
-async function readSource(
-  vault: OpenVault,
-  decoy: Decoy,
-  ids: CopyIds,
-  walletIds: string[],
-): Promise<CopySource> {
-  const found = new Map<string, Transaction>();
-  for (let after: PostingCursor | null = null; ;) {
-    const page = await vault.read((reader) =>
-      listPostings(wholeHistory(reader), { walletIds }, { after, limit: PAGE_ROWS }),
-    );
-    for (const { transaction } of page) found.set(ids.of(transaction.id), transaction);
-    const last = page[PAGE_ROWS - 1];
-    if (!last) break;
-    after = cursorAfter(last);
-    await new Promise((resolve) => setTimeout(resolve));
-  }
-  const transactions = [...found.values()].reverse();
-  return vault.read(async (reader) => {
-    const { catalog } = reader;
-    const payments = await listPostings(wholeHistory(reader), {
-      walletIds: [...catalog.wallets.keys()].filter((id) => !walletIds.includes(id)),
-      debtIds: [...catalog.debts.values()]
-        .filter(({ walletId }) => walletIds.includes(walletId))
-        .map(({ id }) => id),
-    });
-    const paidElsewhere = new Set(payments.map(({ transaction }) => transaction.debtId));
-    return { catalog, balances: await walletBalances(reader), transactions, paidElsewhere, decoy, ids };
+async function readWallets(limited: Reader, walletIds: string[]) {
+  const reader = wholeHistory(limited);
+  const { catalog } = reader;
+  const postings = await listPostings(reader, { walletIds });
+  const payments = await listPostings(reader, {
+    walletIds: [...catalog.wallets.keys()].filter((id) => !walletIds.includes(id)),
+    debtIds: [...catalog.debts.values()]
+      .filter(({ walletId }) => walletIds.includes(walletId))
+      .map(({ id }) => id),
   });
+  return {
+    catalog,
+    balances: await walletBalances(reader),
+    transactions: [
+      ...new Map(postings.map(({ transaction }) => [transaction.id, transaction])).values(),
+    ].reverse(),
+    paidElsewhere: new Set(payments.map(({ transaction }) => transaction.debtId)),
+  };
+}
+
+/** Derives the ids ahead of the preview and in steps, so that the padlock still answers during a long history. */
+async function deriveIds({ transactions, ids }: CopySource) {
+  for (let at = 0; at < transactions.length; at += IDS_BETWEEN_FRAMES) {
+    if (at > 0) await new Promise((resolve) => setTimeout(resolve));
+    for (const { id } of transactions.slice(at, at + IDS_BETWEEN_FRAMES)) ids.of(id);
+  }
 }
 
 /** A label that took in one that was left out must be approved again. */
@@ -95,7 +90,8 @@ export async function openCopy(vault: OpenVault, decoy: Decoy, chosen?: CopyChoi
     vault.state.getState().catalog.wallets.has(id) && (chosen || (ids.deletedAt(id) ?? 0) < filledAt);
   const start = chosen ?? (await vault.read((reader) => afterMerges(remembered ?? NO_CHOICES, reader)));
   const choices = { ...start, wallets: start.wallets.filter(isThere) };
-  const source = await readSource(vault, decoy, ids, choices.wallets);
+  const source = { ...(await vault.read((reader) => readWallets(reader, choices.wallets))), decoy, ids };
+  await deriveIds(source);
   return { source, choices: chosen || !remembered ? choices : afterHandChanges(choices, source) };
 }
 
@@ -145,7 +141,12 @@ export async function acceptCopy(
   const filledAt = fillMoment(vault, source.decoy);
   const drafts = timedDrafts(plan, filledAt, seededRng(freshSeed(vault)));
   const decided = Object.fromEntries(plan.selection.labels.map(({ label, ticked }) => [label.id, ticked]));
-  const accepted = { ...choices, labels: { ...choices.labels, ...decided }, accepted: true };
+  const accepted = {
+    ...choices,
+    labels: { ...choices.labels, ...decided },
+    accepted: true,
+    withheld: [...plan.selection.withheld],
+  };
   await writeFill(
     gate,
     vault,

@@ -23,14 +23,12 @@ function nearSide(original: Transaction, { wallets, crossing }: CopyChoices): Tr
   const direction = arrives || original.direction === 'in' ? 'in' : 'out';
   return {
     ...original,
-    ...{
-      toWalletId: null,
-      toAmount: null,
-      personId: null,
-      note: null,
-      receiptPhotoId: null,
-      adjustment: false,
-    },
+    toWalletId: null,
+    toAmount: null,
+    personId: null,
+    note: null,
+    receiptPhotoId: null,
+    adjustment: false,
     walletId: (arrives && toWalletId) || walletId,
     amount: (arrives && toAmount) || amount,
     direction,
@@ -69,14 +67,15 @@ export function select(
   const tickedLoans = offeredLoans.filter(({ id }) => choices.loans.includes(id));
   for (const { personId } of tickedLoans.filter(({ owedSince }) => owedSince)) count(personId);
   const loans = tickedLoans.filter(({ personId }) => isTicked(personId));
-  const tickedLoanIds = new Set(tickedLoans.map(({ id }) => id));
+  const debtors = new Map(tickedLoans.map(({ id, personId }) => [id, personId]));
 
   const candidates = transactions.map((original): Candidate => {
     const isCrossing = crosses(original, choices.wallets);
     const seen = { ...(isCrossing ? nearSide(original, choices) : original), ...choices.edits[original.id] };
     if (leftOut.has(original.id)) return { original, seen, omitted: 'entry' };
-    if (original.debtId && !tickedLoanIds.has(original.debtId)) return { original, seen, omitted: 'loan' };
+    if (original.debtId && !debtors.has(original.debtId)) return { original, seen, omitted: 'loan' };
     if (isCrossing && !labelOf(seen.categoryId ?? '')) return { original, seen, omitted: 'crossing' };
+    seen.personId = debtors.get(seen.debtId ?? '') ?? seen.personId;
     count(seen.categoryId);
     count(seen.personId);
     return {
@@ -94,14 +93,18 @@ export function select(
       return { label, ticked: isTicked(label.id), isNew, uses: uses.get(label.id) ?? 0 };
     });
   const wallets = [...catalog.wallets.values()].filter(({ id }) => choices.wallets.includes(id));
-  const approved = [...wallets, ...labels.filter(({ ticked }) => ticked).map(({ label }) => label)];
-  const shown = new Set([...shownNames, ...approved.map(({ name }) => name)].map(nameKey));
-  const secretIn = finderOf(
-    [...catalog.wallets.values(), ...allLabels]
-      .map(({ name }) => name)
-      .filter((name) => !shown.has(nameKey(name))),
-  );
-  const safe = (note: string | null) => (secretIn(note) ? null : note);
+  const copiedLabels = new Set<string | null>(loans.map(({ personId }) => personId));
+  for (const { seen, omitted } of candidates) if (!omitted) copiedLabels.add(seen.categoryId).add(seen.personId);
+  const copied = [...wallets, ...allLabels.filter(({ id }) => copiedLabels.has(id))];
+  const shown = new Set([...shownNames, ...copied.map(({ name }) => name)].map(nameKey));
+  const names = [...catalog.wallets.values(), ...allLabels].map(({ name }) => name);
+  const secretIn = finderOf([...names, ...choices.withheld].filter((name) => !shown.has(nameKey(name))));
+  const withheld = new Set<string>();
+  function safe(note: string | null) {
+    const secret = secretIn(note);
+    if (secret) withheld.add(secret);
+    return secret ? null : note;
+  }
   const photo = (id: string | null, wanted: boolean) =>
     id && wanted && catalog.photos.has(id) && !leftOut.has(id) ? id : null;
 
@@ -126,6 +129,7 @@ export function select(
     isTicked,
     /** The name of something left out, if the text has one. */
     secretIn,
+    withheld,
   };
 }
 

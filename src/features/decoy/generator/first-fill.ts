@@ -6,7 +6,7 @@ import { nameKey } from '@/ledger/text-match';
 import { type Plan, type PlannedWallet, signed, spendable, type Wish } from '../plan';
 import { inventBills, inventIncome } from './commitments';
 import { daysOf, MONTH_DAYS } from './days';
-import { lifeOf, type Request, USUAL_LUNCHES } from './life';
+import { ATTEMPTS, lifeOf, LIVELY_SHARE, type Request, USUAL_LUNCHES } from './life';
 import { least, most, type Prices, pricesIn, scaled } from './prices';
 import { monthlyNet, occurrences } from './recurring';
 import { inOrder, settle } from './settle';
@@ -20,7 +20,6 @@ const PARTS = [
 /** In lunches: the total when none is given, and the least that a month's income can be without looking odd. */
 const USUAL_TOTAL = 110;
 const LEAST_INCOME = 22;
-const ATTEMPTS = 7;
 const LARGEST = ONE * 10n ** BigInt(MAX_WHOLE_DIGITS) - ONE;
 
 /** The wallets that the owner named, or else such as suit the total. Those that are there already play their parts. */
@@ -103,8 +102,12 @@ export function drawFill(request: Request): Plan {
       brief.pay || outgoings > life.prices.lunches(LEAST_INCOME) ? inventIncome(life, income, total) : [];
     return { outgoings, ...endingOn(total, inOrder(occurrences([...pay, ...bills], range, life), everyday)) };
   }
+  const monthAgo = shiftDay(today, -30);
+  const isLively = (wishes: readonly Wish[]) =>
+    wishes.filter(({ date }) => date > monthAgo).length >= (LIVELY_SHARE * wishes.length * 30) / days.length;
   let story = attempt(0);
-  for (let tried = 1; tried < ATTEMPTS && !story.isWhole; tried += 1) story = attempt(tried);
+  for (let tried = 1; tried < ATTEMPTS && !(story.isWhole && isLively(story.wishes)); tried += 1)
+    story = attempt(tried);
 
   const share = (part: number, limit: Money) => {
     const value = least(scaled(story.lowest, part), limit);

@@ -27,6 +27,9 @@ export type Request = Character & {
 
 /** A month's everyday spending of an average purse, in lunches. */
 export const USUAL_LUNCHES = 58;
+/** A draw whose newest days hold less than this share of the usual entries would soon be stale, and is made again. */
+export const LIVELY_SHARE = 0.8;
+export const ATTEMPTS = 7;
 const MOST_MEANS = 60;
 
 /** Finds a category or person by name, also after it was renamed in the vault, or plans a new one. */

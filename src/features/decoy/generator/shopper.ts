@@ -62,7 +62,13 @@ export function shopperOf(circumstances: Circumstances) {
 
   return {
     ...circumstances,
-    ...{ taxed, about, priceOf, list, some, novel, buy },
+    taxed,
+    about,
+    priceOf,
+    list,
+    some,
+    novel,
+    buy,
     shop: (kind: ShopKind): string | undefined => rng.favourite(shops.get(kind) ?? []),
     maybe: (odds: number, episode: () => Purchase[]) => (rng.happens(odds) ? episode() : []),
     cashOdds: () => (traits.happens(likesCash) ? 0.85 : 0.04),

@@ -2,9 +2,9 @@ import { type Day, daysFrom, shiftDay } from '@/ledger/calendar';
 import { sum } from '@/ledger/money';
 
 import { FRESH_SHARE } from '../freshness';
-import { type Entry, type Plan, type PlannedWallet, signed, spendable } from '../plan';
+import { type Entry, type Plan, type PlannedWallet, signed, spendable, type Wish } from '../plan';
 import { daysOf, MONTH_DAYS } from './days';
-import { lifeOf, type Request } from './life';
+import { ATTEMPTS, lifeOf, LIVELY_SHARE, type Request } from './life';
 import { least, most, pricesIn, scaled } from './prices';
 import { findRecurring, monthlyNet, occurrences } from './recurring';
 import { type Cast, inOrder, settle } from './settle';
@@ -67,7 +67,10 @@ export function drawTopUp(request: Request): Plan {
   const before = most(prices.lunches(3), scaled(spent, 1 / months) + monthlyNet(bills));
   // Spending leans towards what the income leaves, so that the total neither piles up nor runs dry.
   const leaning = most(scaled(before, 0.85), least(monthlyNet(recurring), scaled(before, 1.2)));
-  const everyday = life.everyday(daysOf(range), bills.length < recurring.length ? leaning : before);
+  const enough = (LIVELY_SHARE * past.length * gap) / (months * MONTH_DAYS);
+  let everyday: Wish[] = [];
+  for (let tried = 0; tried < ATTEMPTS && everyday.length < enough; tried += 1)
+    everyday = life.everyday(daysOf(range), bills.length < recurring.length ? leaning : before);
 
   // Money that was typed in during the gap may not have been there yet.
   const arrived = (id: string) =>

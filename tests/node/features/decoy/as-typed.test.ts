@@ -15,7 +15,7 @@ import { Gate } from '@/vault/gate';
 
 import { blankDevice, CODE, installed, save, vaultOf } from '../../../support/devices';
 import { anEntry, daysAgo } from '../../../support/ledgers';
-import { copy, DAY, decrypted, heldIn, MINUTE, update } from './support/decoys';
+import { copy, decrypted, heldIn, MINUTE, update } from './support/decoys';
 
 const pick = (record, fields) => Object.fromEntries(fields.split(' ').map((field) => [field, record[field]]));
 
@@ -94,7 +94,7 @@ test('an invented decoy is, byte for byte, what typing its entries gives', async
 });
 
 test('so is a copy, also after an update, and no stamp in it equals one of the real vault', async () => {
-  const device = await installed({ decoy: {}, now: Date.now() - 20 * DAY });
+  const device = await installed({ decoy: {}, now: new Date(`${daysAgo(20)}T12:05`).getTime() });
   const twin = await twinOf(device);
   const { gate, vault, time } = device;
   const later = (job) => ((time.wall += 490 * MINUTE), job(vault.today()));

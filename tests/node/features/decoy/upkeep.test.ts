@@ -30,6 +30,7 @@ const ledger = aLedger({
   transactions: [
     spent('bread', { date: daysAgo(60) }),
     spent('tea'),
+    spent('bus to the lawyer', { date: daysAgo(1) }),
     spent('lunch', { personId: sam.id }),
     spent('retainer', { categoryId: lawyer.id }),
     spent('scan', { categoryId: clinic.id }),
@@ -47,7 +48,7 @@ test('what was left out stays out when its category is deleted or merged, and ch
   const device = await installed({ ledger, decoy: {}, now: Date.now() + DAY });
   const { gate, vault } = device;
   await copy(device, { wallets: [purse.id, card.id], labels: { [lawyer.id]: false, [clinic.id]: false } });
-  expect(await notesIn(device)).toEqual(['bread', 'lunch', 'rice', 'tea']);
+  expect(await notesIn(device)).toEqual(['bread', 'lunch', null, 'rice', 'tea']);
 
   await deleteLabel(vault, vault.state.getState().catalog.categories.get(lawyer.id));
   const copies = await heldIn(device, 'transaction');
@@ -62,13 +63,21 @@ test('what was left out stays out when its category is deleted or merged, and ch
   await save(vault, { transactions: [spent('milk'), spent('gift for SAM'), spent('same again')] });
   await update(device);
   await update(device);
-  expect(await notesIn(device)).toEqual(['green tea', 'milk', null, 'same again']);
+  expect(await notesIn(device)).toEqual(['green tea', 'milk', null, null, 'same again']);
 
   await update(device, (choices) => ({
     ...withLabels(choices, [sam.id], true),
     wallets: [purse.id, card.id],
   }));
-  expect(await notesIn(device)).toEqual(['gift for SAM', 'green tea', 'lunch', 'milk', 'rice', 'same again']);
+  expect(await notesIn(device)).toEqual([
+    'gift for SAM',
+    'green tea',
+    'lunch',
+    'milk',
+    null,
+    'rice',
+    'same again',
+  ]);
   expect((await heldIn(device, 'wallet')).map(({ id }) => id)).not.toContain(copyOf('rice').walletId);
 
   await mergeLabels(vault, clinic.id, food.id);
@@ -94,7 +103,7 @@ test('a lock or a crash during a copy leaves the decoy as it was', async () => {
     await gate.unlock(CODE);
     const reopened = { gate, vault: vaultOf(gate) };
     const same = (await decrypted(reopened)).image.equals(before.image);
-    expect(await notesIn(reopened)).toHaveLength(same ? 0 : 5);
+    expect(await notesIn(reopened)).toHaveLength(same ? 0 : 6);
     await gate.stop();
     return same;
   }

@@ -21,6 +21,7 @@ export function CopyFlow({ decoy, onBack, onAccepted }: FlowProps) {
   const query = useQuery({
     queryKey: ['decoy-copy', asked],
     queryFn: () => openCopy(vault, decoy, asked),
+    staleTime: 'static',
     gcTime: 0,
   });
   const isUpdate = decoy.recipe.method === 'copied';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Section } from '@/components/cards/card';
 import { Segment } from '@/components/controls/segment';
@@ -40,8 +40,9 @@ export function CopyPreview({ source, choices, onChange, onChangeWallets, ...fra
   const [list, setList] = useState<keyof typeof CAPTIONS>(isUpdate ? 'changes' : 'copied');
   const [replace, setReplace] = useState(false);
   const [open, setOpen] = useState<Candidate | null>(null);
-  const plan = planCopy(source, choices, { replace });
-  const lists = rowsOf(plan, source);
+  // These go over every entry, so they must not share the compiler's cache with the list that is shown.
+  const plan = useMemo(() => planCopy(source, choices, { replace }), [source, choices, replace]);
+  const lists = useMemo(() => rowsOf(plan, source), [plan, source]);
   const rows = lists[list];
   const hasChanges = plan.written.length + plan.removed.length > 0;
   const choosing = { source, plan, choices, onChange };
