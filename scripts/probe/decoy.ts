@@ -1,9 +1,8 @@
 import { v4 } from 'uuid';
 
-import { briefSchema } from '@/features/decoy/generator/brief';
 import { drawFill } from '@/features/decoy/generator/first-fill';
 import { seededRng } from '@/features/decoy/generator/rng';
-import { holdingsOf, previewOf } from '@/features/decoy/invent.service';
+import { holdingsOf, newCharacter, previewOf } from '@/features/decoy/invent.service';
 import { dayAt } from '@/ledger/calendar';
 import { type LiveRecord, recordSchema, transactionSchema } from '@/ledger/records';
 import { starterRecords } from '@/ledger/starter-records';
@@ -17,7 +16,8 @@ const rowsOf = (records: Iterable<LiveRecord>) =>
 
 /** Prints the ledger that a new decoy is given with the form's defaults. A seed always gives the same one on a day. */
 export function decoy(currency: string, total: string, seed: string): void {
-  const brief = briefSchema.parse({ currency, total: transactionSchema.shape.amount.parse(total) });
+  const character = newCharacter({ currency, total: transactionSchema.shape.amount.parse(total) }, seed);
+  const { brief } = character;
   const [rng, today] = [seededRng(seed), dayAt(Date.now())];
   const newId = () => v4({ random: Uint8Array.from({ length: 16 }, () => rng.whole(0, 255)) });
   const holdings = holdingsOf(
@@ -26,7 +26,7 @@ export function decoy(currency: string, total: string, seed: string): void {
     ),
   );
   const { catalog, transactions } = previewOf(
-    drawFill({ brief, seed, labels: [], holdings, today, rng, newId }),
+    drawFill({ ...character, holdings, today, rng, newId }),
     holdings,
   );
   const ledger = {

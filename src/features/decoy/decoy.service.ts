@@ -14,7 +14,7 @@ import { readRecipe, type Recipe, saveRecipe } from './recipe';
 /** A fill may leave the decoy stale, as a copy of quiet wallets does. Home then waits this long. */
 const QUIET_DAYS = 7;
 
-export type DecoyStatus = {
+type DecoyStatus = {
   freshness: Freshness;
   /** The one step that brings it up to date, if there is one. */
   upkeep: 'copy' | 'top-up' | null;

@@ -66,6 +66,13 @@ export const briefOf = (decoy: Decoy): Brief =>
   decoy.recipe.character?.brief ??
   briefSchema.parse({ currency: booksOf(liveIn(decoy)).catalog.baseCurrency });
 
+export const newCharacter = (answers: Partial<Brief>, seed: string): Character => ({
+  brief: briefSchema.parse(answers),
+  seed,
+  labels: [],
+  dropped: [],
+});
+
 /** The open vault lends its clock and its randomness, and nothing of what it holds. */
 function invent(
   vault: OpenVault,
@@ -81,20 +88,14 @@ function invent(
 }
 
 export const inventFill = (vault: OpenVault, decoy: Decoy, brief: Brief, { replace = false } = {}) =>
-  invent(
-    vault,
-    decoy,
-    drawFill,
-    { brief: briefSchema.parse(brief), seed: freshSeed(vault), labels: [] },
-    replace,
-  );
+  invent(vault, decoy, drawFill, newCharacter(brief, freshSeed(vault)), replace);
 
 export const inventTopUp = (vault: OpenVault, decoy: Decoy) =>
   invent(
     vault,
     decoy,
     drawTopUp,
-    decoy.recipe.character ?? { brief: briefOf(decoy), seed: freshSeed(vault), labels: [] },
+    decoy.recipe.character ?? newCharacter(briefOf(decoy), freshSeed(vault)),
     false,
   );
 
@@ -173,7 +174,7 @@ export function previewOf(plan: Plan, holdings: Holdings) {
 export async function acceptInvention(gate: Gate, vault: OpenVault, decoy: Decoy, invention: Invention) {
   const { plan, holdings, replace } = invention;
   const filledAt = fillMoment(vault, decoy);
-  const character = { ...invention.character, labels: plan.labels };
+  const character = { ...invention.character, labels: plan.labels, dropped: plan.dropped };
   const replaced = replace ? liveIn(decoy).filter((record) => !outlastsReplacing(record)) : [];
   const records = recordsOf(plan, holdings, filledAt, seededRng(freshSeed(vault)));
   await writeFill(

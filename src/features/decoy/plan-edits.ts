@@ -58,7 +58,8 @@ export function changeEntry(plan: Plan, entry: PlannedEntry, change: EntryChange
 
 export function removeEntry(plan: Plan, entry: PlannedEntry, reach: Reach): Plan {
   const targets = reach === 'series' ? seriesOf(plan, entry) : [entry];
-  return solvent({ ...plan, entries: plan.entries.filter((old) => !targets.includes(old)) });
+  const dropped = reach === 'series' && entry.series ? [...plan.dropped, entry.series] : plan.dropped;
+  return solvent({ ...plan, dropped, entries: plan.entries.filter((old) => !targets.includes(old)) });
 }
 
 export function renameWallet(plan: Plan, id: string, typed: { name: string }): Plan {

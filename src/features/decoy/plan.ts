@@ -30,6 +30,8 @@ export type Plan = {
   wallets: PlannedWallet[];
   labels: PlannedLabel[];
   entries: PlannedEntry[];
+  /** The series that the owner has removed, which no top-up brings back. */
+  dropped: string[];
   /** Whether a pay day was left out because the total could not hold it. */
   lacksPay: boolean;
 };

@@ -10,6 +10,7 @@ import { briefSchema } from './generator/brief';
 const characterSchema = z.object({
   brief: briefSchema,
   seed: z.string(),
+  dropped: z.array(z.string()),
   labels: z.array(
     z.object({ id: z.string(), kind: z.enum(['income', 'expense', 'person']), name: z.string() }),
   ),

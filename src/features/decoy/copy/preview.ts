@@ -9,7 +9,7 @@ import type { Candidate, Omission } from './selection';
 /** An entry as a preview lists it. `catalog` is that of the books whose ids it has. */
 export type PreviewRow = { transaction: Transaction; catalog: Catalog; tag?: string };
 
-export type CopyRow = PreviewRow & { candidate?: Candidate };
+type CopyRow = PreviewRow & { candidate?: Candidate };
 
 const OMISSION_TAGS: Record<Omission, string> = {
   entry: 'By you',
@@ -48,13 +48,19 @@ export function rowsOf({ selection, held, result, removed, catalog }: CopyPlan, 
   return { changes, copied, leftOut };
 }
 
-/** "Entries: 12 new, 1 removed." */
-export function summaryOf(changes: readonly CopyRow[]): string {
+/** "Entries since the last copy: 12 new, 1 removed." */
+export function summaryOf({ written, removed, selection }: CopyPlan, changes: readonly CopyRow[]): string {
   const counts = ['New', 'Changed', 'Removed'].flatMap((wanted) => {
     const { length } = changes.filter(({ tag }) => tag === wanted);
     return length > 0 ? `${length} ${wanted.toLowerCase()}` : [];
   });
-  return counts.length > 0
-    ? `Entries: ${counts.join(', ')}. They are listed below.`
-    : 'A wallet, loan, name or rate has changed.';
+  const waiting = selection.labels.some(({ isNew }) => isNew)
+    ? ' New categories and people stay out until you tick them.'
+    : '';
+  if (counts.length > 0) return `Entries since the last copy: ${counts.join(', ')}.${waiting}`;
+  return (
+    (written.length + removed.length > 0
+      ? 'A wallet, loan, name or rate has changed.'
+      : 'Nothing has changed.') + waiting
+  );
 }

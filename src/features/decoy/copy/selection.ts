@@ -94,7 +94,8 @@ export function select(
     });
   const wallets = [...catalog.wallets.values()].filter(({ id }) => choices.wallets.includes(id));
   const copiedLabels = new Set<string | null>(loans.map(({ personId }) => personId));
-  for (const { seen, omitted } of candidates) if (!omitted) copiedLabels.add(seen.categoryId).add(seen.personId);
+  for (const { seen, omitted } of candidates)
+    if (!omitted) copiedLabels.add(seen.categoryId).add(seen.personId);
   const copied = [...wallets, ...allLabels.filter(({ id }) => copiedLabels.has(id))];
   const shown = new Set([...shownNames, ...copied.map(({ name }) => name)].map(nameKey));
   const names = [...catalog.wallets.values(), ...allLabels].map(({ name }) => name);

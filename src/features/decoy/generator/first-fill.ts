@@ -129,5 +129,5 @@ export function drawFill(request: Request): Plan {
     added: openings.get(wallet) ?? 0n,
   }));
   const entries = settle(story.wishes, spendable(wallets), life).map((entry) => ({ ...entry, id: newId() }));
-  return { currency, wallets, labels: life.labels.all, entries, lacksPay: !story.isWhole };
+  return { currency, wallets, labels: life.labels.all, entries, dropped: [], lacksPay: !story.isWhole };
 }

@@ -79,7 +79,14 @@ export function foodHabits(shopper: Shopper): Habit[] {
 
   const dinner = () =>
     rng.happens(ordersIn)
-      ? some('dinners').map(({ name, price }) => buy('meals', about(price + 8, 0.15), name, shop('delivery')))
+      ? some('dinners').map(({ name, price }) =>
+          buy(
+            'meals',
+            about(price + 8, 0.15),
+            persona.shops.get('delivery')?.length ? name : `${name} delivery`,
+            shop('delivery'),
+          ),
+        )
       : meal(shopper, 'dinners', 'dinner');
   const lunch = () => meal(shopper, 'lunches', 'lunch');
   const snack = () => basket('snacks', 'snacks', shop('kiosk'));

@@ -15,7 +15,7 @@ import { shopperOf } from './shopper';
 import { drawSpending } from './spending';
 
 /** What a fill and each later top-up share, so that they tell of one person. */
-export type Character = { brief: Brief; seed: string; labels: PlannedLabel[] };
+export type Character = { brief: Brief; seed: string; labels: PlannedLabel[]; dropped: string[] };
 
 export type Request = Character & {
   holdings: Holdings;
@@ -70,7 +70,7 @@ export function lifeOf(request: Request, prices: Prices, cast: Cast, history: re
       purchases = spend(days, monthly, means);
     const taken = new Set(history.map(({ date }) => date));
     return purchases
-      .filter(({ date }) => !taken.has(date))
+      .filter(({ date, series }) => !taken.has(date) && !request.dropped.includes(series))
       .map(({ date, topic, amount, note, refund, person, series, inCash }) => ({
         walletId: (inCash && amount < prices.lunch * 2n && cast.pocket) || cast.main,
         toWalletId: null,

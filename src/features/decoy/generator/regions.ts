@@ -38,7 +38,7 @@ const CHAINS: Record<string, string> = {
 };
 
 const ANYWHERE =
-  'supermarket,market,corner shop|cafe,bakery|canteen,food court|kiosk|pharmacy|||online|delivery|||bus';
+  'supermarket,market,corner shop|cafe,bakery|canteen,food court|kiosk|pharmacy|||online||||bus';
 
 /** What is eaten out there instead of the usual dishes, then what is in its kitchens. Priced as GOODS are. */
 // prettier-ignore

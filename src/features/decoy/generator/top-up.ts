@@ -51,6 +51,7 @@ export function drawTopUp(request: Request): Plan {
     wallets: holdings.wallets,
     labels: request.labels,
     entries: [],
+    dropped: request.dropped,
     lacksPay: false,
   };
   if (!prices || !cast) return nothing;

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { briefSchema } from '@/features/decoy/generator/brief';
 import { drawFill } from '@/features/decoy/generator/first-fill';
 import { pricesIn } from '@/features/decoy/generator/prices';
 import { seededRng } from '@/features/decoy/generator/rng';
 import { drawTopUp } from '@/features/decoy/generator/top-up';
-import { holdingsOf, recordsOf } from '@/features/decoy/invent.service';
+import { holdingsOf, newCharacter, recordsOf } from '@/features/decoy/invent.service';
 import { changeEntry, dropWallet, removeEntry, renameWallet, unchanged } from '@/features/decoy/plan-edits';
 import { daysFrom, shiftDay } from '@/ledger/calendar';
 import { placesProblem } from '@/ledger/currency';
@@ -25,8 +24,11 @@ const starters = starterRecords('USD', randomUUID).map((draft) => ({
 }));
 
 const request = (answers, seed, records = starters, today = END) => ({
-  ...{ brief: briefSchema.parse(answers), seed: String(seed), labels: [], today },
-  ...{ holdings: holdingsOf(records), rng: seededRng(`${seed} ${today}`), newId: randomUUID },
+  ...newCharacter(answers, String(seed)),
+  today,
+  holdings: holdingsOf(records),
+  rng: seededRng(`${seed} ${today}`),
+  newId: randomUUID,
 });
 const fill = (answers, seed = 1) => drawFill(request(answers, seed));
 const seeds = (count) => Array.from({ length: count }, (_, seed) => seed);
@@ -247,6 +249,17 @@ describe('a top-up', () => {
       expect(Math.abs(proportion(total - toMoney('5000'), toMoney('1900')))).toBeLessThan(1.5);
     },
   );
+
+  test('brings back no habit that the owner removed', () => {
+    const answers = { currency: 'EUR', total: '5000' };
+    const drawn = fill(answers);
+    const [unwanted] = filed(drawn, 'Groceries');
+    const edited = removeEntry(drawn, unwanted, 'series');
+    const next = request(answers, 1, accepted(starters, edited), shiftDay(END, 60));
+    const hasIt = (dropped) =>
+      drawTopUp({ ...next, dropped }).entries.some(({ series }) => series === unwanted.series);
+    expect([hasIt([]), hasIt(edited.dropped)]).toEqual([true, false]);
+  });
 
   test('learns hand-made rows: fortnightly pay and the rent, but no one-off, and nothing that was typed meanwhile', () => {
     const wallet = {

@@ -27,17 +27,11 @@ const LISTS = [
   { value: 'leftOut', label: 'Left out' },
 ] as const;
 
-const CAPTIONS = {
-  changes: 'Since the last copy. Tap one to leave it out or change it.',
-  copied: 'Tap one to leave it out, or to change its category and note.',
-  leftOut: 'The decoy will hold no trace of these.',
-};
-
 /** All that a copy would put in the decoy, whatever the tier, and the choices that shape it. */
 export function CopyPreview({ source, choices, onChange, onChangeWallets, ...frame }: Props) {
   const [gate, vault] = [useGate(), useVault()];
   const isUpdate = source.decoy.recipe.method === 'copied';
-  const [list, setList] = useState<keyof typeof CAPTIONS>(isUpdate ? 'changes' : 'copied');
+  const [list, setList] = useState<(typeof LISTS)[number]['value']>(isUpdate ? 'changes' : 'copied');
   const [replace, setReplace] = useState(false);
   const [open, setOpen] = useState<Candidate | null>(null);
   // These go over every entry, so they must not share the compiler's cache with the list that is shown.
@@ -45,6 +39,8 @@ export function CopyPreview({ source, choices, onChange, onChangeWallets, ...fra
   const lists = useMemo(() => rowsOf(plan, source), [plan, source]);
   const rows = lists[list];
   const hasChanges = plan.written.length + plan.removed.length > 0;
+  const hint =
+    list === 'leftOut' ? 'The decoy will hold no trace of these.' : 'Tap one to change it or leave it out.';
   const choosing = { source, plan, choices, onChange };
 
   return (
@@ -58,16 +54,11 @@ export function CopyPreview({ source, choices, onChange, onChangeWallets, ...fra
         openerOf={({ candidate }) => candidate && (() => setOpen(candidate))}
         header={
           <>
-            {isUpdate && (
-              <Notice
-                icon="copy"
-                message={hasChanges ? summaryOf(lists.changes) : 'There is nothing new to copy.'}
-              />
-            )}
+            {isUpdate && <Notice icon="copy" message={summaryOf(plan, lists.changes)} />}
             <CopyBalances source={source} plan={plan} onChangeWallets={onChangeWallets} />
             <OwnWallets source={source} plan={plan} replace={replace} onReplace={setReplace} />
             <ChoiceRows {...choosing} />
-            <Section title={entriesText(rows.length)} caption={rows.length > 0 ? CAPTIONS[list] : undefined}>
+            <Section title={entriesText(rows.length)} caption={rows.length > 0 ? hint : undefined}>
               <Segment
                 label="Entries"
                 options={LISTS.slice(isUpdate ? 0 : 1)}
