@@ -24,8 +24,13 @@ export const sealEnvelope = async (cipher: Cipher, label: Label, plain: Uint8Arr
   blob: toBase64(await cipher.seal(plain, purposeOf(label))),
 });
 
-// Decoding checks the blob, and far faster than the schema's pattern does.
-const envelopeSchema = wireRecordSchema.extend({ blob: z.string() });
+const labelSchema = wireRecordSchema.omit({ blob: true });
+
+/** Opening it checks the rest, so the schema, which is slow, is kept for what fails to open. */
+function isEnvelope(unchecked: unknown): unchecked is WireRecord {
+  const { id, updatedAt, deleted } = Object(unchecked) as Partial<WireRecord>;
+  return typeof id === 'string' && typeof updatedAt === 'number' && typeof deleted === 'boolean';
+}
 
 /** Empty, which no key opens, if this is not base64. */
 function bytesOf(blob: string) {
@@ -38,7 +43,7 @@ function bytesOf(blob: string) {
 
 /** `forged` are well formed but not sealed by this vault, so a server may be keeping them. */
 export async function openEnvelopes(cipher: Cipher, received: readonly unknown[]) {
-  const records = received.flatMap((unchecked) => envelopeSchema.safeParse(unchecked).data ?? []);
+  const records = received.filter(isEnvelope);
   const plains = await Promise.all(
     records.map((record) => cipher.open(bytesOf(record.blob), purposeOf(record))),
   );
@@ -47,7 +52,7 @@ export async function openEnvelopes(cipher: Cipher, received: readonly unknown[]
   records.forEach((label, at) => {
     const plain = plains[at];
     if (plain) opened.push({ label, plain });
-    else forged.push(label);
+    else if (labelSchema.safeParse(label).success) forged.push(label);
   });
   return { opened, forged };
 }

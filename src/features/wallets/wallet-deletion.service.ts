@@ -108,5 +108,12 @@ async function planDeletion(vault: OpenVault, reader: Reader, id: string, report
 /** Removes the wallet with its transactions, debts and photos. No other wallet's balance changes, nor what others owe. */
 export const deleteWallet = (vault: OpenVault, id: string, report?: OnProgress) =>
   vault.write((reader) => planDeletion(vault, wholeHistory(reader), id, report), {
-    onProgress: async (fraction) => (fraction < 1 ? report?.({ label: LABEL, fraction }) : undefined),
+    async onProgress(fraction) {
+      try {
+        if (fraction < 1) await report?.({ label: LABEL, fraction });
+      } catch (error) {
+        // A lock closes the dialog too, but only Cancel takes the deletion back.
+        if (!vault.signal.aborted) throw error;
+      }
+    },
   });

@@ -70,7 +70,7 @@ test('the owner erases the server’s copy, and a vault erased from elsewhere pa
   await expect(page.getByRole('alert')).toContainText('busy or out of order');
   server.behave();
   await button(page, 'Erase').click();
-  await expect(page.getByText('That server now holds no copy of this vault.')).toBeVisible();
+  await expect(page.getByText(`${server.url} now holds no copy of this vault.`)).toBeVisible();
   await expect(wire.pull(0)).rejects.toThrow('410 erased');
 });
 

@@ -209,6 +209,17 @@ describe('with sync on', () => {
     await press('Lock');
   });
 
+  test('the owner erases the server’s copy', async () => {
+    const { entropy } = await openSynced();
+    await press('Settings', 'tab');
+    await press('Sync, Up to date');
+    await press(/^Erase on the server/);
+    await press('Erase');
+    await findText(`${server.url} now holds no copy of this vault.`);
+    await expect(joined(entropy, server.url)).rejects.toThrow('no vault for these 24 words');
+    await press('Lock');
+  });
+
   test('an open form keeps the amount that another device changed, and an entry keeps its currency', async () => {
     const { entropy } = await openSynced();
     await untilCalls(5);

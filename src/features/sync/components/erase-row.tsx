@@ -8,7 +8,7 @@ import { eraseFromServer } from '../erase.service';
 import { readServerAddress } from '../server-address';
 
 /** `address` is as the owner typed it. */
-export function EraseRow({ address, onErased }: { address: string; onErased: () => void }) {
+export function EraseRow({ address, onErased }: { address: string; onErased: (address: string) => void }) {
   const vault = useVault();
   const [asking, setAsking] = useState(false);
   return (
@@ -26,9 +26,10 @@ export function EraseRow({ address, onErased }: { address: string; onErased: () 
           message="Your 24 words will no longer find this vault there, so keep a backup. Sync turns off here, and pauses on your other devices. Each keeps what it has now."
           confirmLabel="Erase"
           onDelete={async () => {
-            await eraseFromServer(vault, vault.signal, readServerAddress(address));
+            const server = readServerAddress(address);
+            await eraseFromServer(vault, vault.signal, server);
             setAsking(false);
-            onErased();
+            onErased(server);
           }}
           onCancel={() => setAsking(false)}
         />

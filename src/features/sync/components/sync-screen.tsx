@@ -17,23 +17,31 @@ import { defaultSyncAddress } from '@/platform/system/network';
 
 import { syncAfresh } from '../sync-query';
 import { startSyncOver, turnSyncOff, turnSyncOn } from '../sync.service';
+import { useSyncStatus } from '../use-sync';
 import { AddressField, type AddressValues } from './address-field';
 import { EraseRow } from './erase-row';
 import { SyncStatus } from './sync-status';
 
 const FRAME = { title: 'Sync', leading: 'back' } as const;
 
-function useAddressForm(onSaved: () => void) {
+function useAddressForm(onSaved: () => void, otherwise = defaultSyncAddress()) {
   const vault = useVault();
   return useEntryForm<AddressValues>({
-    defaults: { address: usePreference('syncLink')?.address ?? defaultSyncAddress() },
+    defaults: { address: usePreference('syncLink')?.address ?? otherwise },
     save: ({ address }) => turnSyncOn(vault, address),
     onSaved,
   });
 }
 
-function SyncIsOff({ erased, setErased }: { erased: boolean; setErased: (erased: boolean) => void }) {
-  const form = useAddressForm(() => setErased(false));
+/** `erasedAt` is the server on which the owner has just erased the vault. */
+function SyncIsOff({
+  erasedAt,
+  setErasedAt,
+}: {
+  erasedAt?: string;
+  setErasedAt: (address?: string) => void;
+}) {
+  const form = useAddressForm(() => setErasedAt(), erasedAt);
   const address = useWatch({ control: form.control, name: 'address' });
   const label = usePremium() ? 'Turn on sync' : 'Turn on sync with Premium';
   return (
@@ -41,7 +49,7 @@ function SyncIsOff({ erased, setErased }: { erased: boolean; setErased: (erased:
       {...FRAME}
       footer={<Button pill icon="sync" label={label} busy={form.saving} onPress={form.submit} />}
     >
-      {erased && <Notice kind="success" message="That server now holds no copy of this vault." />}
+      {erasedAt && <Notice kind="success" message={`${erasedAt} now holds no copy of this vault.`} />}
       <Explainer
         icon="devices"
         title="The same books on every device"
@@ -54,7 +62,7 @@ function SyncIsOff({ erased, setErased }: { erased: boolean; setErased: (erased:
       />
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
       <RowCard>
-        <EraseRow address={address} onErased={() => setErased(true)} />
+        <EraseRow address={address} onErased={setErasedAt} />
       </RowCard>
     </Screen>
   );
@@ -77,8 +85,9 @@ function AddressSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function SyncIsOn({ onErased }: { onErased: () => void }) {
+function SyncIsOn({ onErased }: { onErased: (address: string) => void }) {
   const vault = useVault();
+  const { phase } = useSyncStatus();
   const skipped = usePreference('syncSkipped');
   const queries = useQueryClient();
   const address = usePreference('syncLink')?.address ?? '';
@@ -110,20 +119,22 @@ function SyncIsOn({ onErased }: { onErased: () => void }) {
         <SettingsRow icon="devices" title="Server" subtitle={address} onPress={() => setMoving(true)} />
         <EraseRow address={address} onErased={onErased} />
       </RowCard>
-      <Notice
-        title="To add a device"
-        message="Install the app there and choose “Join a synced vault”. It asks for your 24 words and this server’s address."
-      />
+      {phase !== 'erased' && (
+        <Notice
+          title="To add a device"
+          message="Install the app there and choose “Join a synced vault”. It asks for your 24 words and this server’s address."
+        />
+      )}
       {moving && <AddressSheet onClose={() => setMoving(false)} />}
     </Screen>
   );
 }
 
 export function SyncScreen() {
-  const [erased, setErased] = useState(false);
+  const [erasedAt, setErasedAt] = useState<string>();
   return usePreference('syncOn') ? (
-    <SyncIsOn onErased={() => setErased(true)} />
+    <SyncIsOn onErased={setErasedAt} />
   ) : (
-    <SyncIsOff erased={erased} setErased={setErased} />
+    <SyncIsOff erasedAt={erasedAt} setErasedAt={setErasedAt} />
   );
 }

@@ -10,6 +10,8 @@ import type { Debt, Wallet } from '@/ledger/records';
 import { debtsAffected, deleteWallet } from '../wallet-deletion.service';
 import { setArchived } from '../wallets.service';
 
+const DEBTS_NAMED = 5;
+
 export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClose: () => void }) {
   const vault = useVault();
   const { people } = useCatalog();
@@ -25,15 +27,23 @@ export function DeleteWalletDialog({ wallet, onClose }: { wallet: Wallet; onClos
 
   const describe = ({ direction, personId }: Debt) =>
     `${direction === 'lent' ? 'lent to' : 'borrowed from'} ${people.get(personId)?.name ?? 'a deleted person'}`;
-  const naming = (lead: string, affected: Debt[] = []) =>
-    affected.length > 0 && `${lead}: ${[...new Set(affected.map(describe))].join(', ')}.`;
+  function naming(lead: string, affected: Debt[] = []) {
+    const names = [...new Set(affected.map(describe))];
+    const more = names.length > DEBTS_NAMED ? `, and ${names.length - DEBTS_NAMED} more` : '';
+    return names.length > 0 && `${lead}: ${names.slice(0, DEBTS_NAMED).join(', ')}${more}.`;
+  }
   const message = [
     'Its transactions and photos are deleted for good. Other wallets keep their balances.',
     naming('These debts are deleted too', debts?.deleted),
     naming('These debts stay, and what was repaid here still counts', debts?.repaidHere),
     !wallet.archived && 'Archiving keeps its history, and can be undone.',
   ];
-  const archive: ButtonProps = { label: 'Archive instead', busy: archiving.busy, onPress: archiving.run };
+  const archive: ButtonProps = {
+    label: 'Archive instead',
+    busy: archiving.busy,
+    disabled: deletion.busy,
+    onPress: archiving.run,
+  };
 
   return (
     <ConfirmDialog

@@ -2,9 +2,11 @@ import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { v4 } from 'uuid';
 
 import { readHome } from '@/features/home/home.repository';
+import { setRate } from '@/features/rates/rates.service';
 import { repair } from '@/features/sync/repair/repair';
 import { SyncError } from '@/features/sync/sync-error';
 import { syncRound } from '@/features/sync/sync-round';
+import { monthOf } from '@/ledger/calendar';
 import { decodeRecord } from '@/ledger/record-codec';
 import { RECORD_FIELDS } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
@@ -141,7 +143,6 @@ async function run(seed, done) {
   for (const { vault } of devices)
     expect([await pendingIn(vault), preferencesOf(vault).syncSkipped]).toEqual([0, 0]);
   await watch.expectRulesToHold(first, records);
-  await expectBooksToAddUp(first);
   // Sums are kept as records arrive, so equal records alone would not prove equal figures.
   const homes = await Promise.all(
     devices.map(({ vault }) => vault.read((reader) => readHome({ ...reader, today: daysAgo(385) }))),
@@ -149,6 +150,12 @@ async function run(seed, done) {
   expect(new Set(homes.map(({ total, income, spending }) => `${total} ${income} ${spending}`)).size).toBe(1);
   await repair(first, 0);
   expect(await pendingIn(first)).toBe(0);
+
+  // With no rate at all, Reports are in the wallets' own currency, and cannot be set against Home's total.
+  const { baseCurrency } = first.state.getState().catalog;
+  for (const currency of ['USD', 'EUR', 'JPY'].filter((code) => code !== baseCurrency))
+    await setRate(first, { currency, month: monthOf(daysAgo(360)), rate: '1.5' });
+  await expectBooksToAddUp(first);
 }
 
 test(
