@@ -34,16 +34,18 @@ function unpack(bytes: Uint8Array): Unzipped {
 
 /** Gathers a string's runs. `rPh` holds how Japanese text is pronounced, and is no part of it. */
 function stringRuns() {
-  let runs: string[] = [];
+  let [whole, last] = ['', ''];
   return {
     add(tag: string, text: string) {
-      if (tag === 't' || tag === 'v') runs.push(text);
-      if (tag === 'rPh') runs.pop();
+      if (tag === 't' || tag === 'v') whole += last = text;
+      if (tag === 'rPh') whole = whole.slice(0, whole.length - last.length);
     },
     take() {
-      const whole = runs.join('');
-      runs = [];
-      return whole.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16))).trim();
+      const taken = whole.trim();
+      whole = '';
+      return taken.includes('_x')
+        ? taken.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)))
+        : taken;
     },
   };
 }
@@ -87,8 +89,11 @@ function cellOf(text: string, type: string, style: number, { strings, dateStyles
 }
 
 /** From 0, for a reference such as "AB12". */
-const columnOf = (reference: string) =>
-  [...reference.replace(/\d/g, '')].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0) - 1;
+function columnOf(reference: string): number {
+  let column = 0;
+  for (const letter of reference) if (letter >= 'A') column = column * 26 + parseInt(letter, 36) - 9;
+  return column - 1;
+}
 
 async function readRows(part: Uint8Array | undefined, lookups: Lookups, { room, report }: ReadOptions) {
   const rows: Row[] = [];

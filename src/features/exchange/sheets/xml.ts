@@ -15,11 +15,13 @@ export const damagedWorkbook = () =>
 
 /** saxen's own decoder cuts a character such as an emoji to 16 bits. */
 const unescaped = (text: string) =>
-  text.replace(
-    /&(?:(amp|apos|gt|lt|quot)|#(\d+|x[\da-fA-F]+));/g,
-    (_, name = '', code) =>
-      ENTITIES[name] ?? String.fromCodePoint(Math.min(Number(`0${code}`), LAST_CODE_POINT)),
-  );
+  !text.includes('&')
+    ? text
+    : text.replace(
+        /&(?:(amp|apos|gt|lt|quot)|#(\d+|x[\da-fA-F]+));/g,
+        (_, name = '', code) =>
+          ENTITIES[name] ?? String.fromCodePoint(Math.min(Number(`0${code}`), LAST_CODE_POINT)),
+      );
 
 const withoutPrefix = (name: string) => name.slice(name.indexOf(':') + 1);
 
@@ -34,16 +36,24 @@ export async function walkXml(part: Uint8Array | undefined, { open, close }: Vis
   if (!part) return;
   const xml = legacyHookDecode(part);
   let text = '';
+  let attributes = (): Record<string, string> => ({});
+  function attribute(name: string) {
+    const all = attributes();
+    for (const key in all)
+      if (key.endsWith(name) && withoutPrefix(key) === name) return unescaped(all[key] ?? '');
+    return '';
+  }
   const parser = new Parser()
-    .on('openTag', (tag, attributes) => {
+    .on('openTag', (tag, own) => {
       text = '';
-      open?.(withoutPrefix(tag), (name) => {
-        const all = attributes();
-        return unescaped(all[Object.keys(all).find((key) => withoutPrefix(key) === name) ?? ''] ?? '');
-      });
+      attributes = own;
+      open?.(withoutPrefix(tag), attribute);
     })
     .on('text', (piece) => (text += piece))
-    .on('closeTag', (tag) => close?.(withoutPrefix(tag), unescaped(text)))
+    .on('closeTag', (tag) => {
+      close?.(withoutPrefix(tag), unescaped(text));
+      text = '';
+    })
     .on('error', () => {
       throw damagedWorkbook();
     });
