@@ -13,7 +13,7 @@ import { aLedger, aWallet } from '../../support/ledgers';
 import { button, CODE, DECOY_CODE, openTab, typeCode, unlock } from '../support/app';
 import { enterWords, finishRestore, newCode, startRestore } from '../support/first-run';
 import { plantVault } from '../support/seed';
-import { anotherDevice, chooseFile } from '../support/transfer';
+import { chooseFile } from '../support/transfer';
 
 const RESTORE = 'Restore from a backup';
 const named = (name) => aLedger({ wallets: [aWallet({ name })] });
@@ -85,16 +85,22 @@ test('files that are no longer databases are set aside until the owner erases th
 
 test('a restore without enough space says how much it needs, leaves nothing, and works with that much', async ({
   page,
-  browser,
+  playwright,
+  launchOptions,
   baseURL,
 }) => {
   const { entropy, backup } = await plantSpoiled(page, () => {});
-  const blank = await anotherDevice(browser);
-  const devtools = await blank.context().newCDPSession(blank);
+  // Only a profile on disk reserves space ahead.
+  const profile = await playwright.chromium.launchPersistentContext(
+    test.info().outputPath('profile'),
+    launchOptions,
+  );
+  const blank = await profile.newPage();
+  const devtools = await profile.newCDPSession(blank);
   const allow = (megabytes) =>
     devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: megabytes * 1e6 });
   await startRestore(blank, RESTORE, entropy);
-  await allow(60);
+  await allow(95);
   await chooseFile(blank, backup);
   await newCode(blank, CODE);
   await blank.getByRole('radio', { name: /^My unlock code/ }).click();
@@ -108,5 +114,5 @@ test('a restore without enough space says how much it needs, leaves nothing, and
   await allow(Number(/\d+/.exec(await refusal.innerText())[0]));
   await button(blank, 'Open my vault').click();
   await expect(button(blank, /^Tin/)).toBeVisible();
-  await blank.context().close();
+  await profile.close();
 });

@@ -116,6 +116,7 @@ test('a date saved as 1 March in Auckland is 1 March, and in March’s report, i
   await page.clock.setFixedTime(new Date('2027-03-10T12:00:00Z'));
   await arriveIn('Pacific/Honolulu');
   await openTab(page, 'Reports');
+  await button(page, /^Period,/).click();
   await page.getByRole('radio', { name: 'This month' }).click();
   await button(page, /^Spending, \$40\.00/)
     .first()
