@@ -68,10 +68,14 @@ export function drawTopUp(request: Request): Plan {
   const before = most(prices.lunches(3), scaled(spent, 1 / months) + monthlyNet(bills));
   // Spending leans towards what the income leaves, so that the total neither piles up nor runs dry.
   const leaning = most(scaled(before, 0.85), least(monthlyNet(recurring), scaled(before, 1.2)));
-  const enough = (LIVELY_SHARE * past.length * gap) / (months * MONTH_DAYS);
-  let everyday: Wish[] = [];
-  for (let tried = 0; tried < ATTEMPTS && everyday.length < enough; tried += 1)
-    everyday = life.everyday(daysOf(range), bills.length < recurring.length ? leaning : before);
+  const draw = () => life.everyday(daysOf(range), bills.length < recurring.length ? leaning : before);
+  const usualCount = (Math.max(1, past.length / months - recurring.length) * gap) / MONTH_DAYS;
+  const likeness = ({ length }: Wish[]) => Math.min(length / usualCount, usualCount / length);
+  let everyday = draw();
+  for (let tried = 1; tried < ATTEMPTS && likeness(everyday) < LIVELY_SHARE; tried += 1) {
+    const other = draw();
+    if (likeness(other) > likeness(everyday)) everyday = other;
+  }
 
   // Money that was typed in during the gap may not have been there yet.
   const arrived = (id: string) =>
