@@ -38,15 +38,8 @@ export const fromWeightedLimbs = (w0: bigint, w1: bigint, w2: bigint, w3: bigint
   ((w3 * BASE + w2) * BASE + w1) * BASE + w0;
 
 /** A query's rows as one JSON text, since singly each value would cross between SQLite and JavaScript. */
-export async function selectRows<Row extends unknown[]>(
-  db: SqliteRemoteDatabase,
-  width: Row['length'],
-  query: SQL,
-): Promise<Row[]> {
-  const columns = sql.raw(Array.from({ length: width }, (_, at) => `c${at}`).join());
-  const [json] = await db.get<[string]>(
-    sql`WITH found (${columns}) AS (${query}) SELECT json_group_array(json_array(${columns})) FROM found`,
-  );
+export async function selectRows<Row>(db: SqliteRemoteDatabase, columns: SQL, source: SQL): Promise<Row[]> {
+  const [json] = await db.get<[string]>(sql`SELECT json_group_array(json_array(${columns})) FROM ${source}`);
   return JSON.parse(json) as Row[];
 }
 

@@ -7,7 +7,7 @@ import { magnitude, type Money, toMoney } from '@/ledger/money';
 import type { Debt } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
-import { fromLimbs, LIMB_SUMS, type Limbs, selectRows, unpackDate } from './columns';
+import { fromLimbs, type Limbs, selectRows, unpackDate } from './columns';
 import { dateWithin, matching } from './posting-filter';
 import type { Posting } from './posting-rows';
 import { listPostings } from './postings';
@@ -28,20 +28,19 @@ export function owedBy(debt: Debt, { flow, transaction }: Posting): Money {
 export type DebtSum = {
   advanced: Money;
   repaid: Money;
-  firstDay: Day;
-  lastDay: Day;
+  /** Packed. */
+  firstDate: number;
+  lastDate: number;
   /** That of a wallet which they moved without converting. */
   currency: string | undefined;
 };
 
-type SumRow = [
+type PaymentRow = [
   debt: number,
   flow: number,
   wallet: number,
   debtAmount: string | null,
-  count: number,
-  firstDate: number,
-  lastDate: number,
+  date: number,
   ...Limbs,
 ];
 
@@ -54,25 +53,27 @@ export async function debtSums(
   const sums = new Map<string, DebtSum>();
   // SQLite reduces an empty list to false, and then cannot use the index that it is told to.
   if (only?.length === 0) return sums;
-  // Grouped in the order of the index, which then answers alone and without sorting.
-  const rows = await selectRows<SumRow>(
+  // The index answers alone. A debt has so few transactions that grouping them would cost more than it saves.
+  const rows = await selectRows<PaymentRow>(
     books.db,
-    11,
-    sql`SELECT debt, flow, wallet, rest ->> 'debtAmount', count(*), min(date), max(date), ${LIMB_SUMS}
-        FROM ${postings} INDEXED BY postings_by_debt
-        WHERE debt > 0 AND ${dateWithin(range)} AND ${matching(reader, { debtIds: only?.map(({ id }) => id) })}
-        GROUP BY debt, flow, wallet, rest`,
+    sql`debt, flow, wallet, rest ->> 'debtAmount', date, l0, l1, l2, l3`,
+    sql`${postings} INDEXED BY postings_by_debt
+        WHERE debt > 0 AND ${dateWithin(range)} AND ${matching(reader, { debtIds: only?.map(({ id }) => id) })}`,
   );
-  for (const [ref, flow, wallet, debtAmount, count, firstDate, lastDate, l0, l1, l2, l3] of rows) {
+  for (const [ref, flow, wallet, debtAmount, date, l0, l1, l2, l3] of rows) {
     const debt = catalog.debts.get(books.index.idOf(ref) ?? '');
     if (!debt) continue;
-    const [firstDay, lastDay] = [unpackDate(firstDate), unpackDate(lastDate)];
-    const total = sums.get(debt.id) ?? { advanced: 0n, repaid: 0n, firstDay, lastDay, currency: undefined };
-    sums.set(debt.id, total);
-    const counted = debtAmount ? toMoney(debtAmount) * BigInt(count) : magnitude(fromLimbs(l0, l1, l2, l3));
-    total[FLOWS[flow] === openingFlow(debt) ? 'advanced' : 'repaid'] += counted;
-    if (firstDay < total.firstDay) total.firstDay = firstDay;
-    if (lastDay > total.lastDay) total.lastDay = lastDay;
+    let total = sums.get(debt.id);
+    if (!total)
+      sums.set(
+        debt.id,
+        (total = { advanced: 0n, repaid: 0n, firstDate: date, lastDate: date, currency: undefined }),
+      );
+    const counted = debtAmount ? toMoney(debtAmount) : magnitude(fromLimbs(l0, l1, l2, l3));
+    if (FLOWS[flow] === openingFlow(debt)) total.advanced += counted;
+    else total.repaid += counted;
+    total.firstDate = Math.min(total.firstDate, date);
+    total.lastDate = Math.max(total.lastDate, date);
     if (!debtAmount) total.currency ??= currencyOf(catalog, books.index.idOf(wallet));
   }
   return sums;
@@ -100,7 +101,8 @@ function balanceFrom({ catalog, today }: Reader, debt: Debt, moved?: DebtSum): D
   const forgiven = debt.forgivenOn ? principal - repaid : 0n;
   const remaining = principal - repaid - forgiven;
   const late = debt.dueDate !== null && debt.dueDate < today;
-  const days = [debt.owedSince, moved?.firstDay, moved?.lastDay, debt.forgivenOn].filter(Boolean).sort();
+  const paidOn = moved ? [moved.firstDate, moved.lastDate].map(unpackDate) : [];
+  const days = [debt.owedSince, ...paidOn, debt.forgivenOn].filter(Boolean).sort();
   return {
     debt,
     currency: currencyOf(catalog, debt.walletId) ?? moved?.currency ?? null,

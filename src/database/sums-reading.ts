@@ -14,7 +14,7 @@ export type Grouping = {
   /** `net` adds all of a wallet's flows together and converts nothing: `Sum.flow` and `Sum.worth` then mean nothing. */
   by: 'net' | 'flow' | 'category' | 'person';
   /** The whole range, unless given. */
-  per?: 'rate' | 'year' | 'month' | 'day';
+  per?: 'year' | 'month' | 'day';
 };
 
 /** A signed sum. Several may share a group, so add them up. */
@@ -40,7 +40,7 @@ const [WALLET, FLOW, KEY, DATE, COUNT, L0, L1, L2, L3] = [0, 1, 2, 3, 4, 5, 6, 7
 const NOTHING = { count: 0, l0: 0, l1: 0, l2: 0, l3: 0, w0: 0n, w1: 0n, w2: 0n, w3: 0n };
 
 /** What a packed date is divided by, to leave the part that tells two sums apart. */
-const DATE_DIVISORS = { year: 100, month: 1, day: 1, rate: 1 };
+const DATE_DIVISORS = { year: 100, month: 1, day: 1 };
 
 /** `weightOn` gives a wallet's rate on a packed date, unless there is nothing to convert. */
 function walletsByRef({ books, catalog }: Reader, converting: boolean) {

@@ -23,6 +23,7 @@ import { type Reader, wholeHistory } from './reader';
 import { AXES, postings, rollups } from './schema';
 import { type Grouping, readSums, type Sum } from './sums-reading';
 
+/** Rates are dense when they last fewer days than this, on average. */
 const DENSE_RATE_DAYS = 61;
 
 /** The rollup that can answer, if one can: none holds both the category and the person. */
@@ -66,7 +67,7 @@ function fromPostings(reader: Reader, filter: PostingFilter, range: DayRange, { 
 }
 
 /** Whether most months have a rate of their own, so that merging the others would cost more than it saves. */
-function ratesAreDense({ wallets, rateSteps }: Catalog, { from, to }: DayRange): boolean {
+export function ratesAreDense({ wallets, rateSteps }: Catalog, { from, to }: DayRange): boolean {
   const changesOf = memoized(
     (currency: string) =>
       rateSteps.get(currency)?.filter(({ month }) => month > from && month < to).length ?? 0,
@@ -86,10 +87,11 @@ function fromRollups(
   const source = sql`${rollups} WHERE axis = ${axis} AND ${matching(reader, filter, 'key')}
     AND month BETWEEN ${packDate(monthOf(range.from))} AND ${packDate(monthOf(range.to))}`;
   const converts = by !== 'net';
-  if (per || (converts && ratesAreDense(reader.catalog, range)))
+  if (per === 'month' || (converts && ratesAreDense(reader.catalog, range)))
     return sql`SELECT wallet, flow, key, month, count, l0, l1, l2, l3 FROM ${source}`;
+  const groups = ['wallet, flow, key', converts && rollups.ratePeriod.name, per === 'year' && 'month / 100'];
   return sql`SELECT wallet, flow, key, month, sum(count), ${LIMB_SUMS} FROM ${source}
-    GROUP BY wallet, flow, key ${converts ? sql`, ${rollups.ratePeriod}` : undefined}`;
+    GROUP BY ${sql.raw(groups.filter(Boolean).join())}`;
 }
 
 /** Sums what `listPostings` would list, within the free window. Whole months come from the rollups. */

@@ -11,8 +11,6 @@ import {
 import { deviceNumberStyle } from './region';
 import { useNumbersHidden } from './use-numbers-hidden';
 
-export { MASK };
-
 /** Exact money, or a record's decimal text. */
 export type Figure = Money | string;
 

@@ -4,7 +4,7 @@ import { unpackDate } from '@/database/columns';
 import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
-import { sumPostings } from '@/database/sums';
+import { ratesAreDense, sumPostings } from '@/database/sums';
 import { type DayRange, earlierOf, laterOf } from '@/ledger/calendar';
 
 import { balanceLine, firstHolding } from './balance-line.repository';
@@ -76,19 +76,20 @@ export async function readLine(reader: Reader, holdings: Holdings) {
   return balanceLine(reader, { ...holdings, range }, lineGrain(range));
 }
 
-// Queries are asked together, because each crosses to another thread and back. Unless a filter narrows income and
-// spending, they come from the sums that the statements need.
+// Queries are asked together, because each crosses to another thread and back.
 
 export async function readOverview(reader: Reader, scope: Scope) {
   const coverage = coverageOf(reader, scope);
   const { selection, earlier, holdings } = coverage;
   const grain = barGrain(holdings.range);
-  const sums = sumPostings(reader, holdings, { by: 'flow', per: grain });
+  // Where sums cannot be merged in SQL they are costly, and the bars share those of the statement.
+  const shared = !isNarrowed(selection) && ratesAreDense(reader.catalog, holdings.range);
+  const sums = sumPostings(reader, holdings, { by: 'flow', per: shared ? grain : undefined });
   const [before, bars, line, statements] = await Promise.all([
     earlier && incomeAndSpending(reader, earlier),
-    isNarrowed(selection)
-      ? trend(reader, selection, grain)
-      : sums.then((read) => trendOf(reader.catalog, selection, grain, read)),
+    shared
+      ? sums.then((read) => trendOf(reader.catalog, selection, grain, read))
+      : trend(reader, selection, grain),
     readLine(reader, holdings),
     walletStatements(reader, holdings, sums),
   ]);
@@ -108,9 +109,11 @@ export async function readRanking(reader: Reader, scope: Scope, axis: Axis) {
   return { ...coverage, axis, now, before };
 }
 
+/** Most transactions name no person, and that row would dwarf the people, so it is left out. */
 export async function readPeople(reader: Reader, scope: Scope) {
+  const personIds = (scope.filters.personIds ?? [...reader.catalog.people.keys()]).filter(Boolean);
   const [ranking, loans] = await Promise.all([
-    readRanking(reader, scope, 'person'),
+    readRanking(reader, { ...scope, filters: { ...scope.filters, personIds } }, 'person'),
     loansIn(reader, coverageOf(reader, scope).selection),
   ]);
   return { ...ranking, loans };

@@ -80,5 +80,5 @@ test('a wallet’s statement is shared as previewed, and not while numbers are h
   expect(preview).toHaveTextContent(/Closing balance: \$373\.00.*Rent −\$615\.00/);
 
   await press('Hide numbers');
-  expectNowhere(/Statement of|Share/);
+  expectNowhere(/Statement of|Share statement/);
 });

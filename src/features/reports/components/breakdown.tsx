@@ -13,9 +13,9 @@ import { sum, ZERO } from '@/ledger/money';
 import { type Detail, SIDE_NAMES, sideDetail } from '../details';
 import type { Axis, Side, Sides } from '../flows.repository';
 import { periodText } from '../periods';
-import type { Selection } from '../selection';
+import type { Filters } from '../selection';
 import type { Ranking } from '../views.repository';
-import { AXES, AXIS_DISPLAY, countText, nameOf } from '../wording';
+import { AXIS_DISPLAY, countText, nameOf } from '../wording';
 import { FigureButton } from './figure-button';
 import { type RankedRow, RankedRows } from './ranked-rows';
 import { SIDE_TONES } from './trend-chart';
@@ -35,8 +35,8 @@ function rowDetail({ axis, selection }: Ranking, side: Side, id: string | null, 
   return sideDetail(side, { ...selection, [AXIS_DISPLAY[axis].filter]: [id] }, name);
 }
 
-function NoRows({ ranking: { axis, selection }, side }: { ranking: Ranking; side: Side }) {
-  const filtered = AXES.some((each) => selection[AXIS_DISPLAY[each].filter]);
+function NoRows({ axis, side, filters }: { axis: Axis; side: Side; filters: Filters }) {
+  const filtered = Object.values(filters).some(Boolean);
   const advice =
     axis === 'person'
       ? 'Name a person in a transaction, and it is counted here.'
@@ -54,21 +54,21 @@ function NoRows({ ranking: { axis, selection }, side }: { ranking: Ranking; side
 export type SideChoice = { side: Side; onSide: (side: Side) => void };
 
 /** Spending or income by category, person or wallet, against the stretch before. */
-export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & SideChoice) {
+export function Breakdown({
+  ranking,
+  filters,
+  side,
+  onSide,
+}: { ranking: Ranking; filters: Filters } & SideChoice) {
   const catalog = useCatalog();
   const { axis, now, before, selection, earlier, currency } = ranking;
   const names = axis === 'person' ? PERSON_SIDES : SIDE_NAMES;
   const lessIsBetter = side === 'expense';
-  // Most transactions name no person, and that row would dwarf the people.
-  const counted = (groups: Map<string | null, Sides>) =>
-    [...groups].filter(([id, sides]) => sides[side].count > 0 && (id !== null || axis !== 'person'));
   const totalOf = (groups: Map<string | null, Sides>) =>
-    sum(counted(groups).map(([, sides]) => sides[side].value));
-  const anyone = (selection.personIds ?? [...catalog.people.keys()]).filter(Boolean);
-  const totalDetail = (chosen: Selection) =>
-    sideDetail(side, axis === 'person' ? { ...chosen, personIds: anyone } : chosen);
+    sum([...groups.values()].map((sides) => sides[side].value));
+  const counted = [...now].filter(([, sides]) => sides[side].count > 0);
 
-  const rows = counted(now).map(([id, sides]): RankedRow => {
+  const rows = counted.map(([id, sides]): RankedRow => {
     const tally = sides[side];
     const name = nameOf(catalog, axis, id);
     return {
@@ -90,7 +90,7 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
         currency={currency}
         tone={SIDE_TONES[side]}
         change={before && { now: totalOf(now), before: totalOf(before), lessIsBetter }}
-        opens={totalDetail(selection)}
+        opens={sideDetail(side, selection)}
       />
       {before && earlier && (
         <FigureButton
@@ -100,7 +100,7 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
           tone="soft"
           value={totalOf(before)}
           currency={currency}
-          opens={totalDetail(earlier)}
+          opens={sideDetail(side, earlier)}
         />
       )}
     </>
@@ -127,7 +127,7 @@ export function Breakdown({ ranking, side, onSide }: { ranking: Ranking } & Side
           ))}
         </ChipRow>
       </RankedRows>
-      {rows.length === 0 && <NoRows ranking={ranking} side={side} />}
+      {rows.length === 0 && <NoRows axis={axis} side={side} filters={filters} />}
     </View>
   );
 }

@@ -8,11 +8,11 @@ import { Notice } from '@/components/feedback/notice';
 import { Amount } from '@/components/text/amount';
 import { useFigures } from '@/hooks/use-figures';
 import { useCatalog, useToday } from '@/hooks/use-vault';
-import type { DayRange } from '@/ledger/calendar';
 import type { Catalog } from '@/ledger/catalog';
 import { codeText } from '@/ledger/currency';
 import type { Debt } from '@/ledger/records';
 
+import type { Holdings } from '../balances.repository';
 import { DEBT_SIDES, personOf } from '../debt-wording';
 import { type Detail, owedDetail } from '../details';
 import { type Loan, loanTotal } from '../loans.repository';
@@ -35,7 +35,13 @@ function accountsOf(catalog: Catalog, loans: readonly Loan[]) {
 }
 
 /** The loans of one currency at a time: their statements, and then who owes whom at the end. */
-export function LoansSection({ loans, range }: { loans: readonly Loan[]; range: DayRange }) {
+export function LoansSection({
+  loans,
+  holdings: { range, walletIds },
+}: {
+  loans: readonly Loan[];
+  holdings: Holdings;
+}) {
   const catalog = useCatalog();
   const today = useToday();
   const figures = useFigures();
@@ -76,9 +82,9 @@ export function LoansSection({ loans, range }: { loans: readonly Loan[]; range: 
       <GrowingCard>
         {accountsOf(catalog, own).map(({ key, name, debt: { personId, direction }, loans: theirs }) => {
           const closing = loanTotal(theirs, 'closing');
-          // A person's page says what is owed today, which is not the figure of an earlier period.
+          // A person's page says all that is owed today, which an earlier period or a filter does not.
           const opens: Detail =
-            range.to >= today && catalog.people.has(personId)
+            range.to >= today && !walletIds && catalog.people.has(personId)
               ? { kind: 'person', id: personId, range }
               : owedDetail(DEBT_SIDES[direction], 'closing', theirs, selection);
           return (

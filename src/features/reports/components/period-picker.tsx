@@ -6,7 +6,7 @@ import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icons/icon';
 import { FittedText } from '@/components/text/fitted-text';
 import { Text } from '@/components/text/text';
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
 import { usePremiumFirst } from '@/hooks/use-premium-first';
 import { useCramped } from '@/hooks/use-room';
@@ -94,8 +94,14 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.round },
-  choice: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  pill: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: size.target / 2 },
+  choice: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
 });

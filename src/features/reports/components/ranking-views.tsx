@@ -24,7 +24,7 @@ export function CategoryView({ scope, unrated, ...choice }: ViewProps) {
     <Loaded query={query}>
       {(ranking) => (
         <>
-          <Breakdown ranking={ranking} {...choice} />
+          <Breakdown ranking={ranking} filters={scope.filters} {...choice} />
           {unrated}
         </>
       )}
@@ -38,9 +38,9 @@ export function PersonView({ scope, unrated, ...choice }: ViewProps) {
     <Loaded query={query}>
       {(people) => (
         <>
-          <Breakdown ranking={people} {...choice} />
+          <Breakdown ranking={people} filters={scope.filters} {...choice} />
           <BelowFold>
-            <LoansSection loans={people.loans} range={people.selection.range} />
+            <LoansSection loans={people.loans} holdings={people.holdings} />
             {unrated}
           </BelowFold>
         </>
@@ -58,7 +58,7 @@ export function WalletView({ scope, unrated, ...choice }: ViewProps) {
           <WalletShares {...wallets} />
           <BelowFold>
             <Section title="Paid from and into">
-              <Breakdown ranking={wallets} {...choice} />
+              <Breakdown ranking={wallets} filters={scope.filters} {...choice} />
             </Section>
             {unrated}
           </BelowFold>

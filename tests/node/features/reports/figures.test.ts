@@ -12,6 +12,7 @@ import {
 } from '@/features/reports/periods';
 import { withShares } from '@/features/reports/shares';
 import { readOverview, readPeople, readRanking, readWallets } from '@/features/reports/views.repository';
+import { shiftDay } from '@/ledger/calendar';
 import { sum, toDecimal, toMoney } from '@/ledger/money';
 
 import { aCategory, aLoan, aPerson, aWallet } from '../../../support/ledgers';
@@ -215,5 +216,27 @@ test('one point and ten years both get readable labels', () => {
     [0],
     [1, 3, 5, 7, 9, 11],
     [0, 40, 79, 119],
+  ]);
+});
+
+test('with a rate every month, each month is still converted at its own', async () => {
+  const [euros, miles] = [aWallet({ currency: 'EUR' }), aWallet({ currency: 'MILES' })];
+  const months = Array.from({ length: 48 }, (_, at) => shiftDay('2022-07-01', at, 'month'));
+  const read = await books({
+    wallets: [euros, aWallet({ currency: 'EUR' }), miles],
+    rates: { EUR: Object.fromEntries(months.map((day, at) => [day.slice(0, 7), String(at + 1)])) },
+    transactions: months.flatMap((date) => [
+      entry(euros, 'out', '1.5', { date }),
+      entry(euros, 'in', '9', { date, adjustment: true }),
+      entry(miles, 'out', '7', { date }),
+    ]),
+  });
+  const scope = scopeOf({ from: months[0], to: today });
+  const overview = plain(await read(readOverview, scope));
+  expect(overview.bars.map(({ expense }) => expense.value)).toEqual(['31.5', '225', '441', '657', '409.5']);
+  const spent = { value: '1764', count: 48 };
+  expect([overview.now.expense, plain((await read(readWallets, scope)).now.get(euros.id).expense)]).toEqual([
+    spent,
+    spent,
   ]);
 });
