@@ -62,9 +62,8 @@ export class Gate {
     const { visit } = this.state.getState();
     const waiting = this.openVault();
     try {
-      const vault = await (
-        await this.installation.files()
-      ).blocks.readingAhead(
+      const { blocks } = await this.installation.files();
+      const vault = await blocks.readingAhead(
         this.lockout.attempt(() => this.slots.open(code)),
         async (key) => {
           try {

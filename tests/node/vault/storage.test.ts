@@ -35,12 +35,12 @@ test('saves survive a relaunch across log blocks and image rewrites', async () =
 
 test('both slots grow together when one is full', async () => {
   const { gate, vault, folder } = await installed({ ledger });
-  const transactions = Array.from({ length: 30_000 }, () =>
-    anEntry(wallet, 'in', '1', { note: '財'.repeat(200) }),
+  const transactions = Array.from({ length: 62_000 }, () =>
+    anEntry(wallet, 'in', '1', { note: 'x'.repeat(200) }),
   );
   await save(vault, { transactions });
   const again = await reopened(gate);
-  expect(await notesIn(vaultOf(again))).toHaveLength(30_000);
+  expect(await notesIn(vaultOf(again))).toHaveLength(62_000);
   await again.stop();
   expect(withCells(folder, 'store.db', ({ all }) => [all(0).length, all(1).length])).toEqual([1536, 1536]);
 });
