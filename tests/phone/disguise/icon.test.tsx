@@ -9,30 +9,9 @@ async function openPicker() {
   await press(/^App icon/);
 }
 
-test('the icon is the platform’s, is the same in both vaults, and changes only in the picker', async () => {
-  Object.assign(launcher, { icon: 'Notes', openedThrough: 'Notes' });
-  await openApp({ decoy: {} });
-  await openPicker();
-  expect(await find('radio', 'Notes')).toBeChecked();
+beforeEach(() => setAlternateAppIcon.mockClear());
 
-  setAlternateAppIcon.mockRejectedValueOnce(new Error('Resource temporarily unavailable'));
-  await press('Clock', 'radio');
-  await findText('The icon could not be changed. Try again.');
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Notes');
-  await press('Calculator', 'radio');
-  expect(launcher.icon).toBe('Calculator');
-
-  await press('Lock');
-  await unlock(DECOY_CODE);
-  await openPicker();
-  expect(await find('radio', 'Calculator')).toBeChecked();
-  expect(setAlternateAppIcon).toHaveBeenCalledTimes(2);
-
-  // A second switch in one launch would leave Android with two icons.
-  await press('Alcove', 'radio');
-  expect(launcher.icon).toBe(Platform.OS === 'android' ? 'Calculator' : null);
-});
-
+// The app remembers its last switch until it is closed, so each test starts on the icon that the one before left.
 test('the calculator turns on after a practice with this vault’s code, is the device’s, and goes with its icon', async () => {
   Object.assign(launcher, { icon: 'Calculator', openedThrough: 'Calculator' });
   const FRONT = /^Open as a calculator/;
@@ -73,4 +52,28 @@ test('the calculator turns on after a practice with this vault’s code, is the 
   await press('Notes', 'radio');
   await press('Lock');
   await unlock();
+});
+
+test('the icon is the platform’s, is the same in both vaults, and changes only in the picker', async () => {
+  Object.assign(launcher, { icon: 'Notes', openedThrough: 'Notes' });
+  await openApp({ decoy: {} });
+  await openPicker();
+  expect(await find('radio', 'Notes')).toBeChecked();
+
+  setAlternateAppIcon.mockRejectedValueOnce(new Error('Resource temporarily unavailable'));
+  await press('Clock', 'radio');
+  await findText('The icon could not be changed. Try again.');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Notes');
+  await press('Calculator', 'radio');
+  expect(launcher.icon).toBe('Calculator');
+
+  await press('Lock');
+  await unlock(DECOY_CODE);
+  await openPicker();
+  expect(await find('radio', 'Calculator')).toBeChecked();
+  expect(setAlternateAppIcon).toHaveBeenCalledTimes(2);
+
+  // A second switch in one launch would leave Android with two icons.
+  await press('Alcove', 'radio');
+  expect(launcher.icon).toBe(Platform.OS === 'android' ? 'Calculator' : null);
 });
