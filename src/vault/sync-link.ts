@@ -4,8 +4,11 @@ import { z } from 'zod';
 export const syncLinkSchema = z.object({
   address: z.string(),
   epoch: z.string().nullable(),
-  /** The server's name for the latest push that this device has heard of. */
-  history: z.string().default(''),
+  /**
+   * The server's name for the latest push that this device has heard of. Release 1.0 kept none, and passed over fields
+   * and kinds that it did not know, so its links get a name that no server has, and compare everything once.
+   */
+  history: z.string().default('0.unknown'),
   /** The next pull's `since`. */
   pulledVersion: z.int(),
   /** The highest version that the server has named. It has lost data if it falls below this. */

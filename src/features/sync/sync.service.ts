@@ -20,6 +20,7 @@ export const freshLink = (vault: OpenVault, address: string): SyncLink =>
   syncLinkSchema.parse({
     address,
     epoch: null,
+    history: '',
     pulledVersion: 0,
     seenVersion: 0,
     pushedUpTo: 0,

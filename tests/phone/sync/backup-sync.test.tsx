@@ -177,6 +177,7 @@ describe('with sync on', () => {
     const syncLink = syncLinkSchema.parse({
       address: server.url,
       epoch: null,
+      history: '',
       listed: false,
       ...cursors,
       ...link,

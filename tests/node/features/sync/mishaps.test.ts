@@ -7,7 +7,9 @@ import { stageSynced } from '@/features/sync/join.service';
 import { syncRound } from '@/features/sync/sync-round';
 import { startSyncOver, turnSyncOff, turnSyncOn } from '@/features/sync/sync.service';
 import { deleteTransaction, saveTransaction } from '@/features/transactions/transactions.service';
+import { deleteWallet } from '@/features/wallets/wallet-deletion.service';
 import { DamagedStore } from '@/vault/errors';
+import { syncLinkSchema } from '@/vault/sync-link';
 
 import { anEntry, aWallet, TODAY } from '../../../support/ledgers';
 import { addReceipt, deviceFarm } from '../../../support/sync-devices';
@@ -86,6 +88,16 @@ test('devices converge after an older copy of the database is put back, though o
       2,
     );
   }));
+
+test('a device that release 1.0 synced fetches what that release passed over', async () => {
+  await spend(a.vault, '1');
+  await syncRound(a.vault);
+  const { address, epoch, pulledVersion, seenVersion } = preferencesOf(a.vault).syncLink;
+  const stored = { address, epoch, pulledVersion, seenVersion, pushedUpTo: 3, resendUpTo: 0, listed: true };
+  await b.vault.setPreferences({ syncLink: syncLinkSchema.parse(stored) });
+  await settle();
+  expect(await balanceOf(b.vault, cash)).toBe('89');
+});
 
 test('in a full vault, edits and deletions pass the queue, and the room that they free lets it through', () =>
   onRealServer({ VAULT_QUOTA_MB: '1' }, async () => {
@@ -208,6 +220,19 @@ test('sync counts as stalled once it has failed for an hour, until a round succe
   expect([await stalledAfter(30), await stalledAfter(40)]).toEqual([false, true]);
   server.behave();
   expect(await stalledAfter(1)).toBe(false);
+});
+
+test('deleting a large wallet tells its progress, changes nothing if cancelled, and reaches the other device', async () => {
+  const transactions = Array.from({ length: 5_001 }, () => anEntry(cash, 'out', '1'));
+  [a, b] = await farm.synced(server.url, 2, { wallets: [cash], transactions });
+  const cancelled = deleteWallet(a.vault, cash.id, ({ fraction }) => {
+    if (fraction > 0) throw new Error('Cancelled');
+  });
+  await expect(cancelled).rejects.toThrow('Cancelled');
+  expect(await balanceOf(a.vault, cash)).toBe('-4901');
+  await deleteWallet(a.vault, cash.id);
+  for (const { vault } of [a, b]) await syncRound(vault);
+  expect((await recordsIn(b.vault)).filter(({ deleted }) => !deleted)).toMatchObject([{ record: 'profile' }]);
 });
 
 test('an unknown error is passed on as itself, and skips no record', async () => {
