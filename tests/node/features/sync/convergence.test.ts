@@ -64,6 +64,8 @@ function rowsAtStart() {
 
 const farm = deviceFarm();
 const realFetch = fetch;
+/** Whether each action has ever been accepted. A refusal is passed over, so a broken one could hide. */
+const accepted = new Map();
 let server;
 beforeAll(async () => (server = await startStandIn()));
 afterAll(() => server.stop());
@@ -86,8 +88,10 @@ async function run(seed, done) {
     const before = await recordsIn(vault);
     const actions = Object.entries(actionsOn(vault, before, { int, pick }));
     const [name, [, action]] = pick(actions.flatMap((one) => Array(one[1][0]).fill(one)));
+    accepted.set(name, accepted.get(name) ?? false);
     try {
       await action();
+      accepted.set(name, true);
     } catch (error) {
       if (error instanceof Refusal) return;
       throw error;
@@ -169,6 +173,7 @@ test(
       );
     }
     if (failures.length > 0) throw new Error(failures.join('\n\n'));
+    if (RUNS >= 100) expect([...accepted].filter(([, ever]) => !ever)).toEqual([]);
   },
   240_000 + RUNS * 10_000,
 );

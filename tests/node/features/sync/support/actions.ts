@@ -35,7 +35,7 @@ const SHEET = `date,account,category,amount,currency,converted amount,currency,d
 
 export async function importRows(vault, count) {
   const [table] = await openFile(vault, aFile(SHEET.slice(0, 1 + count).join('\n')));
-  await applyImport(vault, (await previewImport(vault, { table, answers: {}, choices: {} })).file);
+  await applyImport(vault, await previewImport(vault, { table, answers: {}, choices: {} }));
 }
 
 /** What an owner can do through the screens, each with how often it is chosen. `held` is what the device shows. */
