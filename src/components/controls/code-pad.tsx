@@ -27,10 +27,53 @@ type CodePadProps = {
   corner?: ReactNode;
 };
 
+type KeysProps = Pick<CodePadProps, 'disabled' | 'corner'> & { press: (key: string) => Promise<void> };
+
+/** Apart from the dots, so that a digit does not draw every key again. */
+function Keys({ press, disabled, corner }: KeysProps) {
+  const palette = usePalette();
+  const side = useWindowDimensions().height < SHORT_SCREEN ? 60 : 76;
+  const cell = { width: side, height: side };
+  const digitKey = (digit: string) => (
+    <Touchable
+      key={digit}
+      label={digit}
+      disabled={disabled}
+      onPress={() => void press(digit)}
+      style={[styles.cell, styles.key, cell, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <Text maxFontSizeMultiplier={1.2} style={styles.digit}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <>
+      {ROWS.map((row) => (
+        <View key={row} style={styles.row}>
+          {[...row].map(digitKey)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <View style={[styles.cell, cell]}>{corner}</View>
+        {digitKey('0')}
+        <Touchable
+          label="Delete last digit"
+          disabled={disabled}
+          onPress={() => void press('Backspace')}
+          style={[styles.cell, cell]}
+        >
+          <Icon name="backspace" size={26} />
+        </Touchable>
+      </View>
+    </>
+  );
+}
+
 /** Six dots over a round numeric pad. */
 export function CodePad({ onCode, message, detail, alarming, disabled, corner }: CodePadProps) {
   const palette = usePalette();
-  const side = useWindowDimensions().height < SHORT_SCREEN ? 60 : 76;
   // Kept out of state, so that fast typing cannot outrun a render and no digit sits in the component tree.
   const digits = useRef('');
   const [count, setCount] = useState(0);
@@ -54,21 +97,6 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
   useKeyboard(TYPED_KEYS, (key, held) => {
     if (!held || key === 'Backspace') void press(key);
   });
-
-  const cell = { width: side, height: side };
-  const digitKey = (digit: string) => (
-    <Touchable
-      key={digit}
-      label={digit}
-      disabled={disabled}
-      onPress={() => void press(digit)}
-      style={[styles.cell, styles.key, cell, { backgroundColor: palette.card, borderColor: palette.line }]}
-    >
-      <Text maxFontSizeMultiplier={1.2} style={styles.digit}>
-        {digit}
-      </Text>
-    </Touchable>
-  );
 
   return (
     <Shaking ref={pad} testID="code-pad" style={styles.pad}>
@@ -108,23 +136,7 @@ export function CodePad({ onCode, message, detail, alarming, disabled, corner }:
           </Text>
         ) : null}
       </View>
-      {ROWS.map((row) => (
-        <View key={row} style={styles.row}>
-          {[...row].map(digitKey)}
-        </View>
-      ))}
-      <View style={styles.row}>
-        <View style={[styles.cell, cell]}>{corner}</View>
-        {digitKey('0')}
-        <Touchable
-          label="Delete last digit"
-          disabled={disabled}
-          onPress={() => void press('Backspace')}
-          style={[styles.cell, cell]}
-        >
-          <Icon name="backspace" size={26} />
-        </Touchable>
-      </View>
+      <Keys press={press} disabled={disabled} corner={corner} />
     </Shaking>
   );
 }

@@ -33,6 +33,8 @@ type PostingListProps = {
   extraRows?: readonly ExtraRow[];
   empty?: ReactNode;
   ticks?: Ticks;
+  /** True while the header or the extra rows are still being read. */
+  waiting?: boolean;
 };
 
 const NOTHING_YET = (
@@ -40,7 +42,7 @@ const NOTHING_YET = (
 );
 
 /** Transactions under day headings, newest first, a page at a time. Use it in `<Screen scroll={false}>`. */
-export function PostingList({ filter, header, extraRows = [], empty, ticks }: PostingListProps) {
+export function PostingList({ filter, header, extraRows = [], empty, ticks, waiting }: PostingListProps) {
   const today = useToday();
   const query = usePostings(filter);
   const pages = query.data?.pages ?? [];
@@ -64,8 +66,8 @@ export function PostingList({ filter, header, extraRows = [], empty, ticks }: Po
       {withheld && <OlderWithheld what="Transactions" />}
     </>
   );
-  // The header waits for the rows, so that the list is laid out once.
-  if (query.isPending) return <ListSkeleton />;
+  // The header and the rows wait for each other, so that the list is laid out once.
+  if (query.isPending || waiting) return <ListSkeleton />;
   return (
     <CardList
       groups={byDay(rows, today)}

@@ -15,9 +15,8 @@ import { WalletGone } from './wallet-gone';
 
 export function WalletScreen({ id }: { id: string }) {
   const wallet = useCatalog().wallets.get(id);
-  // Asked here, so that it comes with the list's first rows.
   const balances = useLedgerQuery(['wallet-balances'], (reader) => walletBalances(reader));
-  const { data: opened } = useLedgerQuery(['opening-day', id], (reader) => openingDay(reader, id));
+  const opened = useLedgerQuery(['opening-day', id], (reader) => openingDay(reader, id));
   if (!wallet) return <WalletGone />;
   const add = () => router.navigate({ pathname: '/transaction-form', params: { walletId: id } });
   return (
@@ -29,7 +28,8 @@ export function WalletScreen({ id }: { id: string }) {
     >
       <PostingList
         filter={{ walletIds: [id] }}
-        extraRows={opened ? [{ key: id, day: opened, node: <OpeningRow wallet={wallet} /> }] : []}
+        extraRows={opened.data ? [{ key: id, day: opened.data, node: <OpeningRow wallet={wallet} /> }] : []}
+        waiting={balances.isPending || opened.isPending}
         header={
           <>
             <BalanceCard wallet={wallet} query={balances} />
