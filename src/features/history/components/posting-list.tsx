@@ -60,11 +60,10 @@ export function PostingList({ filter, header, extraRows = [], empty, ticks, wait
   const amongWallets =
     filter.walletIds?.length !== 1 || filter.walletIds[0] === null || Boolean(filter.range);
   const withheld = pages.at(-1)?.withheld;
-  const ending = (
-    <>
-      {rows.length === 0 && (empty ?? (!withheld && NOTHING_YET))}
-      {withheld && <OlderWithheld what="Transactions" />}
-    </>
+  const ending = withheld ? (
+    <OlderWithheld what="Transactions" />
+  ) : (
+    rows.length === 0 && (empty ?? NOTHING_YET)
   );
   // The header and the rows wait for each other, so that the list is laid out once.
   if (query.isPending || waiting) return <ListSkeleton />;
