@@ -154,8 +154,12 @@ export class Gate {
   async openReal(access: OwnerAccess) {
     const { visit } = this.state.getState();
     const vault = await this.load(access.real);
+    const { decoy } = access;
+    // A repair may have put another decoy in the damaged one's place.
+    const otherKey = decoy && !sameKey(decoy.dataKey, vault.header.otherKey) && new Uint8Array(decoy.dataKey);
     await this.lockout.clear();
     this.admit(vault, visit);
+    if (otherKey) await vault.setHeader({ otherKey });
   }
 
   /** Lends the vault that this one's header has the key to. Null if that key is only random bytes. */
@@ -180,7 +184,7 @@ export class Gate {
     await this.installation.close();
   }
 
-  private openVault() {
+  openVault() {
     const state = this.state.getState();
     return state.phase === 'open' ? state.vault : null;
   }

@@ -1,40 +1,33 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { idleMs, isWorking, noteActivity } from '@/hooks/user-activity';
-import { pendingHandOver } from '@/platform/files/hand-over';
+import { type HandOver, pendingHandOver } from '@/platform/files/hand-over';
 import { spareSharedFiles } from '@/platform/files/scratch-files';
 import type { Gate } from '@/vault/gate';
 
 import { ABSENCE_LIMIT_MS, type Moment, timeAway } from './absence';
 
-/** How long past its time a lock may wait for the system's file picker or share sheet. */
+/** How long past its time a lock may wait for the system's file picker or a permission prompt. */
 const HAND_OVER_GRACE_MS = 5 * 60_000;
 /** Before a vault is open. Copying 24 words by hand takes minutes without a touch. */
 const SETUP_IDLE_MINUTES = 15;
 const IDLE_CHECK_MS = 1000;
 
-type HandOver = ReturnType<typeof pendingHandOver>;
-
 const isAway = (status: AppStateStatus) => status === 'background' || status === 'inactive';
 
-function openVault(gate: Gate) {
-  const state = gate.state.getState();
-  return state.phase === 'open' ? state.vault : null;
-}
+const preferencesOf = (gate: Gate) => gate.openVault()?.state.getState().preferences;
 
-const preferencesOf = (gate: Gate) => openVault(gate)?.state.getState().preferences;
-
-/** Locks. During a hand-over it only asks for the code, so that the work behind the code screen can finish. */
-function lockOverdue(gate: Gate, overdueMs: number, handOver: HandOver) {
+/** Locks. While an answer of the system's is awaited it only asks for the code, so that the work can go on. */
+function lockOverdue(gate: Gate, overdueMs: number, handOver: HandOver | null) {
   function lock() {
     if (handOver) spareSharedFiles();
     gate.lock();
   }
-  if (!handOver || overdueMs >= HAND_OVER_GRACE_MS) return lock();
+  if (!handOver?.moreToDo || overdueMs >= HAND_OVER_GRACE_MS) return lock();
   const state = gate.state.getState();
   if (state.phase !== 'open' || state.suspended) return;
   gate.suspend();
-  void handOver.then((moreToDo) => moreToDo || state.vault.signal.aborted || lock());
+  void handOver.moreToDo.then((goesOn) => goesOn || state.vault.signal.aborted || lock());
 }
 
 /** Locks when the app is left. `onAway` is given true until it is known whether coming back must lock. */
@@ -62,7 +55,7 @@ export function watchAbsence(gate: Gate, onAway: (away: boolean) => void) {
       if (status !== 'background') return;
       if (preferencesOf(gate)?.lockOnLeaving === 'at-once') lockOverdue(gate, 0, absence.handOver);
       // The system may end the app before any lock, so deleted text is erased now.
-      void openVault(gate)?.compact({ always: true });
+      void gate.openVault()?.compact({ always: true });
       return;
     }
     if (absence) {

@@ -17,7 +17,7 @@ export function outgoingFile(name: string): OutgoingFile {
     write: (offset, bytes) =>
       withHandleAt(file, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes)),
     finish: () => readable(file),
-    share: () => handOver(shareAsync(file.uri, name.endsWith('.csv') ? CSV : OPAQUE)),
+    share: () => handOver(shareAsync(file.uri, name.endsWith('.csv') ? CSV : OPAQUE), { final: true }),
     discard: () => removeFile(file),
   };
 }

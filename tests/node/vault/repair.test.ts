@@ -108,6 +108,17 @@ test('a damaged decoy is repaired in its turn', async () => {
   expect([await openedBy(gate, DECOY_CODE), await openedBy(gate, CODE)]).toEqual(['Decoy', 'Real']);
 });
 
+test('the real vault looks after a decoy that was replaced from the backup of an earlier one', async () => {
+  const earlier = await installed({ entropy, decoy: {} });
+  const bytes = await earlier.gate.withOtherVault(earlier.vault, archiveOf);
+  const found = await examined((copy) => flip(copy, [2], 1 - slot), 'decoy');
+  const { gate, access, damage } = found;
+  await access.repair('decoy', damage, await stage(found, bytes));
+  await gate.openReal(access);
+  expect(await openedBy(gate, CODE)).toBe('Real');
+  expect(await gate.withOtherVault(vaultOf(gate), async () => 'lent')).toBe('lent');
+});
+
 test('a vault beyond repair is replaced from a backup, which keeps the decoy and leaves no old file', async () => {
   const found = await examined((copy) => flip(copy, [1, 9]));
   const { gate, access, damage, folder } = found;
