@@ -4,8 +4,6 @@ import { type GestureResponderEvent, Platform, StyleSheet, View, type ViewProps 
 import { size } from '@/constants/theme';
 import { noteActivity } from '@/hooks/user-activity';
 
-/** A change of screen this soon after a touch is taken to come from it. */
-const CAUSED_WITHIN_MS = 1000;
 /** As long as a double tap, and too short to aim at something that has only just appeared. */
 const SHIELD_MS = 300;
 
@@ -22,11 +20,11 @@ const RaiseShield = createContext(() => {});
  * moment, so that the second half of a double tap lands on nothing. Quick taps on a screen that stays are untouched.
  */
 export function TouchSurface({ children, ...view }: ViewProps) {
-  const lastTouch = useRef<{ spot: Spot; at: number }>(null);
+  const lastTouch = useRef<Spot>(null);
   const [shield, setShield] = useState<Spot | null>(null);
   const [raise] = useState(() => () => {
-    const touch = lastTouch.current;
-    if (touch && performance.now() - touch.at < CAUSED_WITHIN_MS) setShield({ ...touch.spot });
+    // However long ago it was: the slower the answer, the likelier a second tap.
+    if (lastTouch.current) setShield({ ...lastTouch.current });
   });
 
   useEffect(() => {
@@ -36,7 +34,7 @@ export function TouchSurface({ children, ...view }: ViewProps) {
   }, [shield]);
 
   function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    lastTouch.current = { spot: { left: pageX, top: pageY }, at: performance.now() };
+    lastTouch.current = { left: pageX, top: pageY };
     noteActivity();
     return false;
   }

@@ -116,9 +116,11 @@ test('a lock takes the date picker with it, and spares a file that is being shar
   await unlock();
   await press('Settings', 'tab');
   await press(/^Backup/);
-  await stayAway(MINUTE, await openSystemSheet(shareSheet, 'Export a backup'));
+  const closeSheet = await openSystemSheet(shareSheet, 'Export a backup');
+  await stayAway(MINUTE);
   await locked();
   expect(anywhere('Backup')).toEqual([]);
+  await act(async () => closeSheet());
   expect(existsSync(shared.at(-1).path)).toBe(true);
   await unlock();
   expect(existsSync(shared.at(-1).path)).toBe(false);
@@ -227,10 +229,11 @@ test('a wait explains itself, passes in sleep and outlasts a reboot, and Recover
   await unlock();
 });
 
-test('a tap that changes the screen shields its spot for a moment', async () => {
+test('a tap that changes the screen shields its spot for a moment, however slow the change', async () => {
   launch();
   const create = await find('button', 'Create a vault');
   fireEvent(create, 'startShouldSetResponderCapture', { nativeEvent: { pageX: 190, pageY: 700 } });
+  await leaveUntouched(0);
   expect(screen.queryByTestId('tap-shield')).toBeNull();
   fireEvent.press(create);
   expect(screen.getByTestId('tap-shield')).toHaveStyle({ left: 190, top: 700 });
