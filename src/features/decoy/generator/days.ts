@@ -10,11 +10,11 @@ export const daysOf = ({ from, to }: DayRange): Day[] =>
 export const isRestDay = (day: Day, currency: string): boolean =>
   (FRIDAY_OFF.includes(currency) ? [5, 6] : [6, 0]).includes(new Date(day).getUTCDay());
 
-const HOLIDAYS = ['01-01', '12-25'];
+export const isHoliday = (day: Day): boolean => ['01-01', '12-25'].includes(day.slice(5));
 
 /** Pay that falls due on a weekend or a holiday comes before it. */
 export const workdayBy = (day: Day, currency: string): Day =>
-  isRestDay(day, currency) || HOLIDAYS.includes(day.slice(5)) ? workdayBy(shiftDay(day, -1), currency) : day;
+  isRestDay(day, currency) || isHoliday(day) ? workdayBy(shiftDay(day, -1), currency) : day;
 
 export const PERIOD_DAYS = { month: MONTH_DAYS, fortnight: 14, week: 7 };
 export type Period = keyof typeof PERIOD_DAYS;

@@ -24,7 +24,7 @@ export function meal(
     return [{ ...buy('meals', amount, together ?? rng.pick([word, undefined]), shop('eatery')), person }];
   }
   const dish = some(shelf);
-  const amount = offMenu([...dish, ...(rng.happens(0.45) ? [{ price: 3 * means * rng.factor(0.6) }] : [])]);
+  const amount = offMenu([...dish, ...(rng.happens(0.45) ? [{ price: 3 * rng.factor(0.3) }] : [])]);
   return [{ ...buy('meals', amount, together ?? (rng.happens(0.7) ? list(dish) : word)), person }];
 }
 

@@ -38,8 +38,7 @@ export const GOODS = {
   pastimes:
     'book 15, used book 5, notebook 6, pens 4, puzzle 17, magazine 7, sketchbook 11, playing cards 4, 2 books 27',
   shows: 'movie ticket/cinema 13.5, movie + popcorn/cinema + popcorn 21, museum 11, pool/swimming 6',
-  trifles:
-    'bag .15, printing .6, stamp .9, photocopy .3, envelopes 1.4, tape 1.9, pen 1.2, glue 2.2, bank fee 1.5',
+  trifles: 'bag .15, printing .6, stamp .9, photocopy .3, envelopes 1.4, tape 1.9, pen 1.2, glue 2.2',
 };
 
 /** Small stories: each step is a topic, a note, a price, and the hours after the first step. */

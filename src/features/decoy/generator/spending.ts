@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from '@/ledger/calendar';
 import { type Money, sum } from '@/ledger/money';
 
-import { byDate, isRestDay, MONTH_DAYS } from './days';
+import { byDate, isHoliday, isRestDay, MONTH_DAYS } from './days';
 import type { Topic } from './persona';
 import { scaled } from './prices';
 import type { Rng } from './rng';
@@ -78,7 +78,8 @@ export function drawSpending(
           series: [number, purchase.topic, purchase.refund].join(),
         };
       });
-      return [dated];
+      // Shops are shut then, and everyone remembers where they were.
+      return dated.some(({ date }) => isHoliday(date)) ? [] : [dated];
     });
   });
 

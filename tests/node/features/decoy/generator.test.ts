@@ -143,6 +143,7 @@ describe('a first fill', () => {
         plan.wallets.filter(({ name }) => !/^(bank|card|debit|cash|wallet|savings)/i.test(name)),
       ).toEqual([]);
       expect(plan.entries.filter(({ personId }) => personId)).toEqual([]);
+      expect(filed(plan, 'Groceries').filter(({ date }) => /(12-25|01-01)$/.test(date))).toEqual([]);
       for (const back of plan.entries.filter(
         (one) => one.direction === 'in' && !filed(plan, 'Wages').includes(one),
       )) {
