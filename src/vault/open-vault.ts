@@ -24,7 +24,7 @@ import { SealedSlot } from './storage/sealed-slot';
 import { StoredBooks } from './storage/stored-books';
 import type { VaultFiles } from './storage/vault-files';
 
-export type VaultState = {
+type VaultState = {
   catalog: Catalog;
   preferences: Preferences;
   lastChange: number;

@@ -6,7 +6,7 @@ import type { Device, SqlConnection, SqlValue } from '@/platform/device.types';
 import { DamagedStore, isCorruption } from '../errors';
 import { FORMAT_VERSION, type Slot, SLOTS } from '../format';
 
-export type CellLayout = { name: string; cellBytes: number; initialCells: number };
+type CellLayout = { name: string; cellBytes: number; initialCells: number };
 
 /** Null if it lies on a damaged page. */
 type Cell = Uint8Array | null;

@@ -18,7 +18,7 @@ export function StayingSafe({ onBack }: { onBack: () => void }) {
         <Notice
           icon="backup"
           title="Keep a backup elsewhere"
-          message="Anyone holding the phone can delete the app. A backup and your 24 words bring everything back."
+          message="Anyone holding the phone can delete the app. A backup and your 24 words bring everything back. Leave no copy on the phone: the decoy cannot explain it."
         />
       </Section>
       <Section title="If you are made to open it">

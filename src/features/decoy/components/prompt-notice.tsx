@@ -8,6 +8,6 @@ export const PromptNotice = () => (
   <Notice
     icon="code"
     title={`When Home says “${PROMPT_TITLE}”`}
-    message="It means that the decoy is empty or has fallen behind. Tap it and type the decoy code to fill it or bring it up to date. Your own code there just shows “That is right”, so an onlooker learns nothing."
+    message="The decoy is empty or behind. Tap it and type the decoy code to fill it. Your own code there just shows “That is right”."
   />
 );

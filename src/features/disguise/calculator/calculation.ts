@@ -16,7 +16,7 @@ type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type CalculatorKey = Digit | Operator | '.' | '=' | '%' | '±' | 'AC' | '⌫';
 
 /** A number and the operator after it. The last of a finished calculation has "=". */
-export type Term = { value: Fraction; operator: Operator | '=' };
+type Term = { value: Fraction; operator: Operator | '=' };
 
 export type Calculation = {
   terms: readonly Term[];

@@ -11,7 +11,7 @@ import { Calculator } from './calculator';
 
 const TYPE_THE_CODE = {
   title: '1 of 2: type your code, then =',
-  message: 'That opens the app. A wrong code just stays on the display.',
+  message: 'That opens the app. The digits show, so shield them. A wrong code just stays there.',
 };
 const HOLD_EQUALS = {
   title: '2 of 2: now hold = down',

@@ -64,7 +64,7 @@ export function ChoicesFlow({ lastQuestion, restored, onBack, onChosen }: Choice
           <EmptyState
             icon="decoy"
             title="In case you are made to open the app"
-            message="A second code opens a second vault, with its own believable finances and no sign of the first. You can set it, and fill it, at any time in Settings."
+            message="A second code opens a second vault, with no sign of the first. It starts empty, and the app helps you to fill it with believable entries. You can also set it later, in Settings."
           />
         </Step>
       );
@@ -95,6 +95,7 @@ export function ChoicesFlow({ lastQuestion, restored, onBack, onChosen }: Choice
             </>
           }
         >
+          {decoyCode !== null && <PromptNotice />}
           {lastQuestion}
           <Section
             title="Before a code is changed, ask for"
@@ -102,7 +103,6 @@ export function ChoicesFlow({ lastQuestion, restored, onBack, onChosen }: Choice
           >
             <GuardChoice hasDecoy={decoyCode !== null} keepWords={keepWords} onChange={setKeepWords} />
           </Section>
-          {decoyCode !== null && <PromptNotice />}
           {restored && (
             <Notice
               icon="decoy"
