@@ -3,6 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { type Day, dayAt, daysFrom } from '@/ledger/calendar';
 import { Refusal } from '@/ledger/refusal';
 import { KEY_BYTES } from '@/platform/device.types';
+import { DamagedStore } from '@/vault/errors';
 import type { Gate } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
 import type { WriteDraft } from '@/vault/records/stamping';
@@ -51,7 +52,7 @@ export async function readDecoy(gate: Gate, vault: OpenVault): Promise<Decoy> {
       status: statusOf(await freshnessOf(reader), recipe, reader.today),
     })),
   );
-  if (!decoy) throw new Error('There is no decoy.');
+  if (!decoy) throw new DamagedStore();
   return { ...decoy, recipe };
 }
 

@@ -71,6 +71,7 @@ test('the owner copies a wallet, and later brings it up to date with the decoy c
   await button(page, 'Back').click();
   await followPrompt(page);
   await expect(button(page, /^Food, minus \$16.00, noodles, Purse, Changed/)).toBeVisible();
+  expect(await button(page, 'Undo').count()).toBe(0);
   await accept(page);
   await expect(button(page, 'Practise now')).toBeHidden();
 

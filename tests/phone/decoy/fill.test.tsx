@@ -53,13 +53,17 @@ test('the prompt tells nothing without the decoy code, and with it the owner cop
   await pressFirst(/^Copy everyday wallets/);
   await press(/^Purse/, 'checkbox');
   await press('Preview');
+  await findText('What is copied');
+  await press('Back');
+  expect(await find('checkbox', /^Purse/)).toBeChecked();
+  await press('Preview');
   await pressFirst(/^Categories, 2 of 2/);
   await press(/^Lawyer/, 'checkbox');
   await press('Done');
   await pressFirst(/^Food, minus \$4.00, bread/);
   await type('Note in the copy', 'for the escape fund');
   await press('Done');
-  await findText(/That names “escape fund”/);
+  await findText(/That names “Escape fund”/);
   await type('Note in the copy', 'rolls');
   await press('Done');
   await findText('rolls');

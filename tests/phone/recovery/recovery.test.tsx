@@ -5,7 +5,8 @@ import { thisDevice } from '@/platform/device';
 import { wordsOf } from '@/vault/keys/recovery-words';
 import { closeFiles, openFiles } from '@/vault/storage/vault-files';
 
-import { ruinPage } from '../../node/vault/support/cells';
+import { install } from '../../../scripts/support/install-ledger';
+import { ruinPage, withCells } from '../../node/vault/support/cells';
 import { aLedger, aWallet } from '../../support/ledgers';
 import {
   CODE,
@@ -71,6 +72,17 @@ test('both vaults are repaired from a file with ruined pages', async () => {
   }
   await newCode(CODE);
   await find('button', /^Tin/);
+});
+
+test('a damaged decoy raises Home’s prompt, which says how to repair it', async () => {
+  const { gate, vault } = await install(phone.disk, both);
+  await gate.stop();
+  withCells(phone.folder, 'store.db', ({ all, set }) => set(1 - vault.slot, 1, all(vault.slot)[1]));
+  launch();
+  await unlock();
+  await press('Practise now');
+  await typeCode(DECOY_CODE);
+  await findText(/damaged.*choose Forgot/);
 });
 
 test('Android’s Back on the backup step returns to the words', async () => {

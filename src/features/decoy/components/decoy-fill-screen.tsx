@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { RowCard } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
-import { Loaded } from '@/components/feedback/states';
+import { ErrorState, Loaded } from '@/components/feedback/states';
 import { Step } from '@/components/layout/step';
+import { asRefusal } from '@/hooks/use-action';
+import { useVault } from '@/hooks/use-vault';
 
 import type { Decoy } from '../decoy.service';
 import { useDecoy } from '../use-decoy';
@@ -63,10 +65,17 @@ function Ways({ decoy, startWithUpkeep, onClose }: Props & { decoy: Decoy }) {
 /** The ways to fill the decoy. Show it only after the decoy code, or on the Codes page. */
 export function DecoyFillScreen(props: Props) {
   const query = useDecoy();
+  const { forgetUndo } = useVault();
+  // Under a preview, an Undo would seem to be about the decoy, and would change the real books.
+  useEffect(forgetUndo, [forgetUndo]);
   if (query.data) return <Ways decoy={query.data} {...props} />;
   return (
     <Step title={TITLE} onBack={props.onClose}>
-      <Loaded query={query}>{() => null}</Loaded>
+      {query.error ? (
+        <ErrorState message={asRefusal(query.error).message} onRetry={() => void query.refetch()} />
+      ) : (
+        <Loaded query={query}>{() => null}</Loaded>
+      )}
     </Step>
   );
 }

@@ -12,12 +12,12 @@ const STATES: Record<Freshness, string> = {
 
 /** For the Codes page: how the decoy looks, and the way to fill it or bring it up to date. */
 export function DecoyUpkeepRow({ onPress }: { onPress: () => void }) {
-  const { data: status, isError } = useDecoyStatus();
-  const unknown = isError ? 'Its entries could not be read' : 'Checking…';
+  const { data: status, isPending } = useDecoyStatus();
+  const unknown = isPending ? 'Checking…' : 'It could not be read';
   return (
     <SettingsRow
       icon="history"
-      tone={status && status.freshness !== 'fresh' ? 'warning' : undefined}
+      tone={!isPending && status?.freshness !== 'fresh' ? 'warning' : undefined}
       title="Fill or update the decoy"
       subtitle={status ? STATES[status.freshness] : unknown}
       onPress={onPress}

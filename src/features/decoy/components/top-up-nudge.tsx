@@ -9,11 +9,12 @@ import { PROMPT_TITLE } from './prompt-notice';
 /** Opening the other vault waits until Home has drawn its own figures. */
 const HEAD_START_MS = 800;
 
-/** For Home, while the decoy is empty or stale. Others may see this screen, so it reads as a reminder about the code. */
+/** For Home, while the decoy is empty, stale or damaged. Others may see it, so it reads as a reminder about the code. */
 export function TopUpNudge() {
   const [settled, setSettled] = useState(false);
   const { dismissed, dismiss } = usePromptDismissal();
-  const isDue = useDecoyStatus({ enabled: settled && !dismissed }).data?.isDue ?? false;
+  const { data: status, isError } = useDecoyStatus({ enabled: settled && !dismissed });
+  const isDue = status?.isDue ?? isError;
   useFocusEffect(
     useCallback(() => {
       const timer = setTimeout(() => setSettled(true), HEAD_START_MS);

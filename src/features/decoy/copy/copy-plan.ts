@@ -40,11 +40,7 @@ export function planCopy(source: CopySource, choices: CopyChoices, { replace = f
   const typed = [...held.values()].filter(({ id, record }) => record === 'merged' || !ids.isCopy(id));
   const own = replace ? typed.filter(outlastsReplacing) : typed;
   const ownCatalog = catalogOf(own.filter((record) => !isTransaction(record)));
-  const selection = select(
-    source,
-    choices,
-    own.flatMap((record) => ('name' in record ? record.name : [])),
-  );
+  const selection = select(source, choices, own);
   const copy = copierFor(real, ownCatalog, ids);
 
   const entries = selection.candidates.filter(({ omitted }) => !omitted).map(({ seen }) => seen);

@@ -59,14 +59,20 @@ function birthsOf(
     const usedAt = births.get(record.id) ?? changedAt(record);
     for (const id of referencesOf(record)) firstUses.set(id, Math.min(usedAt, firstUses.get(id) ?? usedAt));
   }
+  // Names that one entry needs were typed one after another.
+  const typedBefore = new Map<number, number>();
+  function justBefore(usedAt: number) {
+    const at = Math.max(0, (typedBefore.get(usedAt) ?? usedAt) - rng.whole(5 * SECOND, 25 * SECOND));
+    typedBefore.set(usedAt, at);
+    return at;
+  }
   for (const record of added) {
     const usedAt = firstUses.get(record.id);
     if (usedAt === undefined) continue;
     // A name is added from the form of its first entry. A photo or a loan is saved together with its entry.
-    const justBefore = Math.max(0, usedAt - rng.whole(5 * SECOND, 25 * SECOND));
-    if (record.record === 'wallet') births.set(record.id, Math.min(birthOf(record), justBefore));
+    if (record.record === 'wallet') births.set(record.id, Math.min(birthOf(record), justBefore(usedAt)));
     else if (record.record === 'debt') births.set(record.id, Math.min(birthOf(record), usedAt));
-    else births.set(record.id, record.record === 'photo' ? usedAt : justBefore);
+    else births.set(record.id, record.record === 'photo' ? usedAt : justBefore(usedAt));
   }
   return birthOf;
 }

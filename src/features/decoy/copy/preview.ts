@@ -37,7 +37,8 @@ export function rowsOf({ selection, held, result, removed, catalog }: CopyPlan, 
     }
     const row = { transaction: result.get(source.ids.of(original.id)) as Transaction, catalog, candidate };
     const before = held.get(row.transaction.id);
-    copied.push(row);
+    const lostNote = original.note && !row.transaction.note;
+    copied.push(lostNote ? { ...row, tag: 'Note left out' } : row);
     if (!before || looksDifferent(before, row.transaction))
       changes.push({ ...row, tag: before ? 'Changed' : 'New' });
   }
@@ -48,19 +49,27 @@ export function rowsOf({ selection, held, result, removed, catalog }: CopyPlan, 
   return { changes, copied, leftOut };
 }
 
-/** "Entries since the last copy: 12 new, 1 removed." */
-export function summaryOf({ written, removed, selection }: CopyPlan, changes: readonly CopyRow[]): string {
+/** "Entries since the last copy: 12 new, 1 removed." A new name is told too, since no changed entry would show it. */
+export function summaryOf(
+  { held, written, removed, selection }: CopyPlan,
+  changes: readonly CopyRow[],
+): string {
   const counts = ['New', 'Changed', 'Removed'].flatMap((wanted) => {
     const { length } = changes.filter(({ tag }) => tag === wanted);
     return length > 0 ? `${length} ${wanted.toLowerCase()}` : [];
   });
-  const waiting = selection.labels.some(({ isNew }) => isNew)
-    ? ' New categories and people stay out until you tick them.'
-    : '';
-  if (counts.length > 0) return `Entries since the last copy: ${counts.join(', ')}.${waiting}`;
-  return (
-    (written.length + removed.length > 0
-      ? 'A wallet, loan, name or rate has changed.'
-      : 'Nothing has changed.') + waiting
-  );
+  const renamings = written.flatMap((record) => {
+    const before = held.get(record.id);
+    const isRenamed = before && 'name' in before && 'name' in record && before.name !== record.name;
+    return isRenamed ? `“${before.name}” becomes “${record.name}”.` : [];
+  });
+  const told =
+    counts.length > 0 ? [`Entries since the last copy: ${counts.join(', ')}.`, ...renamings] : renamings;
+  if (told.length === 0)
+    told.push(
+      written.length + removed.length > 0 ? 'A wallet, loan or rate has changed.' : 'Nothing has changed.',
+    );
+  if (selection.labels.some(({ isNew }) => isNew))
+    told.push('New categories and people stay out until you tick them.');
+  return told.join(' ');
 }

@@ -1,10 +1,17 @@
 import type { Label } from '@/features/labels/labels.service';
 import type { Catalog } from '@/ledger/catalog';
-import { type Debt, type Transaction, transactionSchema, type Wallet } from '@/ledger/records';
+import {
+  type Debt,
+  type LiveRecord,
+  type Transaction,
+  transactionSchema,
+  type Wallet,
+} from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 import { nameKey } from '@/ledger/text-match';
 
 import type { CopyChoices, EntryEdit } from './choices';
+import { nameFinder, namesOf } from './name-finder';
 
 export type Omission = 'entry' | 'crossing' | 'loan' | 'category' | 'person';
 
@@ -36,23 +43,11 @@ function nearSide(original: Transaction, { wallets, crossing }: CopyChoices): Tr
   };
 }
 
-/** Finds one of these names in a text: as a whole word, unless its script has no case and so may have no spaces. */
-function finderOf(names: readonly string[]) {
-  const patterns = names
-    .filter((name) => name.length > 1)
-    .map((name) => {
-      const literal = name.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&').replace(/\s+/g, '\\s+');
-      return name.toLowerCase() === name.toUpperCase() ? literal : `(?<!\\p{L})${literal}(?!\\p{L})`;
-    });
-  const pattern = patterns.length > 0 && new RegExp(patterns.join('|'), 'iu');
-  return (text: string | null) => (pattern && text && pattern.exec(text)?.[0]) || null;
-}
-
-/** What the choices let through of the real books. `shownNames` are those that the decoy has anyway. */
+/** What the choices let through of the real books. `shownAnyway` are the decoy's own records. */
 export function select(
   { catalog, transactions }: { catalog: Catalog; transactions: readonly Transaction[] },
   choices: CopyChoices,
-  shownNames: readonly string[],
+  shownAnyway: readonly LiveRecord[],
 ) {
   const leftOut = new Set(choices.leftOut);
   const labelOf = (id: string) => catalog.categories.get(id) ?? catalog.people.get(id);
@@ -97,9 +92,9 @@ export function select(
   for (const { seen, omitted } of candidates)
     if (!omitted) copiedLabels.add(seen.categoryId).add(seen.personId);
   const copied = [...wallets, ...allLabels.filter(({ id }) => copiedLabels.has(id))];
-  const shown = new Set([...shownNames, ...copied.map(({ name }) => name)].map(nameKey));
-  const names = [...catalog.wallets.values(), ...allLabels].map(({ name }) => name);
-  const secretIn = finderOf([...names, ...choices.withheld].filter((name) => !shown.has(nameKey(name))));
+  const shown = new Set([...shownAnyway, ...copied].flatMap(namesOf).map(nameKey));
+  const names = [...[...catalog.wallets.values(), ...allLabels].flatMap(namesOf), ...choices.withheld];
+  const secretIn = nameFinder(names.filter((name) => !shown.has(nameKey(name))));
   const withheld = new Set<string>();
   function safe(note: string | null) {
     const secret = secretIn(note);

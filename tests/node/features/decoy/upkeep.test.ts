@@ -1,5 +1,7 @@
 import { NO_CHOICES, withLabels } from '@/features/decoy/copy/choices';
+import { planCopy } from '@/features/decoy/copy/copy-plan';
 import { acceptCopy, openCopy } from '@/features/decoy/copy/copy.service';
+import { rowsOf, summaryOf } from '@/features/decoy/copy/preview';
 import { readDecoy, readDecoyStatus } from '@/features/decoy/decoy.service';
 import { acceptInvention, briefOf, inventFill, inventTopUp } from '@/features/decoy/invent.service';
 import { forgetRecipeAfter } from '@/features/decoy/recipe';
@@ -83,6 +85,23 @@ test('what was left out stays out when its category is deleted or merged, and ch
   await mergeLabels(vault, clinic.id, food.id);
   await update(device);
   expect(await notesIn(device)).not.toContain('scan');
+  await gate.stop();
+});
+
+test('an update tells of a new name before it copies it, and marks an entry that loses its note', async () => {
+  const device = await installed({ ledger, decoy: {}, now: Date.now() + DAY });
+  const { gate, vault } = device;
+  await copy(device, { wallets: [purse.id], labels: { [lawyer.id]: false } });
+  await save(vault, { categories: [{ ...clinic, name: 'Refuge' }], transactions: [spent('milk')] });
+
+  const { source, choices } = await openCopy(vault, await readDecoy(gate, vault));
+  const plan = planCopy(source, choices);
+  const { changes, copied } = rowsOf(plan, source);
+  expect(summaryOf(plan, changes)).toBe('Entries since the last copy: 1 new. “Clinic” becomes “Refuge”.');
+  expect(copied.flatMap(({ tag, candidate }) => (tag ? [tag, candidate.original.note] : []))).toEqual([
+    'Note left out',
+    'bus to the lawyer',
+  ]);
   await gate.stop();
 });
 

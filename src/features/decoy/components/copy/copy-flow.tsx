@@ -34,12 +34,17 @@ export function CopyFlow({ decoy, onBack, onAccepted }: FlowProps) {
     );
   }
 
-  const { source } = query.data;
-  const choices = edited ?? query.data.choices;
+  function backToTicks() {
+    setEdited(undefined);
+    setTicking(true);
+  }
+
+  const { source, choices: unedited } = query.data;
+  const choices = edited ?? unedited;
   const hasPreview = choices.wallets.length > 0 || isUpdate;
   if (ticking || !hasPreview) {
     const preview = (wallets: string[]) => {
-      setAsked({ ...choices, wallets });
+      setAsked({ ...unedited, wallets });
       setEdited(edited && { ...edited, wallets });
       setTicking(false);
     };
@@ -49,7 +54,7 @@ export function CopyFlow({ decoy, onBack, onAccepted }: FlowProps) {
         ticked={choices.wallets}
         allowNone={isUpdate}
         onDone={preview}
-        onBack={hasPreview ? () => setTicking(false) : onBack}
+        onBack={hasPreview && (isUpdate || edited) ? () => setTicking(false) : onBack}
       />
     );
   }
@@ -61,7 +66,7 @@ export function CopyFlow({ decoy, onBack, onAccepted }: FlowProps) {
       edited={edited !== undefined}
       onChange={setEdited}
       onChangeWallets={() => setTicking(true)}
-      onBack={onBack}
+      onBack={isUpdate ? onBack : backToTicks}
       onAccepted={onAccepted}
     />
   );
