@@ -1,4 +1,4 @@
-import { debtsWith } from '@/database/debts';
+import { debtBalances, debtsWith } from '@/database/debts';
 import { listPostings } from '@/database/postings';
 import { type Reader, wholeHistory } from '@/database/reader';
 import type { Catalog } from '@/ledger/catalog';
@@ -69,23 +69,38 @@ export const editLabel = (vault: OpenVault, id: string, change: Partial<Pick<Cat
     { undo: 'Saved' },
   );
 
+/** A debt always names someone, so settled ones go with their person. What they moved stays, as adjustments. */
+async function planDebtsGone(reader: Reader, personId: string): Promise<Draft[]> {
+  const debts = debtsWith(reader.catalog, personId);
+  if ((await debtBalances(reader, debts)).some(({ status }) => status !== 'settled'))
+    throw new Refusal('This person has an open debt. Settle, forgive or delete it first.');
+  const payments = await listPostings(wholeHistory(reader), { debtIds: debts.map(({ id }) => id) });
+  return [
+    ...payments.reverse().map(({ transaction }) => ({
+      ...transaction,
+      debtId: null,
+      debtAmount: null,
+      personId: null,
+      adjustment: true,
+    })),
+    ...debts.map(removal),
+  ];
+}
+
 /** Its transactions stay, and read as having no category or person. */
 export const deleteLabel = (vault: OpenVault, label: Label) =>
   vault.write(
     async (reader) => {
-      if (debtsWith(reader.catalog, label.id).length > 0)
-        throw new Refusal(
-          'This person has debts, open or settled. Delete those first, or rename or merge the person.',
-        );
       if (kindOf(label) === 'expense' && (await hasRefunds(reader, label.id)))
         throw new Refusal('Its refunds would become income. Merge it into another category instead.');
-      return [removal(label)];
+      return [...(await planDebtsGone(reader, label.id)), removal(label)];
     },
-    { undo: 'Deleted' },
+    // A deleted debt stays deleted.
+    { undo: debtsWith(vault.state.getState().catalog, label.id).length > 0 ? undefined : 'Deleted' },
   );
 
-/** Moves every transaction and debt from one label, which may be gone, to another, whatever the free window. */
-export async function planRelabel(reader: Reader, fromId: string, into: Label): Promise<Draft[]> {
+/** Moves every transaction and debt from one label to another, whatever the free window. */
+async function planRelabel(reader: Reader, fromId: string, into: Label): Promise<Draft[]> {
   const [filter, change] =
     into.record === 'person'
       ? [{ personIds: [fromId] }, { personId: into.id }]
@@ -99,7 +114,7 @@ export async function planRelabel(reader: Reader, fromId: string, into: Label): 
   }));
 }
 
-export async function planMerge(reader: Reader, from: Label, into: Label): Promise<Draft[]> {
+async function planMerge(reader: Reader, from: Label, into: Label): Promise<Draft[]> {
   // Across kinds, refunds would become income and income refunds.
   if (from.id === into.id || kindOf(from) !== kindOf(into))
     throw new Refusal('Choose another of the same kind.');

@@ -3,13 +3,17 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/forms/form';
 import { TextField } from '@/components/forms/text-field';
 import { DeleteButton } from '@/components/overlays/delete-dialog';
+import { debtsWith } from '@/database/debts';
 import { useEntryForm } from '@/hooks/use-entry-form';
-import { useVault } from '@/hooks/use-vault';
+import { useCatalog, useVault } from '@/hooks/use-vault';
 
 import { categoryIcon } from '../category-icon';
 import { addLabel, deleteLabel, editLabel, type Label, type LabelKind } from '../labels.service';
 import { IconField } from './icon-field';
 import { MergeButton } from './merge-button';
+
+const DEBTS_GO =
+  ' Settled debts are deleted for good. What they moved stays as adjustments, so no balance changes.';
 
 type LabelSheetProps = {
   kind: LabelKind;
@@ -29,6 +33,7 @@ export function LabelSheet({ kind, label, onClose, onGone }: LabelSheetProps) {
     onSaved: onClose,
   });
   const [name, icon] = useWatch({ control: form.control, name: ['name', 'icon'] });
+  const hasDebts = debtsWith(useCatalog(), label?.id ?? '').length > 0;
   const noun = kind === 'person' ? 'person' : 'category';
 
   return (
@@ -52,7 +57,7 @@ export function LabelSheet({ kind, label, onClose, onGone }: LabelSheetProps) {
           <DeleteButton
             label={`Delete ${noun}`}
             title={`Delete ${label.name}?`}
-            message={`The transactions stay, without this ${noun}.`}
+            message={`The transactions stay, without this ${noun}.${hasDebts ? DEBTS_GO : ''}`}
             onDelete={() => deleteLabel(vault, label).then(onGone ?? onClose)}
           />
         </>

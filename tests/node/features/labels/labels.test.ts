@@ -1,8 +1,10 @@
 import { distinctOptions, searchOptions } from '@/components/forms/picker-options';
 import { listPostings } from '@/database/postings';
 import { wholeHistory } from '@/database/reader';
+import { walletBalances } from '@/database/sums';
 import { categoryIcon } from '@/features/labels/category-icon';
 import { addLabel, deleteLabel, editLabel, mergeLabels } from '@/features/labels/labels.service';
+import { forgiveDebt, saveDebt } from '@/features/people/debts.service';
 import { foldText, nameKey } from '@/ledger/text-match';
 
 import { installed } from '../../../support/devices';
@@ -55,8 +57,7 @@ test('a chosen icon outlives a rename, and one from a newer release gives way to
   expect(catalog().categories.get(id)).toMatchObject({ name: 'Rex food', icon: 'pets' });
 });
 
-test('a debt keeps its person though settled, and a refund never becomes income', async () => {
-  await expect(deleteLabel(vault, catalog().people.get(mum.id))).rejects.toThrow('has debts');
+test('a refund never becomes income', async () => {
   await expect(deleteLabel(vault, catalog().categories.get(shoes.id))).rejects.toThrow('refunds');
   await expect(mergeLabels(vault, shoes.id, wages.id)).rejects.toThrow('same kind');
   await expect(mergeLabels(vault, shoes.id, shoes.id)).rejects.toThrow('another');
@@ -79,6 +80,18 @@ test('merging moves every entry and debt, also outside the free window, and can 
     mum.id,
     3,
   ]);
+});
+
+test('an open debt keeps its person; settled ones go with them, however old, and no balance changes', async () => {
+  const id = await saveDebt(vault, { personId: mum.id, walletId: cash.id, amount: '7' });
+  await expect(deleteLabel(vault, catalog().people.get(mum.id))).rejects.toThrow('open debt');
+  await forgiveDebt(vault, id, vault.today());
+  const balances = await vault.read(walletBalances);
+  await deleteLabel(vault, catalog().people.get(mum.id));
+  expect([catalog().people.has(mum.id), catalog().debts.size]).toEqual([false, 0]);
+  expect(await vault.read(walletBalances)).toEqual(balances);
+  expect(await count({ flows: ['adjustedIn', 'adjustedOut'] })).toBe(3);
+  expect(vault.state.getState().undoable).toBeNull();
 });
 
 test.each([
