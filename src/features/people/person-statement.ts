@@ -1,11 +1,11 @@
 import { type DebtEvent, debtEvents, debtHistories, type DebtHistory, debtsWith } from '@/database/debts';
+import { visibleRange } from '@/database/posting-filter';
 import type { Reader } from '@/database/reader';
 import { DIRECTIONS, inCurrency } from '@/features/reports/debt-wording';
 import type { Figures } from '@/hooks/use-figures';
 import { compareDays, type Day } from '@/ledger/calendar';
-import type { Catalog } from '@/ledger/catalog';
 import { dayText } from '@/ledger/day-text';
-import { magnitude, type Money } from '@/ledger/money';
+import { magnitude, type Money, sum } from '@/ledger/money';
 import type { Debt, Person } from '@/ledger/records';
 import { currencyOf } from '@/ledger/wallet-rules';
 
@@ -33,14 +33,27 @@ const WORDING = {
 /** `paid` is what moved in `paidIn`, which is set only where that is another currency. */
 type Line = Pick<DebtEvent, 'kind' | 'day'> & { value: Money; paid: Money; paidIn?: string; due: Day | null };
 
+/** Oldest first. What the free window cuts from a settled debt is brought forward as one sum. */
+function statedEvents(reader: Reader, history: DebtHistory): DebtEvent[] {
+  const all = debtEvents(history).reverse();
+  if (history.status !== 'settled') return all;
+  const shown = all.filter(({ day }) => inWindow(reader, day));
+  const owed = -sum(shown.map((event) => event.owed));
+  return owed
+    ? [{ debt: history.debt, kind: 'earlier', day: visibleRange(reader).from, owed }, ...shown]
+    : shown;
+}
+
 /** Oldest first. A day's repayments are one line, since the payer does not know how a payment was spread. */
-function linesOf(catalog: Catalog, histories: readonly DebtHistory[]): Line[] {
+function linesOf(reader: Reader, histories: readonly DebtHistory[]): Line[] {
   const lines = new Map<unknown, Line>();
   for (const history of histories) {
-    for (const event of debtEvents(history).reverse()) {
+    for (const event of statedEvents(reader, history)) {
       const { debt, kind, day, owed, posting } = event;
       const starts = kind === 'loan' || kind === 'earlier';
-      const paidIn = posting?.transaction.debtAmount ? currencyOf(catalog, posting.walletId) : undefined;
+      const paidIn = posting?.transaction.debtAmount
+        ? currencyOf(reader.catalog, posting.walletId)
+        : undefined;
       const due = starts && history.status !== 'settled' ? debt.dueDate : null;
       const key = kind === 'repayment' ? `${day} ${paidIn}` : event;
       const line = lines.get(key) ?? { kind, day, value: 0n, paid: 0n, paidIn, due };
@@ -55,9 +68,8 @@ function linesOf(catalog: Catalog, histories: readonly DebtHistory[]): Line[] {
 /** A person's debts, addressed to them. It has no wallet's name, and no note, which might speak of anyone. */
 export async function personStatement(reader: Reader, figures: Pick<Figures, 'amount'>, person: Person) {
   const { catalog, today } = reader;
-  // A settled debt adds up to nothing, so one that the free window cuts can be left out whole.
   const stated = (await debtHistories(reader, debtsWith(catalog, person.id))).filter(
-    ({ status, firstDay }) => status !== 'settled' || inWindow(reader, firstDay),
+    ({ status, lastDay }) => status !== 'settled' || inWindow(reader, lastDay),
   );
 
   const paragraphs = byCurrency(stated, catalog.baseCurrency).flatMap(({ currency: owedIn, ...sides }) => {
@@ -66,7 +78,7 @@ export async function personStatement(reader: Reader, figures: Pick<Figures, 'am
       return figures.amount(value, currency, { bare, exact: true });
     }
     const account = (direction: Debt['direction']) => [
-      ...linesOf(catalog, sides[direction]).map(({ kind, day, value, paid, paidIn, due }) => {
+      ...linesOf(reader, sides[direction]).map(({ kind, day, value, paid, paidIn, due }) => {
         const aside = paidIn ? ` (paid as ${money(paid, paidIn)})` : due ? ` (due ${dayText(due)})` : '';
         return `${dayText(day)}: ${WORDING[direction][kind]} ${money(value)}${aside}`;
       }),

@@ -171,4 +171,8 @@ test('a person’s page has every currency, and their statement nothing of anyon
     '1 Jul 2024: I lent you €25.00',
     'You owe me: €25.00',
   ]);
+  const free = await vault.read((reader) =>
+    personStatement({ ...reader, visibleFrom: '2024-03-20' }, { amount }, ana),
+  );
+  expect(free).toContain('20 Mar 2024: You already owed $40.00\n1 Apr 2024: I forgave $40.00');
 });
