@@ -50,11 +50,11 @@ export function useEntryForm<Values extends FieldValues>({
   listedDay,
 }: Options<Values>) {
   const vault = use(VaultContext);
-  const { control, setValue, getValues, setError, setFocus, reset, subscribe, handleSubmit } =
-    useForm<Values>({
-      defaultValues: defaults as DefaultValues<Values>,
-    });
+  const { control, setValue, getValues, setError, reset, subscribe, handleSubmit } = useForm<Values>({
+    defaultValues: defaults as DefaultValues<Values>,
+  });
   const [question, setQuestion] = useState<(Question & { next: () => void }) | null>(null);
+  const [invalid, setInvalid] = useState(false);
   const edits = useRef({ from: defaults, names: new Set<string>() });
   const finished = useRef(false);
   const mounted = useRef(false);
@@ -63,14 +63,18 @@ export function useEntryForm<Values extends FieldValues>({
     const stop = subscribe({
       formState: { values: true },
       callback({ name, values }) {
-        if (name && values[name] !== edits.current.from[name]) edits.current.names.add(name);
+        setInvalid(false);
+        if (!name || values[name] === edits.current.from[name]) return;
+        // Beside new typing, the last write's Undo would seem to be about that.
+        if (edits.current.names.size === 0) vault?.forgetUndo();
+        edits.current.names.add(name);
       },
     });
     return () => {
       mounted.current = false;
       stop();
     };
-  }, [subscribe]);
+  }, [subscribe, vault]);
 
   /** Leaves without the question about unsaved changes, as after a deletion. */
   function leave(how: () => void = goBack) {
@@ -91,13 +95,16 @@ export function useEntryForm<Values extends FieldValues>({
       const { field, message } = asRefusal(error);
       if (error instanceof NeedsPremium || !field || !(field in values)) throw error;
       setError(field as Path<Values>, { message }, { shouldFocus: true });
-      return;
+      return setInvalid(true);
     }
     leave(next);
   }
 
   const { run, busy, failure } = useAction((next: () => void, agreed: boolean) =>
-    handleSubmit((values) => saveValid(values, next, agreed))(),
+    handleSubmit(
+      (values) => saveValid(values, next, agreed),
+      () => setInvalid(true),
+    )(),
   );
   // A form that has saved stays on screen while it slides away, and must not save again.
   const submitThen = (next: () => void) => void (finished.current || run(next, false));
@@ -106,7 +113,6 @@ export function useEntryForm<Values extends FieldValues>({
     control,
     setValue,
     getValues,
-    setFocus,
     leave,
     /** Readies the form for another entry. */
     reset(values: Values) {
@@ -123,6 +129,8 @@ export function useEntryForm<Values extends FieldValues>({
     },
     hasFinished: () => finished.current,
     saving: busy,
+    /** A field stopped the last save, and nothing has been changed since. */
+    invalid,
     failure,
   };
 }

@@ -29,7 +29,7 @@ type ListRowProps = {
   ticked?: boolean;
 };
 
-/** A row for a `<RowCard>`. Each line of text stays one line, so the eye never changes its height. */
+/** A row for a `<RowCard>`. Its subtitle stays one line, so the eye never changes its height. */
 export function ListRow({
   title,
   subtitle,
@@ -55,7 +55,7 @@ export function ListRow({
           icon && !narrow && <IconWell name={icon} tone={tone} />
         )}
         <View style={styles.texts}>
-          <Text variant="bodyBold" numberOfLines={1}>
+          <Text variant="bodyBold" numberOfLines={stacked ? 2 : 1}>
             {title}
           </Text>
           {subtitle ? (

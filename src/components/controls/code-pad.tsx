@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, space, typeface } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useZoomed } from '@/hooks/use-room';
 import { useKeyboard } from '@/platform/ui/keyboard';
 import { CODE_LENGTH } from '@/vault/keys/code-slots';
 
@@ -32,7 +33,10 @@ type KeysProps = Pick<CodePadProps, 'disabled' | 'corner'> & { press: (key: stri
 /** Apart from the dots, so that a digit does not draw every key again. */
 function Keys({ press, disabled, corner }: KeysProps) {
   const palette = usePalette();
-  const side = useWindowDimensions().height < SHORT_SCREEN ? 60 : 76;
+  const { height } = useWindowDimensions();
+  const zoomed = useZoomed();
+  const side = zoomed ? 52 : height < SHORT_SCREEN ? 60 : 76;
+  const line = [styles.row, zoomed && styles.tight];
   const cell = { width: side, height: side };
   const digitKey = (digit: string) => (
     <Touchable
@@ -51,11 +55,11 @@ function Keys({ press, disabled, corner }: KeysProps) {
   return (
     <>
       {ROWS.map((row) => (
-        <View key={row} style={styles.row}>
+        <View key={row} style={line}>
           {[...row].map(digitKey)}
         </View>
       ))}
-      <View style={styles.row}>
+      <View style={line}>
         <View style={[styles.cell, cell]}>{corner}</View>
         {digitKey('0')}
         <Touchable
@@ -148,6 +152,7 @@ const styles = StyleSheet.create({
   dot: { width: 16, height: 16, borderRadius: radius.round, borderWidth: 2 },
   message: { minHeight: 40, maxWidth: 300, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: space.lg },
+  tight: { gap: space.sm, marginVertical: -space.xs },
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   key: { borderWidth: 1 },
   digit: { fontFamily: typeface.semibold, fontSize: 28, lineHeight: 34 },

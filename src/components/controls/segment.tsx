@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space, type Tone } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
+import { useCramped } from '@/hooks/use-room';
 
 import { FittedText } from '../text/fitted-text';
 import { Touchable } from './touchable';
@@ -16,6 +17,7 @@ type SegmentProps<Value> = {
 /** One choice of two to four, as radios on a raised track. */
 export function Segment<Value extends string>({ label, options, value, onChange }: SegmentProps<Value>) {
   const { fill } = usePaint();
+  const cramped = useCramped();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, fill.raised]}>
       {options.map((option) => {
@@ -27,7 +29,11 @@ export function Segment<Value extends string>({ label, options, value, onChange 
             label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, selected && fill[option.tone ?? 'accent']]}
+            style={[
+              styles.option,
+              cramped ? styles.asWideAsLabel : styles.equal,
+              selected && fill[option.tone ?? 'accent'],
+            ]}
           >
             <FittedText
               variant={options.length > 3 ? 'captionBold' : 'bodyBold'}
@@ -43,9 +49,10 @@ export function Segment<Value extends string>({ label, options, value, onChange 
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: space.xs, borderRadius: radius.card },
+  equal: { flex: 1 },
+  asWideAsLabel: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, borderRadius: radius.card },
   option: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/constants/icons';
 import { radius, size, space } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
+import { useZoomed } from '@/hooks/use-room';
 
 import { Icon } from '../icons/icon';
 import { FittedText } from '../text/fitted-text';
@@ -12,11 +13,13 @@ import { Touchable } from './touchable';
 
 export type Tab = { label: string; icon: IconName; current: boolean; onPress: () => void };
 
-const PLUS = 60;
+const REGULAR = { plus: 60, height: size.tabBar, padding: space.sm };
+const COMPACT = { plus: 40, height: size.target + space.xs, padding: 2 };
 const LIFT = 14;
 
 function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
   const { fill } = usePaint();
+  const zoomed = useZoomed();
   const ink = current ? 'onSelection' : 'soft';
   return (
     <Touchable
@@ -27,9 +30,11 @@ function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
       style={[styles.tab, current && fill.selection]}
     >
       <Icon name={icon} tone={ink} />
-      <FittedText variant="label" tone={ink} maxFontSizeMultiplier={1.3}>
-        {label}
-      </FittedText>
+      {!zoomed && (
+        <FittedText variant="label" tone={ink} maxFontSizeMultiplier={1.3}>
+          {label}
+        </FittedText>
+      )}
     </Touchable>
   );
 }
@@ -38,6 +43,7 @@ function TabButton({ label, icon, current, onPress }: Tab): ReactNode {
 export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: string; onAdd: () => void }) {
   const { fill, edge } = usePaint();
   const { bottom } = useSafeAreaInsets();
+  const { plus, height, padding } = useZoomed() ? COMPACT : REGULAR;
   const buttons = tabs.map((tab) => <TabButton key={tab.label} {...tab} />);
   return (
     // The frame reaches up over the screen so that the whole plus lies inside it and takes touches.
@@ -48,17 +54,18 @@ export function TabBar({ tabs, addLabel, onAdd }: { tabs: Tab[]; addLabel: strin
           styles.bar,
           fill.card,
           edge.line,
-          {
-            height: size.tabBar + bottom,
-            paddingBottom: space.sm + bottom,
-          },
+          { height: height + bottom, padding, paddingBottom: padding + bottom },
         ]}
       >
         {buttons.slice(0, 2)}
-        <View style={styles.gap} />
+        <View style={{ width: plus + 2 * padding }} />
         {buttons.slice(2)}
       </View>
-      <Touchable label={addLabel} onPress={onAdd} style={[styles.plus, fill.accent]}>
+      <Touchable
+        label={addLabel}
+        onPress={onAdd}
+        style={[styles.plus, fill.accent, { minWidth: plus, minHeight: plus }]}
+      >
         <Icon name="add" tone="onAccent" size={30} />
       </Touchable>
     </View>
@@ -70,19 +77,17 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', padding: space.sm, borderTopWidth: 1 },
   tab: {
     flex: 1,
+    minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 2,
     borderRadius: radius.card,
   },
-  gap: { width: PLUS + space.md },
   plus: {
     position: 'absolute',
     top: 0,
     alignSelf: 'center',
-    width: PLUS,
-    height: PLUS,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

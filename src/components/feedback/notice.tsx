@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone } from '@/constants/theme';
 import { usePaint } from '@/hooks/use-palette';
+import { useCramped } from '@/hooks/use-room';
 
 import { Card } from '../cards/card';
 import { Button, IconButton } from '../controls/button';
@@ -41,13 +42,14 @@ type NoticeProps = {
 /** A banner. Errors and successes are announced. */
 export function Notice({ kind = 'info', icon, title, message, action, onDismiss }: NoticeProps) {
   const { tone } = KINDS[kind];
+  const cramped = useCramped();
   return (
     <Card
       role={kind === 'error' || kind === 'success' ? 'alert' : undefined}
       border={kind === 'info' ? 'line' : tone}
       style={styles.notice}
     >
-      <Icon name={icon ?? KINDS[kind].icon} tone={tone} size={20} />
+      {!cramped && <Icon name={icon ?? KINDS[kind].icon} tone={tone} size={20} />}
       <View style={styles.texts}>
         {title ? <Text variant="captionBold">{title}</Text> : null}
         <Text variant="caption" tone={title ? 'soft' : 'strong'}>

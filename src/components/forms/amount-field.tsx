@@ -6,6 +6,7 @@ import type { IconName } from '@/constants/icons';
 import { size, space, typeface, type Tone } from '@/constants/theme';
 import { useAmountEntry, type AmountEntry } from '@/hooks/use-amount-entry';
 import { usePalette } from '@/hooks/use-palette';
+import { useZoomed } from '@/hooks/use-room';
 import { codeText } from '@/ledger/currency';
 
 import { Card } from '../cards/card';
@@ -79,7 +80,7 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
 
 const FIGURE_SIZE = 38;
 const DIGIT_WIDTH = 0.66;
-const ROOM_BESIDE_FIGURE = 170;
+const CARD_MARGINS = 74;
 
 /** The same field as the large card that opens a form, with an icon in the direction's colour. */
 export function AmountCard<Values extends FieldValues>(
@@ -89,15 +90,17 @@ export function AmountCard<Values extends FieldValues>(
   const { label, hint, currency, tone = 'accent', icon, corner } = props;
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const room = Math.min(useWindowDimensions().width, size.column) - ROOM_BESIDE_FIGURE;
+  const flanked = !useZoomed();
+  const room =
+    Math.min(useWindowDimensions().width, size.column) - CARD_MARGINS - (flanked ? 2 * size.target : 0);
   const fontSize = Math.min(FIGURE_SIZE, room / (DIGIT_WIDTH * input.value.length));
   return (
-    <Card hero border={error ? 'danger' : focused ? tone : 'line'} style={styles.card}>
+    <Card hero border={error ? 'danger' : focused ? 'accent' : 'line'} style={styles.card}>
       <Text variant="caption" tone="soft" centered>
         {label}
       </Text>
       <View style={styles.line}>
-        <View style={styles.side}>{icon && <Icon name={icon} tone={tone} size={28} />}</View>
+        {flanked && <View style={styles.side}>{icon && <Icon name={icon} tone={tone} size={28} />}</View>}
         <TextInput
           {...PRIVATE_TYPING}
           {...input}
@@ -110,14 +113,16 @@ export function AmountCard<Values extends FieldValues>(
           selectionColor={palette[tone]}
           style={[styles.figure, { color: palette.strong, fontSize }]}
         />
-        <View style={styles.side}>
-          <FittedText variant="caption" tone="faint">
-            {codeText(currency)}
-          </FittedText>
-        </View>
+        {flanked && (
+          <View style={styles.side}>
+            <FittedText variant="caption" tone="faint">
+              {codeText(currency)}
+            </FittedText>
+          </View>
+        )}
       </View>
-      <FieldMessage hint={echo ?? hint ?? ' '} error={error} centered />
-      {corner ? <View style={styles.corner}>{corner}</View> : null}
+      <FieldMessage hint={echo ?? hint ?? (flanked ? ' ' : codeText(currency))} error={error} centered />
+      {corner ? <View style={[styles.corner, { right: flanked ? space.md : 0 }]}>{corner}</View> : null}
     </Card>
   );
 }
@@ -125,7 +130,7 @@ export function AmountCard<Values extends FieldValues>(
 const styles = StyleSheet.create({
   sign: { alignItems: 'center', justifyContent: 'center', marginLeft: -space.sm, marginRight: -12 },
   card: { gap: 0, paddingVertical: 12 },
-  corner: { position: 'absolute', top: 0, right: space.md },
+  corner: { position: 'absolute', top: 0 },
   line: { flexDirection: 'row', alignItems: 'center' },
   side: { width: size.target, alignItems: 'center' },
   figure: {

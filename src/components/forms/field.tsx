@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import type { IconName } from '@/constants/icons';
 import { radius, size, space, typeface } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useCramped } from '@/hooks/use-room';
 import { noteActivity } from '@/hooks/user-activity';
 
 import { Touchable } from '../controls/touchable';
@@ -96,6 +97,7 @@ export function Input({
   ...rest
 }: InputProps) {
   const palette = usePalette();
+  const cramped = useCramped();
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? palette.danger : focused ? palette.accent : palette.line;
   return (
@@ -106,7 +108,7 @@ export function Input({
         { backgroundColor: palette.card, borderColor, outlineColor: borderColor },
       ]}
     >
-      {icon && <Icon name={icon} tone="faint" />}
+      {icon && !cramped && <Icon name={icon} tone="faint" />}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
@@ -152,6 +154,7 @@ export function SelectBox({
   ref,
 }: SelectBoxProps) {
   const palette = usePalette();
+  const cramped = useCramped();
   return (
     <Touchable
       label={`${label}, ${text ?? placeholder}`}
@@ -170,7 +173,7 @@ export function SelectBox({
           <Label>{label}</Label>
         </View>
       )}
-      {icon && <Icon name={icon} />}
+      {icon && !cramped && <Icon name={icon} />}
       <Text tone={text ? 'strong' : 'faint'} numberOfLines={1} style={styles.value}>
         {text ?? placeholder}
       </Text>

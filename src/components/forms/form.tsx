@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/constants/theme';
 import type { EntryForm } from '@/hooks/use-entry-form';
+import { useCramped } from '@/hooks/use-room';
 
 import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
 import { Screen, type ScreenProps } from '../layout/screen';
 import { ConfirmDialog, Sheet, type SheetProps } from '../overlays/sheet';
+import { Text } from '../text/text';
 
 type SaveProps<Values extends FieldValues> = {
   form: EntryForm<Values>;
   saveLabel?: string;
   tone?: Tone;
-  /** A second way to save, beside the first. */
+  /** A second way to save, beside the first, or under the fields where there is no room. */
   besideSave?: ReactNode;
 };
 
@@ -30,6 +32,12 @@ function SaveBar<Values extends FieldValues>({
   return (
     <>
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
+      {/* The field may be out of sight: a date or a choice does not scroll into view as a text box does. */}
+      {form.invalid && (
+        <Text variant="caption" tone="danger" centered>
+          Check the marked field.
+        </Text>
+      )}
       <View style={styles.buttons}>
         {besideSave ? <View style={styles.beside}>{besideSave}</View> : null}
         <Button
@@ -89,13 +97,15 @@ export function FormScreen<Values extends FieldValues>({
   ...screen
 }: SaveProps<Values> & ScreenProps) {
   const { isDirty } = useFormState({ control: form.control });
+  const cramped = useCramped();
   return (
     <Screen
       leading="close"
       {...screen}
-      footer={<SaveBar form={form} saveLabel={saveLabel} tone={tone} besideSave={besideSave} />}
+      footer={<SaveBar form={form} saveLabel={saveLabel} tone={tone} besideSave={!cramped && besideSave} />}
     >
       {children}
+      {cramped && besideSave}
       <LeaveGuard when={isDirty} unless={form.hasFinished} />
     </Screen>
   );

@@ -46,7 +46,11 @@ export function PickerSheet({ title, options, value, onPick, onClose, onAdd, non
     <ListRow key={own} {...option} selected={own === value} onPress={() => choose(() => onPick(own))} />
   );
   const noneRow = none && !wanted && (
-    <ListRow title={none.title} selected={!value} onPress={() => choose(none.onPick)} />
+    <ListRow
+      title={none.title}
+      selected={value !== undefined && !value}
+      onPress={() => choose(none.onPick)}
+    />
   );
 
   if (!onAdd && options.length > 0 && options.length < SEARCH_FROM) {

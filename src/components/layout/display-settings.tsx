@@ -4,7 +4,11 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { SchemeContext } from '@/hooks/use-palette';
 import { RoomContext } from '@/hooks/use-room';
 
-const roomIn = (width: number) => (width < 280 ? 'cramped' : width < 330 ? 'narrow' : 'ample');
+function roomIn(width: number, fontScale: number) {
+  if (width < 280) return 'zoomed';
+  const line = width / fontScale;
+  return line < 280 ? 'cramped' : line < 330 ? 'narrow' : 'ample';
+}
 
 /** Listens to the system once for the whole app, in place of a listener in each text, icon and row. */
 export function DisplaySettings({ children }: { children: ReactNode }) {
@@ -12,7 +16,7 @@ export function DisplaySettings({ children }: { children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   return (
     <SchemeContext value={scheme}>
-      <RoomContext value={roomIn(width / fontScale)}>{children}</RoomContext>
+      <RoomContext value={roomIn(width, fontScale)}>{children}</RoomContext>
     </SchemeContext>
   );
 }

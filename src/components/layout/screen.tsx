@@ -6,6 +6,7 @@ import { size, space } from '@/constants/theme';
 import { goBack } from '@/hooks/go-back';
 import { useModalKeys } from '@/hooks/use-modal-keys';
 import { usePalette } from '@/hooks/use-palette';
+import { useZoomed } from '@/hooks/use-room';
 import { VaultContext } from '@/hooks/use-vault';
 import { SCREEN_MARK } from '@/platform/ui/screen-stacking';
 
@@ -39,39 +40,49 @@ function BackKey({ onBack }: { onBack: () => void }) {
 }
 
 function Header({ title, leading, onLeave, actions, inVault }: ScreenProps & { inVault: boolean }) {
+  const twoRows = useZoomed();
   const trailing = leading && actions;
-  const minWidth = inVault ? VAULT_CONTROLS_WIDTH + (trailing ? size.target : 0) : size.target;
+  const minWidth = inVault ? VAULT_CONTROLS_WIDTH + (trailing && !twoRows ? size.target : 0) : size.target;
+  const heading = title ? (
+    <Text
+      role="heading"
+      variant="section"
+      centered={!twoRows}
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  ) : null;
   return (
-    <View style={styles.header}>
-      {onLeave && <BackKey onBack={onLeave} />}
-      <View style={styles.side}>
-        {leading ? (
-          <IconButton
-            icon={leading}
-            label={leading === 'back' ? 'Back' : 'Close'}
-            onPress={onLeave ?? goBack}
-          />
-        ) : (
-          actions
-        )}
+    <>
+      <View style={styles.header}>
+        {onLeave && <BackKey onBack={onLeave} />}
+        <View style={styles.side}>
+          {leading ? (
+            <IconButton
+              icon={leading}
+              label={leading === 'back' ? 'Back' : 'Close'}
+              onPress={onLeave ?? goBack}
+            />
+          ) : (
+            actions
+          )}
+        </View>
+        {!twoRows && heading}
+        <View style={[styles.side, styles.end, { minWidth }]}>
+          {!twoRows && trailing}
+          {inVault && <View style={styles.underControls} />}
+        </View>
       </View>
-      {title ? (
-        <Text
-          role="heading"
-          variant="section"
-          centered
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      ) : null}
-      <View style={[styles.side, styles.end, { minWidth }]}>
-        {trailing}
-        {inVault && <View style={styles.underControls} />}
-      </View>
-    </View>
+      {twoRows && (
+        <View style={styles.secondRow}>
+          {heading}
+          {trailing}
+        </View>
+      )}
+    </>
   );
 }
 
@@ -117,6 +128,14 @@ export function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', margin: space.xs, minHeight: size.target },
+  secondRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    margin: space.xs,
+    marginTop: -space.xs,
+    marginLeft: 12,
+  },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: size.target },
   end: { justifyContent: 'flex-end' },
   underControls: { width: VAULT_CONTROLS_WIDTH },

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { releaseFocus, useModalKeys } from '@/hooks/use-modal-keys';
 import { usePalette } from '@/hooks/use-palette';
+import { useCramped } from '@/hooks/use-room';
 
 import { Button, IconButton, type ButtonProps } from '../controls/button';
 import { Notice } from '../feedback/notice';
@@ -34,6 +35,7 @@ function Panel({ title, onClose, centred, tall, children }: PanelProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const keys = useModalKeys(onClose);
+  const cramped = useCramped();
   const [rise] = useState(() => new Animated.Value(centred ? 0 : space.xl));
   useEffect(() => {
     Animated.timing(rise, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
@@ -44,7 +46,7 @@ function Panel({ title, onClose, centred, tall, children }: PanelProps) {
       <Animated.View
         style={[
           styles.stage,
-          centred && styles.centred,
+          centred && [styles.centred, cramped && styles.wide],
           { marginTop: insets.top + CLEAR_OF_HEADER, transform: [{ translateY: rise }] },
         ]}
       >
@@ -137,9 +139,10 @@ export function ConfirmDialog({
   failure,
   children,
 }: ConfirmDialogProps) {
+  const padding = useCramped() ? space.md : space.lg;
   return (
     <Raised title={title} onClose={onCancel} centred>
-      <ScrollView contentContainerStyle={styles.question}>
+      <ScrollView contentContainerStyle={[styles.question, { padding, paddingBottom: space.md }]}>
         <Text role="heading" aria-level={2} variant="section">
           {title}
         </Text>
@@ -162,6 +165,7 @@ const styles = StyleSheet.create({
   title: { flex: 1, minWidth: 0 },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', padding: space.lg, paddingTop: 0 },
+  wide: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, borderTopWidth: 1 },
   dialog: { borderRadius: radius.hero, borderWidth: 1 },
@@ -174,6 +178,6 @@ const styles = StyleSheet.create({
   },
   content: { padding: space.md, paddingTop: space.xs, gap: space.md },
   footer: { padding: space.md, paddingTop: space.sm, gap: space.sm },
-  question: { padding: space.lg, paddingBottom: space.md, gap: space.sm },
+  question: { gap: space.sm },
   message: { marginBottom: space.sm },
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { aLedger, aWallet, daysAgo } from '../../support/ledgers';
+import { aLedger, aPerson, aWallet, daysAgo } from '../../support/ledgers';
 import { button, openApp, openTab } from '../support/app';
 
 const field = (page, name) => page.getByRole('textbox', { name });
@@ -23,7 +23,9 @@ test('a date ahead is refused, and one before the free window is asked about and
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Choose today or an earlier day.');
   await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(page.getByText('Check the marked field.')).toBeInViewport();
   await page.getByLabel('Date').fill(daysAgo(365));
+  await expect(page.getByText('Check the marked field.')).toBeHidden();
   await button(page, 'Save').click();
   await button(page, 'Change the date').click();
   await button(page, 'Save').click();
@@ -83,4 +85,41 @@ test('a heading is read out before its wallets, also once rows have been reused'
   await expect
     .poll(() => page.locator('body').ariaSnapshot())
     .toMatch(/heading "Wallets".*"Cash, .*heading "Not in total".*"Yen, /s);
+});
+
+test('at 200% zoom every control lies inside the window, and the amount can be read', async ({ page }) => {
+  await page.setViewportSize({ width: 195, height: 422 });
+  await openApp(page, { ledger: aLedger({ wallets: [aWallet()], people: [aPerson('Ana')] }) });
+  const cutOff = () =>
+    page.locator('[role=button], [role=radio], [role=tab], [role=heading]').evaluateAll((controls) =>
+      controls
+        .filter((control) => {
+          const { left, right } = control.getBoundingClientRect();
+          return left < 0 || right > innerWidth;
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+  async function fitsWith(control) {
+    await expect(control).toBeVisible();
+    await expect.poll(cutOff).toEqual([]);
+    await control.click();
+  }
+
+  await button(page, /^Cash/).click();
+  await expect(button(page, 'Statement')).toBeVisible();
+  await fitsWith(button(page, 'Add transaction'));
+  await field(page, 'Amount').fill('437.50');
+  expect(
+    await field(page, 'Amount').evaluate((box) => parseFloat(getComputedStyle(box).fontSize)),
+  ).toBeGreaterThan(16);
+  await fitsWith(button(page, 'Save'));
+  await button(page, 'Back').click();
+  await openTab(page, 'Reports');
+  await fitsWith(page.getByRole('radio', { name: 'Overview' }));
+  await openTab(page, 'People');
+  await page.getByRole('radio', { name: 'Everyone' }).click();
+  await button(page, 'Ana').click();
+  await fitsWith(button(page, 'Edit person'));
+  await button(page, 'Lock').click();
+  await fitsWith(button(page, '1'));
 });

@@ -28,7 +28,7 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
     <Card hero role="group" aria-label="Debt" style={styles.card}>
       <View style={styles.line}>
         {!narrow && <IconWell name="loan" tone={side.tone} size={36} />}
-        <Text variant="captionBold" tone="soft" style={styles.grow}>
+        <Text variant="captionBold" tone="soft" style={styles.heading}>
           {heading}
         </Text>
         <StatusPill {...statusDisplay(balance)} />
@@ -73,8 +73,9 @@ export function DebtCard({ balance }: { balance: DebtBalance }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
   fact: { flexDirection: 'row', gap: space.sm },
+  heading: { flexGrow: 1 },
   grow: { flex: 1 },
   end: { alignItems: 'flex-end' },
 });

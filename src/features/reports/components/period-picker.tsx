@@ -23,10 +23,11 @@ type PeriodPickerProps = {
   onChoose: (period: Period) => void;
 };
 
-/** One row: the period, between its arrows. */
+/** The period between its arrows, or above them with large text. */
 export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPickerProps) {
   const { fill, edge } = usePaint();
-  const Line = useCramped() ? Text : FittedText;
+  const stacked = useCramped();
+  const Line = stacked ? Text : FittedText;
   const withPremium = usePremiumFirst();
   const [sheet, setSheet] = useState<'periods' | 'custom' | null>(null);
   const close = () => setSheet(null);
@@ -49,14 +50,15 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
       <IconButton icon={icon} label={label} disabled={!target} onPress={() => target && choose(target)} />
     );
   };
+  const earlier = arrow(-1, 'previous', 'Earlier period');
 
   return (
-    <View style={[styles.pill, fill.card, edge.line]}>
-      {arrow(-1, 'previous', 'Earlier period')}
+    <View style={[styles.pill, stacked && styles.twoRows, fill.card, edge.line]}>
+      {!stacked && earlier}
       <Touchable
         label={['Period', periodText(range), comparison].filter(Boolean).join(', ')}
         onPress={() => setSheet('periods')}
-        style={styles.choice}
+        style={[styles.choice, stacked ? styles.ownRow : styles.between]}
       >
         <View aria-live="polite" style={styles.name}>
           <Line variant="bodyBold" centered style={styles.shrinks}>
@@ -70,6 +72,7 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
           </Line>
         )}
       </Touchable>
+      {stacked && earlier}
       {arrow(1, 'next', 'Later period')}
       {sheet === 'periods' && (
         <PeriodSheet
@@ -95,8 +98,10 @@ export function PeriodPicker({ period, timeline, before, onChoose }: PeriodPicke
 
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: size.target / 2 },
+  twoRows: { flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  between: { flex: 1 },
+  ownRow: { width: '100%', paddingHorizontal: space.sm },
   choice: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.xs,

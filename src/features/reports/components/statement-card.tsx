@@ -17,6 +17,7 @@ function Line({ label, value, level, result, tone, opens, currency }: StatementL
   const figures = useFigures();
   const open = useOpenDetail();
   const stacked = useCramped();
+  const line = [styles.line, stacked && styles.tall];
   const shape = { value, currency, signed: !level };
   const content = (
     <>
@@ -32,10 +33,10 @@ function Line({ label, value, level, result, tone, opens, currency }: StatementL
       </View>
     </>
   );
-  if (!opens) return <View style={styles.line}>{content}</View>;
+  if (!opens) return <View style={line}>{content}</View>;
   const spoken = figures.spoken(`${label}, ${figures.amount(value, currency, shape)}`);
   return (
-    <Touchable label={spoken} onPress={() => open(opens)} style={[styles.line, styles.opening]}>
+    <Touchable label={spoken} onPress={() => open(opens)} style={[line, styles.opening]}>
       {content}
       <Icon name="next" tone="faint" size={18} />
     </Touchable>
@@ -77,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.card,
   },
+  tall: { paddingVertical: space.sm },
   opening: { paddingRight: space.sm },
   label: { flex: 1, marginRight: space.xs },
   above: { width: '100%' },

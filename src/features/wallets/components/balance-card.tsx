@@ -10,6 +10,7 @@ import { IconWell } from '@/components/icons/icon';
 import { Amount, NoteText } from '@/components/text/amount';
 import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
+import { useCramped } from '@/hooks/use-room';
 import { useCatalog, useToday } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
 import { rateIn } from '@/ledger/catalog';
@@ -24,13 +25,15 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
   const catalog = useCatalog();
   const rate = rateIn(catalog, wallet.currency, monthOf(useToday()));
   const balance = query.data?.get(wallet.id) ?? ZERO;
+  const stacked = useCramped();
+  const line = stacked ? styles.stack : styles.line;
   const { icon } = WALLET_DISPLAY[wallet.type];
 
   return (
     <Card hero role="group" aria-label="Balance">
-      <View style={styles.line}>
-        <IconWell name={icon} size={36} />
-        <Text variant="captionBold" tone="soft" style={styles.grow}>
+      <View style={line}>
+        {!stacked && <IconWell name={icon} size={36} />}
+        <Text variant="captionBold" tone="soft" style={!stacked && styles.grow}>
           {walletCaption(catalog, wallet)}
         </Text>
         {wallet.archived && <StatusPill label="Archived" />}
@@ -53,8 +56,8 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
         )}
       </Loaded>
       {wallet.currency !== catalog.baseCurrency && (
-        <View style={styles.line}>
-          <View style={styles.grow}>
+        <View style={line}>
+          <View style={!stacked && styles.grow}>
             {rate === null ? (
               <Text tone="warning">Not in total</Text>
             ) : (
@@ -87,6 +90,7 @@ export function BalanceCard({ wallet, query }: BalanceCardProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  stack: { alignItems: 'flex-start', gap: 12 },
   grow: { flex: 1 },
-  link: { marginVertical: -12, marginRight: -space.sm },
+  link: { marginVertical: -12, marginHorizontal: -space.sm },
 });
