@@ -42,7 +42,9 @@ function valuesFrom({ catalog, today }: Reader, source: Transaction, make: FormR
     note: source.note ?? '',
     date: make ? today : source.date,
     photo: 'keep',
-    refund: direction === 'in' && catalog.categories.get(categoryId ?? '')?.kind === 'expense',
+    refund:
+      make === 'refund' ||
+      (direction === 'in' && catalog.categories.get(categoryId ?? '')?.kind === 'expense'),
   };
 }
 

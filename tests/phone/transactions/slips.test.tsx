@@ -119,7 +119,7 @@ test('an entry saved before the free window can be reached and corrected', async
   await find('button', 'Opening balance, minus $70.00');
 });
 
-test('entries follow one another, and one is copied, refunded and undone', async () => {
+test('entries follow one another, and one is copied, refunded, undone or turned into a loan', async () => {
   await openApp({ ledger: { ...ledger, transactions: [] } });
   await press('Add transaction');
   await type('Amount', '4');
@@ -127,7 +127,9 @@ test('entries follow one another, and one is copied, refunded and undone', async
   await press('Save and add another');
   await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue(''));
   expect(await find('radio', 'Yesterday')).toBeChecked();
+  await find('button', 'Undo');
   await type('Amount', '6');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   await press('Food', 'radio');
   await press('Save');
   for (const [action, title, balance] of [
@@ -145,9 +147,23 @@ test('entries follow one another, and one is copied, refunded and undone', async
   await find('button', /^Refund: Food/);
   await press('Undo');
   await find('button', 'Cash, Cash, minus $86.00');
+
+  await press(/^Uncategorised/);
+  await press('Refund');
+  await find('heading', 'New refund');
+  await press('Save');
+  await findText('Choose the category that this refund lowers.');
+  await press('Close');
+
   await press('Add transaction');
+  await type('Amount', '1,250.5');
+  await type('Note', 'R&D #2, a%20b?');
   await press('Borrow');
-  expect(screen).toHavePathname('/debt-form');
+  await find('heading', 'New debt');
+  await findText('$1,250.50');
+  expect(await field('Note')).toHaveDisplayValue('R&D #2, a%20b?');
+  await press('Close');
+  await find('heading', 'Discard your changes?');
 });
 
 test('buying Premium for a ninth wallet goes on to its form, and the total names its currency once', async () => {
@@ -162,4 +178,16 @@ test('buying Premium for a ninth wallet goes on to its form, and the total names
   await press(/^Buy/);
   await press('Continue');
   await find('heading', 'New wallet');
+});
+
+test('a wallet that is given another currency stays on screen', async () => {
+  await openApp({ ledger });
+  await press(/^Coins, Crypto/);
+  await press('Edit');
+  await press(/^Currency/);
+  await press('ETH', 'radio');
+  await press('Save');
+  await findText('Crypto · ETH');
+  await press('Back');
+  await home();
 });

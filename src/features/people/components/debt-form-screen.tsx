@@ -15,7 +15,9 @@ import { DebtAbsent } from './debt-absent';
 import { DebtForm, type DebtFormStart } from './debt-form';
 
 /** With `id` it edits that debt. The rest fill in a new one, where they name something that can be used. */
-export type DebtFormParams = { id?: string; direction?: string; personId?: string; walletId?: string };
+export type DebtFormParams = Partial<
+  Record<'id' | 'direction' | 'personId' | 'walletId' | 'typedId', string>
+>;
 
 async function startOf(reader: Reader, { id, ...given }: DebtFormParams) {
   if (id) {
@@ -38,7 +40,7 @@ export function DebtFormScreen(params: DebtFormParams) {
     enabled: !start,
   });
   if (!start && typeof query.data === 'object' && !query.isFetching) setStart(query.data);
-  if (start) return <DebtForm {...start} />;
+  if (start) return <DebtForm {...start} typedId={params.typedId} />;
 
   return (
     <Screen title={params.id ? 'Edit debt' : 'New debt'} leading="close">

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { RowCard } from '@/components/cards/card';
@@ -13,6 +13,7 @@ import { PersonField } from '@/features/labels/components/person-field';
 import { WalletField } from '@/features/wallets/components/wallet-field';
 import { goBack } from '@/hooks/go-back';
 import { useEntryForm } from '@/hooks/use-entry-form';
+import { useRouteData } from '@/hooks/use-route-data';
 import { useCatalog, useVault } from '@/hooks/use-vault';
 import { LAST_DAY } from '@/ledger/calendar';
 import { codeText } from '@/ledger/currency';
@@ -29,7 +30,7 @@ const DIRECTION_OPTIONS = [
 
 export type DebtFormStart = { view?: DebtView; defaults: DebtInput };
 
-export function DebtForm({ view, defaults }: DebtFormStart) {
+export function DebtForm({ view, defaults, typedId }: DebtFormStart & { typedId?: string }) {
   const vault = useVault();
   const catalog = useCatalog();
   const id = view?.debt.id;
@@ -45,8 +46,14 @@ export function DebtForm({ view, defaults }: DebtFormStart) {
       if (id && savedId.current !== id) router.replace(`/debts/${savedId.current}`);
     },
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [direction, walletId, earlier] = useWatch({ control, name: ['direction', 'walletId', 'earlier'] });
+  // What was typed in the transaction form is unsaved here too, and so is no default.
+  const typed = useRouteData<Partial<DebtInput>>(typedId);
+  useEffect(() => {
+    for (const name of ['amount', 'date', 'note'] as const)
+      if (typed?.[name]) setValue(name, typed[name], { shouldDirty: true });
+  }, [typed, setValue]);
   const lent = direction === 'lent';
   const tone = lent ? 'out' : 'in';
   const hasRepayments = Boolean(view?.repayments.length);
@@ -75,7 +82,7 @@ export function DebtForm({ view, defaults }: DebtFormStart) {
           label="Direction"
           options={DIRECTION_OPTIONS}
           value={direction}
-          onChange={(next) => form.setValue('direction', next, { shouldDirty: true })}
+          onChange={(next) => setValue('direction', next, { shouldDirty: true })}
         />
       )}
       <PersonField control={control} name="personId" label="Person" />
@@ -92,7 +99,7 @@ export function DebtForm({ view, defaults }: DebtFormStart) {
           title="An earlier debt"
           subtitle="Already counted in my balances"
           value={earlier}
-          onValueChange={(next) => form.setValue('earlier', next, { shouldDirty: true })}
+          onValueChange={(next) => setValue('earlier', next, { shouldDirty: true })}
         />
       </RowCard>
       {!dateWithheld && <DateField control={control} name="date" label={earlier ? 'Owed since' : 'Date'} />}

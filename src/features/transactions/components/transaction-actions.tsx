@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { DeleteButton } from '@/components/overlays/delete-dialog';
 import { space } from '@/constants/theme';
+import type { EntryForm } from '@/hooks/use-entry-form';
+import { useKeepRouteData } from '@/hooks/use-route-data';
 import { useVault } from '@/hooks/use-vault';
 import type { Debt, Transaction } from '@/ledger/records';
 
-import type { FormRequest } from '../form-start';
+import type { FormRequest, FormValues } from '../form-start';
 import { deleteTransaction } from '../transactions.service';
 
 /** What else can be done with a stored entry. */
@@ -55,13 +57,20 @@ export function TransactionActions({
   );
 }
 
-/** Leads from a new entry to a loan instead. */
-export function LoanLinks({ walletId, personId }: Pick<Transaction, 'walletId' | 'personId'>) {
-  const start = (direction: Debt['direction']) => () =>
-    router.replace({
-      pathname: '/debt-form',
-      params: { direction, walletId, ...(personId && { personId }) },
-    });
+/** Leads from a new entry to a loan instead, which takes over what has been typed. */
+export function LoanLinks({ form }: { form: EntryForm<FormValues> }) {
+  const keep = useKeepRouteData();
+  const start = (direction: Debt['direction']) => () => {
+    const { walletId, personId, amount, date, note, photo } = form.getValues();
+    const open = () =>
+      router.replace({
+        pathname: '/debt-form',
+        params: { direction, walletId, personId: personId ?? '', typedId: keep({ amount, date, note }) },
+      });
+    // A debt takes no photo, so losing one is asked about.
+    if (photo === 'keep') form.leave(open);
+    else open();
+  };
   return (
     <View style={styles.actions}>
       <Button variant="secondary" icon="loan" label="Lend" onPress={start('lent')} style={styles.action} />

@@ -75,9 +75,9 @@ function Fields({
     },
   });
   const { control, setValue } = form;
-  const [direction, walletId, toWalletId, categoryId, personId, refund] = useWatch({
+  const [direction, walletId, toWalletId, categoryId, refund] = useWatch({
     control,
-    name: ['direction', 'walletId', 'toWalletId', 'categoryId', 'personId', 'refund'],
+    name: ['direction', 'walletId', 'toWalletId', 'categoryId', 'refund'],
   });
   const currency = currencyOf(catalog, walletId) ?? catalog.baseCurrency;
   const toCurrency = currencyOf(catalog, toWalletId) ?? currency;
@@ -178,7 +178,7 @@ function Fields({
         {transaction ? (
           <TransactionActions transaction={transaction} onDeleted={() => form.leave()} />
         ) : (
-          !values.amount && <LoanLinks walletId={walletId} personId={personId} />
+          !values.amount && <LoanLinks form={form} />
         )}
       </BelowFold>
     </FormScreen>

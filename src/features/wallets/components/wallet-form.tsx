@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipRow } from '@/components/controls/chip';
@@ -9,6 +10,7 @@ import { FormScreen } from '@/components/forms/form';
 import { NoteField, TextField } from '@/components/forms/text-field';
 import { PhotoField } from '@/features/photos/components/photo-field';
 import { RateField } from '@/features/rates/components/rate-field';
+import { goBack } from '@/hooks/go-back';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useCatalog, useLedgerQuery, useToday, useVault } from '@/hooks/use-vault';
 import { monthOf } from '@/ledger/calendar';
@@ -22,7 +24,8 @@ import { usualCurrency, WalletCurrencyField } from './wallet-currency-field';
 import { WalletGone } from './wallet-gone';
 
 export function WalletFormScreen({ id }: { id?: string }) {
-  const wallet = useCatalog().wallets.get(id ?? '');
+  // Held, since a save in another currency replaces the wallet while its form is still open.
+  const [wallet] = useState(useCatalog().wallets.get(id ?? ''));
   return id && !wallet ? <WalletGone /> : <WalletForm wallet={wallet} />;
 }
 
@@ -31,6 +34,7 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
   const today = useToday();
   const catalog = useCatalog();
   const { baseCurrency } = catalog;
+  const savedId = useRef(wallet?.id);
   const form = useEntryForm<WalletInput>({
     defaults: {
       name: wallet?.name ?? '',
@@ -42,7 +46,13 @@ function WalletForm({ wallet }: { wallet?: Wallet }) {
       rate: '',
       photo: 'keep',
     },
-    save: (values, changed) => saveWallet(vault, wallet ? changed : values, wallet?.id),
+    async save(values, changed) {
+      savedId.current = await saveWallet(vault, wallet ? changed : values, wallet?.id);
+    },
+    onSaved() {
+      goBack();
+      if (wallet && savedId.current !== wallet.id) router.replace(`/wallets/${savedId.current}`);
+    },
   });
   const { control, setValue } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
