@@ -2,6 +2,4 @@ import type { Place } from './sheets/sheet';
 
 export const counted = (count: number, one: string, many: string) => `${count} ${count === 1 ? one : many}`;
 
-export const entryCount = (count: number) => counted(count, 'entry', 'entries');
-
 export const placeText = ({ line, sheet }: Place) => (sheet ? `${sheet}, line ${line}` : `Line ${line}`);

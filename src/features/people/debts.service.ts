@@ -60,7 +60,7 @@ export const unforgiveDebt = (vault: OpenVault, id: string) =>
       requireNamed(reader.catalog, debt);
       return [{ ...debt, forgivenOn: null }];
     },
-    { undo: 'Owed again' },
+    { undo: 'Debt reopened' },
   );
 
 /** Records a repayment, or changes the given fields of the one with `id`. */

@@ -22,7 +22,7 @@ test('a sheet is imported to its real balance, and leaves again as CSV', async (
   await page.getByRole('textbox', { name: /^Balance today/ }).fill('300');
   await button(page, 'Done').click();
   await expect(button(page, /^Tin, New.*€300\.00/)).toBeVisible();
-  await button(page, 'Import 2 entries').click();
+  await button(page, 'Import 2 transactions').click();
   await button(page, 'Go to Home').click();
   await expect(button(page, /^Tin.*€300\.00/)).toBeVisible();
 

@@ -33,12 +33,12 @@ test('a workbook comes in through the picker and leaves through the share sheet,
   });
   await press('Choose a file');
   await press('Money out', 'radio');
-  await find('button', /^Tin, New · 2 entries, minus \$82\.50/);
-  await findText('Latest entries');
-  expect(screen.getAllByText('No category')).toHaveLength(1);
+  await find('button', /^Tin, New · 2 transactions, minus \$82\.50/);
+  await findText('Latest transactions');
+  expect(screen.getAllByText('Uncategorised')).toHaveLength(1);
   expect(cachedFiles()).toEqual([]);
-  await press('Import 2 entries');
-  await findText('2 entries imported');
+  await press('Import 2 transactions');
+  await findText('2 transactions imported');
 
   await press('Back');
   await press(/^Export, A file/);

@@ -16,13 +16,14 @@ test('entries are found, filed together and put back; digits find nothing while 
     waitFor(() => expect(screen.queryAllByRole('button', { name })).toHaveLength(count), { timeout: 30_000 });
   await press('See all');
   await type('Search', 'VET');
-  await findText('2 entries');
+  await findText('2 transactions');
   await findText('−$94.20');
   await find('button', 'See Premium');
 
   await press('Select');
   await press('Select all');
-  await screen.findAllByRole('checkbox', { checked: true });
+  await findText('2 of 2 selected');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   await press('Category');
   await press(/^Pets/, 'radio');
   await expectRows(/^Pets, minus/, 2);
@@ -30,7 +31,7 @@ test('entries are found, filed together and put back; digits find nothing while 
   await expectRows(/^Uncategorised/, 2);
 
   await type('Search', '84.20');
-  await findText('1 entry');
+  await findText('1 transaction');
   await press('Hide numbers');
   await expectRows(/^Uncategorised/, 0);
   await findText('Digits find nothing while numbers are hidden.');

@@ -65,7 +65,7 @@ export function ExportScreen() {
       <Explainer
         icon="table"
         title="Take everything with you"
-        message="One CSV file holds your wallets, debts, rates and every entry, however old. A spreadsheet opens it, and Import reads it back. Photos are left out."
+        message="One CSV file holds your wallets, debts, rates and every transaction, however old. A spreadsheet opens it, and Import reads it back. Photos are left out."
       />
       {made && (
         <Notice

@@ -6,6 +6,7 @@ import { Notice } from '@/components/feedback/notice';
 import { DiscardDialog, LeaveGuard } from '@/components/forms/form';
 import { Screen } from '@/components/layout/screen';
 import { Step } from '@/components/layout/step';
+import { countText } from '@/features/reports/wording';
 import { useLongJob } from '@/hooks/use-long-job';
 import { useVault } from '@/hooks/use-vault';
 import type { OnProgress } from '@/ledger/progress';
@@ -15,7 +16,6 @@ import { applyImport, openFile, type Preview, previewImport, type Settings } fro
 import { FILE_LIMIT_MB } from '../limits';
 import type { Table } from '../mapping/tables';
 import { changesNothing } from '../plan/plan-import';
-import { entryCount } from '../wording';
 import { ImportPreview } from './import-preview';
 import { JobFooter } from './job-footer';
 import { PastImports } from './past-imports';
@@ -71,7 +71,7 @@ export function ImportScreen() {
         {imported !== null && (
           <Notice
             kind="success"
-            title={`${entryCount(imported)} imported`}
+            title={`${countText(imported)} imported`}
             message="The file you chose is not encrypted. Delete it if no one else should read it."
             action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
           />
@@ -101,7 +101,7 @@ export function ImportScreen() {
           job={job}
           failureTitle={FAILED}
           icon="check"
-          label={plan?.entries.length ? `Import ${entryCount(plan.entries.length)}` : 'Import'}
+          label={plan?.entries.length ? `Import ${countText(plan.entries.length)}` : 'Import'}
           disabled={!plan || changesNothing(plan)}
           onPress={() => job.run(accept)}
         />

@@ -9,6 +9,7 @@ import { PickerField } from '@/components/forms/picker-field';
 import type { PickerOption } from '@/components/forms/picker-sheet';
 import { TextField } from '@/components/forms/text-field';
 import { Amount } from '@/components/text/amount';
+import { countText } from '@/features/reports/wording';
 import { WALLET_DISPLAY } from '@/features/wallets/wallet-display';
 import { useEntryForm } from '@/hooks/use-entry-form';
 import { useFigures } from '@/hooks/use-figures';
@@ -22,7 +23,6 @@ import {
   type WalletChoices,
   type WalletPlan,
 } from '../plan/wallet-plans';
-import { entryCount } from '../wording';
 
 type ChoiceSheetProps = {
   wallet: WalletPlan;
@@ -57,7 +57,7 @@ function ChoiceSheet({ wallet, choice, onChoose, onClose }: ChoiceSheetProps) {
           control={form.control}
           name="actual"
           label="Balance today (optional)"
-          hint="The opening balance is then set so that the entries lead to it."
+          hint="The opening balance is then set so that the transactions lead to it."
           currency={currency}
           balance
           optional
@@ -69,7 +69,7 @@ function ChoiceSheet({ wallet, choice, onChoose, onClose }: ChoiceSheetProps) {
 
 function statusOf({ id, existing, archived, legs }: WalletPlan): string {
   if (!id) return 'Left out';
-  return `${existing ? 'Yours' : archived ? 'New, archived' : 'New'} · ${entryCount(legs.length)}`;
+  return `${existing ? 'Yours' : archived ? 'New, archived' : 'New'} · ${countText(legs.length)}`;
 }
 
 type ImportedWalletsProps = {

@@ -4,13 +4,13 @@ import { RowCard, Section } from '@/components/cards/card';
 import { ListRow } from '@/components/cards/list-row';
 import { IconButton } from '@/components/controls/button';
 import { DeleteDialog } from '@/components/overlays/delete-dialog';
+import { countText } from '@/features/reports/wording';
 import { useLedgerQuery, useVault } from '@/hooks/use-vault';
 import { dayAt } from '@/ledger/calendar';
 import { dayText } from '@/ledger/day-text';
 
 import { listImports } from '../imports.repository';
 import { undoImport } from '../undo-import.service';
-import { entryCount } from '../wording';
 
 export function PastImports({ onUndone }: { onUndone: () => void }) {
   const vault = useVault();
@@ -32,7 +32,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
             key={id}
             icon="table"
             title={source}
-            subtitle={`${dayText(dayAt(createdAt))} · ${entryCount(entries)}`}
+            subtitle={`${dayText(dayAt(createdAt))} · ${countText(entries)}`}
             trailing={
               <IconButton
                 icon="undo"
@@ -47,7 +47,7 @@ export function PastImports({ onUndone }: { onUndone: () => void }) {
       {undoing && (
         <DeleteDialog
           title="Undo this import?"
-          message="Its entries are deleted, even those that you have edited. So are the wallets, categories and people that it added, unless you have used them since. You can import the file again."
+          message="Its transactions are deleted, even those that you have edited. So are the wallets, categories and people that it added, unless you have used them since. You can import the file again."
           confirmLabel="Undo the import"
           onDelete={() => undo(undoing)}
           onCancel={() => setUndoing(null)}

@@ -28,7 +28,8 @@ export function PlanNotices({ plan, history }: { plan: ImportPlan; history: Hist
   const visibleFrom = useVisibleFrom() ?? FIRST_DAY;
   const { known, leftOut, entries, wallets, baseCurrency } = plan;
   const facts = [
-    known > 0 && `${counted(known, 'entry is', 'entries are')} already here, and will not be added again.`,
+    known > 0 &&
+      `${counted(known, 'transaction is', 'transactions are')} already here, and will not be added again.`,
     history.rounded > 0 &&
       !hidden &&
       `${counted(history.rounded, 'amount is', 'amounts are')} rounded to fit the currency.`,
@@ -40,7 +41,7 @@ export function PlanNotices({ plan, history }: { plan: ImportPlan; history: Hist
       `Without Premium, wallets past ${FREE_WALLETS} arrive archived.`,
     entries[0] &&
       entries[0].leg.date < visibleFrom &&
-      'Entries older than 30 days count in your balances, and Premium shows them.',
+      'Transactions older than 30 days count in your balances, and Premium shows them.',
   ].filter(Boolean);
   return (
     <>
@@ -77,7 +78,7 @@ function kindText({ leg, arrival }: PlannedEntry): string {
   if (arrival) return 'Transfer';
   if (leg.own?.debt) return 'Loan';
   if (leg.kind === 'refund') return 'Refund';
-  return leg.kind === 'plain' ? leg.category || 'No category' : 'Adjustment';
+  return leg.kind === 'plain' ? leg.category || 'Uncategorised' : 'Adjustment';
 }
 
 /** A few entries as they were read, by which to judge the dates and directions. The free window holds here too. */
@@ -91,7 +92,7 @@ export function LatestEntries({ entries }: { entries: PlannedEntry[] }) {
     .reverse();
   if (latest.length === 0) return null;
   return (
-    <Section title="Latest entries">
+    <Section title="Latest transactions">
       <RowCard>
         {latest.map((entry) => {
           const { id, leg, arrival } = entry;

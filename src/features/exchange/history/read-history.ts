@@ -95,7 +95,7 @@ export async function readHistory(
   const legs: Leg[] = [];
   const leftOut: LeftOut[] = table.above.map((row) => leftOutAt(row, 'It stands above the table.'));
   const rejectTotal = totalWatch();
-  await forEachPaced(rows, 'Reading the entries', report, (fields) => {
+  await forEachPaced(rows, 'Reading the rows', report, (fields) => {
     try {
       if (fields.skip) throw new RowError(fields.skip);
       if (own && readListed(listed, fields, mapping.named(fields.row), read)) return;

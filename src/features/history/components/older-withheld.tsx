@@ -37,7 +37,7 @@ export function OlderWithheld({ what }: { what: string }) {
       </View>
       {open === 'entries' && entries.length > 0 && (
         <Sheet title="Correct an entry" onClose={close}>
-          <Text tone="soft">The last ten older entries that you saved stay here for a week.</Text>
+          <Text tone="soft">The last ten older transactions that you saved stay here for a week.</Text>
           <RowCard>
             {entries.map((posting) => (
               <PostingRow key={posting.transaction.id} posting={posting} amongWallets dated />

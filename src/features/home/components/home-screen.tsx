@@ -40,7 +40,7 @@ const OrphansRow = () => (
       icon="wallet"
       tone="warning"
       title={DELETED_WALLET}
-      subtitle="Its entries are not in total"
+      subtitle="Its transactions are not in total"
       onPress={() => router.navigate('/wallets/deleted')}
     />
   </RowCard>

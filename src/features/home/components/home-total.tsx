@@ -10,7 +10,8 @@ import { deviceNumberStyle } from '@/hooks/region';
 import type { HomeFigures } from '../home.repository';
 
 export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: HomeFigures }) {
-  const signIsCode = deviceNumberStyle().affixes(baseCurrency).join().includes(baseCurrency);
+  const [prefix, suffix] = deviceNumberStyle().affixes(baseCurrency);
+  const needsCode = !suffix && !prefix.includes(baseCurrency);
   return (
     <View role="group" aria-label="Total balance" style={styles.total}>
       <Text variant="bodyBold" tone="soft">
@@ -18,7 +19,7 @@ export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: H
       </Text>
       <View style={styles.figure}>
         <Amount variant="hero" value={total} currency={baseCurrency} />
-        {!signIsCode && (
+        {needsCode && (
           <Text tone="faint" maxFontSizeMultiplier={1.2} style={styles.code}>
             {baseCurrency}
           </Text>
@@ -32,8 +33,8 @@ export function HomeTotal({ home: { total, baseCurrency, holdings } }: { home: H
 export function RecentFlows({ home: { income, spending, baseCurrency: currency } }: { home: HomeFigures }) {
   return (
     <FigureCard
-      left={{ label: 'In, last 30 days', icon: 'in', tone: 'in', value: income, currency, signed: true }}
-      right={{ label: 'Out, last 30 days', icon: 'out', tone: 'out', value: -spending, currency }}
+      left={{ label: 'Income, 30 days', icon: 'in', tone: 'in', value: income, currency, signed: true }}
+      right={{ label: 'Spending, 30 days', icon: 'out', tone: 'out', value: -spending, currency }}
     />
   );
 }

@@ -39,7 +39,7 @@ export function UnforgiveDialog({ balance: { debt }, onClose }: ForgivingProps) 
   const { run, busy, failure } = useAction(() => unforgiveDebt(vault, debt.id).then(onClose));
   return (
     <ConfirmDialog
-      title="Undo the forgiving?"
+      title="Reopen this debt?"
       message="What was forgiven is owed again. No wallet changes."
       actions={[{ label: 'Reopen debt', busy, onPress: run }]}
       failure={failure}

@@ -75,7 +75,7 @@ export function RateSheet({ currency, rate, onClose }: RateSheetProps) {
           options={months.map((month) => ({ value: month, title: monthText(month) }))}
         />
       )}
-      <Text tone="soft">Used for {governed(chosen)}.</Text>
+      <Text tone="soft">{held ? `Used for ${governed(chosen)}.` : ' '}</Text>
       {rate && (
         <DeleteButton
           label="Delete rate"

@@ -23,7 +23,7 @@ export function RatesScreen() {
   const currencies = ratesByCurrency(catalog);
 
   return (
-    <Screen title="Rates" leading="back">
+    <Screen title="Currency and rates" leading="back">
       <BaseCurrencyField />
       {currencies.map(({ currency, rates }) => {
         const add = { label: `Add ${codeText(currency)} rate`, onPress: () => setEditing({ currency }) };

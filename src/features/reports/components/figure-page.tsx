@@ -38,7 +38,7 @@ function Reckoning({ detail: { title }, figure: { carried, listed, rates, value,
   if (carried === null) return null;
   const lines: StatementLine[] = [
     {
-      label: premium ? 'Opening balances' : 'Opening balances and older entries',
+      label: premium ? 'Opening balances' : 'Opening balances and older transactions',
       value: carried,
       level: true,
     },

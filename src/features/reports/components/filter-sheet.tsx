@@ -1,15 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { ListRow } from '@/components/cards/list-row';
 import { Button } from '@/components/controls/button';
 import { Chip, ChipRow } from '@/components/controls/chip';
 import { Segment } from '@/components/controls/segment';
-import { Touchable } from '@/components/controls/touchable';
-import { Icon } from '@/components/icons/icon';
 import { Sheet } from '@/components/overlays/sheet';
-import { Text } from '@/components/text/text';
-import { radius, space } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { space } from '@/constants/theme';
 import { useCatalog } from '@/hooks/use-vault';
 import { codeText } from '@/ledger/currency';
 
@@ -41,36 +38,6 @@ export function FilterChips({ filters, onChange }: FilterProps) {
     );
   });
   return chips.length > 0 ? <ChipRow scroll>{chips}</ChipRow> : null;
-}
-
-type OptionProps = { name: string; note?: string; checked: boolean; onPress: () => void };
-
-function Option({ name, note, checked, onPress }: OptionProps) {
-  const { accent, faint } = usePalette();
-  return (
-    <Touchable
-      role="checkbox"
-      label={note ? `${name}, ${note}` : name}
-      aria-checked={checked}
-      onPress={onPress}
-      style={styles.option}
-    >
-      <View
-        style={[
-          styles.box,
-          checked ? { backgroundColor: accent, borderColor: accent } : { borderColor: faint },
-        ]}
-      >
-        {checked && <Icon name="check" tone="onAccent" size={16} />}
-      </View>
-      <Text numberOfLines={1} style={styles.grow}>
-        {name}
-      </Text>
-      <Text variant="caption" tone="faint">
-        {note}
-      </Text>
-    </Touchable>
-  );
 }
 
 type FilterSheetProps = FilterProps & {
@@ -125,10 +92,10 @@ export function FilterSheet({ filters, onChange, onClose, onClear, children }: F
         keyExtractor={({ id }) => id ?? 'none'}
         initialNumToRender={20}
         renderItem={({ item: { id } }) => (
-          <Option
-            name={nameOf(catalog, axis, id)}
-            note={noteOf(id)}
-            checked={ticked.includes(id)}
+          <ListRow
+            title={nameOf(catalog, axis, id)}
+            subtitle={noteOf(id)}
+            ticked={ticked.includes(id)}
             onPress={() => toggle(id)}
           />
         )}
@@ -139,21 +106,6 @@ export function FilterSheet({ filters, onChange, onClose, onClear, children }: F
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: space.md,
-    borderRadius: radius.card,
-  },
-  box: {
-    width: 22,
-    height: 22,
-    borderRadius: 6,
-    borderWidth: 1.5,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   grow: { flex: 1 },
   buttons: { flexDirection: 'row', gap: space.sm },
 });

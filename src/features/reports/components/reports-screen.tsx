@@ -65,7 +65,7 @@ export function ReportsScreen() {
           icon="reports"
           title="Nothing to report yet"
           message="Add a wallet and a few transactions to see where your money goes, with whom and from where."
-          action={{ label: 'Add a wallet', onPress: () => router.navigate('/wallet-form') }}
+          action={{ label: 'Add wallet', onPress: () => router.navigate('/wallet-form') }}
         />
       </Screen>
     );

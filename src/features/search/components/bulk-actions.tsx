@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/notice';
 import { PickerSheet } from '@/components/forms/picker-sheet';
 import { DeleteDialog } from '@/components/overlays/delete-dialog';
 import { space } from '@/constants/theme';
-import { categoryIcon } from '@/features/labels/category-icon';
+import { labelOption } from '@/features/labels/label-options';
 import { addLabel } from '@/features/labels/labels.service';
 import { deleteTransactions, setCategoryOf, setPersonOf } from '@/features/transactions/bulk-edit.service';
 import { useAction } from '@/hooks/use-action';
@@ -15,7 +15,7 @@ import { useCatalog, useVault } from '@/hooks/use-vault';
 const ACTIONS = {
   Category: 'A category fits only income or spending of its own kind.',
   Person: 'Only income and spending take a person.',
-  Delete: 'A loan’s entries are deleted through its debt.',
+  Delete: 'Loans and repayments are deleted through their debt.',
 };
 type Action = keyof typeof ACTIONS;
 
@@ -36,7 +36,7 @@ export function BulkActions({ ids, onDone }: { ids: string[]; onDone: (left: str
       {change.failure ? <Notice kind="error" message={change.failure} /> : null}
       {partial && (
         <Notice
-          message={`Those still ticked were left as they are. ${ACTIONS[partial]}`}
+          message={`Those still selected were left as they are. ${ACTIONS[partial]}`}
           onDismiss={() => setPartial(null)}
         />
       )}
@@ -56,10 +56,8 @@ export function BulkActions({ ids, onDone }: { ids: string[]; onDone: (left: str
         <PickerSheet
           title="Category"
           options={[...categories.values()].map((category) => ({
-            value: category.id,
-            title: category.name,
+            ...labelOption(category),
             subtitle: category.kind === 'income' ? 'Income' : 'Spending',
-            icon: categoryIcon(category),
           }))}
           onPick={(id) => change.run(open, setCategoryOf(vault, ids, id))}
           onClose={close}
@@ -77,7 +75,7 @@ export function BulkActions({ ids, onDone }: { ids: string[]; onDone: (left: str
       )}
       {open === 'Delete' && (
         <DeleteDialog
-          title={ids.length === 1 ? 'Delete this entry?' : `Delete ${ids.length} entries?`}
+          title={ids.length === 1 ? 'Delete this transaction?' : `Delete ${ids.length} transactions?`}
           message="The balances change to match."
           onDelete={() => change.run(open, deleteTransactions(vault, ids)).then(close)}
           onCancel={close}

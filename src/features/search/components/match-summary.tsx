@@ -5,6 +5,7 @@ import { FigureCard } from '@/components/cards/figure-card';
 import { Text } from '@/components/text/text';
 import { space } from '@/constants/theme';
 import type { PostingFilter } from '@/database/posting-filter';
+import { countText } from '@/features/reports/wording';
 import { useLedgerQuery } from '@/hooks/use-vault';
 
 import { readMatches } from '../search.repository';
@@ -12,9 +13,12 @@ import { readMatches } from '../search.repository';
 /** How many entries match, and what they add up to. */
 export function MatchSummary({
   filter,
+  ticked,
   action,
 }: {
   filter: PostingFilter;
+  /** How many of them, while some are being chosen. */
+  ticked?: number;
   action: (count: number) => ReactNode;
 }) {
   const { data } = useLedgerQuery(['matches', filter], (reader) => readMatches(reader, filter), {
@@ -25,7 +29,7 @@ export function MatchSummary({
     <View style={styles.summary}>
       <View style={styles.line}>
         <Text aria-live="polite" variant="bodyBold" style={styles.count}>
-          {data.count} {data.count === 1 ? 'entry' : 'entries'}
+          {ticked === undefined ? countText(data.count) : `${ticked} of ${data.count} selected`}
         </Text>
         {action(data.count)}
       </View>

@@ -44,6 +44,7 @@ export function SearchScreen() {
     range: bounded ? range : undefined,
     terms: searchTerms(text, catalog, deviceNumberStyle(), hidden),
   });
+  const narrowed = text.trim() !== '' || bounded || withPhoto || Object.values(filters).some(Boolean);
   const { ticks, setTicked, tickAll } = useTicks(filter);
 
   const photoChip = (
@@ -69,7 +70,7 @@ export function SearchScreen() {
 
   return (
     <Screen
-      title="Entries"
+      title="Transactions"
       leading="back"
       scroll={false}
       footer={
@@ -114,19 +115,21 @@ export function SearchScreen() {
             )}
             <FilterChips filters={filters} onChange={setFilters} />
             {withPhoto && photoChip}
-            <MatchSummary filter={filter} action={selecting} />
+            <MatchSummary filter={filter} ticked={ticks?.ids.size} action={selecting} />
           </>
         }
         empty={
-          <EmptyState
-            icon="search"
-            title="Nothing found"
-            message={
-              hidden && hasDigit(text)
-                ? 'Digits find nothing while numbers are hidden.'
-                : 'Try other words, or fewer filters.'
-            }
-          />
+          narrowed ? (
+            <EmptyState
+              icon="search"
+              title="Nothing found"
+              message={
+                hidden && hasDigit(text)
+                  ? 'Digits find nothing while numbers are hidden.'
+                  : 'Try other words, or fewer filters.'
+              }
+            />
+          ) : undefined
         }
       />
       {filtering && (
@@ -144,6 +147,6 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  box: { paddingHorizontal: space.md, paddingVertical: space.xs },
   filters: { marginRight: -12 },
 });

@@ -22,7 +22,7 @@ function ActualBalanceSheet({ wallet, onClose }: { wallet: Wallet; onClose: () =
     onSaved: onClose,
   });
   return (
-    <FormSheet form={form} title="Set actual balance" onClose={onClose}>
+    <FormSheet form={form} title="Set balance" onClose={onClose}>
       <Text tone="soft">
         Enter what is really there. The difference is kept as an adjustment, not as income or spending.
       </Text>
