@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { type Day, dayAt, daysFrom } from '@/ledger/calendar';
+import type { Reader } from '@/database/reader';
+import { dayAt, daysFrom } from '@/ledger/calendar';
 import { Refusal } from '@/ledger/refusal';
 import { KEY_BYTES } from '@/platform/device.types';
 import { DamagedStore } from '@/vault/errors';
@@ -28,20 +29,22 @@ export type Decoy = Snapshot & { recipe: Recipe; status: DecoyStatus };
 
 export const freshSeed = ({ device }: OpenVault) => bytesToHex(device.crypto.random(KEY_BYTES));
 
-function statusOf(freshness: Freshness, { method, filledAt }: Recipe, today: Day): DecoyStatus {
+async function statusOf(decoy: Reader, { method, filledAt, filledFrom }: Recipe): Promise<DecoyStatus> {
+  const freshness = await freshnessOf(decoy);
   const hasHistory = freshness === 'fresh' || freshness === 'stale';
-  const hasRested = Math.abs(daysFrom(dayAt(filledAt), today)) >= QUIET_DAYS;
+  const isResting =
+    decoy.books.lastChange !== filledFrom && Math.abs(daysFrom(dayAt(filledAt), decoy.today)) < QUIET_DAYS;
   return {
     freshness,
     upkeep: method === 'copied' ? 'copy' : hasHistory ? 'top-up' : null,
-    isDue: freshness === 'empty' || (freshness !== 'fresh' && hasRested),
+    isDue: freshness === 'empty' || (freshness !== 'fresh' && !isResting),
   };
 }
 
 /** Null when there is no decoy, as in the decoy itself. */
 export async function readDecoyStatus(gate: Gate, vault: OpenVault): Promise<DecoyStatus | null> {
-  const freshness = await gate.withOtherVault(vault, (other) => other.read(freshnessOf));
-  return freshness && statusOf(freshness, await readRecipe(vault), vault.today());
+  const recipe = await readRecipe(vault);
+  return gate.withOtherVault(vault, (other) => other.read((reader) => statusOf(reader, recipe)));
 }
 
 export async function readDecoy(gate: Gate, vault: OpenVault): Promise<Decoy> {
@@ -49,7 +52,7 @@ export async function readDecoy(gate: Gate, vault: OpenVault): Promise<Decoy> {
   const decoy = await gate.withOtherVault(vault, (other) =>
     other.read(async (reader) => ({
       ...(await takeSnapshot(reader, other.keys.vaultId)),
-      status: statusOf(await freshnessOf(reader), recipe, reader.today),
+      status: await statusOf(reader, recipe),
     })),
   );
   if (!decoy) throw new DamagedStore();
@@ -73,7 +76,7 @@ export async function writeFill(
     vault.signal.addEventListener('abort', stop);
     try {
       // The choices go first: were they lost, the next update would bring in what the owner left out.
-      await saveRecipe(vault, recipe);
+      await saveRecipe(vault, { ...recipe, filledFrom: drafts.length > 0 ? revision : null });
       await other.write(() => drafts);
     } finally {
       vault.signal.removeEventListener('abort', stop);

@@ -19,6 +19,8 @@ const characterSchema = z.object({
 const bodySchema = z.object({
   /** Whatever a fill wrote is stamped before this, so a later stamp in the decoy was made by hand. */
   filledAt: z.int().default(0),
+  /** The decoy's revision before the last fill that had changes. If it still has it, that fill was cut short. */
+  filledFrom: z.int().nullable().default(null),
   method: z.enum(['copied', 'invented']).nullable().default(null),
   choices: copyChoicesSchema.nullable().default(null),
   character: characterSchema.nullable().default(null),

@@ -147,6 +147,23 @@ test('a lock or a crash during a copy leaves the decoy as it was', async () => {
   expect(outcomes.length).toBeGreaterThan(2);
 });
 
+test('an update that a lock cut short does not silence the prompt', async () => {
+  const device = await installed({ ledger, decoy: {} });
+  const { gate, vault, time } = device;
+  await copy(device, { wallets: [purse.id] });
+  time.wall += 10 * DAY;
+  await save(vault, { transactions: [spent('milk')] });
+  vault.state.subscribe(({ lastChange }, earlier) => lastChange > earlier.lastChange && gate.lock());
+  await expect(update(device)).rejects.toThrow();
+
+  await gate.unlock(CODE);
+  const again = { ...device, vault: vaultOf(gate) };
+  expect(await statusOf(again)).toMatchObject({ isDue: true });
+  await update(again);
+  expect(await statusOf(again)).toMatchObject({ isDue: false });
+  await gate.stop();
+});
+
 test('filling and topping up stay on offer whatever was typed, and a copy can replace what was invented', async () => {
   const device = await installed({ ledger, decoy: {} });
   const { gate, vault, time } = device;
