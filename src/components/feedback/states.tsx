@@ -72,6 +72,16 @@ export const ListSkeleton = () => (
   </View>
 );
 
+export function ErrorState({
+  message = 'This could not be read. Nothing is lost.',
+  onRetry,
+}: {
+  message?: string;
+  onRetry: () => void;
+}) {
+  return <Notice kind="error" message={message} action={{ label: 'Retry', onPress: onRetry }} />;
+}
+
 const SKELETON = <Skeleton />;
 
 type LoadedProps<Data> = {
@@ -82,14 +92,7 @@ type LoadedProps<Data> = {
 
 /** Renders a query's data, or else its skeleton or error. */
 export function Loaded<Data>({ query, skeleton = SKELETON, children }: LoadedProps<Data>) {
-  if (query.isError)
-    return (
-      <Notice
-        kind="error"
-        message="This could not be read. Nothing is lost."
-        action={{ label: 'Retry', onPress: () => void query.refetch() }}
-      />
-    );
+  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
   return query.data === undefined ? skeleton : children(query.data);
 }
 
