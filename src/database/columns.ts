@@ -14,12 +14,17 @@ const UNIT3 = UNIT2 * BASE;
 
 export const LIMB_SUMS = sql.raw('sum(l0), sum(l1), sum(l2), sum(l3)');
 
-export const toLimbs = (value: Money): Limbs => [
-  Number((value / UNIT0) % BASE),
-  Number((value / UNIT1) % BASE),
-  Number((value / UNIT2) % BASE),
-  Number(value / UNIT3),
-];
+/** Cut from the digits of a positive decimal, which is several times as fast as dividing a bigint. */
+export function toLimbs(decimal: string, sign: 1 | -1 = 1): Limbs {
+  const [whole = '', fraction = ''] = decimal.split('.');
+  const places = fraction.padEnd(MAX_PLACES, '0');
+  return [
+    sign * Number(places.slice(9)),
+    sign * Number(places.slice(0, 9)),
+    sign * Number(whole.slice(-9)),
+    sign * Number(whole.slice(0, -9)),
+  ];
+}
 
 /** Also reads sums of limbs, which may exceed the base and differ in sign. */
 export function fromLimbs(l0: number, l1: number, l2: number, l3: number): Money {

@@ -56,11 +56,7 @@ export function matching({ books, catalog }: Reader, filter: PostingFilter, keyC
     filter.transfersOnce &&
       `NOT (flow = ${FLOWS.indexOf('transfersIn')} AND ${among('other_wallet', filter.walletIds, catalog.wallets) ?? 1})`,
   ];
-  return sql.join(
-    [
-      sql.raw(conditions.filter(Boolean).join(' AND ') || '1'),
-      ...(filter.terms ?? []).map((term) => termCondition(term, refs)),
-    ],
-    sql` AND `,
-  );
+  // The words come first, since they turn most rows away.
+  const terms = (filter.terms ?? []).map((term) => termCondition(term, refs));
+  return sql.join([...terms, sql.raw(conditions.filter(Boolean).join(' AND ') || '1')], sql` AND `);
 }

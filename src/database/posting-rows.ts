@@ -2,7 +2,7 @@ import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Flow, flowOf, FLOWS } from '@/ledger/flows';
-import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
+import { magnitude, type Money, toDecimal } from '@/ledger/money';
 import { upgradeRecord } from '@/ledger/record-codec';
 import type { Transaction } from '@/ledger/records';
 
@@ -70,48 +70,43 @@ const WITHOUT_COLUMN = {
 const IN_REST = [...Object.keys(WITHOUT_COLUMN), 'unknownValues'] as (keyof Transaction)[];
 
 function restOf(transaction: Transaction): string | null {
-  const given = IN_REST.filter((name) => (transaction[name] ?? null) !== null);
-  return given.length === 0
-    ? null
-    : JSON.stringify(Object.fromEntries(given.map((name) => [name, transaction[name]])));
+  let rest: Record<string, unknown> | null = null;
+  for (const name of IN_REST)
+    if ((transaction[name] ?? null) !== null) (rest ??= {})[name] = transaction[name];
+  return rest && JSON.stringify(rest);
 }
 
-export function rowsFor(
-  { number, local, record }: Change,
-  refOf: (id: string | null) => number,
-): unknown[][] {
-  const stamp = [record.id, record.updatedAt, Number(local)];
-  if (record.deleted || record.record !== 'transaction') return [[number * 2, ...stamp]];
-  const { walletId, toWalletId, amount, toAmount } = record;
-  const rest = restOf(record);
-  const row = (
-    side: number,
-    flow: Flow,
-    wallet: string,
-    signed: Money,
-    other: string | null,
-    otherAmount: string | null,
-  ) => [
-    number * 2 + side,
-    ...stamp,
-    FLOWS.indexOf(flow),
+type RefOf = (id: string | null) => number;
+
+function rowFor({ number, local }: Change, record: Transaction, received: boolean, refOf: RefOf): unknown[] {
+  const { walletId, toWalletId, direction, amount, toAmount, note } = record;
+  return [
+    number * 2 + Number(received),
+    record.id,
+    record.updatedAt,
+    Number(local),
+    FLOWS.indexOf(received ? 'transfersIn' : flowOf(record)),
     packDate(record.date),
-    refOf(wallet),
-    ...toLimbs(signed),
+    refOf(received ? toWalletId : walletId),
+    ...(received ? toLimbs(toAmount ?? amount) : toLimbs(amount, direction === 'in' ? 1 : -1)),
     refOf(record.categoryId),
     refOf(record.personId),
     refOf(record.debtId),
     refOf(record.receiptPhotoId),
-    refOf(other),
-    otherAmount,
-    record.note,
-    rest,
-    noteKeyOf(record.note),
+    refOf(received ? walletId : toWalletId),
+    received ? toAmount && amount : toAmount,
+    note,
+    restOf(record),
+    noteKeyOf(note),
   ];
-  const signed = record.direction === 'in' ? toMoney(amount) : -toMoney(amount);
-  const near = row(0, flowOf(record), walletId, signed, toWalletId, toAmount);
-  if (!toWalletId) return [near];
-  return [near, row(1, 'transfersIn', toWalletId, toMoney(toAmount ?? amount), walletId, toAmount && amount)];
+}
+
+export function rowsFor(change: Change, refOf: RefOf): unknown[][] {
+  const { number, local, record } = change;
+  if (record.deleted || record.record !== 'transaction')
+    return [[number * 2, record.id, record.updatedAt, Number(local)]];
+  const near = rowFor(change, record, false, refOf);
+  return record.toWalletId ? [near, rowFor(change, record, true, refOf)] : [near];
 }
 
 const dashed = (hex: string) =>

@@ -1,7 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import { toMoney } from '@/ledger/money';
-
 import { toLimbs } from './columns';
 
 /** One word of a search. An entry matches by its note, its amount, or any of the records whose names hold the word. */
@@ -15,10 +13,11 @@ export type SearchTerm = {
   personIds?: readonly string[];
 };
 
+/** As text, "42" and "42.8" sort before "42/", and "420" after it. */
 function amountIs(amount: string): SQL {
-  const [l0, l1, l2, l3] = toLimbs(toMoney(amount));
+  const [l0, l1, l2, l3] = toLimbs(amount);
   const fraction = amount.includes('.') ? sql`AND abs(l1) = ${l1} AND abs(l0) = ${l0}` : sql``;
-  return sql`l2 IN (${l2}, ${-l2}) AND abs(l3) = ${l3} ${fraction} OR other_amount = ${amount} OR other_amount LIKE ${`${amount}.%`}`;
+  return sql`l2 IN (${l2}, ${-l2}) AND abs(l3) = ${l3} ${fraction} OR other_amount >= ${amount} AND other_amount < ${`${amount}/`}`;
 }
 
 export function termCondition(

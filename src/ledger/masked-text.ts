@@ -22,9 +22,24 @@ export function mask(text: string, secret: RegExp): MaskedText {
   return { shown, secrets };
 }
 
+/** A tap may leave the caret among a mask's dots. What is typed there goes after the mask. */
+function withoutSplit(shown: string, typed: string): string {
+  const added = typed.length - shown.length;
+  let at = 0;
+  while (at < shown.length && shown[at] === typed[at]) at++;
+  const split = [...shown.matchAll(WHOLE_OR_BROKEN)].find(
+    ({ index, 0: dots }) => index < at && at < index + dots.length,
+  );
+  if (!split || added <= 0 || !typed.endsWith(shown.slice(at))) return typed;
+  const end = split.index + split[0].length;
+  return shown.slice(0, end) + typed.slice(at, at + added) + shown.slice(end);
+}
+
 /** After an edit in the field. A mask that was cut into goes whole, so that no number changes unseen. */
-export const edited = ({ secrets }: MaskedText, typed: string): MaskedText => ({
-  shown: typed.replace(WHOLE_OR_BROKEN, (found, tag?: string) => (tag === undefined ? '' : found)),
+export const edited = ({ shown, secrets }: MaskedText, typed: string): MaskedText => ({
+  shown: withoutSplit(shown, typed).replace(WHOLE_OR_BROKEN, (found, tag?: string) =>
+    tag === undefined ? '' : found,
+  ),
   secrets,
 });
 

@@ -15,6 +15,7 @@ test.each([
   ],
   ['the first of two numbers is cut', '12 and 34', (shown) => shown.split(' and ')[1], '34'],
   ['two numbers change places', '12 and 3.5', (shown) => shown.split(' ').reverse().join(' '), '3.5 and 12'],
+  ['the caret lies within a mask', '120', (shown) => `${shown.slice(0, 2)}.50${shown.slice(2)}`, '120.50'],
   ['a mask is cut into', 'Room 12', (shown) => shown.slice(0, -1), 'Room '],
   [
     'the owner has typed bullets',
