@@ -58,15 +58,23 @@ export async function hasOlderPostings(reader: Reader, filter: PostingFilter): P
   return (await listPostings(wholeHistory(reader), { ...filter, range }, { limit: 1 })).length > 0;
 }
 
-/** The entries before the free window that were saved last, so that a mistyped date can be put right. An import would crowd them out. */
+/**
+ * The entries before the free window that were saved last, so that a mistyped date can be put right. An import or a
+ * merge would crowd them out, so rows as imported are left out, and those too old to have been opened this week go last.
+ */
 export async function correctableEntries({ books, today, visibleFrom }: Reader): Promise<Posting[]> {
   if (!visibleFrom) return [];
-  const since = dayjs(shiftDay(today, -CORRECTABLE.days)).valueOf();
+  const weekBefore = (day: Day) => dayjs(shiftDay(day, -CORRECTABLE.days)).valueOf();
+  const imports = [...books.index.changes.values()].flatMap(({ record }) =>
+    record.record === 'import' ? record.updatedAt : [],
+  );
   const rows = await selectPostings(
     books.db,
-    sql`+date < ${packDate(visibleFrom)} AND updated_at >= ${since} AND seq % 2 = 0
-        AND rest ->> 'importedAt' IS NULL
-        ORDER BY updated_at DESC, seq DESC LIMIT ${CORRECTABLE.entries}`,
+    sql`+date < ${packDate(visibleFrom)} AND updated_at >= ${weekBefore(today)} AND seq % 2 = 0
+        AND (rest ->> 'importedAt' IS NULL
+          OR updated_at NOT IN (SELECT value FROM json_each(${JSON.stringify(imports)})))
+        ORDER BY ${FIRST_SAVED_AT} < ${weekBefore(visibleFrom)}, updated_at DESC, seq DESC
+        LIMIT ${CORRECTABLE.entries}`,
   );
   return rows.map((row) => postingFrom(row, books.index));
 }

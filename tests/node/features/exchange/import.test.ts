@@ -1,5 +1,5 @@
 import { ALL_CHANGES, listChanges } from '@/database/changes';
-import { listPostings } from '@/database/postings';
+import { correctableEntries, listPostings } from '@/database/postings';
 import { wholeHistory } from '@/database/reader';
 import { walletBalances } from '@/database/sums';
 import { applyImport, openFile, previewImport } from '@/features/exchange/import.service';
@@ -194,4 +194,14 @@ test('cancelling while it saves changes nothing', async () => {
   };
   await expect(applyImport(vault, shown, report)).rejects.toThrow('Cancelled');
   expect([await balances(), await postings()]).toEqual([{}, []]);
+});
+
+test('of an import’s old rows, only one that was then given such a date by hand is offered for correcting', async () => {
+  await importText(`${MARCH}\n${vault.today()},Cash,Pets,-9,EUR,0,EUR,Lead`);
+  const offered = async () =>
+    (await vault.read(correctableEntries)).map(({ transaction }) => transaction.note);
+  expect(await offered()).toEqual([]);
+  const [{ transaction }] = await postings();
+  await write(() => [{ ...transaction, date: '2020-01-05' }]);
+  expect(await offered()).toEqual(['Lead']);
 });

@@ -1,6 +1,7 @@
 import { correctableEntries, findTransaction } from '@/database/postings';
 import { withheldPhotos } from '@/features/history/history.repository';
 import { displayOf } from '@/features/history/posting-display';
+import { addLabel, mergeLabels } from '@/features/labels/labels.service';
 import { pictureOf } from '@/features/photos/photos.service';
 import { deleteTransaction, saveTransaction } from '@/features/transactions/transactions.service';
 import { deleteWallet } from '@/features/wallets/wallet-deletion.service';
@@ -115,6 +116,18 @@ test('the last ten entries saved before the free window can be corrected for a w
   expect(await offered()).toHaveLength(10);
   time.wall += 2 * DAY_MS;
   expect([await offered(), await stored(ids[0])]).toEqual([[], null]);
+});
+
+test('a merge of many old entries does not push a mistyped date out of reach', async () => {
+  const [from, into] = [await addLabel(vault, 'expense', 'Vet'), await addLabel(vault, 'expense', 'Pets')];
+  for (let count = 0; count < 10; count++)
+    await add(vault, coins, 'out', '1', { date: daysAgo(200), categoryId: from });
+  time.wall += 40 * DAY_MS;
+  const slip = await add(vault, coins, 'out', '2', { date: daysAgo(365) });
+  time.wall += 10;
+  await mergeLabels(vault, from, into);
+  expect(await stored(slip)).toMatchObject({ amount: '2' });
+  time.wall -= 40 * DAY_MS;
 });
 
 test('undo refuses after a later change to the same entry, and goes at lock', async () => {
