@@ -11,6 +11,7 @@ import { LAYOUTS } from './layouts';
 import type { Table } from './tables';
 import { type Role, ROLES } from './vocabulary';
 
+/** `named` moves one cursor from row to row, so its result lasts only until the next call. */
 export type Mapping = { layout: Layout | undefined; roles: Role[]; named: (row: Row) => NamedCells };
 
 /** Roles that several columns may have at once. */
@@ -70,9 +71,12 @@ export function mapColumns(table: Table, answers: Answers): Mapping {
     roles[column] = role;
   }
 
-  function named({ cells }: Row): NamedCells {
-    const cell = (heading: string) => cells[find(heading)] ?? '';
-    return { cell, text: (heading) => String(cell(heading)) };
+  let cells: Row['cells'] = [];
+  const cell = (heading: string) => cells[find(heading)] ?? '';
+  const cursor: NamedCells = { cell, text: (heading) => String(cell(heading)) };
+  function named(row: Row) {
+    cells = row.cells;
+    return cursor;
   }
   return { layout, roles, named };
 }

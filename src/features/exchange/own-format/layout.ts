@@ -28,15 +28,14 @@ export const OWN_LAYOUT: Layout = {
     note: 'note',
   },
   read(_, { cell, text }) {
-    const typed = (heading: string) => unguardText(text(heading));
     return {
-      account: typed('wallet'),
-      toAccount: typed('to-wallet'),
-      currency: typed('currency'),
-      toCurrency: typed('to-currency'),
-      category: typed('category'),
-      person: typed('person'),
-      note: typed('note'),
+      account: unguardText(text('wallet')),
+      toAccount: unguardText(text('to-wallet')),
+      currency: unguardText(text('currency')),
+      toCurrency: unguardText(text('to-currency')),
+      category: unguardText(text('category')),
+      person: unguardText(text('person')),
+      note: unguardText(text('note')),
       toAmount: cell('to-amount'),
       direction: '',
       side: 'in',

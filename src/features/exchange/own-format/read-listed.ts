@@ -26,6 +26,9 @@ function checked<Schema extends z.ZodType>(schema: Schema, value: unknown): z.ou
   return data;
 }
 
+const dayOf = (read: Readers, written: Cell) => (written === '' ? null : read.moment(written).date);
+const noteOf = (read: Readers, { note }: Fields) => read.text(note, 'note') || null;
+
 /** Adds a row of this app's export to `listed`, and returns false if it is an entry instead. */
 export function readListed(
   listed: Listed,
@@ -34,8 +37,6 @@ export function readListed(
   read: Readers,
 ): boolean {
   const type = text('type').toLowerCase() as Lowercase<RowType>;
-  const day = (written: Cell) => (written === '' ? null : read.moment(written).date);
-  const note = () => read.text(fields.note, 'note') || null;
 
   switch (type) {
     case 'base currency':
@@ -52,11 +53,15 @@ export function readListed(
     case 'wallet':
     case 'archived wallet': {
       const account = read.account(fields.account, read.currency(fields.currency));
-      const opening = { amount: read.amount(fields.amount), date: day(fields.date), place: fields.row };
+      const opening = {
+        amount: read.amount(fields.amount),
+        date: dayOf(read, fields.date),
+        place: fields.row,
+      };
       const own = checked(WALLET, {
         id: text('id'),
         type: text('details'),
-        unitNote: note(),
+        unitNote: noteOf(read, fields),
         archived: type !== 'wallet',
       });
       listed.accounts.push(Object.assign(account, { opening, own }));
@@ -84,10 +89,10 @@ export function readListed(
       const person = read.text(fields.person, 'person');
       if (!person) throw new RowError('It names no one.');
       listed.debts.push({
-        ...checked(DEBT, { id: text('id'), direction, principal, note: note() }),
-        owedSince: day(fields.date),
-        dueDate: day(cell('due')),
-        forgivenOn: day(cell('forgiven')),
+        ...checked(DEBT, { id: text('id'), direction, principal, note: noteOf(read, fields) }),
+        owedSince: dayOf(read, fields.date),
+        dueDate: dayOf(read, cell('due')),
+        forgivenOn: dayOf(read, cell('forgiven')),
         account: read.account(fields.account, read.currency(fields.currency)),
         person,
       });
