@@ -54,7 +54,6 @@ export function useEntryForm<Values extends FieldValues>({
     defaultValues: defaults as DefaultValues<Values>,
   });
   const [question, setQuestion] = useState<(Question & { next: () => void }) | null>(null);
-  const [invalid, setInvalid] = useState(false);
   const edits = useRef({ from: defaults, names: new Set<string>() });
   const finished = useRef(false);
   const mounted = useRef(false);
@@ -63,7 +62,6 @@ export function useEntryForm<Values extends FieldValues>({
     const stop = subscribe({
       formState: { values: true },
       callback({ name, values }) {
-        setInvalid(false);
         if (!name || values[name] === edits.current.from[name]) return;
         // Beside new typing, the last write's Undo would seem to be about that.
         if (edits.current.names.size === 0) vault?.forgetUndo();
@@ -95,16 +93,13 @@ export function useEntryForm<Values extends FieldValues>({
       const { field, message } = asRefusal(error);
       if (error instanceof NeedsPremium || !field || !(field in values)) throw error;
       setError(field as Path<Values>, { message }, { shouldFocus: true });
-      return setInvalid(true);
+      return;
     }
     leave(next);
   }
 
   const { run, busy, failure } = useAction((next: () => void, agreed: boolean) =>
-    handleSubmit(
-      (values) => saveValid(values, next, agreed),
-      () => setInvalid(true),
-    )(),
+    handleSubmit((values) => saveValid(values, next, agreed))(),
   );
   // A form that has saved stays on screen while it slides away, and must not save again.
   const submitThen = (next: () => void) => void (finished.current || run(next, false));
@@ -129,8 +124,6 @@ export function useEntryForm<Values extends FieldValues>({
     },
     hasFinished: () => finished.current,
     saving: busy,
-    /** A field stopped the last save, and nothing has been changed since. */
-    invalid,
     failure,
   };
 }

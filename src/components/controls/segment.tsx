@@ -50,7 +50,7 @@ export function Segment<Value extends string>({ label, options, value, onChange 
 
 const styles = StyleSheet.create({
   equal: { flex: 1 },
-  asWideAsLabel: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
+  asWideAsLabel: { flexGrow: 1, maxWidth: '100%' },
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, borderRadius: radius.card },
   option: {
     alignItems: 'center',

@@ -11,6 +11,7 @@ import { DatePicker } from '@/platform/ui/date-picker';
 
 import { Button, IconButton } from '../controls/button';
 import { Chip } from '../controls/chip';
+import { useScrollOnFocus } from '../layout/scroll-area';
 import { Sheet } from '../overlays/sheet';
 import { Field, SelectBox } from './field';
 import type { Bound } from './text-field';
@@ -39,7 +40,7 @@ export function DateField<Values extends FieldValues>({
   const today = useToday();
   const colorScheme = useScheme();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
@@ -49,9 +50,10 @@ export function DateField<Values extends FieldValues>({
         (optional && !day) || (daySchema.safeParse(day ?? '').error?.issues[0]?.message ?? true),
     },
   });
+  const row = useScrollOnFocus(ref);
   return (
     <Field inline={quick} label={label} hint={hint} error={error?.message}>
-      <View style={styles.row}>
+      <View ref={row} style={styles.row}>
         {quick &&
           [today, shiftDay(today, -1)].map((day) => (
             <Chip

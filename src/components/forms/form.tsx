@@ -11,7 +11,6 @@ import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
 import { Screen, type ScreenProps } from '../layout/screen';
 import { ConfirmDialog, Sheet, type SheetProps } from '../overlays/sheet';
-import { Text } from '../text/text';
 
 type SaveProps<Values extends FieldValues> = {
   form: EntryForm<Values>;
@@ -32,12 +31,6 @@ function SaveBar<Values extends FieldValues>({
   return (
     <>
       {form.failure ? <Notice kind="error" message={form.failure} /> : null}
-      {/* The field may be out of sight: a date or a choice does not scroll into view as a text box does. */}
-      {form.invalid && (
-        <Text variant="caption" tone="danger" centered>
-          Check the marked field.
-        </Text>
-      )}
       <View style={styles.buttons}>
         {besideSave ? <View style={styles.beside}>{besideSave}</View> : null}
         <Button

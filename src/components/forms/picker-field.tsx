@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import { useCramped } from '@/hooks/use-room';
 import { CURRENCY_NAMES } from '@/ledger/currency-names';
 
+import { useScrollOnFocus } from '../layout/scroll-area';
 import { Field, SelectBox } from './field';
 import { distinctOptions, type PickerOption } from './picker-options';
 import { PickerSheet, type PickerSheetProps } from './picker-sheet';
@@ -51,12 +52,13 @@ export function PickerField<Values extends FieldValues>({
     name,
     rules: { validate: (chosen) => Boolean(chosen || none) || missing },
   });
+  const box = useScrollOnFocus(ref);
   const inline = compact && !cramped;
   const chosen = distinctOptions(options).find((option) => option.value === value);
   return (
     <Field inline={inline} label={label} hint={hint} error={error?.message}>
       <SelectBox
-        ref={ref}
+        ref={box}
         inline={inline}
         label={label}
         error={error?.message}

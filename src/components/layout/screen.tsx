@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { VAULT_CONTROLS_WIDTH } from '../controls/vault-controls';
 import { UndoBar } from '../feedback/undo-bar';
 import { useDoubleTapGuard } from '../overlays/touch-surface';
 import { Text } from '../text/text';
+import { ScrollArea } from './scroll-area';
 
 /** True under the tab bar, which already keeps clear of the home bar. */
 export const AboveTabBar = createContext(false);
@@ -106,15 +107,14 @@ export function Screen(props: ScreenProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title || leading || inVault ? <Header {...props} inVault={inVault} /> : null}
         {scroll ? (
-          <ScrollView
+          <ScrollArea
             tabIndex={0}
             // A number pad has no key that closes it. A browser would blur on any scroll.
             keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, aboveTabBar && styles.clearOfPlus]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -17,6 +17,7 @@ import { useCramped } from '@/hooks/use-room';
 
 import { Button, IconButton, type ButtonProps } from '../controls/button';
 import { Notice } from '../feedback/notice';
+import { ScrollArea } from '../layout/scroll-area';
 import { Text } from '../text/text';
 import { Overlay } from './overlay';
 
@@ -103,13 +104,7 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps) {
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      {tall ? (
-        children
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {tall ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Raised>
   );

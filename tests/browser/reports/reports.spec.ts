@@ -163,7 +163,7 @@ test('hidden, reports of different amounts look and read the same, under the fin
     await page.evaluate(() => getSelection().removeAllRanges());
     await look(button(page, 'Closing balance, hidden'));
     for (const [name, row] of [
-      ['Wallet', /^Euros, hidden, hidden/],
+      ['Wallet', /^Euros, hidden, hidden of spending/],
       ['Person', /^Ana, Owed/],
       ['Category', /^Rent, hidden/],
     ]) {

@@ -82,12 +82,13 @@ export function FilterSheet({ filters, onChange, onClose, onClear, children }: F
 
   return (
     <Sheet title="Filters" onClose={onClose} tall footer={footer}>
-      <View style={styles.tabs}>
-        {children}
-        <Segment label="Filter by" options={tabs} value={axis} onChange={setAxis} />
-      </View>
       <FlatList
-        key={axis}
+        ListHeaderComponent={
+          <View style={styles.tabs}>
+            {children}
+            <Segment label="Filter by" options={tabs} value={axis} onChange={setAxis} />
+          </View>
+        }
         data={[...catalog[records].keys(), ...(axis === 'wallet' ? [] : [null])].map((id) => ({ id }))}
         keyExtractor={({ id }) => id ?? 'none'}
         initialNumToRender={20}
