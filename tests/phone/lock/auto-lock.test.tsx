@@ -53,11 +53,11 @@ async function leaveUntouched(ms) {
   await act(() => new Promise((resolve) => setTimeout(resolve, 1100)));
 }
 
-/** Presses what opens the picker or share sheet. Returns the function that answers it. */
-async function openSystemSheet(sheet, opener) {
+/** Opens the picker or share sheet. Returns the function that answers it. */
+async function openSystemSheet(sheet, open) {
   let answer;
   sheet.choice = new Promise((resolve) => (answer = resolve));
-  await press(opener);
+  await open();
   await waitFor(() => expect(sheet.open).toBe(true), { timeout: 30_000 });
   return answer;
 }
@@ -114,16 +114,22 @@ test('a lock takes the date picker with it, and spares a file that is being shar
   expect(calendarShows()).toBe(false);
 
   await unlock();
-  await press('Settings', 'tab');
-  await press(/^Backup/);
-  const closeSheet = await openSystemSheet(shareSheet, 'Export a backup');
-  await stayAway(MINUTE);
-  await locked();
-  expect(anywhere('Backup')).toEqual([]);
-  await act(async () => closeSheet());
-  expect(existsSync(shared.at(-1).path)).toBe(true);
-  await unlock();
-  expect(existsSync(shared.at(-1).path)).toBe(false);
+  const ways = {
+    Backup: () => press('Export a backup'),
+    Export: () => press('Export as CSV').then(() => typeCode(CODE)),
+  };
+  for (const [title, share] of Object.entries(ways)) {
+    await press('Settings', 'tab');
+    await press(new RegExp(`^${title},`));
+    const closeSheet = await openSystemSheet(shareSheet, share);
+    await stayAway(MINUTE);
+    await locked();
+    expect(anywhere(title)).toEqual([]);
+    await act(async () => closeSheet());
+    expect(existsSync(shared.at(-1).path)).toBe(true);
+    await unlock();
+    expect(existsSync(shared.at(-1).path)).toBe(false);
+  }
 });
 
 describe('with the file picker open', () => {
@@ -146,7 +152,7 @@ describe('with the file picker open', () => {
       await typeCode(CODE);
       await press(/^Set a decoy code/);
       await press(/^Restore a decoy/);
-      const choose = await openSystemSheet(picker, 'Choose the backup file');
+      const choose = await openSystemSheet(picker, () => press('Choose the backup file'));
       await stayAway(ms, () => choose(choice));
       await locked();
     }
@@ -185,7 +191,7 @@ describe('with the file picker open', () => {
     await press('Restore from a backup');
     await type('Word 1 of 24', wordsOf(entropy).join(' '));
     await press('Continue');
-    const choose = await openSystemSheet(picker, 'Choose the backup file');
+    const choose = await openSystemSheet(picker, () => press('Choose the backup file'));
     await stayAway(2 * MINUTE, () => choose(realBackup));
     await find('heading', 'Your code');
 

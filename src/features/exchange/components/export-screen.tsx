@@ -22,7 +22,13 @@ export function ExportScreen() {
   const [made, setMade] = useState<string | null>(null);
   // The app that was chosen may still read a file after the share sheet closes, so it goes with this screen.
   const [files] = useState(() => new Set<OutgoingFile>());
-  useEffect(() => () => files.forEach((file) => file.discard()), [files]);
+  useEffect(
+    () => () => {
+      // A lock has its own sweep, which spares a file that is still being shared.
+      if (!vault.signal.aborted) files.forEach((file) => file.discard());
+    },
+    [files, vault],
+  );
 
   const job = useLongJob(async (report) => {
     setMade(null);
