@@ -56,10 +56,10 @@ test('the owner copies a wallet, and later brings it up to date with the decoy c
   await button(page, /^People, 1 of 1/).click();
   await tickBox(page, /^Sam/).click();
   await button(page, 'Done').click();
-  await button(page, /^Money to other wallets, 1 entry · left out/).click();
+  await button(page, /^Money to other wallets, 1 transaction · left out/).click();
   await page.getByRole('radio', { name: 'Food' }).click();
   await button(page, /spare key/).click();
-  await button(page, 'Leave out this entry').click();
+  await button(page, 'Leave out this transaction').click();
   for (const balance of ['$170.00', '$131.00']) await expect(page.getByText(balance).last()).toBeVisible();
   await accept(page);
 
@@ -86,7 +86,7 @@ test('the owner invents a history from the Codes page, edits it and accepts it',
   await openTab(page, 'Settings');
   await button(page, /^Codes and recovery/).click();
   await typeCode(page, CODE);
-  await button(page, /^Fill or update the decoy, It has no entries/).click();
+  await button(page, /^Fill or update the decoy, It has no transactions/).click();
   await button(page, /^Invent a history/).click();
 
   await button(page, /^Currency/).click();

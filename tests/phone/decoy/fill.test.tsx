@@ -92,7 +92,7 @@ test('the owner invents a history, edits it, and tops it up a month later', asyn
   await type('Amount', '50000');
   await press('Done');
   await findText(/would go below zero/);
-  await press('Remove this entry');
+  await press('Remove this transaction');
   const approved = screen.getAllByText(/^\$[\d,.]+$/)[0].props.children;
   await press('Accept');
   await backHome();
@@ -102,7 +102,7 @@ test('the owner invents a history, edits it, and tops it up a month later', asyn
 
   await switchTo(CODE, 31);
   await practise(DECOY_CODE);
-  await findText(/^[1-9]\d+ entries$/);
+  await findText(/^[1-9]\d+ transactions$/);
   await press('Accept');
   await backHome();
   expect(screen.queryByText('Practise now')).toBeNull();

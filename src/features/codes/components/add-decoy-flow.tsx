@@ -47,7 +47,7 @@ export function AddDecoyFlow({ access, realCode, onBack, onAdded }: AddDecoyFlow
           <SettingsRow
             icon="add"
             title="Start a new decoy"
-            subtitle="Then fill it with everyday entries"
+            subtitle="Then fill it with everyday transactions"
             onPress={() => setStep('code')}
           />
           <SettingsRow

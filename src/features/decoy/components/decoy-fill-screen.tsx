@@ -46,7 +46,7 @@ function Ways({ decoy, startWithUpkeep, onClose }: Props & { decoy: Decoy }) {
           subtitle={
             upkeep === 'copy'
               ? 'Copies what is new, corrected or deleted'
-              : 'The safest way: true entries convince someone who knows you'
+              : 'The safest way: true transactions convince someone who knows you'
           }
           onPress={() => setWay('copy')}
         />

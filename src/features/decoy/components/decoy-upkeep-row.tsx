@@ -4,8 +4,8 @@ import type { Freshness } from '../freshness';
 import { useDecoyStatus } from '../use-decoy';
 
 const STATES: Record<Freshness, string> = {
-  empty: 'It has no entries, which gives it away',
-  thin: 'It has too few entries to be believed',
+  empty: 'It has no transactions, which gives it away',
+  thin: 'It has too few transactions to be believed',
   stale: 'Its last 30 days are emptier than the rest',
   fresh: 'Its last 30 days are as full as the rest',
 };

@@ -18,8 +18,6 @@ import { currencyOf, walletName } from '@/ledger/wallet-rules';
 import type { PreviewRow } from '../copy/preview';
 import { RowDetail } from './row-detail';
 
-export const entriesText = (count: number) => (count === 1 ? '1 entry' : `${count} entries`);
-
 /** Unlike a wallet's row it never cuts the note short, since the owner is to approve every word. */
 function Row({ transaction, catalog, tag, onPress }: PreviewRow & { onPress?: () => void }) {
   const figures = useFigures();

@@ -99,7 +99,7 @@ export const ReplaceSwitch = (props: { value: boolean; onValueChange: (value: bo
       icon="delete"
       tone={props.value ? 'danger' : undefined}
       title="Replace what is there"
-      subtitle="Deletes the decoy’s other wallets, entries and people"
+      subtitle="Deletes the decoy’s other wallets, transactions and people"
       {...props}
     />
   </RowCard>

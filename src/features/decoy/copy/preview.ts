@@ -49,7 +49,7 @@ export function rowsOf({ selection, held, result, removed, catalog }: CopyPlan, 
   return { changes, copied, leftOut };
 }
 
-/** "Entries since the last copy: 12 new, 1 removed." A new name is told too, since no changed entry would show it. */
+/** "Since the last copy: 12 new, 1 removed." A new name is told too, since no changed entry would show it. */
 export function summaryOf(
   { held, written, removed, selection }: CopyPlan,
   changes: readonly CopyRow[],
@@ -63,8 +63,7 @@ export function summaryOf(
     const isRenamed = before && 'name' in before && 'name' in record && before.name !== record.name;
     return isRenamed ? `“${before.name}” becomes “${record.name}”.` : [];
   });
-  const told =
-    counts.length > 0 ? [`Entries since the last copy: ${counts.join(', ')}.`, ...renamings] : renamings;
+  const told = counts.length > 0 ? [`Since the last copy: ${counts.join(', ')}.`, ...renamings] : renamings;
   if (told.length === 0)
     told.push(
       written.length + removed.length > 0 ? 'A wallet, loan or rate has changed.' : 'Nothing has changed.',

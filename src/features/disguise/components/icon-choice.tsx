@@ -5,6 +5,7 @@ import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/text/text';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useZoomed } from '@/hooks/use-room';
 import { APP_ICON_NAMES, type AppIcon } from '@/platform/privacy/app-icon-names';
 
 const PICTURES: Record<AppIcon, number> = {
@@ -18,6 +19,7 @@ type IconChoiceProps = { icon: AppIcon; selected: boolean; disabled: boolean; on
 
 export function IconChoice({ icon, selected, disabled, onPress }: IconChoiceProps) {
   const palette = usePalette();
+  const side = useZoomed() ? 32 : 56;
   return (
     <Touchable
       role="radio"
@@ -27,7 +29,11 @@ export function IconChoice({ icon, selected, disabled, onPress }: IconChoiceProp
       onPress={onPress}
       style={styles.row}
     >
-      <Image aria-hidden source={PICTURES[icon]} style={[styles.picture, { borderColor: palette.line }]} />
+      <Image
+        aria-hidden
+        source={PICTURES[icon]}
+        style={[styles.picture, { width: side, height: side, borderColor: palette.line }]}
+      />
       <Text variant="bodyBold" style={styles.name}>
         {APP_ICON_NAMES[icon]}
       </Text>
@@ -45,6 +51,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: radius.card,
   },
-  picture: { width: 56, height: 56, borderRadius: radius.card, borderWidth: 1 },
+  picture: { borderRadius: radius.card, borderWidth: 1 },
   name: { flex: 1 },
 });

@@ -64,7 +64,7 @@ export function ChoicesFlow({ lastQuestion, restored, onBack, onChosen }: Choice
           <EmptyState
             icon="decoy"
             title="In case you are made to open the app"
-            message="A second code opens a second vault, with no sign of the first. It starts empty, and the app helps you to fill it with believable entries. You can also set it later, in Settings."
+            message="A second code opens a second vault, with no sign of the first. It starts empty, and the app helps you to fill it with believable finances. You can also set it later, in Settings."
           />
         </Step>
       );

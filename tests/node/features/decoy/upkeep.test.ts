@@ -97,7 +97,7 @@ test('an update tells of a new name before it copies it, and marks an entry that
   const { source, choices } = await openCopy(vault, await readDecoy(gate, vault));
   const plan = planCopy(source, choices);
   const { changes, copied } = rowsOf(plan, source);
-  expect(summaryOf(plan, changes)).toBe('Entries since the last copy: 1 new. “Clinic” becomes “Refuge”.');
+  expect(summaryOf(plan, changes)).toBe('Since the last copy: 1 new. “Clinic” becomes “Refuge”.');
   expect(copied.flatMap(({ tag, candidate }) => (tag ? [tag, candidate.original.note] : []))).toEqual([
     'Note left out',
     'bus to the lawyer',

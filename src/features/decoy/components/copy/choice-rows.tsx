@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { RowCard, Section } from '@/components/cards/card';
 import { SettingsRow } from '@/components/cards/list-row';
 import { PickerSheet } from '@/components/forms/picker-sheet';
+import { countText } from '@/features/reports/wording';
 
 import { withCrossing } from '../../copy/choices';
 import { crosses, type LabelTick } from '../../copy/selection';
-import { entriesText } from '../preview-list';
 import { categoryOptions, type Choosing, LabelSheet, LoanSheet } from './tick-sheets';
 
 const LABELS = {
@@ -54,7 +54,7 @@ export function ChoiceRows(choosing: Choosing) {
           key={direction}
           icon={direction}
           title={CROSSINGS[direction].title}
-          subtitle={`${entriesText(count)} · ${category ? `shown as ${category.name}` : 'left out'}`}
+          subtitle={`${countText(count)} · ${category ? `shown as ${category.name}` : 'left out'}`}
           onPress={() => setOpen(direction)}
         />
       )

@@ -12,9 +12,9 @@ import { type Candidate, checkedEdit, type Omission } from '../../copy/selection
 import { categoryOptions, type Choosing } from './tick-sheets';
 
 const REASONS: Record<Omission, string> = {
-  entry: 'You left this entry out.',
+  entry: 'You left this transaction out.',
   crossing:
-    'Left out, because its other wallet is not copied. Give it a category to copy it as an ordinary entry.',
+    'Left out, because its other wallet is not copied. Give it a category to copy it as an ordinary one.',
   loan: 'Left out, because its loan is not ticked.',
   category: 'Left out with its category. Give it another to copy it.',
   person: 'Left out with its person.',
@@ -72,7 +72,7 @@ export function CopyEntrySheet({ candidate, onClose, ...choosing }: Props) {
         <Button
           variant="secondary"
           icon="remove"
-          label={loan ? 'Leave out this loan' : 'Leave out this entry'}
+          label={loan ? 'Leave out this loan' : 'Leave out this transaction'}
           onPress={decide(loan ? withLoan(choices, loan, false) : withEntry(choices, original.id, false))}
         />
       )}

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { Section } from '@/components/cards/card';
 import { Segment } from '@/components/controls/segment';
 import { Notice } from '@/components/feedback/notice';
+import { countText } from '@/features/reports/wording';
 import { useGate } from '@/hooks/use-gate';
 import { useVault } from '@/hooks/use-vault';
 
@@ -10,7 +11,7 @@ import { planCopy } from '../../copy/copy-plan';
 import { acceptCopy } from '../../copy/copy.service';
 import { rowsOf, summaryOf } from '../../copy/preview';
 import type { Candidate } from '../../copy/selection';
-import { entriesText, PreviewList } from '../preview-list';
+import { PreviewList } from '../preview-list';
 import { type FlowProps, PreviewScreen } from '../preview-screen';
 import { ChoiceRows } from './choice-rows';
 import { CopyBalances } from './copy-balances';
@@ -58,9 +59,9 @@ export function CopyPreview({ source, choices, onChange, onChangeWallets, ...fra
             <CopyBalances source={source} plan={plan} onChangeWallets={onChangeWallets} />
             <OwnWallets source={source} plan={plan} replace={replace} onReplace={setReplace} />
             <ChoiceRows {...choosing} />
-            <Section title={entriesText(rows.length)} caption={rows.length > 0 ? hint : undefined}>
+            <Section title={countText(rows.length)} caption={rows.length > 0 ? hint : undefined}>
               <Segment
-                label="Entries"
+                label="Transactions"
                 options={LISTS.slice(isUpdate ? 0 : 1)}
                 value={list}
                 onChange={setList}

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Amount, NoteText } from '@/components/text/amount';
 import { Text } from '@/components/text/text';
 import { kindOf } from '@/features/labels/labels.service';
+import { countText } from '@/features/reports/wording';
 import { useFigures } from '@/hooks/use-figures';
 import type { Category, Debt } from '@/ledger/records';
 import { currencyOf, walletName } from '@/ledger/wallet-rules';
@@ -13,7 +14,6 @@ import { currencyOf, walletName } from '@/ledger/wallet-rules';
 import { type CopyChoices, withLabels, withLoan } from '../../copy/choices';
 import type { CopyPlan, CopySource } from '../../copy/copy-plan';
 import type { LabelTick } from '../../copy/selection';
-import { entriesText } from '../preview-list';
 
 export type Choosing = {
   source: CopySource;
@@ -49,12 +49,12 @@ export function LabelSheet({
           rows: labels.filter(({ label }) => kindOf(label) === kind),
         }))}
         keyOf={({ label }) => label.id}
-        header={<Text tone="soft">Untick one to leave out its name and all of its entries.</Text>}
+        header={<Text tone="soft">Untick one to leave out its name and all of its transactions.</Text>}
         renderRow={({ label, ticked, isNew, uses }) => (
           <ListRow
             title={label.name}
-            subtitle={entriesText(uses)}
-            label={[label.name, entriesText(uses), isNew && 'new'].filter(Boolean).join(', ')}
+            subtitle={countText(uses)}
+            label={[label.name, countText(uses), isNew && 'new'].filter(Boolean).join(', ')}
             trailing={isNew && <StatusPill label="New" tone="accent" />}
             ticked={ticked}
             onPress={() => onChange(withLabels(choices, [label.id], !ticked))}

@@ -48,7 +48,7 @@ export function WalletTicks({
   return (
     <Step
       title={TITLE}
-      intro="Tick the wallets that anyone may see. Next you can leave out any of their entries."
+      intro="Tick the wallets that anyone may see. Next you can leave out any of their transactions."
       onBack={onBack}
       footer={
         <Button

@@ -5,12 +5,13 @@ import { Section } from '@/components/cards/card';
 import { Notice } from '@/components/feedback/notice';
 import { Veil } from '@/components/text/masked';
 import { space } from '@/constants/theme';
+import { countText } from '@/features/reports/wording';
 import { useGate } from '@/hooks/use-gate';
 import { usePreference, useVault } from '@/hooks/use-vault';
 
 import { acceptInvention, type Invention, previewOf } from '../../invent.service';
 import type { Plan } from '../../plan';
-import { entriesText, PreviewList } from '../preview-list';
+import { PreviewList } from '../preview-list';
 import { type FlowProps, PreviewScreen } from '../preview-screen';
 import { PlannedEntrySheet } from './planned-entry-sheet';
 import { PlannedWallets } from './planned-wallets';
@@ -55,7 +56,7 @@ export function PlanPreview({ decoy, drawn, ...frame }: Props) {
                 />
               )}
               <Section
-                title={entriesText(transactions.length)}
+                title={countText(transactions.length)}
                 caption={
                   isEmpty
                     ? 'No day is missing, or its wallets have no money left to spend.'

@@ -39,7 +39,7 @@ export function PlannedEntrySheet({ plan, entry, categories, onEdit, onClose }: 
   const alike = seriesOf(plan, entry).length;
   const kind = entry.direction === 'in' && !entry.refund ? 'income' : 'expense';
   return (
-    <FormSheet form={form} title={`Entry of ${dayText(entry.date)}`} saveLabel="Done" onClose={onClose}>
+    <FormSheet form={form} title={`Transaction of ${dayText(entry.date)}`} saveLabel="Done" onClose={onClose}>
       {alike > 1 && (
         <Segment
           label="Applies to"
@@ -75,7 +75,7 @@ export function PlannedEntrySheet({ plan, entry, categories, onEdit, onClose }: 
       <Button
         variant="danger"
         icon="delete"
-        label={reach === 'series' ? `Remove all ${alike}` : 'Remove this entry'}
+        label={reach === 'series' ? `Remove all ${alike}` : 'Remove this transaction'}
         onPress={() => void removal.run()}
       />
     </FormSheet>

@@ -47,7 +47,7 @@ function WalletSheet({
         <>
           <Button variant="danger" icon="delete" label="Drop this wallet" onPress={drop} />
           <Text variant="caption" tone="soft" centered>
-            Its money and entries go to “{heir.name}”.
+            Its money and transactions go to “{heir.name}”.
           </Text>
         </>
       )}
