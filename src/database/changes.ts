@@ -91,4 +91,4 @@ export const portable = (record: LedgerRecord): LedgerRecord =>
 const contentOf = (record: LedgerRecord) => JSON.stringify(encodeRecord(portable(record)));
 
 /** Whether two versions of a record differ in nothing but their stamps. */
-export const sameContent = (one: LedgerRecord, other: LedgerRecord) => contentOf(one) === contentOf(other);
+const sameContent = (one: LedgerRecord, other: LedgerRecord) => contentOf(one) === contentOf(other);

@@ -149,7 +149,7 @@ const importSchema = record('import', {
 });
 
 /** How the owner fills the decoy, as JSON that features/decoy reads. It names secrets, so only the real vault has one. */
-export const recipeSchema = record('recipe', {
+const recipeSchema = record('recipe', {
   body: z.string().max(120_000, 'Too many single changes. Leave out a whole category instead.'),
 });
 

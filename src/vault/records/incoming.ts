@@ -10,7 +10,7 @@ import type { IncomingRecord } from '../storage/photo-pool';
  * Of live records. It keeps the image in a phone's memory, and far from where an SQL sum would stop being exact.
  * Only this device's own writes are held to it: two devices must be able to meet, whatever each has added.
  */
-export const RECORD_LIMIT = 500_000;
+const RECORD_LIMIT = 500_000;
 
 /** Decides what becomes of records from elsewhere. `overruling` are stamped answers of this device, saved first. */
 export type Weigh = (

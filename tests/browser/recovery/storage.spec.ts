@@ -78,10 +78,9 @@ test('with slow storage, the cover shows until the pad does, and Home starts mas
     const ready = new Promise((resolve) => (window.letStorageAnswer = resolve));
     navigator.storage.getDirectory = () => ready.then(() => getDirectory.call(navigator.storage));
     window.shown = '';
-    new MutationObserver(() => (window.shown += document.querySelector('#root')?.textContent ?? '')).observe(
-      document,
-      { childList: true, subtree: true, characterData: true },
-    );
+    new MutationObserver(
+      () => (window.shown += document.querySelector('#root')?.textContent.trim() ?? ''),
+    ).observe(document, { childList: true, subtree: true, characterData: true });
   });
   await page.goto('/');
   await expect(page.getByTestId('cover')).toBeVisible();
