@@ -13,7 +13,7 @@ import { postings } from './schema';
 
 export type PostingCursor = { date: Day; savedAt: number; seq: number };
 
-const FIRST_SAVED_AT = sql`coalesce(rest ->> 'createdAt', updated_at)`;
+export const FIRST_SAVED_AT = sql`coalesce(rest ->> 'createdAt', updated_at)`;
 const CORRECTABLE = { entries: 10, days: 7 };
 
 export const cursorAfter = ({ seq, transaction }: Posting): PostingCursor => ({

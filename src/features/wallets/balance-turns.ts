@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
+import { FIRST_SAVED_AT } from '@/database/postings';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
 
 export const SETS_BALANCE = sql`rest ->> 'balanceSet' IS NOT NULL`;
-export const FIRST_SAVED_AT = sql`coalesce(rest ->> 'createdAt', updated_at)`;
 
 /** Places a balance that is being set after everything that it counts, whatever the other devices' clocks said. */
 export async function nextBalanceTurn({ books }: Reader, walletId: string, now: number) {

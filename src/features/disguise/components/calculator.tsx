@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   working: { fontSize: 22, lineHeight: 28 },
   number: { fontSize: 64, lineHeight: 76, letterSpacing: -1.5 },
   row: { flexGrow: 1, maxHeight: 82, flexDirection: 'row', gap: 10 },
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  key: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   face: { fontFamily: typeface.regular, fontSize: 32, lineHeight: 38, userSelect: 'none' },
   word: { fontSize: 24 },
 });

@@ -3,9 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Books } from '@/database/books';
 import { fromLimbs, LIMB_SUMS, type Limbs } from '@/database/columns';
 import { type Posting, postingFrom, selectPostings } from '@/database/posting-rows';
+import { FIRST_SAVED_AT } from '@/database/postings';
 import type { Reader } from '@/database/reader';
 import { postings } from '@/database/schema';
-import { FIRST_SAVED_AT, SETS_BALANCE } from '@/features/wallets/balance-turns';
+import { SETS_BALANCE } from '@/features/wallets/balance-turns';
 import { magnitude, type Money, toDecimal, toMoney } from '@/ledger/money';
 import { type Draft, removal, transactionSchema, type Wallet } from '@/ledger/records';
 

@@ -19,5 +19,5 @@ export const TOP_UP_STOP = {
   'decoy-loans': [dismiss, first(/^Loans, /)],
   'decoy-left-out': [dismiss, pick('Left out')],
   'decoy-entry': [first(/^Repaid by Ana/)],
-  'home-after-decoy': [dismiss, back, back],
+  'home-after-decoy': [dismiss, back, back, back],
 };
