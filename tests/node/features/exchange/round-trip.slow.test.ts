@@ -144,6 +144,7 @@ test.each(SEEDS)(
     const shown = await preview(empty, bytes);
     expect([shown.questions, (await applyImport(empty, shown)).leftOut]).toEqual([[], []]);
     expect(await contentsOf(empty)).toEqual(await contentsOf(vault));
+    await expectBooksToAddUp(empty);
     for (const holder of [vault, empty])
       expect(changesNothing((await preview(holder, bytes)).plan)).toBe(true);
 
