@@ -46,6 +46,12 @@ test('a crash locks the vault behind a neutral screen, and Sentry gets its type 
   const unlocking = jest.spyOn(Gate.prototype, 'unlock');
   await openApp({ ledger: aLedger({ wallets: [aWallet({ name: 'Tin', openingBalance: '100' })] }) });
   const { vault } = unlocking.mock.contexts[0].state.getState();
+  const { stop } = Gate.prototype;
+  let finishStopping;
+  const slowly = new Promise((resolve) => (finishStopping = resolve));
+  jest.spyOn(Gate.prototype, 'stop').mockImplementationOnce(function () {
+    return slowly.then(() => stop.call(this));
+  });
   addBreadcrumb({ message: SECRET });
   setUser({ username: 'Marguerite' });
   getAppIconName.mockImplementation(function readLauncherIcon() {
@@ -75,7 +81,11 @@ test('a crash locks the vault behind a neutral screen, and Sentry gets its type 
     expect(event.release).toBe('alcove@9.8.7');
   }
 
+  const starting = jest.spyOn(Gate.prototype, 'start');
   await press('Retry');
+  await screen.findByTestId('cover');
+  expect(starting).not.toHaveBeenCalled();
+  finishStopping();
   await unlock();
   await find('button', 'Tin, Cash, $100.00');
 });

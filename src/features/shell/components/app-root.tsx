@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router/react-navigation';
 import { StatusBar } from 'expo-status-bar';
+import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,6 +23,9 @@ import type { OpenVault } from '@/vault/open-vault';
 import { watchUpdates } from '../browser-updates';
 import { useAppFonts } from '../use-app-fonts';
 import { queriesOf } from '../vault-queries';
+
+/** After a crash, the next gate must not open the files before the last has written and closed them. */
+const inTurn = pLimit(1);
 
 /** With its figures read beforehand, Home is drawn once, and without a skeleton. */
 const prepareHome = (vault: OpenVault) => queriesOf(vault).prefetchQuery(homeQuery(vault));
@@ -51,8 +55,11 @@ function GatedApp() {
 
   useEffect(() => {
     void blockScreenCapture();
-    void gate.start();
-    return () => void gate.stop();
+    void inTurn(() => gate.start());
+    return () => {
+      gate.lock();
+      void inTurn(() => gate.stop());
+    };
   }, [gate]);
   useEffect(sweepScratchFiles, [visit]);
   useEffect(() => watchUpdates(gate), [gate]);
