@@ -69,11 +69,12 @@ const WITHOUT_COLUMN = {
 };
 const IN_REST = [...Object.keys(WITHOUT_COLUMN), 'unknownValues'] as (keyof Transaction)[];
 
-function restOf(transaction: Transaction): string | null {
+/** SQLite stores it as JSON text. */
+function restOf(transaction: Transaction): object | null {
   let rest: Record<string, unknown> | null = null;
   for (const name of IN_REST)
     if ((transaction[name] ?? null) !== null) (rest ??= {})[name] = transaction[name];
-  return rest && JSON.stringify(rest);
+  return rest;
 }
 
 type RefOf = (id: string | null) => number;
