@@ -3,7 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { type Catalog, catalogOf } from '@/ledger/catalog';
 import { upgradeRecord } from '@/ledger/record-codec';
-import type { LedgerRecord, LiveRecord } from '@/ledger/records';
+import { isLive, type LedgerRecord } from '@/ledger/records';
 import type { SqlConnection, SqlEngine } from '@/platform/device.types';
 
 import { loadInBulk } from './bulk-load';
@@ -35,8 +35,6 @@ export type ApplyOptions = {
   onProgress?: (fraction: number) => void | Promise<void>;
   beforeCommit?: () => Promise<void>;
 };
-
-const isLive = (record: LedgerRecord): record is LiveRecord => !record.deleted && record.record !== 'unknown';
 
 /** One ledger in an in-memory database. The caller keeps reads and writes from overlapping. */
 export class Books {
@@ -80,7 +78,7 @@ export class Books {
   /** Built when first read, so that a run of changes pays for it once. */
   get catalog(): Catalog {
     return (this.cachedCatalog ??= catalogOf(
-      [...this.index.changes.values()].map(({ record }) => record).filter(isLive),
+      [...this.index.changes.values()].map(({ record }) => record).filter((record) => isLive(record)),
     ));
   }
 

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { min, sql } from 'drizzle-orm';
 
 import { type Day, FIRST_DAY, LAST_DAY, shiftDay } from '@/ledger/calendar';
-import type { Transaction } from '@/ledger/records';
+import { firstSavedAt, type Transaction } from '@/ledger/records';
 
 import { findChanges } from './changes';
 import { packDate, unpackDate } from './columns';
@@ -18,7 +18,7 @@ const CORRECTABLE = { entries: 10, days: 7 };
 
 export const cursorAfter = ({ seq, transaction }: Posting): PostingCursor => ({
   date: transaction.date,
-  savedAt: transaction.createdAt ?? transaction.updatedAt,
+  savedAt: firstSavedAt(transaction),
   seq,
 });
 

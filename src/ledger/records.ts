@@ -233,3 +233,13 @@ export const removal = ({
   id: target,
   deleted: true,
 });
+
+/** A transaction's place within its day. */
+export const firstSavedAt = ({ createdAt, updatedAt }: Transaction): number => createdAt ?? updatedAt;
+
+/** Whether it is there, not deleted and known to this release; with `kind`, also whether it is of that kind. */
+export const isLive = <Kind extends LiveRecord['record']>(
+  record: LedgerRecord | undefined,
+  kind?: Kind,
+): record is Extract<LiveRecord, { record: Kind }> =>
+  record !== undefined && !record.deleted && (kind ? record.record === kind : record.record !== 'unknown');

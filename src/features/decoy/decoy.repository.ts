@@ -2,7 +2,7 @@ import { ALL_CHANGES, listChanges } from '@/database/changes';
 import type { Reader } from '@/database/reader';
 import { type Catalog, catalogOf } from '@/ledger/catalog';
 import { type Money, toMoney } from '@/ledger/money';
-import type { LedgerRecord, LiveRecord, Transaction } from '@/ledger/records';
+import { type LedgerRecord, type LiveRecord, type Transaction } from '@/ledger/records';
 
 /** All that the decoy holds, tombstones too. `revision` tells whether it has changed since. */
 export type Snapshot = { vaultId: string; revision: number; records: ReadonlyMap<string, LedgerRecord> };
@@ -15,9 +15,6 @@ export async function takeSnapshot({ books }: Reader, vaultId: string): Promise<
     records: new Map(changes.map(({ record }) => [record.id, record])),
   };
 }
-
-export const isLive = (record?: LedgerRecord): record is LiveRecord =>
-  record !== undefined && !record.deleted && record.record !== 'unknown';
 
 export const isTransaction = (record: LiveRecord): record is Transaction => record.record === 'transaction';
 

@@ -2,12 +2,12 @@ import dayjs from 'dayjs';
 
 import { dayAt, shiftDay } from '@/ledger/calendar';
 import { toDecimal, toMoney } from '@/ledger/money';
-import { type LiveRecord, recordSchema, removal } from '@/ledger/records';
+import { type LiveRecord, recordSchema, removal, isLive } from '@/ledger/records';
 import { FREE_WALLETS, walletsInUse } from '@/ledger/wallet-rules';
 import type { Gate } from '@/vault/gate';
 import type { OpenVault } from '@/vault/open-vault';
 
-import { booksOf, firstSavedAt, isLive, outlastsReplacing } from './decoy.repository';
+import { booksOf, firstSavedAt, outlastsReplacing } from './decoy.repository';
 import { type Decoy, fillMoment, freshSeed, writeFill } from './decoy.service';
 import { type Brief, briefSchema } from './generator/brief';
 import { byDate } from './generator/days';
@@ -57,7 +57,7 @@ export function holdingsOf(records: readonly LiveRecord[]): Holdings {
   };
 }
 
-const liveIn = ({ records }: Decoy) => [...records.values()].filter(isLive);
+const liveIn = ({ records }: Decoy) => [...records.values()].filter((record) => isLive(record));
 
 export const hasBooks = (decoy: Decoy) => !liveIn(decoy).every(outlastsReplacing);
 

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { findChanges, listChanges, passes } from '@/database/changes';
 import type { Change } from '@/database/entity-index';
+import { isLive } from '@/ledger/records';
 import type { PushRequest } from '@/ledger/wire';
 import type { OpenVault } from '@/vault/open-vault';
 import { inBatches } from '@/vault/records/packing';
@@ -13,7 +14,6 @@ import { publishVaultKey } from './key-directory';
 import { Outbox } from './outbox';
 import { Remote } from './remote';
 import { weighClashes } from './repair/clashes';
-import { isLive } from './repair/outcome';
 import { repair } from './repair/repair';
 import { reasonOf, SyncError } from './sync-error';
 import { freshLink, queueOf } from './sync.service';

@@ -2,7 +2,7 @@ import { cursorAfter, listPostings, type PostingCursor } from '@/database/postin
 import { type Reader, wholeHistory } from '@/database/reader';
 import { photoRemoval } from '@/features/photos/photos.service';
 import type { OnProgress } from '@/ledger/progress';
-import { type Debt, type Draft, removal, type Transaction } from '@/ledger/records';
+import { firstSavedAt, type Debt, type Draft, removal, type Transaction } from '@/ledger/records';
 import { requireWallet } from '@/ledger/wallet-rules';
 import type { OpenVault } from '@/vault/open-vault';
 
@@ -63,7 +63,7 @@ function carriedOver(
     debtAmount: null,
     note: null,
     receiptPhotoId: null,
-    createdAt: repayment.createdAt ?? repayment.updatedAt,
+    createdAt: firstSavedAt(repayment),
     origin: 'deletedWallet',
   };
   const direction = carried.direction === 'in' ? 'out' : 'in';

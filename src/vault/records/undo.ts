@@ -1,6 +1,6 @@
 import type { Books } from '@/database/books';
 import { findChanges } from '@/database/changes';
-import { type KnownRecord, type Photo, removal } from '@/ledger/records';
+import { firstSavedAt, type KnownRecord, type Photo, removal } from '@/ledger/records';
 import { Refusal } from '@/ledger/refusal';
 
 import type { WriteDraft } from './stamping';
@@ -20,8 +20,7 @@ export async function inverseOf(
   for (const record of records) {
     const before = held.get(record.id)?.record as KnownRecord | undefined;
     if (!before || before.deleted) drafts.push(removal(record));
-    else if (before.record === 'transaction')
-      drafts.push({ ...before, createdAt: before.createdAt ?? before.updatedAt });
+    else if (before.record === 'transaction') drafts.push({ ...before, createdAt: firstSavedAt(before) });
     else if (before.record !== 'photo') drafts.push(before);
     else {
       const image = await imageOf(before);

@@ -1,8 +1,8 @@
 import { type Catalog, catalogOf } from '@/ledger/catalog';
 import type { Money } from '@/ledger/money';
-import { type LiveRecord, RECORD_FIELDS, type Transaction } from '@/ledger/records';
+import { type LiveRecord, RECORD_FIELDS, type Transaction, isLive } from '@/ledger/records';
 
-import { booksOf, isLive, isTransaction, outlastsReplacing } from '../decoy.repository';
+import { booksOf, isTransaction, outlastsReplacing } from '../decoy.repository';
 import type { Decoy } from '../decoy.service';
 import type { CopyChoices } from './choices';
 import { copierFor, ratesFor } from './copies';
@@ -36,7 +36,7 @@ const byId = (records: readonly LiveRecord[]) => new Map(records.map((record) =>
 /** What the decoy would hold under these choices, and the changes that lead there. `replace` removes its own books. */
 export function planCopy(source: CopySource, choices: CopyChoices, { replace = false } = {}) {
   const { catalog: real, decoy, ids } = source;
-  const held = byId([...decoy.records.values()].filter(isLive));
+  const held = byId([...decoy.records.values()].filter((record) => isLive(record)));
   const typed = [...held.values()].filter(({ id, record }) => record === 'merged' || !ids.isCopy(id));
   const own = replace ? typed.filter(outlastsReplacing) : typed;
   const ownCatalog = catalogOf(own.filter((record) => !isTransaction(record)));

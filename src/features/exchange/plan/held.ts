@@ -1,7 +1,7 @@
 import type { Books } from '@/database/books';
 import { findChanges } from '@/database/changes';
 import type { OnProgress } from '@/ledger/progress';
-import type { LedgerRecord, Transaction } from '@/ledger/records';
+import { isLive, type LedgerRecord, type Transaction } from '@/ledger/records';
 
 import { type Account, type Leg, legsOf } from '../history/history.types';
 import { type Identified, LOOKING } from './identities';
@@ -10,9 +10,6 @@ const ENTRIES_PER_QUERY = 1000;
 
 /** An export of this very vault knows its entries by their own ids. */
 const idsOf = ({ id, arrival, own }: Leg) => [id, arrival?.id, own?.id];
-
-const isLive = (record: LedgerRecord): record is Transaction =>
-  record.record === 'transaction' && !record.deleted;
 
 /** The first unused id of a series, and the records before it: a deleted wallet or debt never returns under its id. */
 export function nextInLine(books: Books, idAt: (turn: string) => string) {
@@ -43,7 +40,9 @@ export async function findHeld(books: Books, { entries }: Identified, report: On
   /** Where each account's latest entry is now, whatever that wallet has since been named. */
   const walletIds = new Map<Account, string>();
   for (const entry of entries) {
-    for (const { direction, walletId, toWalletId } of recordsOf(entry).filter(isLive)) {
+    for (const { direction, walletId, toWalletId } of recordsOf(entry).filter((record) =>
+      isLive(record, 'transaction'),
+    )) {
       walletIds.set(((direction === 'in' && entry.arrival) || entry).account, walletId);
       if (toWalletId && entry.arrival) walletIds.set(entry.arrival.account, toWalletId);
     }
@@ -61,7 +60,7 @@ export async function findHeld(books: Books, { entries }: Identified, report: On
   function missing(entry: Leg): { legs: Leg[]; id: string } | 'held' | 'deleted' {
     const found = recordsOf(entry);
     if (found.length === 0) return { legs: legsOf(entry), id: entry.id };
-    const live = found.filter(isLive);
+    const live = found.filter((record) => isLive(record, 'transaction'));
     // If the whole wallet was deleted, importing its file again can only mean that it is wanted back.
     if (live.length === 0 && found.some(deletedByOwner) && walletIds.has(entry.account)) return 'deleted';
     // One leg of a transfer may be here as an adjustment, from a file that lacked the other.

@@ -5,7 +5,7 @@ import { EmptyState, ListSkeleton, Loaded } from '@/components/feedback/states';
 import type { PostingFilter } from '@/database/posting-filter';
 import type { Posting } from '@/database/posting-rows';
 import { useToday } from '@/hooks/use-vault';
-import { type Day, FIRST_DAY } from '@/ledger/calendar';
+import { compareDays, type Day, FIRST_DAY } from '@/ledger/calendar';
 import { nearDayText } from '@/ledger/day-text';
 
 import { usePostings } from '../use-postings';
@@ -18,7 +18,7 @@ type Row = ExtraRow | { key: string; day: Day; posting: Posting };
 
 function byDay(rows: Row[], today: Day) {
   const days: { day: Day; title: string; rows: Row[] }[] = [];
-  for (const row of rows.sort((one, other) => Number(one.day < other.day) - Number(one.day > other.day))) {
+  for (const row of rows.sort((one, other) => compareDays(other.day, one.day))) {
     const { day } = row;
     if (days.at(-1)?.day !== day)
       days.push({ day, title: day === FIRST_DAY ? 'From the start' : nearDayText(day, today), rows: [] });

@@ -1,12 +1,12 @@
 import { findChanges } from '@/database/changes';
 import { carriedRepaymentId, farSide } from '@/features/wallets/wallet-deletion.service';
-import type { LedgerRecord, Transaction } from '@/ledger/records';
+import { type LedgerRecord, type Transaction, isLive } from '@/ledger/records';
 import type { OpenVault } from '@/vault/open-vault';
 import { keepNewer, type Weigh } from '@/vault/records/incoming';
 
 import { keepFormerCurrencies } from './deleted-wallets';
 import { keepNeededLabels } from './labels';
-import { isLive, Outcome } from './outcome';
+import { Outcome } from './outcome';
 import { keepNeededPhotos } from './photos';
 
 async function wentWithItsOwner(vault: OpenVault, outcome: Outcome, transaction: Transaction) {

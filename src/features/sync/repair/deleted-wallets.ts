@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import type { Reader } from '@/database/reader';
-import { type Draft, removal } from '@/ledger/records';
+import { type Draft, removal, isLive } from '@/ledger/records';
 import type { OpenVault } from '@/vault/open-vault';
 
-import { isLive, type Outcome } from './outcome';
+import { type Outcome } from './outcome';
 import { entitiesOf, idsNamed, naming, transactionsWhere } from './repair.repository';
 
 /** What one wallet's deletion left in another goes too, if that one was deleted meanwhile. */

@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 
 import type { Reader } from '@/database/reader';
 import { kindOf } from '@/features/labels/labels.service';
-import type { Draft, LedgerRecord } from '@/ledger/records';
+import { type Draft, type LedgerRecord, isLive } from '@/ledger/records';
 import { nameKey } from '@/ledger/text-match';
 
-import { isLive, type Outcome } from './outcome';
+import { type Outcome } from './outcome';
 import { entitiesOf, naming, transactionsWhere } from './repair.repository';
 
 const isLabel = (record?: LedgerRecord) => isLive(record, 'category') || isLive(record, 'person');

@@ -1,17 +1,10 @@
 import type { SQL } from 'drizzle-orm';
 
 import type { Books } from '@/database/books';
-import type { LedgerRecord, LiveRecord, Transaction } from '@/ledger/records';
+import { isLive, type LedgerRecord, type LiveRecord, type Transaction } from '@/ledger/records';
 import type { IncomingRecord } from '@/vault/storage/photo-pool';
 
 import { entitiesOf, transactionsWhere } from './repair.repository';
-
-type Live<Kind> = Extract<LiveRecord, { record: Kind }>;
-
-export const isLive = <Kind extends LiveRecord['record']>(
-  record: LedgerRecord | undefined,
-  kind: Kind,
-): record is Live<Kind> => record?.record === kind && !record.deleted;
 
 /** The books as a page from the server is about to leave them. */
 export class Outcome {

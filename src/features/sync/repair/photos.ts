@@ -1,8 +1,8 @@
 import { findChanges } from '@/database/changes';
 import type { Reader } from '@/database/reader';
-import { type Draft, type Photo, removal } from '@/ledger/records';
+import { type Draft, type Photo, removal, isLive } from '@/ledger/records';
 
-import { isLive, type Outcome } from './outcome';
+import { type Outcome } from './outcome';
 import { idsNamed, naming } from './repair.repository';
 
 /** The photos that no live record shows, oldest first, each with the record that it was taken for. */
